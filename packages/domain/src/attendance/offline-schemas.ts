@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import { courseSchema } from '../courses/schemas';
+import { id, instant } from '../fields';
+import { hubSchema, staffMemberSchema } from '../hubs/schemas';
+import { sessionSummarySchema } from '../sessions/schemas';
+import { studentBadgeSchema } from '../students/schemas';
+
+/** The item that stands for one subject. A null value is a cleared mark. */
+export const registerEntrySchema = z.object({
+  value: z.string().nullable(),
+  stamp: z.number(),
+  fill: z.literal(true).optional(),
+  doubtful: z.literal(true).optional(),
+});
+export type RegisterEntry = z.infer<typeof registerEntrySchema>;
+
+export const offlineSessionSchema = sessionSummarySchema.extend({
+  roster: z.array(id),
+  /** By subject: a student's id, or a note's field. */
+  entries: z.record(z.string(), registerEntrySchema),
+});
+export type OfflineSession = z.infer<typeof offlineSessionSchema>;
+
+export const hubDetailsSchema = z.object({
+  hub: hubSchema,
+  students: z.array(studentBadgeSchema),
+  staff: z.array(staffMemberSchema),
+  courses: z.array(courseSchema),
+});
+export type HubDetails = z.infer<typeof hubDetailsSchema>;
+
+/**
+ * With `details`, `sessions` is the hub's whole window and replaces what the device holds.
+ * Without, it is the sessions whose register changed since the cursor that the device sent.
+ */
+export const hubUpdateSchema = z.object({
+  hubId: id,
+  cursor: z.string(),
+  details: hubDetailsSchema.optional(),
+  sessions: z.array(offlineSessionSchema),
+});
+export type HubUpdate = z.infer<typeof hubUpdateSchema>;
+
+/** `cursors` is the last cursor of each hub, joined by commas. */
+export const offlineQuerySchema = z.object({ cursors: z.string().default('') });
+
+/** Lists every hub where the caller is staff, so a hub that is missing is no longer theirs. */
+export const offlineReplySchema = z.object({ serverTime: instant, hubs: z.array(hubUpdateSchema) });
+export type OfflineReply = z.infer<typeof offlineReplySchema>;

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+
+import { courseSchema } from '../courses/schemas';
+import { day, id, instant } from '../fields';
+import { sessionSummarySchema } from '../sessions/schemas';
+import { studentBadgeSchema } from '../students/schemas';
+import { MARKS, MAX_BATCH_ITEMS } from './marks';
+import { historyEntrySchema } from './schemas';
+
+const mark = z.enum(MARKS);
+const tallySchema = z.object({
+  counts: z.record(mark, z.int()),
+  percentage: z.int().nullable(),
+});
+
+export const attendanceQuerySchema = z.object({
+  courseId: id.optional(),
+  from: day.optional(),
+  to: day.optional(),
+});
+export type AttendanceQuery = z.infer<typeof attendanceQuerySchema>;
+
+/** A child's marks, oldest first. `from` and `to` narrow `items`, and never the tallies. */
+export const studentAttendanceSchema = tallySchema.extend({
+  items: z.array(
+    z.object({
+      sessionId: id,
+      mark,
+      courseId: id,
+      courseTitle: z.string(),
+      startsAt: instant,
+      endsAt: instant,
+      isSpecial: z.boolean(),
+      isCancelled: z.boolean(),
+    }),
+  ),
+  /** One tally for each course with a mark, the latest course first. */
+  terms: z.array(tallySchema.extend({ courseId: id, courseTitle: z.string() })),
+});
+export type StudentAttendance = z.infer<typeof studentAttendanceSchema>;
+
+export const courseRegisterSchema = z.object({
+  course: courseSchema,
+  /** The sessions that count towards the percentage, oldest first. */
+  sessions: z.array(z.object({ id, startsAt: instant })),
+  rows: z.array(
+    tallySchema.extend({
+      student: studentBadgeSchema,
+      /** One cell for each session. Null where the child was not on the roster. */
+      cells: z.array(z.enum([...MARKS, 'unmarked']).nullable()),
+    }),
+  ),
+});
+export type CourseRegister = z.infer<typeof courseRegisterSchema>;
+
+export const missingRegisterSchema = z.object({
+  session: sessionSummarySchema,
+  trainerPhone: z.string().nullable(),
+  marked: z.int(),
+  rosterSize: z.int(),
+});
+export type MissingRegister = z.infer<typeof missingRegisterSchema>;
+
+export const heldSessionSchema = z.object({
+  session: sessionSummarySchema,
+  held: z.array(
+    historyEntrySchema.extend({
+      student: studentBadgeSchema.nullable(),
+      /** The mark or note that stands now. */
+      current: z.string().nullable(),
+    }),
+  ),
+});
+export type HeldSession = z.infer<typeof heldSessionSchema>;
+
+export const heldDecisionSchema = z.object({
+  itemIds: z.array(id).min(1).max(MAX_BATCH_ITEMS),
+  decision: z.enum(['accepted', 'declined']),
+});
+export type HeldDecision = z.infer<typeof heldDecisionSchema>;

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+import { normalizePhone } from './phone';
+
+export const id = z.guid().toLowerCase();
+export const byId = z.object({ id });
+
+export const day = z.iso.date().refine((value) => value >= '2000' && value < '2100');
+export const instant = z.iso.datetime({ offset: true });
+
+export const phone = z
+  .string()
+  .max(40)
+  .transform((typed, check) => {
+    const e164 = normalizePhone(typed);
+    if (e164 === null)
+      check.addIssue({ code: 'custom', message: 'Not a Sri Lankan mobile number' });
+    return e164 ?? z.NEVER;
+  });
+
+/**
+ * Control characters other than tab and line breaks, and halves of surrogate pairs. PostgreSQL
+ * cannot store all of them. U+200D stays, because Sinhala conjuncts need it.
+ */
+const UNSTORABLE = /[\0-\x08\v\f\x0e-\x1f\x7f\ud800-\udfff]/gu;
+
+/** Free text of any number of lines, possibly empty. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite((value) => value.replace(UNSTORABLE, ''))
+    .trim()
+    .max(maxLength);
+}
+
+/** A name or title: one line, and not empty. */
+export function line(maxLength: number): z.ZodString {
+  return text(maxLength)
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .min(1);
+}
+
+export interface List<Item> {
+  items: Item[];
+  next?: string;
+}
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodOptional<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().optional() });
+}
+
+/** The body of every failure. The app translates `code`; `fields` names the invalid inputs. */
+export const problemSchema = z.looseObject({
+  code: z.string(),
+  message: z.string(),
+  fields: z.array(z.string()).optional(),
+  attemptsLeft: z.int().optional(),
+  retryAfterSeconds: z.int().optional(),
+});
+export type ProblemBody = z.infer<typeof problemSchema>;

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+import { id, line, phone } from '../fields';
+import { STAFF_ROLES } from '../people';
+
+export const hubSchema = z.object({
+  id,
+  name: z.string(),
+  district: z.string(),
+  trainersSeeFeedback: z.boolean(),
+});
+export type Hub = z.infer<typeof hubSchema>;
+
+export const newHubSchema = z.object({ name: line(120), district: line(60), coordinator: phone });
+export type NewHub = z.output<typeof newHubSchema>;
+
+export const newStaffSchema = z.object({ phone, role: z.enum(STAFF_ROLES) });
+export type NewStaff = z.output<typeof newStaffSchema>;
+
+/** No names are stored, so staff know each other by phone number. */
+export const staffMemberSchema = z.object({
+  id,
+  phone: z.string().nullable(),
+  roles: z.array(z.enum(STAFF_ROLES)),
+});
+export type StaffMember = z.infer<typeof staffMemberSchema>;
