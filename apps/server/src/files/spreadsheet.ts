@@ -17,9 +17,9 @@ const MAX_WIDTH = 40;
 function toCell(value: string | number | null, isHeading: boolean): Cell {
   if (value === null || value === '') return null;
   const style = isHeading ? { fontWeight: 'bold' as const } : {};
-  return typeof value === 'number'
-    ? { type: Number, value, ...style }
-    : { type: String, format: '@', value, ...style };
+  if (typeof value === 'number') return { type: Number, value, ...style };
+  // The library indexes strings in a plain object, so "constructor" alone would corrupt the file.
+  return { type: String, format: '@', value: value in {} ? `${value} ` : value, ...style };
 }
 
 function columnWidths({ rows, headingRow }: Worksheet): { width: number }[] {
