@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { hydrate, keepInStep } from '@/services/background.service';
+import { watchNetwork } from '@/services/network.service';
+import { useServerStore } from '@/store/server.store';
+import { useSessionStore } from '@/store/session.store';
+
+/** For the root layout: loads the session, then runs the sync, the socket and the device check. */
+export function useBackgroundServices(): void {
+  const hydrated = useSessionStore((state) => state.hydrated);
+  const userId = useSessionStore((state) => state.user?.id);
+  const serverUrl = useServerStore((state) => state.url);
+
+  useEffect(() => void hydrate(), []);
+  useEffect(() => (hydrated ? watchNetwork() : undefined), [hydrated, serverUrl]);
+  useEffect(() => (hydrated ? keepInStep() : undefined), [hydrated, userId]);
+}

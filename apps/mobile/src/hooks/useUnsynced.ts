@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { countUnsynced, needsAttention } from '@/services/device/queue-items';
+import { useQueueStore } from '@/store/queue.store';
+
+export interface Unsynced {
+  /** One for each student and session. */
+  marks: number;
+  notes: number;
+  needsAttention: boolean;
+  /** Marks and notes that were held, or that lost to someone else's. */
+  outcomes: number;
+}
+
+export function useUnsynced(): Unsynced {
+  const items = useQueueStore((state) => state.items);
+  const isTroubled = useQueueStore(
+    ({ failures, unreadable }) =>
+      unreadable.length > 0 || Object.values(failures).some(needsAttention),
+  );
+  const outcomes = useQueueStore((state) => state.outcomes.length);
+  const counts = useMemo(() => countUnsynced(items), [items]);
+  return { ...counts, needsAttention: isTroubled, outcomes };
+}

@@ -1,0 +1,67 @@
+import type { ServerEvent } from '@makerspace/domain/events';
+import { MINUTE_MS } from '@makerspace/domain/time';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { refreshQueries } from '@/lib/query-client';
+
+import { bestEffort } from './device/caches';
+import { device } from './device.service';
+import { connect, subscribe } from './realtime.service';
+import { loadServerUrl } from './server-address.service';
+import { protectStorage } from './storage.service';
+import { onAnnouncement } from './tabs.service';
+
+const RETRY_MS = 10_000;
+/** Covers a network that lets no socket through, and the window's move at midnight. */
+const CHECK_MS = 5 * MINUTE_MS;
+
+const { account, queue, sync } = device;
+let started: Promise<void> | undefined;
+
+/** Reads what the device holds, once, and then sets the session store's `hydrated`. */
+export function hydrate(): Promise<void> {
+  started ??= bestEffort(loadServerUrl()).then(() => {
+    onAnnouncement(() => void device.reload());
+    return device.start();
+  });
+  return started;
+}
+
+function onServerEvent({ type }: ServerEvent): void {
+  // Even `device_changed` leads to the check, which pushes the queue before it signs out.
+  if (type === 'changed') void sync.sync();
+  else if (type !== 'notification') void sync.check();
+  if (type !== 'device_changed' && type !== 'signed_out') refreshQueries();
+}
+
+/** Keeps the device in step for as long as one user, or nobody, is signed in. */
+export function keepInStep(): () => void {
+  const token = account.credentials()?.token;
+  const connection = token ? connect(token) : null;
+  if (account.store.getState().user?.hubIds.length) void bestEffort(protectStorage());
+
+  function wake(): void {
+    connection?.reconnect();
+    void sync.check();
+  }
+
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'inactive') return;
+    // A register that is put away unsaved may never be opened again.
+    void bestEffort(queue.save()).then(state === 'active' ? wake : sync.send);
+  });
+  const stopOnline = onlineManager.subscribe((isOnline) => isOnline && wake());
+  const stopEvents = subscribe(onServerEvent);
+  const timers = [setInterval(sync.catchUp, RETRY_MS), setInterval(sync.check, CHECK_MS)];
+  void sync.check();
+
+  return () => {
+    timers.forEach(clearInterval);
+    appState.remove();
+    stopOnline();
+    stopEvents();
+    connection?.close();
+  };
+}

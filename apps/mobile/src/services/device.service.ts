@@ -1,0 +1,18 @@
+import { getRandomValues } from 'expo-crypto';
+
+import { createDevice } from './device/create-device';
+import { transport } from './network.service';
+import { secrets } from './secrets.service';
+import { storage } from './storage.service';
+import { announce, lock } from './tabs.service';
+
+/** This phone, or this browser tab. */
+export const device = createDevice({
+  storage,
+  secrets,
+  transport,
+  lock,
+  announce,
+  deviceTime: () => Date.now(),
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+});

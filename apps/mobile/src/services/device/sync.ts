@@ -1,0 +1,158 @@
+import type { OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
+import type { User } from '@makerspace/domain/auth/schemas';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { ApiError, isNetworkFailure } from '@/lib/api-error';
+
+import type { Account, Credentials } from './account';
+import { bestEffort } from './caches';
+import type { Client } from './client';
+import type { Clock } from './clock';
+import type { OfflineData } from './offline-data';
+import type { Ports } from './ports';
+import { createQueue, type Queue } from './queue';
+import { latestOnly } from './queue-items';
+import { createSender, sendable } from './sender';
+
+export interface SyncState {
+  isRunning: boolean;
+  /** Why the last run fell short, or null if it did not. */
+  error: ApiError | null;
+}
+
+/** One run happens at a time. None of these rejects: a failure is left in the store. */
+export interface Sync {
+  store: UseBoundStore<StoreApi<SyncState>>;
+  /** Sends the queue. */
+  send(): Promise<void>;
+  /** Sends the queue, then refreshes the offline data. */
+  sync(): Promise<void>;
+  /** Sends the queue, then checks the account and its phone, then refreshes the offline data. */
+  check(): Promise<void>;
+  /** Does whatever an earlier run left undone, and makes no request if there is nothing. */
+  catchUp(): Promise<void>;
+}
+
+interface Parts {
+  account: Account;
+  client: Client;
+  clock: Clock;
+  queue: Queue;
+  offline: OfflineData;
+}
+
+export function createSync(ports: Ports, { account, client, clock, queue, offline }: Parts): Sync {
+  const store = create<SyncState>(() => ({ isRunning: false, error: null }));
+  const send = createSender(ports, clock);
+  const due = { check: false, refresh: false };
+  let waiting: Promise<void> | null = null;
+
+  const isCurrent = ({ token }: Credentials): boolean => account.credentials()?.token === token;
+
+  async function sendOwn(credentials: Credentials): Promise<void> {
+    await bestEffort(offline.reload());
+    await queue.reload();
+    await send({
+      queue,
+      token: credentials.token,
+      isWanted: () => isCurrent(credentials),
+      onStored: offline.acknowledge,
+    }).catch(async (error: unknown) => {
+      if (error instanceof ApiError) await client.heed(error, credentials);
+      throw error;
+    });
+  }
+
+  /** A replaced phone keeps its token for as long as it has something to send with it. */
+  async function sendReplaced(credentials: Credentials): Promise<void> {
+    const left = createQueue(ports);
+    left.setOwner(credentials.userId);
+    await left.reload();
+    await left.save();
+    const isRefused = await send({
+      queue: left,
+      token: credentials.token,
+      isWanted: () => true,
+    }).then(
+      () => false,
+      (error: unknown) => error instanceof ApiError && error.status === 401,
+    );
+    if (isRefused || !sendable(left).length) await account.forgetToken(credentials);
+    await account.setUnsynced(credentials.userId, latestOnly(left.store.getState().items).length);
+  }
+
+  async function checkAccount(credentials: Credentials): Promise<void> {
+    const user = await client.request<User>({ method: 'GET', path: '/me' });
+    if (user.id !== credentials.userId) throw new ApiError('offline');
+    if (isCurrent(credentials)) await account.setUser(user);
+  }
+
+  /** It shares the send's lock, so its reply is never older than an acknowledgement. */
+  async function refresh(credentials: Credentials): Promise<void> {
+    const { cursors, hubs } = offline.store.getState();
+    if (!account.store.getState().user?.hubIds.length)
+      return hubs.length ? offline.apply([], clock.now()) : undefined;
+    const sentAt = ports.deviceTime();
+    const reply = await client.request<OfflineReply>({
+      method: 'GET',
+      path: '/offline',
+      params: { cursors: Object.values(cursors).join(',') },
+    });
+    const serverTime = Date.parse(reply.serverTime);
+    if (!Array.isArray(reply.hubs) || isNaN(serverTime)) throw new ApiError('offline');
+    await clock.hear(serverTime, sentAt);
+    if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
+  }
+
+  async function syncOwn(credentials: Credentials): Promise<void> {
+    let sendFailure: unknown;
+    await sendOwn(credentials).catch((error: unknown) => {
+      if (isNetworkFailure(error)) throw error;
+      sendFailure = error;
+    });
+    for (const [step, work] of [
+      ['check', checkAccount],
+      ['refresh', refresh],
+    ] as const) {
+      if (!due[step] || !isCurrent(credentials)) continue;
+      due[step] = false;
+      await work(credentials).catch((error: unknown) => {
+        due[step] = true;
+        throw error;
+      });
+    }
+    if (sendFailure) throw sendFailure;
+  }
+
+  async function runOnce(): Promise<void> {
+    waiting = null;
+    store.setState({ isRunning: true });
+    const credentials = account.credentials();
+    let error: ApiError | null = null;
+    try {
+      if (credentials) await syncOwn(credentials);
+    } catch (failure) {
+      error = failure instanceof ApiError ? failure : new ApiError('unknown');
+    }
+    for (const replaced of await account.replacedCredentials().catch(() => []))
+      await bestEffort(sendReplaced(replaced));
+    store.setState({
+      isRunning: false,
+      error: credentials && isCurrent(credentials) ? error : null,
+    });
+  }
+
+  /** Calls that come while a run is waiting for its turn share that run. */
+  function run(steps: Partial<typeof due>): Promise<void> {
+    Object.assign(due, steps);
+    return (waiting ??= ports.lock('sync', runOnce));
+  }
+
+  return {
+    store,
+    send: () => run({}),
+    sync: () => run({ refresh: true }),
+    check: () => run({ check: true, refresh: true }),
+    catchUp: () => run(sendable(queue).length ? { refresh: true } : {}),
+  };
+}

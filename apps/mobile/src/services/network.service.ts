@@ -1,0 +1,49 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+
+import { ApiError, isNetworkFailure } from '@/lib/api-error';
+import { serverUrl } from '@/store/server.store';
+
+import type { Transport } from './device/ports';
+import { createTransport, failureOf } from './device/transport';
+
+const PROBE_TIMEOUT_MS = 8000;
+
+const request = createTransport(serverUrl);
+let isWatching = false;
+
+/** "Online" means that our server answers. Wi-Fi alone does not count, and no other host is asked. */
+export function watchNetwork(): () => void {
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl()}/api/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status === 204,
+    reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
+    reachabilityShouldRun: () => serverUrl() !== '',
+    useNativeReachability: false,
+  });
+  isWatching = true;
+  const stop = NetInfo.addEventListener(({ isInternetReachable }) => {
+    if (isInternetReachable !== null) onlineManager.setOnline(isInternetReachable);
+  });
+  return () => {
+    isWatching = false;
+    stop();
+  };
+}
+
+/** Every request is news about the network, and fresher than the last probe. */
+function learnFrom(failure: unknown): void {
+  if (!isNetworkFailure(failure)) onlineManager.setOnline(true);
+  else if (isWatching && onlineManager.isOnline()) void NetInfo.refresh();
+}
+
+export const transport: Transport = async (httpRequest) => {
+  if (!serverUrl()) throw new ApiError('no_server');
+  const reply = await request(httpRequest).catch((error: unknown) => {
+    if (isNetworkFailure(error)) learnFrom(error);
+    throw error;
+  });
+  learnFrom(failureOf(reply));
+  return reply;
+};
