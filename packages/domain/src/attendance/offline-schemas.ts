@@ -48,3 +48,10 @@ export const offlineQuerySchema = z.object({ cursors: z.string().default('') });
 /** Lists every hub where the caller is staff, so a hub that is missing is no longer theirs. */
 export const offlineReplySchema = z.object({ serverTime: instant, hubs: z.array(hubUpdateSchema) });
 export type OfflineReply = z.infer<typeof offlineReplySchema>;
+
+/** One session's register, for a session that is outside the device's window. */
+export const sessionRegisterSchema = z.object({
+  details: hubDetailsSchema,
+  session: offlineSessionSchema,
+});
+export type SessionRegister = z.infer<typeof sessionRegisterSchema>;

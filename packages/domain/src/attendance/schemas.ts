@@ -81,3 +81,5 @@ export const historyEntrySchema = z.object({
   syncedAt: instant,
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+export const historyQuerySchema = z.object({ studentId: id.optional() });

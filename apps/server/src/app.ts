@@ -1,0 +1,79 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { authenticate } from './auth/authenticate';
+import type { OpenContext } from './context';
+import { API_ROUTES, PAGE_ROUTES } from './features';
+import type { Api } from './http/api';
+import { sendError } from './http/errors';
+import { problems } from './http/problems';
+import { serveWebApp } from './http/web-app';
+import { packagePath } from './paths';
+
+async function registerPlugins(app: Api, ctx: OpenContext): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Upgrading would break a hub that serves plain HTTP on its own network.
+        upgradeInsecureRequests: null,
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'self'", 'blob:'],
+        frameSrc: ["'self'", 'blob:'],
+      },
+    },
+    strictTransportSecurity: ctx.publicUrl.startsWith('https:') && { includeSubDomains: false },
+  });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_, { ttl }) =>
+      problems.rate_limited({ retryAfterSeconds: Math.ceil(ttl / 1000) }),
+  });
+  await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+}
+
+/** The whole HTTP server: the API, the public pages and the web app. `prepare` sees it first. */
+export async function buildApp(ctx: OpenContext, prepare?: (app: Api) => void): Promise<Api> {
+  const log: FastifyBaseLogger = ctx.log;
+  const app: Api = fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: ctx.config.TRUST_PROXY,
+    frameworkErrors: sendError,
+  });
+  prepare?.(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const ms = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'Request');
+    done();
+  });
+  await registerPlugins(app, ctx);
+
+  await app.register(
+    async (api: Api) => {
+      api.decorateRequest('actor');
+      api.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (!request.routeOptions.config.public) request.actor = await authenticate(ctx, request);
+      });
+      for (const routes of API_ROUTES) await routes(api, ctx);
+    },
+    { prefix: '/api' },
+  );
+  for (const routes of PAGE_ROUTES) await app.register(async (pages: Api) => routes(pages, ctx));
+  await serveWebApp(app, packagePath('dist/web'));
+  return app;
+}

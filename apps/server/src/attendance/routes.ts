@@ -1,0 +1,89 @@
+import {
+  offlineQuerySchema,
+  offlineReplySchema,
+  sessionRegisterSchema,
+} from '@makerspace/domain/attendance/offline-schemas';
+import {
+  attendanceQuerySchema,
+  studentAttendanceSchema,
+} from '@makerspace/domain/attendance/report-schemas';
+import {
+  batchReplySchema,
+  batchSchema,
+  historyEntrySchema,
+  historyQuerySchema,
+} from '@makerspace/domain/attendance/schemas';
+import { byId, listOf } from '@makerspace/domain/fields';
+
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { found, hubFor, sessionFor, staffHubIds, studentFor } from '../policy';
+import { listHistory } from './history';
+import { createIntake } from './intake';
+import { listRegisters, readHubDetails, readOfflineData } from './offline';
+import { readStudentAttendance } from './student-attendance';
+
+/** Room for a full batch of the longest notes in a three-byte script, once unzipped. */
+const BATCH_BODY_LIMIT = 16 * 2 ** 20;
+
+export function attendanceRoutes(api: Api, ctx: Context): void {
+  const takeBatch = createIntake(ctx);
+
+  api.post(
+    '/attendance/batch',
+    {
+      config: { replacedPhone: true },
+      bodyLimit: BATCH_BODY_LIMIT,
+      schema: { body: batchSchema, response: { 200: batchReplySchema } },
+    },
+    ({ actor, body }) => takeBatch(actor, body),
+  );
+
+  api.get(
+    '/offline',
+    { schema: { querystring: offlineQuerySchema, response: { 200: offlineReplySchema } } },
+    ({ actor, query }) => readOfflineData(ctx, staffHubIds(actor), query.cursors.split(',')),
+  );
+
+  api.get(
+    '/sessions/:id/register',
+    { schema: { params: byId, response: { 200: sessionRegisterSchema } } },
+    async ({ actor, params }) => {
+      const { id, hubId } = await sessionFor(ctx, actor, params.id, 'staff');
+      const [session] = await listRegisters(ctx, (eb) => eb('sessions.id', '=', id));
+      const hub = await hubFor(ctx, actor, hubId, 'staff');
+      return { session: found(session), details: await readHubDetails(ctx, hub) };
+    },
+  );
+
+  api.get(
+    '/sessions/:id/attendance/history',
+    {
+      schema: {
+        params: byId,
+        querystring: historyQuerySchema,
+        response: { 200: listOf(historyEntrySchema) },
+      },
+    },
+    async ({ actor, params, query }) => {
+      const session = await sessionFor(ctx, actor, params.id, 'staff');
+      const about = { sessionId: session.id, subject: query.studentId };
+      return { items: await listHistory(ctx, (eb) => eb.and(about)) };
+    },
+  );
+
+  api.get(
+    '/students/:id/attendance',
+    {
+      schema: {
+        params: byId,
+        querystring: attendanceQuerySchema,
+        response: { 200: studentAttendanceSchema },
+      },
+    },
+    async ({ actor, params, query }) => {
+      const student = await studentFor(ctx, actor, params.id, 'read');
+      return readStudentAttendance(ctx, student.id, query);
+    },
+  );
+}

@@ -1,0 +1,23 @@
+import { v7 as uuid } from 'uuid';
+
+import type { Context } from './context';
+
+export interface AuditEntry {
+  /** What happened, such as `staff_added`. The app translates it. */
+  action: string;
+  /** Null for the operator's commands and the server's own jobs. */
+  actorId: string | null;
+  hubId: string | null;
+  /** The id of the record that it happened to. */
+  subjectId?: string;
+  /** Outlives an erasure, so it never holds a name or a phone number. */
+  details?: Record<string, string | number | boolean | null>;
+}
+
+/** Call it inside the write that it records, so that both are kept or neither is. */
+export async function audit(tx: Context, { details = {}, ...entry }: AuditEntry): Promise<void> {
+  await tx.db
+    .insertInto('auditLog')
+    .values({ ...entry, id: uuid(), at: tx.now(), details: JSON.stringify(details) })
+    .execute();
+}

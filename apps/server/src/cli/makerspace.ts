@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import { phone } from '@makerspace/domain/fields';
+import { newHubSchema } from '@makerspace/domain/hubs/schemas';
+import { Command } from 'commander';
+
+import { issueOperatorCode } from '../auth/sign-in';
+import { readConfig } from '../config';
+import { openContext } from '../context';
+import { createHub } from '../hubs/queries';
+import { describeFailure, serveUntilStopped, withContext } from './run';
+
+const program = new Command('makerspace').description(
+  'The Makerspace Learning Companion server. Settings come from the environment.',
+);
+
+program
+  .command('serve')
+  .description('serve the API, the web app and the public pages')
+  .action(async () => {
+    await serveUntilStopped(await openContext(readConfig(process.env)));
+  });
+
+program
+  .command('hub')
+  .description('manage hubs')
+  .command('add')
+  .description('create a hub and its first coordinator, and print the hub as JSON')
+  .requiredOption('--name <name>')
+  .requiredOption('--district <district>')
+  .requiredOption('--coordinator <phone>')
+  .action(async (options: unknown) => {
+    const fields = newHubSchema.parse(options);
+    console.log(JSON.stringify(await withContext((ctx) => createHub(ctx, fields))));
+  });
+
+program
+  .command('code <phone>')
+  .description('print a fresh sign-in code')
+  .action(async (typed: string) => {
+    const number = phone.parse(typed);
+    console.log(await withContext((ctx) => issueOperatorCode(ctx, number)));
+  });
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(`makerspace: ${describeFailure(error)}`);
+  process.exit(1);
+});

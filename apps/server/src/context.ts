@@ -1,0 +1,79 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { ServerEvent } from '@makerspace/domain/events';
+import type { Logger } from 'pino';
+
+import type { Config } from './config';
+import { migrate } from './db/migrate';
+import { type Database, openDatabase } from './db/open';
+import { createLocalBus, type EventBus } from './events/bus';
+import { createPostgresBus } from './events/postgres-bus';
+import { FileStore } from './files/store';
+import { createLog } from './log';
+import { loadSecret } from './secret';
+
+export const SQLITE_FILE = 'makerspace.sqlite';
+
+/** What every query and action is given. Inside `write`, `db` is the transaction. */
+export interface Context {
+  db: Database;
+  files: FileStore;
+  config: Config;
+  log: Logger;
+  secret: Buffer;
+  /** The base of links: `PUBLIC_URL`, or the listening address. */
+  publicUrl: string;
+  now(): number;
+  /** Tells open sockets. Inside `write`, this waits for the commit. */
+  publish(topics: string[], event: ServerEvent): void;
+}
+
+export interface OpenContext extends Context {
+  bus: EventBus;
+  close(): Promise<void>;
+}
+
+export interface ContextOptions {
+  now?: () => number;
+  log?: Logger;
+  sqliteFile?: string;
+}
+
+/** Opens the installation's data, creating and migrating it as needed. */
+export async function openContext(
+  config: Config,
+  options: ContextOptions = {},
+): Promise<OpenContext> {
+  const {
+    now = Date.now,
+    log = createLog(config),
+    sqliteFile = join(config.DATA_DIR, SQLITE_FILE),
+  } = options;
+  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  const secret = loadSecret(config.DATA_DIR);
+  const db = openDatabase({ postgresUrl: config.DATABASE_URL, sqliteFile }, log);
+  await migrate(db).catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
+  const bus = config.DATABASE_URL
+    ? await createPostgresBus(config.DATABASE_URL, log)
+    : createLocalBus();
+
+  return {
+    db,
+    files: new FileStore(config.DATA_DIR),
+    config,
+    log,
+    secret,
+    bus,
+    now,
+    publicUrl: config.PUBLIC_URL ?? `http://${config.HOST}:${config.PORT}`,
+    publish: bus.publish,
+    async close() {
+      await bus.close();
+      await db.destroy();
+    },
+  };
+}

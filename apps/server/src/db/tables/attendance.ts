@@ -1,0 +1,35 @@
+import type { HoldReason, Mark } from '@makerspace/domain/attendance/marks';
+
+interface ItemColumns {
+  /** The item's id, chosen by the device. */
+  id: string;
+  sessionId: string;
+  /** A student's id, or a note's field. */
+  subject: string;
+  /** A mark, a note's text, or null for a cleared mark. */
+  value: string | null;
+  stamp: number;
+  fill: number;
+  doubtful: number;
+}
+
+/** Every item that was ever stored. */
+export interface HistoryRow extends ItemColumns {
+  markedBy: string;
+  syncedAt: number;
+  heldReason: HoldReason | null;
+  decision: 'accepted' | 'declined' | null;
+}
+
+/** The highest-ranked item of each session and subject, leaving out held ones. */
+export interface EntryRow extends ItemColumns {
+  /** The `deviceKey` of the user and device that gave this value. */
+  device: string;
+}
+
+export interface AttendanceTables {
+  attendanceHistory: HistoryRow;
+  registerEntries: EntryRow;
+  /** A view of `registerEntries`: the marks that stand, without notes and cleared marks. */
+  marks: { sessionId: string; studentId: string; mark: Mark };
+}

@@ -1,0 +1,39 @@
+export interface CourseRow {
+  id: string;
+  hubId: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  certThresholdPct: number;
+}
+
+export interface EnrollmentRow {
+  id: string;
+  studentId: string;
+  courseId: string;
+  startDate: string;
+  /** The last day on the roster, once withdrawn. */
+  endDate: string | null;
+}
+
+export interface SessionRow {
+  id: string;
+  courseId: string;
+  hubId: string;
+  trainerId: string;
+  startsAt: number;
+  endsAt: number;
+  /** `completed` is worked out when a session is read. */
+  status: 'scheduled' | 'changed' | 'cancelled';
+  isSpecial: number;
+  createdAt: number;
+  updatedAt: number;
+  /** The hub's version at the last change to this register. */
+  version: number;
+}
+
+export interface TimetableTables {
+  courses: CourseRow;
+  enrollments: EnrollmentRow;
+  sessions: SessionRow;
+}

@@ -1,0 +1,32 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { Actor } from '../policy';
+
+/** What a feature adds its routes to. Their zod schemas validate input and filter replies. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The caller, on every route under /api that is not `public`. */
+    actor: Actor;
+  }
+  interface FastifyContextConfig {
+    /** The route needs no token. */
+    public?: boolean;
+    /** The route also serves a phone that another has replaced, during its grace. */
+    replacedPhone?: boolean;
+  }
+}

@@ -1,0 +1,38 @@
+import { HOUR_MS } from '@makerspace/domain/time';
+
+import { buildApp } from './app';
+import { purgeSpentCredentials } from './auth/purge';
+import type { Context, OpenContext } from './context';
+import type { Api } from './http/api';
+
+/** Each is safe to repeat, and to run in several processes at once. */
+const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [purgeSpentCredentials];
+
+export interface Server {
+  url: string;
+  /** Finishes the requests under way, then closes the data. */
+  stop(): Promise<void>;
+}
+
+async function runJobs(ctx: Context): Promise<void> {
+  for (const job of HOURLY_JOBS) {
+    await job(ctx).catch((err: unknown) => ctx.log.error({ err, job: job.name }, 'Job failed'));
+  }
+}
+
+export async function serve(ctx: OpenContext, prepare?: (app: Api) => void): Promise<Server> {
+  const app = await buildApp(ctx, prepare);
+  const url = await app.listen({ host: ctx.config.HOST, port: ctx.config.PORT });
+  ctx.publicUrl = ctx.config.PUBLIC_URL ?? url;
+
+  let jobs = runJobs(ctx);
+  const timer = setInterval(() => (jobs = jobs.then(() => runJobs(ctx))), HOUR_MS);
+  return {
+    url,
+    async stop() {
+      clearInterval(timer);
+      await Promise.all([app.close(), jobs]);
+      await ctx.close();
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+import type { NewSession, Session, SessionSummary } from '@makerspace/domain/sessions/schemas';
+import { toIso } from '@makerspace/domain/time';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import { v4 as uuid } from 'uuid';
+
+import type { Context } from '../context';
+import { anyOf, groupBy } from '../db/bulk';
+import type { Tables } from '../db/tables';
+import { listStaff } from '../hubs/queries';
+import { found } from '../policy';
+import { writeInHub } from '../write';
+import { problems } from './problems';
+
+/** A condition on the `sessions` table. Name its columns in full, as in `sessions.hubId`. */
+export type SessionFilter = (
+  eb: ExpressionBuilder<Tables, 'sessions'>,
+) => ExpressionWrapper<Tables, 'sessions', SqlBool>;
+
+/** Sessions without their notes, earliest first. */
+export async function listSessionSummaries(
+  ctx: Context,
+  filter: SessionFilter,
+): Promise<SessionSummary[]> {
+  const rows = await ctx.db
+    .selectFrom('sessions')
+    .where(filter)
+    .innerJoin('courses', 'courses.id', 'sessions.courseId')
+    .select(['sessions.id', 'courseId', 'title as courseTitle', 'sessions.hubId', 'trainerId'])
+    .select(['startsAt', 'endsAt', 'status', 'isSpecial', 'updatedAt'])
+    .select((eb) =>
+      eb
+        .exists(eb.selectFrom('marks').select('mark').whereRef('sessionId', '=', 'sessions.id'))
+        .as('hasMarks'),
+    )
+    .orderBy('startsAt')
+    .orderBy('sessions.id')
+    .execute();
+  const now = ctx.now();
+  return rows.map(({ hasMarks, ...row }) => ({
+    ...row,
+    status: row.status !== 'cancelled' && hasMarks && row.endsAt <= now ? 'completed' : row.status,
+    isSpecial: Boolean(row.isSpecial),
+    startsAt: toIso(row.startsAt),
+    endsAt: toIso(row.endsAt),
+    updatedAt: toIso(row.updatedAt),
+  }));
+}
+
+/** Sessions with their classwork, outcomes and homework, earliest first. */
+export async function listSessions(ctx: Context, filter: SessionFilter): Promise<Session[]> {
+  const sessions = await listSessionSummaries(ctx, filter);
+  const notes = await ctx.db
+    .selectFrom('registerEntries')
+    .select(['sessionId', 'subject', 'value'])
+    .where(
+      'sessionId',
+      'in',
+      anyOf(
+        ctx.db,
+        sessions.map((session) => session.id),
+      ),
+    )
+    .where('subject', 'in', NOTE_FIELDS)
+    .execute();
+  const notesOf = groupBy(notes, (note) => note.sessionId);
+  return sessions.map((session) => ({
+    ...session,
+    classwork: '',
+    outcomes: '',
+    homework: '',
+    ...Object.fromEntries(notesOf.get(session.id)?.map((it) => [it.subject, it.value]) ?? []),
+  }));
+}
+
+export async function readSession(ctx: Context, id: string): Promise<Session> {
+  const [session] = await listSessions(ctx, (eb) => eb('sessions.id', '=', id));
+  return found(session);
+}
+
+export function createSession(ctx: Context, hubId: string, fields: NewSession): Promise<Session> {
+  return writeInHub(ctx, hubId, async (tx) => {
+    const startsAt = Date.parse(fields.startsAt);
+    const endsAt = Date.parse(fields.endsAt);
+    if (endsAt <= startsAt) throw problems.ends_before_start({ fields: ['endsAt'] });
+    const staff = await listStaff(tx, hubId);
+    if (!staff.some((member) => member.id === fields.trainerId)) {
+      throw problems.not_staff({ fields: ['trainerId'] });
+    }
+    const id = uuid();
+    await tx.db
+      .insertInto('sessions')
+      .values({
+        ...fields,
+        id,
+        hubId,
+        startsAt,
+        endsAt,
+        isSpecial: Number(fields.isSpecial),
+        status: 'scheduled',
+        createdAt: tx.now(),
+        updatedAt: tx.now(),
+        version: 0,
+      })
+      .execute();
+    return readSession(tx, id);
+  });
+}
