@@ -1,0 +1,61 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+
+import type {} from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+
+import { Problem } from '../http/problem';
+import { fileProblems } from './problems';
+
+/** Room for the boundaries and headers around the file. */
+const ENVELOPE_BYTES = 16 * 1024;
+
+/** The content of the multipart field `file`. Its name and declared type are never looked at. */
+async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGenerator<Buffer> {
+  if (!request.isMultipart()) throw fileProblems.file_missing();
+  if (Number(request.headers['content-length']) > limit + ENVELOPE_BYTES)
+    throw fileProblems.file_too_large();
+
+  try {
+    const part = await request.file({ limits: { fileSize: limit + ENVELOPE_BYTES, fields: 8 } });
+    if (part?.fieldname !== 'file') throw fileProblems.file_missing();
+    // At its limit the parser goes quiet until the end of the request, however far off that is.
+    part.file.on('limit', () => part.file.destroy(fileProblems.file_too_large()));
+    let size = 0;
+    for await (const chunk of part.file) {
+      size += chunk.length;
+      if (size > limit) break;
+      yield chunk;
+    }
+    if (size > limit || part.file.truncated) throw fileProblems.file_too_large();
+    if (size === 0) throw fileProblems.file_empty();
+  } catch (error) {
+    // The rest is discarded, not cut off: a browser reads no reply until it has sent everything.
+    request.raw.unpipe().resume();
+    throw error instanceof Problem ? error : fileProblems.file_incomplete();
+  }
+}
+
+/** For small files, and those that must never touch the disk. */
+export function receiveBytes(request: FastifyRequest, limit: number): Promise<Buffer> {
+  return buffer(uploadedChunks(request, limit));
+}
+
+/** Lends `use` a private folder, outside the data directory, and then removes it. */
+export async function withScratchFolder<Result>(
+  use: (folder: string) => Promise<Result>,
+): Promise<Result> {
+  const folder = await mkdtemp(join(tmpdir(), 'makerspace-upload-'));
+  try {
+    return await use(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** For large files, which would fill the memory while they wait for a worker. */
+export function receiveToDisk(request: FastifyRequest, limit: number, path: string): Promise<void> {
+  return writeFile(path, uploadedChunks(request, limit));
+}
