@@ -31,8 +31,8 @@ interface Rendition {
  * The largest is a JPEG under 300 kB, because that is what chat apps take as a link's preview.
  */
 const RENDITIONS: Record<PictureSize, Rendition> = {
-  thumb: { side: 280, fit: 'cover', format: 'webp', budget: 10_000 },
-  medium: { side: 840, fit: 'inside', format: 'webp', budget: 55_000 },
+  thumb: { side: 280, fit: 'cover', format: 'webp', budget: 8_500 },
+  medium: { side: 840, fit: 'inside', format: 'webp', budget: 50_000 },
   full: { side: FULL_IMAGE_SIDE, fit: 'inside', format: 'jpeg', budget: 290_000 },
 };
 
