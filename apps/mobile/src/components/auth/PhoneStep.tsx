@@ -1,0 +1,50 @@
+import { normalizePhone } from '@makerspace/domain/phone';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Input';
+import type { SignIn } from '@/hooks/useSignIn';
+import { isNetworkFailure } from '@/lib/api-error';
+
+import { SignInProblem } from './SignInProblem';
+import { StepHeading } from './StepHeading';
+
+interface Props {
+  signIn: SignIn;
+  typed: string;
+  onType: (typed: string) => void;
+}
+
+export function PhoneStep({ signIn, typed, onType }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [attempted, setAttempted] = useState(false);
+  const phone = normalizePhone(typed);
+  const send = (): void => {
+    setAttempted(true);
+    if (phone) void signIn.send(phone);
+  };
+  return (
+    <>
+      <StepHeading title={t('common.signIn.title')} message={t('common.signIn.intro')} />
+      <Input
+        label={t('common.signIn.phone')}
+        placeholder={t('common.signIn.phoneExample')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+        enterKeyHint="send"
+        value={typed}
+        onChange={onType}
+        onSubmitEditing={send}
+        error={attempted && !phone ? t('common.form.phone') : undefined}
+      />
+      <SignInProblem signIn={signIn} />
+      <Button
+        label={t(isNetworkFailure(signIn.error) ? 'common.retry' : 'common.signIn.sendCode')}
+        loading={signIn.busy === 'send'}
+        onPress={send}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useSignOut } from '@/hooks/useSignOut';
+import { errorText } from '@/lib/error-text';
+import { confirm } from '@/store/confirm.store';
+import { toast } from '@/store/toast.store';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { unsynced, signOut } = useSignOut();
+
+  const leave = async (): Promise<void> => {
+    const warning = {
+      title: t('common.profile.signOutTitle'),
+      message: `${t('common.signIn.unsynced', { count: unsynced })} ${t('common.signIn.unsyncedLater')}`,
+      confirmLabel: t('common.profile.signOut'),
+      destructive: true,
+    };
+    if (unsynced > 0 && !(await confirm(warning))) return;
+    await signOut().catch((error: unknown) => toast.error(errorText(error)));
+  };
+  return (
+    <Button
+      label={t('common.profile.signOut')}
+      icon="log-out-outline"
+      variant="danger"
+      onPress={leave}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+import { finishLaunch } from '@/services/launch.service';
+import { restoreLanguage } from '@/store/language.store';
+import { useSessionStore } from '@/store/session.store';
+import { loadFonts } from '@/theme/fonts';
+
+/** True once the first screen can be drawn. A font or a language that fails never blocks it. */
+export function useLaunch(): boolean {
+  const hydrated = useSessionStore((state) => state.hydrated);
+  const [dressed, setDressed] = useState(false);
+  const ready = hydrated && dressed;
+
+  useEffect(() => {
+    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() => setDressed(true));
+  }, []);
+  useEffect(() => (ready ? finishLaunch() : undefined), [ready]);
+
+  return ready;
+}

@@ -1,0 +1,3 @@
+import type { certificates as english } from '../en/certificates';
+
+export const certificates: typeof english = {};

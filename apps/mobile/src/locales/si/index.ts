@@ -1,0 +1,25 @@
+import { account } from './account';
+import { attendance } from './attendance';
+import { certificates } from './certificates';
+import { common } from './common';
+import { family } from './family';
+import { files } from './files';
+import { hub } from './hub';
+import { privacy } from './privacy';
+import { projects } from './projects';
+import { reports } from './reports';
+import { staff } from './staff';
+
+export const bundle = {
+  account,
+  attendance,
+  certificates,
+  common,
+  family,
+  files,
+  hub,
+  privacy,
+  projects,
+  reports,
+  staff,
+};

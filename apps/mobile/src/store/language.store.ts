@@ -1,0 +1,40 @@
+import { type Language, LANGUAGES } from '@makerspace/domain/people';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+import { i18next, loadLanguage } from '@/lib/i18n';
+import { parseJson } from '@/lib/json';
+import { bestEffort } from '@/services/device/caches';
+import { storage } from '@/services/storage.service';
+
+const KEY = 'language';
+
+interface LanguageState {
+  language: Language;
+  /** Chosen on this device and not yet known to the account, so it outranks the account's. */
+  unsaved: boolean;
+}
+
+export const useLanguageStore = create<LanguageState>(() => ({ language: 'en', unsaved: false }));
+
+let latest: LanguageState | undefined;
+
+/** Switches every screen at once. Of choices whose bundles are still loading, the last wins. */
+export async function setLanguage(next: LanguageState): Promise<void> {
+  latest = next;
+  await loadLanguage(next.language);
+  if (latest !== next) return;
+  useLanguageStore.setState(next);
+  if (Platform.OS === 'web') document.documentElement.lang = next.language;
+  if (i18next.language !== next.language) await i18next.changeLanguage(next.language);
+  await bestEffort(storage.write([[KEY, JSON.stringify(next)]]));
+}
+
+/** The language last used here, or at first the device's own. */
+export async function restoreLanguage(): Promise<void> {
+  const stored = parseJson<LanguageState>((await storage.read([KEY]))[0]);
+  const wanted = stored?.language ?? getLocales()[0]?.languageCode;
+  const language = LANGUAGES.find((known) => known === wanted) ?? 'en';
+  await setLanguage({ language, unsaved: stored?.unsaved ?? language !== 'en' });
+}
