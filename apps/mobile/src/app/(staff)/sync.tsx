@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncGroupCard } from '@/components/sync/SyncGroupCard';
+import { SyncSummary } from '@/components/sync/SyncSummary';
+import { UnreadableNotice } from '@/components/sync/UnreadableNotice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useSyncActions } from '@/hooks/useSyncActions';
+import { useSyncGroups } from '@/hooks/useSyncGroups';
+
+const MOST_URGENT_FIRST = ['attention', 'superseded', 'held', 'waiting'] as const;
+
+export default function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const groups = useSyncGroups();
+  const { retry } = useSyncActions();
+  return (
+    <Screen title={t('attendance.sync.title')} onRefresh={retry}>
+      <SyncSummary />
+      <UnreadableNotice />
+      {MOST_URGENT_FIRST.map((status) => {
+        const shown = groups.filter((group) => group.status === status);
+        return (
+          shown.length > 0 && (
+            <Section key={status} title={t(`attendance.state.${status}`)}>
+              {shown.map((group) => (
+                <SyncGroupCard key={group.key} group={group} />
+              ))}
+            </Section>
+          )
+        );
+      })}
+    </Screen>
+  );
+}

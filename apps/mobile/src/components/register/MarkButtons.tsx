@@ -1,0 +1,81 @@
+import { type Mark, MARKS } from '@makerspace/domain/attendance/marks';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { MARK_LOOK } from '@/components/ui/MarkBadge';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
+import { colors, tones } from '@/theme/colors';
+import { radius, space } from '@/theme/layout';
+
+interface Props {
+  /** The student's public code, which names the buttons for a screen reader. */
+  code: string;
+  disabled: boolean;
+  onChange: (mark: Mark | null) => void;
+}
+
+const MarkButton = memo(function MarkButton({
+  code,
+  disabled,
+  onChange,
+  mark,
+  isChosen,
+}: Props & { mark: Mark; isChosen: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const cramped = useCramped();
+  const { tone, icon } = MARK_LOOK[mark];
+  const label = t(`common.marks.${mark}`);
+  const color = isChosen ? colors.text.inverse : colors.text.secondary;
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={`${code} ${label}`}
+      disabled={disabled}
+      onPress={() => onChange(isChosen ? null : mark)}
+      style={[
+        styles.button,
+        cramped && styles.half,
+        isChosen && { backgroundColor: tones[tone].text },
+        disabled && !isChosen && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="badge" color={color} center>
+        {label}
+      </Text>
+    </Tappable>
+  );
+});
+
+/** The four marks. Tapping the chosen one clears it. */
+export function MarkButtons({ chosen, ...props }: Props & { chosen: Mark | null }): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={props.code} style={styles.group}>
+      {MARKS.map((mark) => (
+        <MarkButton key={mark} mark={mark} isChosen={mark === chosen} {...props} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  // A button is never narrower than its label: the group wraps before a word is cut.
+  button: {
+    flexGrow: 1,
+    minWidth: '21%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+  },
+  half: { minWidth: '40%' },
+  disabled: { opacity: 0.45 },
+});

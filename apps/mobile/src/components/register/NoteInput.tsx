@@ -1,0 +1,55 @@
+import { MAX_NOTE_LENGTH, type NoteField } from '@makerspace/domain/attendance/marks';
+import { memo, type ReactElement, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { Input } from '@/components/ui/Input';
+import type { SyncStatus } from '@/hooks/useRegister';
+import type { RegisterActions } from '@/hooks/useRegisterActions';
+
+interface Props {
+  field: NoteField;
+  stored: string;
+  status: SyncStatus | undefined;
+  onWrite: RegisterActions['writeNote'];
+  inputRef?: Ref<TextInput>;
+}
+
+/** Each keystroke goes to disk. Until what was typed is all there, the field keeps showing it. */
+export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
+  const { field, stored, status, onWrite, inputRef } = props;
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [isFocused, setFocused] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  if (typed !== null && !isFocused && typed.trim() === stored) setTyped(null);
+
+  const text = typed ?? stored;
+  const isTooLong = text.length > MAX_NOTE_LENGTH;
+  const limitError = isTooLong
+    ? t('attendance.notes.tooLong', { limit: MAX_NOTE_LENGTH })
+    : undefined;
+
+  async function write(next: string): Promise<void> {
+    setTyped(next);
+    setFailed(!(await onWrite(field, next.slice(0, MAX_NOTE_LENGTH))));
+  }
+
+  return (
+    <Input
+      ref={inputRef}
+      multiline
+      label={t(`attendance.notes.${field}`)}
+      value={text}
+      onChange={write}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        if (hasFailed) void write(text);
+      }}
+      limit={text.length > MAX_NOTE_LENGTH * 0.9 ? MAX_NOTE_LENGTH : undefined}
+      hint={status && t(`attendance.state.${status}`)}
+      error={hasFailed ? t('attendance.register.notStored') : limitError}
+    />
+  );
+});

@@ -1,0 +1,109 @@
+import type { StudentBadge } from '@makerspace/domain/students/schemas';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Empty } from '@/components/ui/Empty';
+import { Input } from '@/components/ui/Input';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
+import type { RegisterActions } from '@/hooks/useRegisterActions';
+import { asMark } from '@/lib/marks';
+import type { Register } from '@/services/device/offline-data';
+
+import { MarkHistorySheet } from './MarkHistorySheet';
+import { RosterRow } from './RosterRow';
+
+interface Props {
+  isLocked: boolean;
+  onMark: RegisterActions['mark'];
+}
+
+interface RowsProps extends Props {
+  sessionId: string;
+  students: StudentBadge[];
+  onHistory: (student: StudentBadge) => void;
+}
+
+/** An ID is found however its dash, spaces and capitals are typed. */
+const bare = (code: string): string => code.toUpperCase().replace(/[\s-]/g, '');
+
+/** Only this part follows the marks, so a tap does not redraw the search box. */
+function Rows({ sessionId, students, ...row }: RowsProps): ReactElement {
+  const standings = useStandings(sessionId);
+  const statuses = useSyncStatuses(sessionId);
+  return (
+    <Stack gap="sm">
+      {students.map((student) => (
+        <RosterRow
+          key={student.id}
+          student={student}
+          mark={asMark(standings[student.id]?.value)}
+          status={statuses[student.id]}
+          {...row}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function Roster({ register, ...row }: Props & { register: Register }): ReactElement {
+  const { session, details } = register;
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [inspected, setInspected] = useState<StudentBadge | null>(null);
+  const students = useMemo(() => {
+    const onRoster = new Set(session.roster);
+    return details.students
+      .filter(({ id }) => onRoster.has(id))
+      .sort((a, b) => (a.publicCode < b.publicCode ? -1 : 1));
+  }, [session.roster, details.students]);
+  const found = students.filter(({ publicCode }) => bare(publicCode).includes(bare(search)));
+
+  if (!students.length)
+    return (
+      <Empty
+        compact
+        icon="people-outline"
+        title={t('attendance.register.empty')}
+        message={t('attendance.register.emptyHint')}
+      />
+    );
+  return (
+    <Stack>
+      <Input
+        hideLabel
+        icon="search"
+        label={t('attendance.register.search')}
+        placeholder={t('attendance.register.search')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={search}
+        onChange={setSearch}
+      />
+      {found.length ? (
+        <Rows sessionId={session.id} students={found} onHistory={setInspected} {...row} />
+      ) : (
+        <Empty
+          compact
+          icon="search"
+          title={t('attendance.register.noMatch')}
+          action={{ label: t('attendance.register.clearSearch'), onPress: () => setSearch('') }}
+        />
+      )}
+      {!row.isLocked && found.length > 0 && (
+        <Text variant="caption" muted center>
+          {t('attendance.register.clearHint')}
+        </Text>
+      )}
+      {inspected && (
+        <MarkHistorySheet
+          sessionId={session.id}
+          student={inspected}
+          onClose={() => setInspected(null)}
+        />
+      )}
+    </Stack>
+  );
+}

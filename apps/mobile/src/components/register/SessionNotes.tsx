@@ -1,0 +1,44 @@
+import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
+import type { RegisterActions } from '@/hooks/useRegisterActions';
+
+import { NoteInput } from './NoteInput';
+
+interface Props {
+  sessionId: string;
+  onWrite: RegisterActions['writeNote'];
+  firstInput: Ref<TextInput>;
+}
+
+function NoteInputs({ sessionId, firstInput, ...input }: Props): ReactElement[] {
+  const standings = useStandings(sessionId);
+  const statuses = useSyncStatuses(sessionId);
+  return NOTE_FIELDS.map((field, index) => (
+    <NoteInput
+      key={field}
+      field={field}
+      stored={standings[field]?.value ?? ''}
+      status={statuses[field]}
+      inputRef={index === 0 ? firstInput : undefined}
+      {...input}
+    />
+  ));
+}
+
+export function SessionNotes(props: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('attendance.notes.title')}>
+      <Text variant="small" muted>
+        {t('attendance.notes.hint')}
+      </Text>
+      <NoteInputs {...props} />
+    </Section>
+  );
+}

@@ -1,0 +1,81 @@
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import { dayOf } from '@makerspace/domain/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { Inline } from '@/components/ui/Stack';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useSavedStandings } from '@/hooks/useRegister';
+import { marksOf } from '@/lib/marks';
+import { findSession } from '@/services/device/offline-data';
+import { useOfflineStore } from '@/store/offline.store';
+import { space } from '@/theme/layout';
+
+interface Props {
+  session: SessionSummary;
+  /** For a list that spans several days. */
+  showDay?: boolean;
+  /** Called before the register opens, to close a sheet that the row is in. */
+  onOpen?: () => void;
+}
+
+/** A session with the state of its register, which a tap opens. */
+export function SessionRow({ session, showDay = false, onOpen }: Props): ReactElement {
+  const { id, startsAt, endsAt, status } = session;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const roster = useOfflineStore((state) => findSession(state, id)?.roster);
+  const hubName = useOfflineStore(({ hubs }) =>
+    hubs.length > 1 ? hubs.find(({ hub }) => hub.id === session.hubId)?.hub.name : undefined,
+  );
+  const standings = useSavedStandings(id);
+
+  const total = roster?.length ?? 0;
+  const marked = marksOf(roster ?? [], standings).filter(Boolean).length;
+  const isCancelled = status === 'cancelled';
+  const isTaken = total > 0 && marked === total;
+  const isUnderWay = !isCancelled && Date.parse(startsAt) <= now && now < Date.parse(endsAt);
+  const isDue = !isCancelled && total > 0 && (marked > 0 || dayOf(startsAt) <= dayOf(now));
+  const when = (showDay ? format.dateTimeRange : format.timeRange)(startsAt, endsAt);
+
+  return (
+    <Row
+      testID="session-row"
+      title={session.courseTitle}
+      subtitle={[when, hubName].filter(Boolean).join(' · ')}
+      icon={isCancelled ? 'close-circle-outline' : isTaken ? 'checkmark-done' : 'construct-outline'}
+      tone={isCancelled ? 'neutral' : isTaken ? 'success' : 'brand'}
+      onPress={() => {
+        onOpen?.();
+        router.push(`/session/${id}`);
+      }}
+    >
+      <Inline gap="xs" style={styles.badges}>
+        {isCancelled && <Badge tone="danger" label={t('attendance.session.cancelled')} />}
+        {isUnderWay && <Badge label={t('attendance.session.now')} />}
+        {status === 'changed' && <Badge tone="info" label={t('attendance.session.changed')} />}
+        {session.isSpecial && (
+          <Badge tone="amber" icon="star" label={t('attendance.session.special')} />
+        )}
+        {isDue && isTaken && <Badge tone="success" label={t('attendance.session.taken')} />}
+        {isDue && !isTaken && (
+          <Badge
+            tone={Date.parse(endsAt) < now ? 'warning' : 'neutral'}
+            label={t('attendance.session.marked', { marked, total })}
+          />
+        )}
+        {!isDue && !isCancelled && roster && (
+          <Badge tone="neutral" label={t('attendance.session.students', { count: total })} />
+        )}
+      </Inline>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { marginTop: space.xs } });

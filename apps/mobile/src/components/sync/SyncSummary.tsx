@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useSyncActions } from '@/hooks/useSyncActions';
+import { useUnsynced } from '@/hooks/useUnsynced';
+import { errorText } from '@/lib/error-text';
+import { useOfflineStore } from '@/store/offline.store';
+import { useSyncStore } from '@/store/queue.store';
+
+import { STATUS_LOOK } from './status-look';
+
+export function SyncSummary(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { marks, notes } = useUnsynced();
+  const { isRunning, error } = useSyncStore();
+  const refreshedAt = useOfflineStore((state) => state.refreshedAt);
+  const { retry } = useSyncActions();
+  const waiting = [
+    marks > 0 && t('attendance.sync.marks', { count: marks }),
+    notes > 0 && t('attendance.sync.notes', { count: notes }),
+  ].filter(Boolean);
+
+  return (
+    <Card>
+      <Stack gap="sm" style={styles.state}>
+        {waiting.length ? (
+          <IconTile round size={64} {...STATUS_LOOK.waiting} />
+        ) : (
+          <IconTile round size={64} tone="success" icon="cloud-done-outline" />
+        )}
+        <Text variant="heading" center aria-live="polite">
+          {waiting.join('\n') || t('attendance.sync.done')}
+        </Text>
+        <Text variant="small" muted center>
+          {refreshedAt === null
+            ? t('attendance.sync.never')
+            : t('attendance.sync.last', { time: format.dateTime(refreshedAt) })}
+        </Text>
+        {waiting.length > 0 && (
+          <Text variant="small" muted center>
+            {t('attendance.sync.safe')}
+          </Text>
+        )}
+      </Stack>
+      <Notice tone="warning" message={error && errorText(error)} />
+      <Button icon="sync" label={t('attendance.sync.now')} loading={isRunning} onPress={retry} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ state: { alignItems: 'center' } });

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useSyncActions } from '@/hooks/useSyncActions';
+import { useQueueStore } from '@/store/queue.store';
+
+export function UnreadableNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { discard } = useSyncActions();
+  const ids = useQueueStore((state) => state.unreadable);
+  if (!ids.length) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={t('attendance.sync.unreadable', { count: ids.length })}
+      message={t('attendance.sync.unreadableHint')}
+    >
+      <Button
+        variant="outline"
+        label={t('attendance.sync.discard')}
+        onPress={() => discard(ids, ids.length)}
+      />
+    </Notice>
+  );
+}
