@@ -1,5 +1,6 @@
 import type { Standing } from '@makerspace/domain/attendance/judge';
 import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+import type { Ranked } from '@makerspace/domain/attendance/rank';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
@@ -28,6 +29,10 @@ export function deviceKey(ctx: Context, actor: Actor): string {
 
 export function isNoteField(subject: string): subject is (typeof NOTE_FIELDS)[number] {
   return NOTE_FIELDS.some((field) => field === subject);
+}
+
+export function toRanked({ id, stamp, fill, doubtful }: EntryRow | HistoryRow): Ranked {
+  return { id, stamp, fill: fill === 1, doubtful: doubtful === 1 };
 }
 
 /** Hubs are locked in one order, so that two transactions cannot wait for each other. */
@@ -78,9 +83,7 @@ export async function openRegisters(
         hubVersion: versions.get(session.hubId) ?? 0,
         roster: rosters.get(session.id) ?? new Set(),
         entries: new Map(
-          entriesOf
-            .get(session.id)
-            ?.map((row) => [row.subject, { ...row, fill: !!row.fill, doubtful: !!row.doubtful }]),
+          entriesOf.get(session.id)?.map((row) => [row.subject, { ...row, ...toRanked(row) }]),
         ),
         changedSubjects: new Set(),
         added: [],
@@ -91,15 +94,7 @@ export async function openRegisters(
 
 /** Makes an item, which must also be in `added`, the one that stands for its subject. */
 export function stand(register: Register, row: HistoryRow, device: string): void {
-  const { id, value, stamp, fill, doubtful } = row;
-  register.entries.set(row.subject, {
-    id,
-    value,
-    stamp,
-    fill: !!fill,
-    doubtful: !!doubtful,
-    device,
-  });
+  register.entries.set(row.subject, { ...toRanked(row), value: row.value, device });
   register.changedSubjects.add(row.subject);
 }
 

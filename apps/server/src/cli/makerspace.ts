@@ -7,6 +7,7 @@ import { issueOperatorCode } from '../auth/sign-in';
 import { readConfig } from '../config';
 import { openContext } from '../context';
 import { createHub } from '../hubs/queries';
+import { runDemo } from './demo';
 import { describeFailure, serveUntilStopped, withContext } from './run';
 
 const program = new Command('makerspace').description(
@@ -19,6 +20,8 @@ program
   .action(async () => {
     await serveUntilStopped(await openContext(readConfig(process.env)));
   });
+
+program.command('demo').description('serve a sample network, on its own data').action(runDemo);
 
 program
   .command('hub')

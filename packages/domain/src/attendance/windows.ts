@@ -13,3 +13,6 @@ export const OFFLINE_DAYS = 30;
 export function isLocked(sessionEndsAt: number, at: number): boolean {
   return at > sessionEndsAt + 7 * DAY_MS;
 }
+
+/** How far back a coordinator is shown registers that were not taken. */
+export const MISSING_REGISTER_DAYS = 120;
