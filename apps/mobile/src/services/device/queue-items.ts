@@ -23,6 +23,14 @@ export function needsAttention(failure: Failure | undefined): boolean {
   return !!failure && (!!failure.rejected || failure.attempts >= ATTEMPTS_BEFORE_ATTENTION);
 }
 
+/** Leaves out the failures of items that have since left the queue. */
+export function failuresOf(
+  items: BatchItem[],
+  failures: Record<string, Failure>,
+): Record<string, Failure> {
+  return Object.fromEntries(items.flatMap(({ id }) => (failures[id] ? [[id, failures[id]]] : [])));
+}
+
 /** The same for all the items that are about one student, or one note, of one session. */
 export function targetOf(item: BatchItem): string {
   return `${item.sessionId}/${subjectOf(item)}`;

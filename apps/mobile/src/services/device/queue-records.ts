@@ -3,7 +3,14 @@ import type { BatchItem } from '@makerspace/domain/attendance/schemas';
 import { parseJson } from '@/lib/json';
 
 import type { Storage } from './ports';
-import { type Failure, isItem, isOutcome, oldestFirst, type Outcome } from './queue-items';
+import {
+  type Failure,
+  failuresOf,
+  isItem,
+  isOutcome,
+  oldestFirst,
+  type Outcome,
+} from './queue-items';
 
 /**
  * An `item` record is written once and never changed. An empty `unsaved` record beside it keeps
@@ -78,7 +85,7 @@ export function queueRecords(storage: Storage, owner: string): QueueRecords {
     return {
       items: all.filter((item) => !keptBack.has(item.id)),
       unsaved: all.filter((item) => keptBack.has(item.id)),
-      failures: parseJson<Record<string, Failure>>(failuresText) ?? known.failures,
+      failures: failuresOf(all, parseJson<Record<string, Failure>>(failuresText) ?? known.failures),
       outcomes: outcomes.values,
       unreadable: stored.unreadable,
     };

@@ -6,7 +6,7 @@ import { ApiError } from '@/lib/api-error';
 
 import { bestEffort, writeOverCaches } from './caches';
 import type { Ports, StoredRecord } from './ports';
-import { type Failure, oldestFirst, type Outcome } from './queue-items';
+import { type Failure, failuresOf, oldestFirst, type Outcome, targetOf } from './queue-items';
 import { type QueueContents, queueRecords, type QueueRecords } from './queue-records';
 
 const EMPTY: QueueContents = { items: [], unsaved: [], failures: {}, outcomes: [], unreadable: [] };
@@ -30,7 +30,7 @@ export interface Queue {
   /** Releases the unsaved items of one session, or of all, for sending. */
   save(sessionId?: string): Promise<void>;
   /** Removes what the server has stored, noting the outcomes that the owner should see. */
-  acknowledge(ids: string[], outcomes: Outcome[]): Promise<void>;
+  acknowledge(stored: BatchItem[], outcomes: Outcome[]): Promise<void>;
   fail(failed: { id: string; lastError: string; rejected?: true }[]): Promise<void>;
   /** Lets rejected items be sent again. */
   forgive(): Promise<void>;
@@ -91,14 +91,9 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
   async function drop(turn: Turn, ids: string[]): Promise<void> {
     const { items, unreadable, failures } = turn.contents;
     await removeItems(turn, ids);
-    turn.show({
-      items: without(items, ids),
-      unreadable: unreadable.filter((id) => !ids.includes(id)),
-    });
-    if (!ids.some((id) => id in failures)) return;
-    const remaining = { ...failures };
-    for (const id of ids) delete remaining[id];
-    await setFailures(turn, remaining);
+    const left = without(items, ids);
+    turn.show({ items: left, unreadable: unreadable.filter((id) => !ids.includes(id)) });
+    if (ids.some((id) => id in failures)) await setFailures(turn, failuresOf(left, failures));
   }
 
   /** Another tab may have saved, and so sent, an item that this tab still takes for unsaved. */
@@ -126,6 +121,7 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
           items: keep(contents.items, next.items),
           unsaved: keep(contents.unsaved, next.unsaved),
           outcomes: keep(contents.outcomes, next.outcomes),
+          failures: keep(contents.failures, next.failures),
         });
       }),
 
@@ -165,24 +161,32 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
         show({ items: [...items, ...saved].sort(oldestFirst), unsaved: without(unsaved, ids) });
       }),
 
-    acknowledge: (ids, outcomes) =>
+    acknowledge: (stored, outcomes) =>
       change(async (turn) => {
-        const noted = new Set(outcomes.map(({ item }) => item.id));
+        const { records, contents, show } = turn;
         const notes = outcomes.map((outcome): StoredRecord => [
-          turn.records.key('outcome', outcome.item.id),
+          records.key('outcome', outcome.item.id),
           JSON.stringify(outcome),
         ]);
-        if (notes.length && !(await bestEffort(writeOverCaches(storage, notes)))) {
-          // An item whose outcome cannot be noted stays, and sending it again repeats the outcome.
-          await drop(
-            turn,
-            ids.filter((id) => !noted.has(id)),
-          );
-          throw new ApiError('storage_failed');
-        }
-        const earlier = turn.contents.outcomes.filter(({ item }) => !noted.has(item.id));
-        if (notes.length) turn.show({ outcomes: [...earlier, ...outcomes] });
-        await drop(turn, ids);
+        const noted = outcomes.map(({ item }) => item.id);
+        const isNoted = !notes.length || (await bestEffort(writeOverCaches(storage, notes)));
+        // An item whose outcome cannot be noted stays, and sending it again repeats the outcome.
+        const done = isNoted ? stored : without(stored, noted);
+        const targets = new Set(done.map(targetOf));
+        const earlier = contents.outcomes.filter(({ item }) => targets.has(targetOf(item)));
+        const outdated = without(
+          earlier.map(({ item }) => item),
+          noted,
+        );
+        if (outdated.length)
+          await storage.remove(outdated.map(({ id }) => records.key('outcome', id)));
+        const kept = contents.outcomes.filter((outcome) => !earlier.includes(outcome));
+        show({ outcomes: isNoted ? [...kept, ...outcomes] : kept });
+        await drop(
+          turn,
+          done.map(({ id }) => id),
+        );
+        if (!isNoted) throw new ApiError('storage_failed');
       }),
 
     fail: (failed) =>
@@ -190,7 +194,7 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
         const failures = { ...turn.contents.failures };
         for (const { id, ...failure } of failed)
           failures[id] = { ...failure, attempts: (failures[id]?.attempts ?? 0) + 1 };
-        return setFailures(turn, failures);
+        return setFailures(turn, failuresOf(turn.contents.items, failures));
       }),
 
     forgive: () =>

@@ -123,7 +123,7 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
     if (isWanted()) await onStored?.(storedValues(stored, Date.parse(reply.serverTime)));
     if (!isWanted()) return;
     await queue.acknowledge(
-      stored.map(([item]) => item.id),
+      stored.map(([item]) => item),
       outcomesOf(stored, queue.store.getState().items),
     );
   }

@@ -1,3 +1,4 @@
+import { subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
 import type { OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
 import type { User } from '@makerspace/domain/auth/schemas';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
@@ -8,7 +9,7 @@ import type { Account, Credentials } from './account';
 import { bestEffort } from './caches';
 import type { Client } from './client';
 import type { Clock } from './clock';
-import type { OfflineData } from './offline-data';
+import { type OfflineData, storedEntries } from './offline-data';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
 import { latestOnly } from './queue-items';
@@ -102,6 +103,17 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
     if (!Array.isArray(reply.hubs) || isNaN(serverTime)) throw new ApiError('offline');
     await clock.hear(serverTime, sentAt);
     if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
+    if (isCurrent(credentials)) await dismissSettled();
+  }
+
+  /** Once the user's value stands, as when a coordinator accepts it, there is nothing to report. */
+  async function dismissSettled(): Promise<void> {
+    const held = offline.store.getState();
+    const settled = queue.store.getState().outcomes.filter(({ item }) => {
+      const entry = storedEntries(held, item.sessionId)[subjectOf(item)];
+      return entry?.value === valueOf(item);
+    });
+    if (settled.length) await queue.dismiss(settled.map(({ item }) => item.id));
   }
 
   async function syncOwn(credentials: Credentials): Promise<void> {
