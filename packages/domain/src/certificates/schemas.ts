@@ -5,6 +5,7 @@ import { courseSchema } from '../courses/schemas';
 import { day, id, instant, line } from '../fields';
 import { studentBadgeSchema } from '../students/schemas';
 import { SHORTFALLS } from './eligibility';
+import { STANDINGS } from './standing';
 
 /** What a certificate prints. It is fixed at issue, whatever is renamed afterwards. */
 export const printedFieldsSchema = z.object({
@@ -40,6 +41,9 @@ export const certificateSchema = verificationSchema.extend({
   verifyUrl: z.string(),
   /** Where to fetch the PDF, from the server's root. */
   pdfPath: z.string(),
+  /** Why it was issued by hand, and why it was revoked. Only coordinators are told. */
+  issueReason: z.string().optional(),
+  revokeReason: z.string().optional(),
 });
 export type Certificate = z.infer<typeof certificateSchema>;
 
@@ -69,12 +73,10 @@ export const candidateSchema = z.object({
   /** The counted sessions with this child on the roster. */
   sessionCount: z.int(),
   unmarkedSessions: z.array(z.object({ id, startsAt: instant })),
+  isWithdrawn: z.boolean(),
   shortfall: z.enum(SHORTFALLS).nullable(),
-  /** The valid certificate, or else the one revoked last. `reason` is for its manual issue or revocation. */
-  certificate: certificateSchema
-    .pick({ id: true, verifyCode: true, status: true, source: true, issuedAt: true })
-    .extend({ reason: z.string().nullable() })
-    .nullable(),
+  /** The valid certificate, or else the one revoked last. */
+  certificate: certificateSchema.pick({ id: true, status: true, source: true }).nullable(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
 
@@ -86,12 +88,14 @@ export const candidatesSchema = z.object({
 });
 export type Candidates = z.infer<typeof candidatesSchema>;
 
-export const certificateCourseSchema = courseSchema.extend({
-  hubName: z.string(),
-  hasEnded: z.boolean(),
-  studentCount: z.int(),
-  issuedCount: z.int(),
-  /** Certificates whose holder no longer meets the threshold. */
-  reviewCount: z.int(),
+/** `ended` is how many ended courses to list, the latest first. */
+export const certificateCoursesQuerySchema = z.object({
+  ended: z.coerce.number().int().min(1).max(1000).default(10),
 });
-export type CertificateCourse = z.infer<typeof certificateCourseSchema>;
+
+export const certificateCoursesSchema = z.object({
+  running: z.array(courseSchema),
+  ended: z.array(courseSchema.extend({ standings: z.record(z.enum(STANDINGS), z.int()) })),
+  hasMore: z.boolean(),
+});
+export type CertificateCourses = z.infer<typeof certificateCoursesSchema>;

@@ -1,0 +1,4 @@
+import { serveJobs } from '../workers/serve';
+import { typesetCertificate } from './typeset';
+
+serveJobs(typesetCertificate);
