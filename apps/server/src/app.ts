@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
@@ -11,26 +10,12 @@ import type { OpenContext } from './context';
 import { API_ROUTES, PAGE_ROUTES } from './features';
 import type { Api } from './http/api';
 import { sendError } from './http/errors';
+import { API_HEADERS, protectPages } from './http/headers';
 import { problems } from './http/problems';
 import { serveWebApp } from './http/web-app';
 import { packagePath } from './paths';
 
-async function registerPlugins(app: Api, ctx: OpenContext): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // Upgrading would break a hub that serves plain HTTP on its own network.
-        upgradeInsecureRequests: null,
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'self'", 'blob:'],
-        frameSrc: ["'self'", 'blob:'],
-      },
-    },
-    strictTransportSecurity: ctx.publicUrl.startsWith('https:') && { includeSubDomains: false },
-  });
+async function registerPlugins(app: Api): Promise<void> {
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: (_, { ttl }) =>
@@ -60,20 +45,23 @@ export async function buildApp(ctx: OpenContext, prepare?: (app: Api) => void): 
     log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'Request');
     done();
   });
-  await registerPlugins(app, ctx);
+  await registerPlugins(app);
 
   await app.register(
     async (api: Api) => {
       api.decorateRequest('actor');
       api.addHook('onRequest', async (request, reply) => {
-        reply.header('cache-control', 'no-store');
+        reply.headers(API_HEADERS);
         if (!request.routeOptions.config.public) request.actor = await authenticate(ctx, request);
       });
       for (const routes of API_ROUTES) await routes(api, ctx);
     },
     { prefix: '/api' },
   );
-  for (const routes of PAGE_ROUTES) await app.register(async (pages: Api) => routes(pages, ctx));
-  await serveWebApp(app, packagePath('dist/web'));
+  await app.register(async (site: Api) => {
+    await protectPages(site, ctx.publicUrl);
+    for (const routes of PAGE_ROUTES) await site.register(async (pages: Api) => routes(pages, ctx));
+    await serveWebApp(site, packagePath('dist/web'));
+  });
   return app;
 }

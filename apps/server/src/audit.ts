@@ -1,6 +1,7 @@
 import { v7 as uuid } from 'uuid';
 
 import type { Context } from './context';
+import { insertAll } from './db/bulk';
 
 export interface AuditEntry {
   /** What happened, such as `staff_added`. The app translates it. */
@@ -15,9 +16,16 @@ export interface AuditEntry {
 }
 
 /** Call it inside the write that it records, so that both are kept or neither is. */
-export async function audit(tx: Context, { details = {}, ...entry }: AuditEntry): Promise<void> {
-  await tx.db
-    .insertInto('auditLog')
-    .values({ ...entry, id: uuid(), at: tx.now(), details: JSON.stringify(details) })
-    .execute();
+export function audit(tx: Context, entry: AuditEntry): Promise<void> {
+  return auditAll(tx, [entry]);
+}
+
+export function auditAll(tx: Context, entries: AuditEntry[]): Promise<void> {
+  const rows = entries.map(({ details = {}, ...entry }) => ({
+    ...entry,
+    id: uuid(),
+    at: tx.now(),
+    details: JSON.stringify(details),
+  }));
+  return insertAll(tx.db, 'auditLog', rows);
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from './account/routes';
 import { announcementRoutes } from './announcements/routes';
+import { attendanceReportRoutes } from './attendance/report-routes';
 import { attendanceRoutes } from './attendance/routes';
 import { authRoutes } from './auth/routes';
 import { verificationPages } from './certificates/pages';
@@ -33,6 +34,7 @@ export const API_ROUTES: Routes[] = [
   courseRoutes,
   sessionRoutes,
   attendanceRoutes,
+  attendanceReportRoutes,
   rosterRoutes,
   certificateRoutes,
   projectRoutes,

@@ -8,6 +8,9 @@ import type { Api } from './http/api';
 /** Each is safe to repeat, and to run in several processes at once. */
 const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [purgeSpentCredentials];
 
+/** How long requests under way get to finish once the server is told to stop. */
+const STOP_GRACE_MS = 8000;
+
 export interface Server {
   url: string;
   /** Finishes the requests under way, then closes the data. */
@@ -31,7 +34,12 @@ export async function serve(ctx: OpenContext, prepare?: (app: Api) => void): Pro
     url,
     async stop() {
       clearInterval(timer);
+      // Node closes idle connections only once, and would wait out any that fall idle later.
+      const sweeper = setInterval(() => app.server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
       await Promise.all([app.close(), jobs]);
+      clearInterval(sweeper);
+      clearTimeout(deadline);
       await ctx.close();
     },
   };

@@ -4,9 +4,6 @@ import { readConfig } from '../config';
 import { type OpenContext, openContext } from '../context';
 import { serve } from '../server';
 
-/** How long requests under way get to finish once the server is told to stop. */
-const SHUTDOWN_GRACE_MS = 20_000;
-
 /** Runs one command on the installation's data. Its output is the command's, so nothing is logged. */
 export async function withContext<Result>(
   work: (ctx: OpenContext) => Promise<Result>,
@@ -26,8 +23,7 @@ export async function serveUntilStopped(ctx: OpenContext): Promise<string> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       ctx.log.info({ signal }, 'Stopping');
-      setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
-      stopping ??= server.stop();
+      stopping ??= server.stop().then(() => process.exit());
     });
   }
   return server.url;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import type { AccessTable } from '../support/access';
-import { markItem } from '../support/hub';
+import { markItem, sendItems } from '../support/hub';
 
 export default {
   'GET /*': 'public',
@@ -34,5 +34,30 @@ export default {
   'GET /api/students/:id/attendance': {
     allow: ['parent', 'trainer', 'coordinator'],
     call: ({ student }) => ({ path: `/students/${student.id}/attendance` }),
+  },
+  'GET /api/hubs/:id/held-marks': {
+    allow: ['coordinator'],
+    call: ({ hub }) => ({ path: `/hubs/${hub.id}/held-marks` }),
+  },
+  'POST /api/hubs/:id/held-marks/decision': {
+    allow: ['coordinator'],
+    call: async ({ hub, trainer, session, addStudent }) => {
+      const item = markItem(session, await addStudent({ courseId: null }), 'present');
+      await sendItems(trainer, [item]);
+      const body = { itemIds: [item.id], decision: 'accepted' };
+      return { path: `/hubs/${hub.id}/held-marks/decision`, body };
+    },
+  },
+  'GET /api/hubs/:id/missing-registers': {
+    allow: ['coordinator'],
+    call: ({ hub }) => ({ path: `/hubs/${hub.id}/missing-registers` }),
+  },
+  'GET /api/courses/:id/register': {
+    allow: ['trainer', 'coordinator'],
+    call: ({ course }) => ({ path: `/courses/${course.id}/register` }),
+  },
+  'GET /api/courses/:id/register.xlsx': {
+    allow: ['coordinator'],
+    call: ({ course }) => ({ path: `/courses/${course.id}/register.xlsx` }),
   },
 } satisfies AccessTable;

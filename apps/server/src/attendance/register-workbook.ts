@@ -1,0 +1,59 @@
+import { type Mark, MARKS } from '@makerspace/domain/attendance/marks';
+import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
+import type { Language } from '@makerspace/domain/people';
+import { dayOf, timeOf } from '@makerspace/domain/time';
+
+import { writeWorkbook } from '../files/spreadsheet';
+
+const WORDS: Record<Language, Record<Mark | 'unmarked' | 'sheet' | 'student', string>> = {
+  en: {
+    sheet: 'Attendance',
+    student: 'Student ID',
+    present: 'Present',
+    late: 'Late',
+    absent: 'Absent',
+    excused: 'Excused',
+    unmarked: 'Not marked',
+  },
+  ta: {
+    sheet: 'வருகைப்பதிவு',
+    student: 'மாணவர் இலக்கம்',
+    present: 'வருகை',
+    late: 'தாமதம்',
+    absent: 'வரவில்லை',
+    excused: 'விடுப்பு',
+    unmarked: 'பதியப்படவில்லை',
+  },
+  si: {
+    sheet: 'පැමිණීම',
+    student: 'ශිෂ්‍ය අංකය',
+    present: 'පැමිණ ඇත',
+    late: 'ප්‍රමාද',
+    absent: 'පැමිණ නැත',
+    excused: 'අවසර ලත්',
+    unmarked: 'ලකුණු කර නැත',
+  },
+};
+
+/** A cell is empty where the child was not on the roster, and so is a percentage of nothing. */
+export function writeRegisterWorkbook(
+  { course, sessions, rows }: CourseRegister,
+  language: Language,
+): Promise<Buffer> {
+  const words = WORDS[language];
+  const headings = [
+    words.student,
+    '%',
+    ...MARKS.map((mark) => words[mark]),
+    ...sessions.map(({ startsAt }) => `${dayOf(startsAt)} ${timeOf(startsAt)}`),
+  ];
+  const body = rows.map(({ student, percentage, counts, cells }) => [
+    student.publicCode,
+    percentage,
+    ...MARKS.map((mark) => counts[mark]),
+    ...cells.map((cell) => cell && words[cell]),
+  ]);
+  return writeWorkbook([
+    { name: words.sheet, rows: [[course.title], headings, ...body], headingRow: 2 },
+  ]);
+}
