@@ -78,15 +78,24 @@ export async function readSession(ctx: Context, id: string): Promise<Session> {
   return found(session);
 }
 
+export function checkTimes({ startsAt, endsAt }: { startsAt: number; endsAt: number }): void {
+  if (endsAt <= startsAt) throw problems.ends_before_start({ fields: ['endsAt'] });
+}
+
+export async function checkTrainer(tx: Context, hubId: string, trainerId: string): Promise<void> {
+  const staff = await listStaff(tx, hubId);
+  if (!staff.some((member) => member.id === trainerId)) {
+    throw problems.not_staff({ fields: ['trainerId'] });
+  }
+}
+
+/** Notifies nobody, so that a whole term can be laid out at once. */
 export function createSession(ctx: Context, hubId: string, fields: NewSession): Promise<Session> {
   return writeInHub(ctx, hubId, async (tx) => {
     const startsAt = Date.parse(fields.startsAt);
     const endsAt = Date.parse(fields.endsAt);
-    if (endsAt <= startsAt) throw problems.ends_before_start({ fields: ['endsAt'] });
-    const staff = await listStaff(tx, hubId);
-    if (!staff.some((member) => member.id === fields.trainerId)) {
-      throw problems.not_staff({ fields: ['trainerId'] });
-    }
+    checkTimes({ startsAt, endsAt });
+    await checkTrainer(tx, hubId, fields.trainerId);
     const id = uuid();
     await tx.db
       .insertInto('sessions')

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { id, instant } from '../fields';
+import { day, id, instant } from '../fields';
+import { DAY_MS, instantOn } from '../time';
 
 export const sessionSchema = z.object({
   id,
@@ -26,11 +27,31 @@ export const sessionSummarySchema = sessionSchema.omit({
 });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
+const plausibleInstant = instant.refine((value) => day.safeParse(value.slice(0, 10)).success);
+
 export const newSessionSchema = z.object({
   courseId: id,
   trainerId: id,
-  startsAt: instant,
-  endsAt: instant,
+  startsAt: plausibleInstant,
+  endsAt: plausibleInstant,
   isSpecial: z.boolean().default(false),
 });
 export type NewSession = z.output<typeof newSessionSchema>;
+
+/** `completed` cannot be set: a session is completed once it has ended and has marks. */
+export const sessionChangeSchema = newSessionSchema
+  .pick({ trainerId: true, startsAt: true, endsAt: true })
+  .extend({ status: sessionSchema.shape.status.exclude(['completed']) })
+  .partial();
+export type SessionChange = z.output<typeof sessionChangeSchema>;
+
+export const MAX_LISTED_DAYS = 92;
+
+/** One course's sessions, or those of all the caller's hubs on the days `from` to `to`. */
+export const sessionQuerySchema = z.union([
+  z.object({ courseId: id }),
+  z.object({ from: day, to: day }).refine(({ from, to }) => {
+    const span = instantOn(to) - instantOn(from);
+    return span >= 0 && span < MAX_LISTED_DAYS * DAY_MS;
+  }),
+]);

@@ -18,6 +18,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .on('coverRequests')
     .columns(['hubId', 'status'])
     .execute();
+  await db.schema
+    .createIndex('coverRequests_sessionId')
+    .on('coverRequests')
+    .columns(['sessionId'])
+    .execute();
 
   await db.schema
     .createTable('announcements')
