@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, dayOf, HOUR_MS, toIso } from '@makerspace/domain/time';
 
 import { createHub } from '../../src/hubs/queries';
+import { recordConsent } from '../../src/privacy/consents';
 import type { Account, TestServer } from './server';
 
 let phonesUsed = 0;
@@ -41,8 +42,15 @@ export async function seedHub(server: TestServer, { studentCount = 3 } = {}) {
   const course = await addCourse();
 
   /** Pass `courseId: null` for a child who is not enrolled. */
-  async function addStudent({ guardianPhones = [newPhone()], courseId = course.id, ...rest } = {}) {
+  async function addStudent({
+    guardianPhones = [newPhone()],
+    courseId = course.id,
+    consented = true,
+    ...rest
+  } = {}) {
     const student = await coordinator.ok('POST', '/students', { hubId: hub.id, guardianPhones });
+    const onPaper = { purpose: 'taking_part', method: 'paper', granted: true } as const;
+    if (consented) await recordConsent(server.ctx, coordinator.id, student, onPaper);
     if (courseId) {
       await coordinator.ok('POST', '/enrollments', { studentId: student.id, courseId, ...rest });
     }

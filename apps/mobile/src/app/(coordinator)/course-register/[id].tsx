@@ -1,0 +1,46 @@
+import { MARKS } from '@makerspace/domain/attendance/marks';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RegisterGrid } from '@/components/reports/RegisterGrid';
+import { MarkBadge } from '@/components/ui/MarkBadge';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useCourseRegister } from '@/hooks/useAttendanceReports';
+
+export default function CourseRegisterScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useTranslation();
+  const query = useCourseRegister(id);
+
+  return (
+    <Screen title={t('reports.grid.title')} subtitle={query.data?.course.title}>
+      <QueryView
+        query={query}
+        isEmpty={({ rows, sessions }) => rows.length === 0 || sessions.length === 0}
+        empty={{
+          icon: 'grid-outline',
+          title: t('reports.grid.none'),
+          message: t('reports.grid.noneHint'),
+        }}
+      >
+        {(register) => (
+          <>
+            <Inline gap="xs">
+              {MARKS.map((mark) => (
+                <MarkBadge key={mark} mark={mark} />
+              ))}
+            </Inline>
+            <RegisterGrid {...register} />
+            <Text variant="caption" muted>
+              {t('reports.grid.hint')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { HeldDecision, HeldSession } from '@makerspace/domain/attendance/report-schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Inline, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useDecideHeld } from '@/hooks/useAttendanceReports';
+import { useFormat } from '@/hooks/useFormat';
+import { errorText } from '@/lib/error-text';
+import { confirm } from '@/store/confirm.store';
+import { toast } from '@/store/toast.store';
+
+import { HeldItem } from './HeldItem';
+
+type Decision = HeldDecision['decision'];
+
+export function HeldSessionCard({ session, held }: HeldSession): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { mutateAsync, isPending } = useDecideHeld(session.hubId);
+
+  const decide = (itemIds: string[], decision: Decision): Promise<void> =>
+    mutateAsync({ itemIds, decision }).then(
+      () => toast.success(t(`attendance.history.${decision}`)),
+      (error: unknown) => toast.error(errorText(error)),
+    );
+
+  async function decideAll(decision: Decision): Promise<void> {
+    const confirmed = await confirm({
+      title: t(`reports.held.${decision}.question`, { total: held.length }),
+      confirmLabel: t(`reports.held.${decision}.all`),
+      destructive: decision === 'declined',
+    });
+    if (confirmed)
+      await decide(
+        held.map((item) => item.id),
+        decision,
+      );
+  }
+
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="strong" heading={2}>
+          {session.courseTitle}
+        </Text>
+        <Text variant="caption" muted>
+          {format.dateTimeRange(session.startsAt, session.endsAt)}
+        </Text>
+      </Stack>
+      {held.length > 1 && (
+        <Inline>
+          <Button
+            grow
+            variant="outline"
+            label={t('reports.held.declined.all')}
+            disabled={isPending}
+            onPress={() => decideAll('declined')}
+          />
+          <Button
+            grow
+            label={t('reports.held.accepted.all')}
+            disabled={isPending}
+            onPress={() => decideAll('accepted')}
+          />
+        </Inline>
+      )}
+      {held.map((item) => (
+        <HeldItem
+          key={item.id}
+          item={item}
+          disabled={isPending}
+          onDecide={(decision) => decide([item.id], decision)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,163 @@
+import { MARKS } from '@makerspace/domain/attendance/marks';
+import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
+import { dayOf } from '@makerspace/domain/time';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { MARK_LOOK } from '@/components/ui/MarkBadge';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { colors, tones } from '@/theme/colors';
+import { radius, space, TARGET } from '@/theme/layout';
+
+type GridRow = CourseRegister['rows'][number];
+
+const ROWS_PER_PAGE = 40;
+/** The fixed and the scrolling half must line up, so text in the grid grows only this much. */
+const GROWTH = 1.15;
+
+function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
+  const { t } = useTranslation();
+  const share = percentage === null ? '–' : `${percentage}%`;
+  const spoken = MARKS.map((mark) => `${t(`common.marks.${mark}`)} ${counts[mark]}`);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[student.publicCode, share, ...spoken].join(', ')}
+      style={[styles.row, styles.student]}
+    >
+      <Avatar avatarKey={student.avatarKey} size={28} />
+      <View style={styles.facts}>
+        <View style={styles.line}>
+          <Text variant="badge" growth={GROWTH}>
+            {student.publicCode}
+          </Text>
+          <Text variant="badge" growth={GROWTH} color={colors.primary}>
+            {share}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          {MARKS.map((mark) => (
+            <View key={mark} style={styles.count}>
+              <Icon
+                name={MARK_LOOK[mark].icon}
+                size={12}
+                color={tones[MARK_LOOK[mark].tone].text}
+              />
+              <Text variant="caption" growth={GROWTH} muted>
+                {counts[mark]}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function MarkCell({
+  cell,
+  about,
+}: {
+  cell: GridRow['cells'][number];
+  about: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (cell === null) return <View style={styles.row} />;
+  const look = cell === 'unmarked' ? undefined : MARK_LOOK[cell];
+  const label = `${about}: ${t(`common.marks.${cell === 'unmarked' ? 'none' : cell}`)}`;
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.row, styles.cell]}>
+      <View style={[styles.tile, look ? { backgroundColor: tones[look.tone].fill } : styles.blank]}>
+        {look && <Icon name={look.icon} size={18} color={tones[look.tone].text} />}
+      </View>
+    </View>
+  );
+}
+
+/** Students stay in view while the sessions, the latest first, scroll sideways. */
+export function RegisterGrid({ sessions, rows }: CourseRegister): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [limit, setLimit] = useState(ROWS_PER_PAGE);
+  const shown = rows.slice(0, limit);
+
+  const columns = sessions.map(({ id, startsAt }, index) => {
+    const day = format.day(dayOf(startsAt), 'short');
+    return (
+      <View key={id} style={styles.column}>
+        <Tappable role="link" style={styles.heading} onPress={() => router.push(`/session/${id}`)}>
+          <Text variant="badge" growth={GROWTH} color={colors.primary} center>
+            {day}
+          </Text>
+        </Tappable>
+        {shown.map(({ student, cells }) => (
+          <MarkCell
+            key={student.id}
+            cell={cells[index] ?? null}
+            about={`${student.publicCode}, ${day}`}
+          />
+        ))}
+      </View>
+    );
+  });
+
+  return (
+    <>
+      <Card flush style={styles.grid}>
+        <View style={styles.students}>
+          <View style={styles.heading}>
+            <Text variant="badge" growth={GROWTH} muted>
+              {t('attendance.session.students', { count: rows.length })}
+            </Text>
+          </View>
+          {shown.map((row) => (
+            <StudentCell key={row.student.id} {...row} />
+          ))}
+        </View>
+        <ScrollView horizontal>{columns.reverse()}</ScrollView>
+      </Card>
+      {rows.length > limit && (
+        <Button
+          variant="ghost"
+          label={t('common.showMore')}
+          onPress={() => setLimit(limit + ROWS_PER_PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', overflow: 'hidden' },
+  students: { borderRightWidth: 1, borderColor: colors.border },
+  column: { minWidth: TARGET },
+  heading: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+  row: { minHeight: 56, borderTopWidth: 1, borderColor: colors.border },
+  student: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  facts: { flexGrow: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  count: { flexDirection: 'row', alignItems: 'center' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: 32,
+    height: 32,
+    borderRadius: radius.small,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  blank: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+});
