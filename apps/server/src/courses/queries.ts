@@ -1,46 +1,128 @@
-import type { Course, Enrollment, NewCourse } from '@makerspace/domain/courses/schemas';
-import { type Day, hasEnded } from '@makerspace/domain/time';
+import type {
+  Course,
+  CourseChange,
+  CourseRecord,
+  Enrollment,
+  NewCourse,
+} from '@makerspace/domain/courses/schemas';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import { type Day, dayOf } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../context';
-import type { StudentRow } from '../db/tables/people';
-import type { EnrollmentRow } from '../db/tables/timetable';
+import { anyOf } from '../db/bulk';
+import { found } from '../policy';
+import { listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
+import { enrollAll, toEnrollment } from './enrollments';
 import { problems } from './problems';
+import { addWeeklySessions } from './weekly';
 
-export function createCourse(ctx: Context, fields: NewCourse): Promise<Course> {
-  return writeInHub(ctx, fields.hubId, (tx) =>
-    tx.db
-      .insertInto('courses')
-      .values({ ...fields, id: uuid() })
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+/** The course, its weekly sessions and its enrolments are all made, or none is. */
+export function createCourse(
+  ctx: Context,
+  { weekly, studentIds, ...fields }: NewCourse,
+): Promise<Course> {
+  return writeInHub(ctx, fields.hubId, async (tx) => {
+    const course = { ...fields, id: uuid() };
+    await tx.db.insertInto('courses').values(course).execute();
+    if (weekly) await addWeeklySessions(tx, course, weekly);
+    if (studentIds) await enrollAll(tx, course, studentIds);
+    return course;
+  });
 }
 
-export function toEnrollment(row: EnrollmentRow, course: Course, now: number): Enrollment {
-  if (row.endDate !== null) return { ...row, status: 'withdrawn' };
-  return { ...row, status: hasEnded(course, now) ? 'completed' : 'active' };
-}
-
-/** Enrolling a student who is enrolled already changes nothing. */
 export async function enroll(
   ctx: Context,
-  student: Pick<StudentRow, 'id' | 'hubId'>,
+  student: { id: string },
   course: Course,
-  startDate: Day = course.startDate,
+  startDate?: Day,
 ): Promise<Enrollment> {
-  if (student.hubId !== course.hubId) throw problems.different_hub();
-  return writeInHub(ctx, course.hubId, async (tx) => {
-    const key = { studentId: student.id, courseId: course.id };
-    const open = await tx.db
-      .selectFrom('enrollments')
+  const [enrollment] = await enrollAll(ctx, course, [student.id], startDate);
+  return found(enrollment);
+}
+
+function sessionsOf(ctx: Context, courseId: string): Promise<SessionSummary[]> {
+  return listSessionSummaries(ctx, (eb) => eb('sessions.courseId', '=', courseId));
+}
+
+export async function readCourseRecord(ctx: Context, course: Course): Promise<CourseRecord> {
+  const rows = await ctx.db
+    .selectFrom('enrollments')
+    .innerJoin('students', 'students.id', 'enrollments.studentId')
+    .selectAll('enrollments')
+    .select(['publicCode', 'avatarKey'])
+    .where('courseId', '=', course.id)
+    .orderBy('publicCode')
+    .orderBy('startDate')
+    .execute();
+  return {
+    ...course,
+    enrollments: rows.map((row) => toEnrollment(row, course, ctx.now())),
+    sessions: await sessionsOf(ctx, course.id),
+  };
+}
+
+/** Sessions that new dates would strand still count towards certificates, so they cannot stay. */
+async function cancelStranded(
+  tx: Context,
+  before: Course,
+  after: Course,
+  isAgreed: boolean,
+): Promise<void> {
+  const covers = (course: Course, { startsAt }: SessionSummary): boolean =>
+    course.startDate <= dayOf(startsAt) && dayOf(startsAt) <= course.endDate;
+  const stranded = (await sessionsOf(tx, before.id)).filter(
+    (it) => !it.isSpecial && it.status !== 'cancelled' && covers(before, it) && !covers(after, it),
+  );
+  if (stranded.length === 0) return;
+  if (stranded.some(({ status }) => status === 'completed')) throw problems.marked_outside_course();
+  if (!isAgreed) throw problems.sessions_outside_course({ count: stranded.length });
+  await tx.db
+    .updateTable('sessions')
+    .set({ status: 'cancelled', updatedAt: tx.now() })
+    .where(
+      'id',
+      'in',
+      anyOf(
+        tx.db,
+        stranded.map(({ id }) => id),
+      ),
+    )
+    .execute();
+}
+
+export function changeCourse(
+  ctx: Context,
+  { id, hubId }: Course,
+  { cancelOutside = false, ...change }: CourseChange,
+): Promise<Course> {
+  return writeInHub(ctx, hubId, async (tx) => {
+    const before = await tx.db
+      .selectFrom('courses')
       .selectAll()
-      .where((eb) => eb.and(key))
-      .where('endDate', 'is', null)
-      .executeTakeFirst();
-    const row = open ?? { ...key, id: uuid(), startDate, endDate: null };
-    if (!open) await tx.db.insertInto('enrollments').values(row).execute();
-    return toEnrollment(row, course, tx.now());
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const after = { ...before, ...change };
+    if (after.endDate < after.startDate) {
+      throw problems.last_day_before_first({ fields: ['endDate'] });
+    }
+    await cancelStranded(tx, before, after, cancelOutside);
+
+    const { title, startDate, endDate, certThresholdPct } = after;
+    await tx.db
+      .updateTable('courses')
+      .set({ title, startDate, endDate, certThresholdPct })
+      .where('id', '=', id)
+      .execute();
+    // Whoever was enrolled from the first day still is, when that day moves earlier.
+    if (startDate < before.startDate) {
+      await tx.db
+        .updateTable('enrollments')
+        .set({ startDate })
+        .where((eb) => eb.and({ courseId: id, startDate: before.startDate }))
+        .execute();
+    }
+    return after;
   });
 }

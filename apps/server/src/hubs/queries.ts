@@ -1,4 +1,10 @@
-import type { Hub, NewHub, NewStaff, StaffMember } from '@makerspace/domain/hubs/schemas';
+import type {
+  Hub,
+  HubSettings,
+  NewHub,
+  NewStaff,
+  StaffMember,
+} from '@makerspace/domain/hubs/schemas';
 import { v4 as uuid } from 'uuid';
 
 import { audit } from '../audit';
@@ -18,6 +24,20 @@ export function createHub(ctx: Context, { coordinator, ...fields }: NewHub): Pro
     await tx.db.insertInto('hubs').values(hub).execute();
     await addStaff(tx, null, hub.id, { phone: coordinator, role: 'coordinator' });
     return toHub(hub);
+  });
+}
+
+export function changeSettings(
+  ctx: Context,
+  actorId: string,
+  hub: HubRow,
+  settings: HubSettings,
+): Promise<Hub> {
+  return writeInHub(ctx, hub.id, async (tx) => {
+    const change = { trainersSeeFeedback: Number(settings.trainersSeeFeedback) };
+    await tx.db.updateTable('hubs').set(change).where('id', '=', hub.id).execute();
+    await audit(tx, { action: 'hub_settings_changed', actorId, hubId: hub.id, details: settings });
+    return toHub({ ...hub, ...change });
   });
 }
 

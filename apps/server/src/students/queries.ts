@@ -1,16 +1,17 @@
 import { randomInt } from 'node:crypto';
 
 import { AVATAR_KEYS } from '@makerspace/domain/avatars/keys';
-import type { NewStudent, Student } from '@makerspace/domain/students/schemas';
+import type { NewStudent, Student, StudentRecord } from '@makerspace/domain/students/schemas';
 import { v4 as uuid } from 'uuid';
 
-import { audit } from '../audit';
-import { ensureUser } from '../auth/users';
 import type { Context } from '../context';
-import { anyOf, groupBy } from '../db/bulk';
-import { announceAccessChange } from '../notify';
-import { type Actor, childIds, staffHubIds } from '../policy';
+import { toEnrollment } from '../courses/enrollments';
+import { anyOf, chunks, groupBy } from '../db/bulk';
+import type { StudentRow } from '../db/tables/people';
+import { guardianIdsOf } from '../notify';
+import { type Actor, childIds, found, staffHubIds } from '../policy';
 import { writeInHub } from '../write';
+import { linkGuardians } from './guardians';
 
 /** No 0, 1, I, L, O or U, which are misread on a card. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -23,39 +24,65 @@ function randomPublicCode(): string {
   return `DS-${characters.join('')}`;
 }
 
+/** Gives each a student ID and an avatar. Avatars are dealt in turn, so that classmates' differ. */
+export async function insertStudents(
+  tx: Context,
+  hubId: string,
+  students: Pick<StudentRow, 'id' | 'rosterKey'>[],
+): Promise<StudentRow[]> {
+  const offset = randomInt(AVATAR_KEYS.length);
+  let waiting = students.map((student, index) => ({
+    ...student,
+    hubId,
+    avatarKey: AVATAR_KEYS[(offset + index) % AVATAR_KEYS.length] ?? AVATAR_KEYS[0],
+    createdAt: tx.now(),
+  }));
+
+  const inserted = new Map<string, StudentRow>();
+  // Whoever draws an ID that is taken draws again.
+  while (waiting.length > 0) {
+    for (const some of chunks(waiting, 500)) {
+      const rows = await tx.db
+        .insertInto('students')
+        .values(some.map((student) => ({ ...student, publicCode: randomPublicCode() })))
+        .onConflict((conflict) => conflict.column('publicCode').doNothing())
+        .returningAll()
+        .execute();
+      for (const row of rows) inserted.set(row.id, row);
+    }
+    waiting = waiting.filter(({ id }) => !inserted.has(id));
+  }
+  return [...inserted.values()];
+}
+
 export function createStudent(
   ctx: Context,
   actorId: string | null,
   { hubId, guardianPhones }: NewStudent,
 ): Promise<Student> {
   return writeInHub(ctx, hubId, async (tx) => {
-    const avatarKey = AVATAR_KEYS[randomInt(AVATAR_KEYS.length)] ?? AVATAR_KEYS[0];
-    let student;
-    while (!student) {
-      student = await tx.db
-        .insertInto('students')
-        .values({
-          id: uuid(),
-          hubId,
-          avatarKey,
-          publicCode: randomPublicCode(),
-          createdAt: tx.now(),
-        })
-        .onConflict((conflict) => conflict.column('publicCode').doNothing())
-        .returningAll()
-        .executeTakeFirst();
-    }
-    const guardianIds = [];
-    for (const phone of new Set(guardianPhones)) {
-      const userId = await ensureUser(tx, phone);
-      await tx.db.insertInto('guardianships').values({ studentId: student.id, userId }).execute();
-      const link = { action: 'guardian_linked', subjectId: student.id, details: { userId } };
-      await audit(tx, { ...link, actorId, hubId });
-      guardianIds.push(userId);
-    }
-    announceAccessChange(tx, guardianIds);
-    return { ...student, guardianIds };
+    const studentId = uuid();
+    const [student] = await insertStudents(tx, hubId, [{ id: studentId, rosterKey: null }]);
+    const links = [...new Set(guardianPhones)].map((phone) => ({ studentId, phone }));
+    const { rosterKey, ...shown } = found(student);
+    return { ...shown, guardianIds: await linkGuardians(tx, actorId, hubId, links) };
   });
+}
+
+export async function readStudentRecord(ctx: Context, student: StudentRow): Promise<StudentRecord> {
+  const rows = await ctx.db
+    .selectFrom('enrollments')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .selectAll('enrollments')
+    .select(['title as courseTitle', 'courses.endDate as courseEnd'])
+    .where('studentId', '=', student.id)
+    .orderBy('enrollments.startDate', 'desc')
+    .execute();
+  return {
+    ...student,
+    guardianIds: await guardianIdsOf(ctx, [student.id]),
+    enrollments: rows.map((row) => toEnrollment(row, { endDate: row.courseEnd }, ctx.now())),
+  };
 }
 
 /** The caller's children, and the students of the caller's hubs. */

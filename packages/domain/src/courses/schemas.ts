@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { day, id, line } from '../fields';
+import { sessionSummarySchema } from '../sessions/schemas';
 
 export const courseSchema = z.object({
   id,
@@ -12,14 +13,45 @@ export const courseSchema = z.object({
 });
 export type Course = z.infer<typeof courseSchema>;
 
-export const newCourseSchema = courseSchema
-  .omit({ id: true })
-  .extend({ certThresholdPct: courseSchema.shape.certThresholdPct.default(75) })
+const clockTime = z.iso.time({ precision: -1 });
+const studentIds = z.array(id).max(1_000);
+
+/** Sessions at one time of day in Colombo. Weekday 0 is Monday. */
+export const weeklySchema = z
+  .object({
+    weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+    startTime: clockTime,
+    endTime: clockTime,
+    trainerId: id,
+    /** By default, the course's first day. */
+    from: day.optional(),
+  })
+  .refine((weekly) => weekly.startTime < weekly.endTime, {
+    path: ['endTime'],
+    message: 'A session must end after it starts',
+  });
+export type Weekly = z.output<typeof weeklySchema>;
+
+const courseFields = courseSchema.omit({ id: true, hubId: true });
+
+export const newCourseSchema = courseFields
+  .extend({
+    hubId: id,
+    certThresholdPct: courseSchema.shape.certThresholdPct.default(75),
+    weekly: weeklySchema.optional(),
+    studentIds: studentIds.optional(),
+  })
   .refine((course) => course.startDate <= course.endDate, {
     path: ['endDate'],
     message: 'The last day is before the first',
   });
 export type NewCourse = z.output<typeof newCourseSchema>;
+
+export const courseChangeSchema = courseFields.partial().extend({
+  /** Agrees to cancel the sessions that the new dates leave outside the course. */
+  cancelOutside: z.boolean().optional(),
+});
+export type CourseChange = z.output<typeof courseChangeSchema>;
 
 export const enrollmentSchema = z.object({
   id,
@@ -38,3 +70,21 @@ export const newEnrollmentSchema = z.object({
   startDate: day.optional(),
 });
 export type NewEnrollment = z.output<typeof newEnrollmentSchema>;
+
+export const newEnrollmentsSchema = z.object({
+  studentIds: studentIds.min(1),
+  startDate: day.optional(),
+});
+export type NewEnrollments = z.output<typeof newEnrollmentsSchema>;
+
+/** An `endDate` withdraws the student, and null undoes that. */
+export const enrollmentChangeSchema = enrollmentSchema
+  .pick({ startDate: true, endDate: true })
+  .partial();
+export type EnrollmentChange = z.output<typeof enrollmentChangeSchema>;
+
+export const courseRecordSchema = courseSchema.extend({
+  enrollments: z.array(enrollmentSchema.extend({ publicCode: z.string(), avatarKey: z.string() })),
+  sessions: z.array(sessionSummarySchema),
+});
+export type CourseRecord = z.infer<typeof courseRecordSchema>;

@@ -24,3 +24,14 @@ export const staffMemberSchema = z.object({
   roles: z.array(z.enum(STAFF_ROLES)),
 });
 export type StaffMember = z.infer<typeof staffMemberSchema>;
+
+export const staffDutySchema = staffMemberSchema.extend({ upcomingSessions: z.int() });
+export type StaffDuty = z.infer<typeof staffDutySchema>;
+
+export const staffRoleParamsSchema = z.object({ id, userId: id, role: z.enum(STAFF_ROLES) });
+
+/** `successorId` takes over the upcoming sessions of someone who is leaving the hub. */
+export const staffRemovalSchema = z.object({ successorId: id.optional() });
+
+export const hubSettingsSchema = hubSchema.pick({ trainersSeeFeedback: true });
+export type HubSettings = z.infer<typeof hubSettingsSchema>;

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import { enrollmentSchema } from '../courses/schemas';
 import { id, phone } from '../fields';
+import { MAX_GUARDIANS } from './limits';
 
 /** All that any screen shows of a child. */
 export const studentBadgeSchema = z.object({ id, publicCode: z.string(), avatarKey: z.string() });
@@ -9,5 +11,23 @@ export type StudentBadge = z.infer<typeof studentBadgeSchema>;
 export const studentSchema = studentBadgeSchema.extend({ hubId: id, guardianIds: z.array(id) });
 export type Student = z.infer<typeof studentSchema>;
 
-export const newStudentSchema = z.object({ hubId: id, guardianPhones: z.array(phone).max(6) });
+export const newStudentSchema = z.object({
+  hubId: id,
+  guardianPhones: z.array(phone).max(MAX_GUARDIANS),
+});
 export type NewStudent = z.output<typeof newStudentSchema>;
+
+export const guardianSchema = z.object({ id, phone: z.string().nullable() });
+export type Guardian = z.infer<typeof guardianSchema>;
+
+export const newGuardianSchema = z.object({ phone });
+export const guardianParamsSchema = z.object({ id, userId: id });
+
+export const studentRecordSchema = studentSchema.extend({
+  enrollments: z.array(enrollmentSchema.extend({ courseTitle: z.string() })),
+});
+export type StudentRecord = z.infer<typeof studentRecordSchema>;
+
+/** With neither, every student of the hub gets a card. */
+export const idCardsQuerySchema = z.object({ courseId: id.optional(), studentId: id.optional() });
+export type IdCardsQuery = z.output<typeof idCardsQuerySchema>;

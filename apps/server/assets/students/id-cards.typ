@@ -1,0 +1,44 @@
+// Ten cards of a bank card's size on each A4 page. Every value arrives as a JSON string and is
+// only ever set as text, never evaluated.
+#let data = json(bytes(sys.inputs.data))
+#let (teal, ink, muted) = data.colours.map(rgb)
+#let (width, height) = (85.6mm, 54mm)
+
+#set document(title: data.documentTitle, date: auto)
+#set text(font: data.fonts, fallback: false, fill: ink, lang: "en", hyphenate: false)
+#set par(leading: 0.6em, spacing: 0pt)
+#set page(paper: "a4", margin: (x: 19.4mm, y: 13.4mm))
+
+#let hub = context {
+  let body = text(fill: white, weight: "bold", data.hub.map(pieces => pieces.join(box())).join())
+  let size = 10pt
+  while size > 2pt and measure(text(size: size, body), width: 66mm).height > 9mm {
+    size *= 0.9
+  }
+  text(size: size, body)
+}
+#let band = block(width: 100%, height: 13mm, fill: teal, inset: (x: 4mm), clip: true, grid(
+  columns: (11mm, 66mm), rows: 13mm, align: horizon,
+  pdf.artifact(image("/logo.svg", width: 9.5mm)), hub,
+))
+#let caption = text(size: 7.5pt, fill: muted, {
+  ("si", "ta", "en").map(lang => text(lang: lang, data.caption.at(lang))).join(linebreak())
+})
+
+#let card(student) = block(width: width, height: height, {
+  band
+  block(inset: (x: 4mm), grid(
+    columns: (31mm, 1fr), rows: height - 13mm, align: horizon,
+    box(radius: 50%, clip: true, image("/" + student.avatar + ".svg", width: 27mm, alt: student.alt)),
+    {
+      block(below: 4mm, box(width: 60mm, text(size: 22pt, weight: "bold", student.code)))
+      caption
+    },
+  ))
+})
+
+#grid(
+  columns: (width, width),
+  stroke: (paint: luma(150), thickness: 0.2mm, dash: "dashed"),
+  ..data.students.map(student => grid.cell(breakable: false, card(student))),
+)

@@ -1,0 +1,42 @@
+import type { Course, Weekly } from '@makerspace/domain/courses/schemas';
+import { MAX_WEEKLY_SESSIONS, weeklyDays } from '@makerspace/domain/courses/weekly';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import { instantOn, toIso } from '@makerspace/domain/time';
+
+import type { Context } from '../context';
+import { createSession, listSessionSummaries } from '../sessions/queries';
+import { writeInHub } from '../write';
+import { problems } from './problems';
+
+/** Adds the sessions that the course does not have yet, so a repeated request adds none. */
+export function addWeeklySessions(
+  ctx: Context,
+  course: Course,
+  { weekdays, startTime, endTime, trainerId, from = course.startDate }: Weekly,
+): Promise<SessionSummary[]> {
+  return writeInHub(ctx, course.hubId, async (tx) => {
+    const days = weeklyDays(
+      from < course.startDate ? course.startDate : from,
+      course.endDate,
+      weekdays,
+    );
+    if (days.length === 0) throw problems.no_weekly_sessions();
+    if (days.length > MAX_WEEKLY_SESSIONS) throw problems.too_many_sessions();
+
+    const existing = await listSessionSummaries(tx, (eb) =>
+      eb('sessions.courseId', '=', course.id),
+    );
+    const taken = new Set(
+      existing.filter(({ status }) => status !== 'cancelled').map(({ startsAt }) => startsAt),
+    );
+    const added = [];
+    for (const day of days) {
+      const startsAt = toIso(instantOn(day, startTime));
+      if (taken.has(startsAt)) continue;
+      const endsAt = toIso(instantOn(day, endTime));
+      const fields = { courseId: course.id, trainerId, startsAt, endsAt, isSpecial: false };
+      added.push(await createSession(tx, course.hubId, fields));
+    }
+    return added;
+  });
+}

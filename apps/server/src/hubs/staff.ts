@@ -1,0 +1,68 @@
+import type { StaffDuty } from '@makerspace/domain/hubs/schemas';
+import type { StaffRole } from '@makerspace/domain/people';
+
+import { audit } from '../audit';
+import type { Context } from '../context';
+import { announceAccessChange } from '../notify';
+import { found } from '../policy';
+import { writeInHub } from '../write';
+import { problems } from './problems';
+import { listStaff } from './queries';
+
+export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty[]> {
+  const counts = await ctx.db
+    .selectFrom('sessions')
+    .select((eb) => ['trainerId', eb.fn.countAll<number>().as('count')])
+    .where('hubId', '=', hubId)
+    .where('startsAt', '>', ctx.now())
+    .where('status', '!=', 'cancelled')
+    .groupBy('trainerId')
+    .execute();
+  return (await listStaff(ctx, hubId)).map((member) => ({
+    ...member,
+    upcomingSessions: counts.find(({ trainerId }) => trainerId === member.id)?.count ?? 0,
+  }));
+}
+
+async function handOver(tx: Context, hubId: string, fromId: string, toId: string): Promise<void> {
+  const staff = await listStaff(tx, hubId);
+  if (!staff.some(({ id }) => id === toId)) throw problems.successor_not_staff();
+  await tx.db
+    .updateTable('sessions')
+    .set({ trainerId: toId, updatedAt: tx.now() })
+    .where('hubId', '=', hubId)
+    .where('startsAt', '>', tx.now())
+    .where('trainerId', '=', fromId)
+    .execute();
+  await tx.db
+    .updateTable('coverRequests')
+    .set({ status: 'withdrawn' })
+    .where((eb) => eb.and({ hubId, status: 'open', requestedBy: fromId }))
+    .execute();
+}
+
+/** The hub's lock makes two coordinators who remove each other take turns, so one remains. */
+export function removeStaff(
+  ctx: Context,
+  actorId: string | null,
+  hubId: string,
+  userId: string,
+  role: StaffRole,
+  successorId?: string,
+): Promise<void> {
+  return writeInHub(ctx, hubId, async (tx) => {
+    const holders = (await listStaff(tx, hubId)).filter(({ roles }) => roles.includes(role));
+    found(holders.find(({ id }) => id === userId));
+    if (role === 'coordinator' && holders.length === 1) throw problems.last_coordinator();
+
+    await tx.db
+      .updateTable('staffRoles')
+      .set({ removedAt: tx.now() })
+      .where((eb) => eb.and({ userId, hubId, role }))
+      .execute();
+    if (successorId) await handOver(tx, hubId, userId, successorId);
+    const removal = { action: 'staff_removed', subjectId: userId, details: { role } };
+    await audit(tx, { ...removal, actorId, hubId });
+    announceAccessChange(tx, [userId]);
+  });
+}

@@ -1,0 +1,108 @@
+import { MAX_GUARDIANS } from '@makerspace/domain/students/limits';
+import type { Guardian } from '@makerspace/domain/students/schemas';
+import { v4 as uuid } from 'uuid';
+
+import { audit, auditAll } from '../audit';
+import type { Context } from '../context';
+import { chunks, insertAll } from '../db/bulk';
+import type { StudentRow } from '../db/tables/people';
+import { announceAccessChange } from '../notify';
+import { found } from '../policy';
+import { writeInHub } from '../write';
+import { problems } from './problems';
+
+type Child = Pick<StudentRow, 'id' | 'hubId'>;
+
+/** Account ids by number. Sorted, so that two hubs' imports lock shared families in one order. */
+async function ensureUsers(tx: Context, phones: string[]): Promise<Map<string | null, string>> {
+  const ids = new Map<string | null, string>();
+  for (const some of chunks([...new Set(phones)].sort(), 500)) {
+    const users = await tx.db
+      .insertInto('users')
+      .values(some.map((phone) => ({ id: uuid(), phone, language: 'en', createdAt: tx.now() })))
+      .onConflict((conflict) =>
+        conflict.column('phone').doUpdateSet((eb) => ({ phone: eb.ref('excluded.phone') })),
+      )
+      .returning(['id', 'phone'])
+      .execute();
+    for (const { id, phone } of users) ids.set(phone, id);
+  }
+  return ids;
+}
+
+/** Makes links that do not exist yet, and returns each one's account. Call it in the hub's write. */
+export async function linkGuardians(
+  tx: Context,
+  actorId: string | null,
+  hubId: string,
+  links: { studentId: string; phone: string }[],
+): Promise<string[]> {
+  const ids = await ensureUsers(
+    tx,
+    links.map(({ phone }) => phone),
+  );
+  const rows = links.map(({ studentId, phone }) => ({ studentId, userId: found(ids.get(phone)) }));
+  await insertAll(tx.db, 'guardianships', rows);
+  const entry = { action: 'guardian_linked', actorId, hubId };
+  await auditAll(
+    tx,
+    rows.map(({ studentId, userId }) => ({ ...entry, subjectId: studentId, details: { userId } })),
+  );
+  announceAccessChange(tx, [...ids.values()]);
+  return rows.map(({ userId }) => userId);
+}
+
+export function listGuardians({ db }: Context, studentId: string): Promise<Guardian[]> {
+  return db
+    .selectFrom('guardianships')
+    .innerJoin('users', 'users.id', 'guardianships.userId')
+    .select(['users.id', 'phone'])
+    .where('studentId', '=', studentId)
+    .orderBy('phone')
+    .execute();
+}
+
+/** Linking a number that is linked already changes nothing. */
+export function linkGuardian(
+  ctx: Context,
+  actorId: string,
+  student: Child,
+  phone: string,
+): Promise<Guardian> {
+  return writeInHub(ctx, student.hubId, async (tx) => {
+    const guardians = await listGuardians(tx, student.id);
+    const linked = guardians.find((guardian) => guardian.phone === phone);
+    if (linked) return linked;
+    if (guardians.length >= MAX_GUARDIANS) throw problems.too_many_guardians();
+    const [id] = await linkGuardians(tx, actorId, student.hubId, [
+      { studentId: student.id, phone },
+    ]);
+    return { id: found(id), phone };
+  });
+}
+
+export function unlinkGuardian(
+  ctx: Context,
+  actorId: string | null,
+  { id: studentId, hubId }: Child,
+  userId: string,
+): Promise<void> {
+  return writeInHub(ctx, hubId, async (tx) => {
+    const link = { studentId, userId };
+    found(
+      await tx.db
+        .deleteFrom('guardianships')
+        .where((eb) => eb.and(link))
+        .returning('userId')
+        .executeTakeFirst(),
+    );
+    // The inbox would otherwise go on showing where the child is invited, and when.
+    await tx.db
+      .deleteFrom('notifications')
+      .where((eb) => eb.and(link))
+      .execute();
+    const entry = { action: 'guardian_unlinked', subjectId: studentId, details: { userId } };
+    await audit(tx, { ...entry, actorId, hubId });
+    announceAccessChange(tx, [userId]);
+  });
+}
