@@ -14,22 +14,22 @@ const ENVELOPE_BYTES = 16 * 1024;
 
 /** The content of the multipart field `file`. Its name and declared type are never looked at. */
 async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGenerator<Buffer> {
+  const tooLarge = (): Problem => fileProblems.file_too_large({ limitMb: limit / 2 ** 20 });
   if (!request.isMultipart()) throw fileProblems.file_missing();
-  if (Number(request.headers['content-length']) > limit + ENVELOPE_BYTES)
-    throw fileProblems.file_too_large();
+  if (Number(request.headers['content-length']) > limit + ENVELOPE_BYTES) throw tooLarge();
 
   try {
     const part = await request.file({ limits: { fileSize: limit + ENVELOPE_BYTES, fields: 8 } });
     if (part?.fieldname !== 'file') throw fileProblems.file_missing();
     // At its limit the parser goes quiet until the end of the request, however far off that is.
-    part.file.on('limit', () => part.file.destroy(fileProblems.file_too_large()));
+    part.file.on('limit', () => part.file.destroy(tooLarge()));
     let size = 0;
     for await (const chunk of part.file) {
       size += chunk.length;
       if (size > limit) break;
       yield chunk;
     }
-    if (size > limit || part.file.truncated) throw fileProblems.file_too_large();
+    if (size > limit || part.file.truncated) throw tooLarge();
     if (size === 0) throw fileProblems.file_empty();
   } catch (error) {
     // The rest is discarded, not cut off: a browser reads no reply until it has sent everything.

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { byId, id, listOf } from '@makerspace/domain/fields';
+import { byId, id } from '@makerspace/domain/fields';
 import { MAX_UPLOAD_BYTES, PICTURE_SIZES } from '@makerspace/domain/projects/limits';
 import {
   avatarChoiceSchema,
   newProjectSchema,
+  portfolioSchema,
   type Project,
   projectChangeSchema,
   projectSchema,
@@ -112,18 +113,25 @@ function fileRoutes(api: Api, ctx: Context): void {
   api.get(
     '/projects/:id/files/:fileId/:size',
     { schema: { params: byFile.extend({ size: z.enum(PICTURE_SIZES) }) } },
-    async ({ actor, params }, reply) =>
-      sendPicture(ctx, reply, await projectFor(ctx, actor, params.id, 'read'), params),
+    async ({ actor, params }, reply) => {
+      const project = await projectFor(ctx, actor, params.id, 'read');
+      // A picture never changes, and a browser's copy serves only the token that fetched it.
+      const cacheControl = 'private, max-age=604800, immutable';
+      return sendPicture(ctx, reply.header('vary', 'authorization'), project, params, {
+        cacheControl,
+      });
+    },
   );
 }
 
 function childRoutes(api: Api, ctx: Context): void {
   api.get(
     '/students/:id/projects',
-    { schema: { params: byId, response: { 200: listOf(projectSchema) } } },
+    { schema: { params: byId, response: { 200: portfolioSchema } } },
     async ({ actor, params }) => {
       const student = await studentFor(ctx, actor, params.id, 'read');
-      return { items: await listProjects(ctx, actor.userId, student) };
+      const consent = await publicConsentOf(ctx, student.id, actor.userId);
+      return { student, ...consent, items: await listProjects(ctx, actor.userId, student) };
     },
   );
 

@@ -70,4 +70,10 @@ export const publicConsentChoiceSchema = z.object({ granted: z.boolean() });
 export const publicConsentStateSchema = projectSchema.pick({ consent: true, ownConsent: true });
 export type PublicConsentState = z.infer<typeof publicConsentStateSchema>;
 
+export const portfolioSchema = publicConsentStateSchema.extend({
+  student: studentBadgeSchema,
+  items: z.array(projectSchema),
+});
+export type Portfolio = z.infer<typeof portfolioSchema>;
+
 export const avatarChoiceSchema = z.object({ avatarKey: z.enum(AVATAR_KEYS) });
