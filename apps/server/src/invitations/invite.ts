@@ -1,0 +1,59 @@
+import type { Invitation } from '@makerspace/domain/invitations/schemas';
+import { isOpen } from '@makerspace/domain/invitations/status';
+import { v4 as uuid } from 'uuid';
+
+import type { Context } from '../context';
+import { anyOf } from '../db/bulk';
+import { topics } from '../events/bus';
+import { problems as common } from '../http/problems';
+import { guardianIdsOf, notify } from '../notify';
+import { readSession } from '../sessions/queries';
+import { write } from '../write';
+import { problems } from './problems';
+import { listInvitations } from './queries';
+
+/**
+ * Invites all of the students or none, and tells their guardians. Inviting a child again changes
+ * nothing and tells nobody. Returns all of the session's invitations.
+ */
+export function invite(
+  ctx: Context,
+  sessionId: string,
+  studentIds: string[],
+): Promise<Invitation[]> {
+  return write(ctx, async (tx) => {
+    const session = await readSession(tx, sessionId);
+    if (!session.isSpecial) throw problems.not_special();
+    if (!isOpen(session, tx.now())) throw problems.invitations_closed();
+    const students = await tx.db
+      .selectFrom('students')
+      .select(['id', 'publicCode'])
+      .where('hubId', '=', session.hubId)
+      .where('id', 'in', anyOf(tx.db, studentIds))
+      // Two overlapping lists then take their rows in the same order, and cannot deadlock.
+      .orderBy('id')
+      .execute();
+    if (students.length < new Set(studentIds).size) throw common.not_found();
+
+    const { courseTitle, startsAt } = session;
+    for (const { id: studentId, publicCode } of students) {
+      const created = await tx.db
+        .insertInto('invitations')
+        .values({ id: uuid(), sessionId, studentId, status: 'pending' })
+        .onConflict((same) => same.columns(['sessionId', 'studentId']).doNothing())
+        .returning('id')
+        .executeTakeFirst();
+      if (!created) continue;
+      await notify(tx, await guardianIdsOf(tx, [studentId]), {
+        kind: 'invitation',
+        refId: created.id,
+        studentId,
+        values: { courseTitle, startsAt, publicCode },
+      });
+    }
+    tx.publish([topics.staff(session.hubId), ...studentIds.map(topics.student)], {
+      type: 'changed',
+    });
+    return listInvitations(tx, { sessionId });
+  });
+}

@@ -1,0 +1,45 @@
+import type { ChildInvitation } from '@makerspace/domain/family/schemas';
+import type { Invitation } from '@makerspace/domain/invitations/schemas';
+import { statusAt } from '@makerspace/domain/invitations/status';
+import { toIso } from '@makerspace/domain/time';
+
+import type { Context } from '../context';
+import { anyOf } from '../db/bulk';
+import { found } from '../policy';
+import { listSessionSummaries } from '../sessions/queries';
+
+type Filter = Partial<Record<'invitations.id' | 'sessionId' | 'studentId', string>>;
+
+/** Each with its status as of now. */
+export async function listInvitations(ctx: Context, filter: Filter): Promise<Invitation[]> {
+  const rows = await ctx.db
+    .selectFrom('invitations')
+    .innerJoin('sessions', 'sessions.id', 'invitations.sessionId')
+    .selectAll('invitations')
+    .select(['startsAt', 'sessions.status as sessionStatus'])
+    .where((eb) => eb.and(filter))
+    .execute();
+  return rows.map(({ startsAt, sessionStatus, ...row }) => ({
+    ...row,
+    status: statusAt(row.status, { startsAt, status: sessionStatus }, ctx.now()),
+    respondedAt: row.respondedAt === null ? null : toIso(row.respondedAt),
+  }));
+}
+
+export async function readInvitation(ctx: Context, filter: Filter): Promise<Invitation> {
+  const [invitation] = await listInvitations(ctx, filter);
+  return found(invitation);
+}
+
+/** A child's invitations to sessions that are not over, earliest first. */
+export async function listChildInvitations(
+  ctx: Context,
+  studentId: string,
+): Promise<ChildInvitation[]> {
+  const invitations = await listInvitations(ctx, { studentId });
+  const invitationTo = new Map(invitations.map((it) => [it.sessionId, it]));
+  const sessions = await listSessionSummaries(ctx, (eb) =>
+    eb('sessions.id', 'in', anyOf(ctx.db, invitationTo.keys())).and('endsAt', '>', ctx.now()),
+  );
+  return sessions.map((session) => ({ ...found(invitationTo.get(session.id)), session }));
+}
