@@ -56,7 +56,11 @@ export function feedbackRoutes(api: Api, ctx: Context): void {
   api.get(
     '/hubs/:id/feedback/notes',
     {
-      schema: { params: byId, querystring: notesQuerySchema, response: { 200: feedbackNotesSchema } },
+      schema: {
+        params: byId,
+        querystring: notesQuerySchema,
+        response: { 200: feedbackNotesSchema },
+      },
     },
     async ({ actor, params, query }) =>
       listNotes(ctx, actor, await hubFor(ctx, actor, params.id, 'staff'), query),

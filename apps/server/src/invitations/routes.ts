@@ -26,7 +26,9 @@ export function invitationRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/sessions/:id/invitations',
-    { schema: { params: byId, body: guestListSchema, response: { 200: listOf(invitationSchema) } } },
+    {
+      schema: { params: byId, body: guestListSchema, response: { 200: listOf(invitationSchema) } },
+    },
     async ({ actor, params, body }) => {
       const session = await sessionFor(ctx, actor, params.id, 'coordinator');
       return { items: await invite(ctx, session.id, body.studentIds) };

@@ -1,0 +1,93 @@
+import { NOTE_FIELDS, type NoteField } from '@makerspace/domain/attendance/marks';
+import type { ChildSession } from '@makerspace/domain/family/schemas';
+import { dayOf } from '@makerspace/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { MarkBadge } from '@/components/ui/MarkBadge';
+import { QueryView } from '@/components/ui/QueryView';
+import { Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useChildSessions } from '@/hooks/useChildRecords';
+import { useFormat } from '@/hooks/useFormat';
+import { colors } from '@/theme/colors';
+import { radius, space } from '@/theme/layout';
+
+import { SessionFlags } from './SessionFlags';
+import { ShowMore } from './ShowMore';
+
+const NOTE_LOOK: Record<NoteField, { icon: IconName; color: string }> = {
+  classwork: { icon: 'construct-outline', color: colors.primary },
+  outcomes: { icon: 'bulb-outline', color: colors.primary },
+  homework: { icon: 'home-outline', color: colors.amber.dark },
+};
+
+const notesOf = (session: ChildSession): NoteField[] =>
+  NOTE_FIELDS.filter((field) => session[field]);
+
+/** Sessions with anything written, newest first. Missed ones stay, for their homework. */
+export function SessionWork({ studentId }: { studentId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useChildSessions(studentId);
+  const written = data?.items.filter((session) => notesOf(session).length > 0).reverse();
+  return (
+    <QueryView
+      query={{ data: written, error, refetch }}
+      empty={{
+        icon: 'construct-outline',
+        title: t('family.work.empty'),
+        message: t('family.work.emptyHint'),
+      }}
+    >
+      {(sessions) => (
+        <ShowMore items={sessions} first={10}>
+          {(session) => <WorkCard key={session.id} session={session} />}
+        </ShowMore>
+      )}
+    </QueryView>
+  );
+}
+
+function WorkCard({ session }: { session: ChildSession }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card testID="session-work">
+      <Inline>
+        <View style={styles.title}>
+          <Text variant="strong" heading={2}>
+            {format.day(dayOf(session.startsAt), 'full')}
+          </Text>
+          <Text variant="caption" muted>
+            {session.courseTitle}
+          </Text>
+        </View>
+        <SessionFlags session={session} />
+        {session.mark && session.status !== 'cancelled' && <MarkBadge mark={session.mark} />}
+      </Inline>
+      {notesOf(session).map((field) => (
+        <View key={field} style={[styles.note, field === 'homework' && styles.homework]}>
+          <View style={styles.label}>
+            <Icon name={NOTE_LOOK[field].icon} size={16} color={NOTE_LOOK[field].color} />
+            <Text variant="badge" color={NOTE_LOOK[field].color}>
+              {t(`family.work.${field}`)}
+            </Text>
+          </View>
+          <Text variant="small" selectable>
+            {session[field]}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, maxWidth: '100%' },
+  note: { gap: space.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  homework: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.amber.tint },
+});

@@ -1,0 +1,54 @@
+import { MARKS } from '@makerspace/domain/attendance/marks';
+import type { StudentAttendance } from '@makerspace/domain/attendance/report-schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MARK_LOOK } from '@/components/ui/MarkBadge';
+import { Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { colors, tones } from '@/theme/colors';
+import { radius, space } from '@/theme/layout';
+
+export function TermCard({ term }: { term: StudentAttendance['terms'][number] }): ReactElement {
+  const { t } = useTranslation();
+  const { courseTitle, percentage, counts } = term;
+  return (
+    <Card testID="term">
+      <View style={styles.head}>
+        <Text variant="strong" style={styles.title}>
+          {courseTitle}
+        </Text>
+        <Text variant="title" language="en" color={colors.primary} style={styles.figure}>
+          {percentage === null ? '–' : `${percentage}%`}
+        </Text>
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {MARKS.filter((mark) => counts[mark] > 0).map((mark) => (
+          <View
+            key={mark}
+            style={{ flexGrow: counts[mark], backgroundColor: tones[MARK_LOOK[mark].tone].main }}
+          />
+        ))}
+      </View>
+      <Inline gap="xs">
+        {MARKS.map((mark) => (
+          <Badge
+            key={mark}
+            tone={counts[mark] ? MARK_LOOK[mark].tone : 'neutral'}
+            label={`${t(`common.marks.${mark}`)} ${counts[mark]}`}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flex: 1 },
+  figure: { flexShrink: 0 },
+  bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radius.pill, overflow: 'hidden' },
+});

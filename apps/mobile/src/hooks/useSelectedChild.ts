@@ -1,0 +1,32 @@
+import type { Child } from '@makerspace/domain/family/schemas';
+import type { List } from '@makerspace/domain/fields';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+import { chooseChild, useChildStore } from '@/store/child.store';
+
+import { useApiQuery } from './useApi';
+
+export interface SelectedChild {
+  query: UseQueryResult<List<Child>>;
+  /** The first child until another is chosen. */
+  child: Child | undefined;
+}
+
+/** A link chooses with `?child=`. It is then dropped, so that the same link works a second time. */
+export function useSelectedChild(): SelectedChild {
+  const query = useApiQuery<List<Child>>('/family');
+  const chosenId = useChildStore((state) => state.chosenId);
+  const { child: linkedId } = useLocalSearchParams<{ child?: string }>();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+
+  useEffect(() => {
+    if (!linkedId) return;
+    chooseChild(linkedId);
+    navigation.setParams({ child: undefined });
+  }, [linkedId, navigation]);
+
+  const children = query.data?.items ?? [];
+  return { query, child: children.find(({ id }) => id === (linkedId ?? chosenId)) ?? children[0] };
+}
