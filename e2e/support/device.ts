@@ -35,6 +35,11 @@ export async function seedDevice(
       [`token-holder/${as.user.id}`]: '',
     }),
   };
+  await writeRecords(page, Object.entries(records));
+}
+
+/** Puts records into the app's storage, from a page where the app is not running. */
+export async function writeRecords(page: Page, records: string[][]) {
   await page.goto('/icons/favicon.png');
   await page.evaluate(
     (entries) =>
@@ -48,7 +53,7 @@ export async function seedDevice(
           writing.oncomplete = () => resolve(opening.result.close());
         };
       }),
-    Object.entries(records),
+    records,
   );
 }
 

@@ -1,3 +1,5 @@
+import '@/lib/i18n';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,9 +10,12 @@ import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useBackgroundServices } from '@/hooks/useBackgroundServices';
 import { useLaunch } from '@/hooks/useLaunch';
 import { queryClient } from '@/lib/query-client';
+import { beginLaunch } from '@/services/launch.service';
 import { useSessionStore } from '@/store/session.store';
 
 export { Crash as ErrorBoundary } from '@/components/shell/Crash';
+
+beginLaunch();
 
 export default function Root(): ReactElement | null {
   useBackgroundServices();

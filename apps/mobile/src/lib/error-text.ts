@@ -12,10 +12,6 @@ const KEYS = new Map(
   ),
 );
 
-export function isExplained(code: string): boolean {
-  return KEYS.has(code);
-}
-
 /** Whatever was thrown, in the user's language. The problem's details fill `{{placeholders}}`. */
 export function errorText(error: unknown): string {
   return i18next.t(KEYS.get(errorCode(error)) ?? 'common.errors.unknown', {

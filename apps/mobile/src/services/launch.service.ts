@@ -1,8 +1,10 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
-void preventAutoHideAsync();
+/** Holds the splash screen until the session, the fonts and the language are ready. */
+export function beginLaunch(): void {
+  void preventAutoHideAsync();
+}
 
-/** Called once the first screen can be drawn. */
 export function finishLaunch(): void {
   hide();
 }

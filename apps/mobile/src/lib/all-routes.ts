@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+// Rooted above the routes, which is how metro.config.js tells this list from the router's own.
+const files = require.context('..', true, /^\.\/app\/.*\.tsx$/);
+
+/** A route's component, by the name that the router gives its file, such as `./(family)/_layout.tsx`. */
+export function routeComponent(contextKey: string): ComponentType {
+  return files<{ default: ComponentType }>(contextKey.replace('./', './app/')).default;
+}
