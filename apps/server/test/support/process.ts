@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 
 import { packagePath } from '../../src/paths';
@@ -8,6 +9,14 @@ import { startServer } from './server';
 type Settings = Record<string, string | undefined>;
 
 const PROGRAM = packagePath('dist/makerspace.js');
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
 
 /** Runs one `makerspace` command to its end. */
 export function runCommand(settings: Settings, ...args: string[]) {
