@@ -6,7 +6,7 @@ import { hasEnded } from '@makerspace/domain/time';
 
 import { readCourseRegister } from '../attendance/course-register';
 import type { Context } from '../context';
-import { anyOf, groupBy } from '../db/bulk';
+import { groupBy } from '../db/bulk';
 
 /** Everyone on the course's register, judged on the marks as they stand now. */
 export async function readCandidates(ctx: Context, course: Course): Promise<Candidate[]> {
@@ -53,13 +53,13 @@ async function countStandings(ctx: Context, course: Course): Promise<Record<Stan
 /** Each ended course costs a reading of its register, so only the latest few are listed. */
 export async function readCertificateCourses(
   ctx: Context,
-  hubIds: string[],
+  hubId: string,
   endedLimit: number,
 ): Promise<CertificateCourses> {
   const courses = await ctx.db
     .selectFrom('courses')
     .selectAll()
-    .where('hubId', 'in', anyOf(ctx.db, hubIds))
+    .where('hubId', '=', hubId)
     .orderBy('endDate', 'desc')
     .orderBy('title')
     .execute();

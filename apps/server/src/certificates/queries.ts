@@ -35,6 +35,7 @@ export function toCertificate(ctx: Context, actor: Actor, row: CertificateRow): 
     ...toVerification(row),
     verifyUrl: verifyUrlOf(ctx, row.verifyCode),
     pdfPath: `/api/certificates/${id}/pdf`,
+    canRevoke: isCoordinator(actor, hubId) && row.revokedAt === null,
     ...(isCoordinator(actor, hubId) && {
       issueReason: row.issueReason ?? undefined,
       revokeReason: row.revokeReason ?? undefined,

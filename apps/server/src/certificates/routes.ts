@@ -14,7 +14,7 @@ import { byId, listOf } from '@makerspace/domain/fields';
 import type { Context } from '../context';
 import { sendStoredFile } from '../files/send';
 import type { Api } from '../http/api';
-import { childIds, courseFor, staffHubIds, studentFor } from '../policy';
+import { childIds, courseFor, hubFor, studentFor } from '../policy';
 import { readCandidates, readCertificateCourses } from './candidates';
 import { canIssue, issueFromAttendance, issueManually } from './issue';
 import { certificateFor, certificatesOf, revokeCertificate, toCertificate } from './queries';
@@ -59,15 +59,18 @@ export function certificateRoutes(api: Api, ctx: Context): void {
   );
 
   api.get(
-    '/certificate-courses',
+    '/hubs/:id/certificate-courses',
     {
       schema: {
+        params: byId,
         querystring: certificateCoursesQuerySchema,
         response: { 200: certificateCoursesSchema },
       },
     },
-    ({ actor, query }) =>
-      readCertificateCourses(ctx, staffHubIds(actor, 'coordinator'), query.ended),
+    async ({ actor, params, query }) => {
+      const hub = await hubFor(ctx, actor, params.id, 'coordinator');
+      return readCertificateCourses(ctx, hub.id, query.ended);
+    },
   );
 
   api.get(

@@ -41,6 +41,7 @@ export const certificateSchema = verificationSchema.extend({
   verifyUrl: z.string(),
   /** Where to fetch the PDF, from the server's root. */
   pdfPath: z.string(),
+  canRevoke: z.boolean(),
   /** Why it was issued by hand, and why it was revoked. Only coordinators are told. */
   issueReason: z.string().optional(),
   revokeReason: z.string().optional(),

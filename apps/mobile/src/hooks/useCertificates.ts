@@ -1,0 +1,77 @@
+import type {
+  Candidates,
+  Certificate,
+  CertificateCourses,
+  IssueReply,
+  IssueResult,
+} from '@makerspace/domain/certificates/schemas';
+import type { List } from '@makerspace/domain/fields';
+import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { ApiError } from '@/lib/api-error';
+import { api } from '@/services/api.service';
+
+import { useApiMutation, useApiQuery } from './useApi';
+
+/** Few enough for a steady progress bar, and for a slow server to answer well within the time-out. */
+const STUDENTS_A_REQUEST = 10;
+
+/** Those of all the user's children, the newest first. */
+export function useCertificates(): UseQueryResult<List<Certificate>> {
+  return useApiQuery('/certificates');
+}
+
+/** The list holds whole records, so a certificate that was only ever listed still shows offline. */
+export function useCertificate(
+  id: string,
+): Omit<UseQueryResult<Certificate>, 'data'> & { data: Certificate | undefined } {
+  const listed = useCertificates().data?.items.find((certificate) => certificate.id === id);
+  const query = useApiQuery<Certificate>(`/certificates/${encodeURIComponent(id)}`);
+  return { ...query, data: query.error?.status === 404 ? undefined : (listed ?? query.data) };
+}
+
+export function useCertificateCourses(hubId: string | undefined, ended: number): UseQueryResult<CertificateCourses> {
+  const path = hubId ? `/hubs/${hubId}/certificate-courses` : null;
+  return useApiQuery(path, { ended }, { placeholderData: keepPreviousData });
+}
+
+export function useCandidates(courseId: string): UseQueryResult<Candidates> {
+  return useApiQuery(`/courses/${encodeURIComponent(courseId)}/certificate-candidates`);
+}
+
+export interface Issuing {
+  mutation: UseMutationResult<void, ApiError, string[]>;
+  /** Those answered so far. They stand even if a later request fails. */
+  results: IssueResult[];
+}
+
+export function useIssuing(courseId: string): Issuing {
+  const [results, setResults] = useState<IssueResult[]>([]);
+  const mutation = useApiMutation(
+    async (everyone: string[]) => {
+      for (let from = 0; from < everyone.length; from += STUDENTS_A_REQUEST) {
+        const studentIds = everyone.slice(from, from + STUDENTS_A_REQUEST);
+        const reply = await api.post<IssueReply>(`/courses/${courseId}/certificates`, { studentIds });
+        setResults((earlier) => [...earlier, ...reply.results]);
+      }
+    },
+    { onMutate: () => setResults([]) },
+  );
+  return { mutation, results };
+}
+
+export function useManualIssue(
+  courseId: string,
+  studentId: string,
+): UseMutationResult<Certificate, ApiError, string> {
+  return useApiMutation((reason: string) =>
+    api.post<Certificate>(`/courses/${courseId}/certificates/manual`, { studentId, reason }),
+  );
+}
+
+export function useRevocation(id: string): UseMutationResult<Certificate, ApiError, string> {
+  return useApiMutation((reason: string) =>
+    api.post<Certificate>(`/certificates/${id}/revoke`, { reason }),
+  );
+}

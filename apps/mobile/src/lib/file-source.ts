@@ -1,0 +1,61 @@
+import { ApiError } from './api-error';
+
+/** `start` opens every file of the type, and `end` is the trailer that a cut-off one lacks. */
+export const FILE_TYPES = {
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', start: '%PDF-', end: '%%EOF' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive', start: 'PK', end: 'PK\x05\x06' },
+  xlsx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+    start: 'PK',
+    end: 'PK\x05\x06',
+  },
+};
+export type FileType = keyof typeof FILE_TYPES;
+
+interface Named {
+  /** What the file is called, without its extension. Any text will do. */
+  name: string;
+  type: FileType;
+}
+
+export interface FileAddress {
+  /** Under `/api`, with any query. */
+  path: string;
+  /** Changes whenever the content does. A file without one is fetched afresh each time. */
+  version?: string;
+}
+
+export type RemoteFile = Named & FileAddress;
+export type FileSource = RemoteFile | (Named & { base64: string });
+
+export interface Transfer {
+  signal: AbortSignal;
+  /** From 0 to 1. It stays at 0 while the size is unknown. */
+  onProgress(fraction: number): void;
+}
+
+/** Where Save put a file. `folder` is the name of the one that the user chose. */
+export type SavedPlace =
+  | { place: 'appFolder' | 'downloads' }
+  | { place: 'chosenFolder'; folder: string };
+
+/** At four bytes a character, this leaves room within the 255 that file systems allow. */
+const MAX_NAME_LENGTH = 60;
+
+/** A name that every file system takes. A later `copy` of it gets its number. */
+export function fileNameOf({ name, type }: Named, copy = 1): string {
+  const words = name.replace(/[^\p{L}\p{M}\p{N}\u200d()-]+/gu, ' ').trim();
+  const stem = [...words].slice(0, MAX_NAME_LENGTH).join('').trim() || 'Makerspace';
+  return `${stem}${copy > 1 ? ` (${copy})` : ''}.${type}`;
+}
+
+/** How much of each end of a file `assertWhole` looks at. */
+export const EDGE_BYTES = 1024;
+
+/** Refuses a Wi-Fi sign-in page that came with a 200, and a download that stopped early. */
+export function assertWhole(type: FileType, head: Uint8Array, tail: Uint8Array): void {
+  const { start, end } = FILE_TYPES[type];
+  const opens = String.fromCharCode(...head).startsWith(start);
+  if (!opens || !String.fromCharCode(...tail).includes(end)) throw new ApiError('download_incomplete');
+}

@@ -1,0 +1,107 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { ApiError } from '@/lib/api-error';
+import {
+  assertWhole,
+  EDGE_BYTES,
+  type FileAddress,
+  fileNameOf,
+  type FileSource,
+  type RemoteFile,
+  type Transfer,
+} from '@/lib/file-source';
+import { unlessStalled } from '@/lib/stall';
+import { useSessionStore } from '@/store/session.store';
+
+import { api, prepareTransfer } from './api.service';
+
+// The layout is <cache>/downloads/<user>/<path>/<version>/<file name>. It is never the documents
+// folder, which iOS shows in Files.
+const root = (): Directory => new Directory(Paths.cache, 'downloads');
+const asFolderName = (text: string): string => text.replace(/[^\w-]/g, '_').slice(-200);
+let partsMade = 0;
+
+function folderOf({ path, version = 'latest' }: FileAddress): Directory {
+  const userId = useSessionStore.getState().user?.id ?? 'nobody';
+  return new Directory(root(), userId, asFolderName(path), asFolderName(version));
+}
+
+function keptCopy(address: FileAddress): File | undefined {
+  const folder = folderOf(address);
+  if (!address.version || !folder.exists) return undefined;
+  return folder.list().find((entry) => entry instanceof File);
+}
+
+function assertWholeFile(file: File, { type }: RemoteFile): void {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const head = handle.readBytes(EDGE_BYTES);
+    handle.offset = Math.max(file.size - EDGE_BYTES, 0);
+    assertWhole(type, head, handle.readBytes(EDGE_BYTES));
+  } finally {
+    handle.close();
+  }
+}
+
+/** The platform drops a refusal's body, and gives its status only inside the message. */
+async function explain(error: unknown): Promise<ApiError> {
+  if (error instanceof ApiError) return error;
+  const status = /has status:? (\d+)/.exec(String(error))?.[1];
+  if (!status) return new ApiError(/space/i.test(String(error)) ? 'file_not_saved' : 'offline');
+  // Only our server's own reply may end a session, so ask it.
+  if (status === '401') await api.get('/me');
+  const codes: Record<string, string> = { 403: 'forbidden', 404: 'not_found', 429: 'rate_limited' };
+  return new ApiError(codes[status] ?? 'server_error');
+}
+
+async function download(source: RemoteFile, target: File, transfer: Transfer): Promise<void> {
+  const { url, headers } = prepareTransfer(source.path);
+  await unlessStalled(transfer.signal, (signal, moved) =>
+    File.downloadFileAsync(url, target, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress({ bytesWritten, totalBytes }) {
+        moved();
+        transfer.onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0);
+      },
+    }),
+  ).catch(async (error: unknown) => Promise.reject(await explain(error)));
+  assertWholeFile(target, source);
+}
+
+/** A whole copy in the app's cache, under the name that a viewer or a share sheet should show. */
+export async function localCopy(source: FileSource, transfer: Transfer): Promise<File> {
+  const name = fileNameOf(source);
+  const address = 'path' in source ? source : { path: 'handed-over' };
+  const kept = keptCopy(address);
+  if (kept && kept.name !== name) kept.rename(name);
+  if (kept) return kept;
+
+  const folder = folderOf(address);
+  const everyVersion = folder.parentDirectory;
+  root().create({ idempotent: true });
+  const part = new File(root(), `${++partsMade}.part`);
+  try {
+    if ('path' in source) await download(source, part, transfer);
+    else part.write(source.base64, { encoding: 'base64' });
+    if (everyVersion.exists) everyVersion.delete();
+    folder.create({ intermediates: true });
+    const file = new File(folder, name);
+    // Moving changes the address of the object that it is called on, and `part` must keep its own.
+    new File(part.uri).moveSync(file);
+    return file;
+  } finally {
+    if (part.exists) part.delete();
+  }
+}
+
+export async function hasCopy(address: FileAddress): Promise<boolean> {
+  return keptCopy(address) !== undefined;
+}
+
+/** Removes every download but one user's. Copies that were saved to a folder stay. */
+export async function forgetDownloads(keptUserId?: string): Promise<void> {
+  if (!root().exists) return;
+  for (const entry of root().list()) if (entry.name !== keptUserId) entry.delete();
+}

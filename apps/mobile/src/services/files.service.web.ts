@@ -1,0 +1,52 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { ApiError } from '@/lib/api-error';
+import type { FileSource, SavedPlace, Transfer } from '@/lib/file-source';
+
+import { localCopy } from './downloads.service.web';
+
+/** A tab reads its file again on a reload or a save, so the address has to outlast the opening. */
+const ADDRESS_LIFE_MS = 600_000;
+
+function addressOf(file: File): string {
+  const address = URL.createObjectURL(file);
+  setTimeout(() => URL.revokeObjectURL(address), ADDRESS_LIFE_MS);
+  return address;
+}
+
+function download(file: File): void {
+  const link = document.createElement('a');
+  Object.assign(link, { href: addressOf(file), download: file.name }).click();
+}
+
+/** Whether the browser's share sheet took it. Closing the sheet counts. */
+async function offer(data: ShareData): Promise<boolean> {
+  if (!navigator.canShare?.(data)) return false;
+  return navigator.share(data).then(
+    () => true,
+    (error: Error) => error.name === 'AbortError',
+  );
+}
+
+/** After a long download the browser blocks the tab. A second tap finds the file kept, in time. */
+export async function openFile(source: FileSource, transfer: Transfer): Promise<void> {
+  const file = await localCopy(source, transfer);
+  if (source.type !== 'pdf' || !navigator.pdfViewerEnabled) download(file);
+  else if (!window.open(addressOf(file))) throw new ApiError('tab_blocked');
+}
+
+export async function shareFile(source: FileSource, transfer: Transfer): Promise<void> {
+  const file = await localCopy(source, transfer);
+  if (!(await offer({ files: [file] }))) download(file);
+}
+
+export async function saveFile(source: FileSource, transfer: Transfer): Promise<SavedPlace> {
+  download(await localCopy(source, transfer));
+  return { place: 'downloads' };
+}
+
+export async function shareLink(url: string, title: string): Promise<'shared' | 'copied'> {
+  if (await offer({ title, text: title, url })) return 'shared';
+  if (!(await setStringAsync(url))) throw new ApiError('not_shared');
+  return 'copied';
+}
