@@ -6,7 +6,11 @@ import type {
   IssueResult,
 } from '@makerspace/domain/certificates/schemas';
 import type { List } from '@makerspace/domain/fields';
-import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ApiError } from '@/lib/api-error';
@@ -31,9 +35,12 @@ export function useCertificate(
   return { ...query, data: query.error?.status === 404 ? undefined : (listed ?? query.data) };
 }
 
-export function useCertificateCourses(hubId: string | undefined, ended: number): UseQueryResult<CertificateCourses> {
+export function useCertificateCourses(
+  hubId: string,
+  ended: number,
+): UseQueryResult<CertificateCourses> {
   const path = hubId ? `/hubs/${hubId}/certificate-courses` : null;
-  return useApiQuery(path, { ended }, { placeholderData: keepPreviousData });
+  return useApiQuery<CertificateCourses>(path, { ended }, { placeholderData: keepPreviousData });
 }
 
 export function useCandidates(courseId: string): UseQueryResult<Candidates> {
@@ -52,7 +59,9 @@ export function useIssuing(courseId: string): Issuing {
     async (everyone: string[]) => {
       for (let from = 0; from < everyone.length; from += STUDENTS_A_REQUEST) {
         const studentIds = everyone.slice(from, from + STUDENTS_A_REQUEST);
-        const reply = await api.post<IssueReply>(`/courses/${courseId}/certificates`, { studentIds });
+        const reply = await api.post<IssueReply>(`/courses/${courseId}/certificates`, {
+          studentIds,
+        });
         setResults((earlier) => [...earlier, ...reply.results]);
       }
     },

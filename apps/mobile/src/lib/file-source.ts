@@ -37,8 +37,7 @@ export interface Transfer {
 
 /** Where Save put a file. `folder` is the name of the one that the user chose. */
 export type SavedPlace =
-  | { place: 'appFolder' | 'downloads' }
-  | { place: 'chosenFolder'; folder: string };
+  { place: 'appFolder' | 'downloads' } | { place: 'chosenFolder'; folder: string };
 
 /** At four bytes a character, this leaves room within the 255 that file systems allow. */
 const MAX_NAME_LENGTH = 60;
@@ -57,5 +56,6 @@ export const EDGE_BYTES = 1024;
 export function assertWhole(type: FileType, head: Uint8Array, tail: Uint8Array): void {
   const { start, end } = FILE_TYPES[type];
   const opens = String.fromCharCode(...head).startsWith(start);
-  if (!opens || !String.fromCharCode(...tail).includes(end)) throw new ApiError('download_incomplete');
+  if (!opens || !String.fromCharCode(...tail).includes(end))
+    throw new ApiError('download_incomplete');
 }

@@ -45,7 +45,9 @@ async function download(source: RemoteFile, transfer: Transfer): Promise<Bytes> 
         transfer.onProgress(progress);
       },
     }),
-  ).catch((error: unknown) => Promise.reject(isAxiosError(error) ? new ApiError('offline') : error));
+  ).catch((error: unknown) =>
+    Promise.reject(isAxiosError(error) ? new ApiError('offline') : error),
+  );
   if (status !== 200) {
     const body: unknown = await new Response(data).json().catch(() => null);
     throw failureOf({ status, body }) ?? new ApiError('download_incomplete');

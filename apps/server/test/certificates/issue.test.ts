@@ -40,7 +40,9 @@ test('80% against 75% earns a certificate, and a second attempt says that it exi
   });
   expect(first.certificate.verifyUrl).toBe(`${PUBLIC_URL}/verify/${first.certificate.verifyCode}`);
   expect(await issue()).toEqual([{ ...first, status: 'exists' }]);
-  expect((await world.parent.ok('GET', '/certificates')).items).toEqual([{ ...first.certificate, canRevoke: false }]);
+  expect((await world.parent.ok('GET', '/certificates')).items).toEqual([
+    { ...first.certificate, canRevoke: false },
+  ]);
 
   const notifications = await rowsOf('notifications', 'refId', first.certificate.id);
   expect(notifications.map((row) => row.userId)).toEqual([world.parent.id]);
@@ -154,7 +156,10 @@ test('later marks revoke nothing, and the coordinator sees each change', async (
   ]);
 
   expect((await candidates(course, students)).map(standingOf)).toEqual(['review', 'ready']);
-  const { ended, running } = await world.coordinator.ok('GET', `/hubs/${world.hub.id}/certificate-courses`);
+  const { ended, running } = await world.coordinator.ok(
+    'GET',
+    `/hubs/${world.hub.id}/certificate-courses`,
+  );
   expect(ended).toMatchObject([{ id: course.id, standings: { review: 1, ready: 1, issued: 0 } }]);
   expect(running).toEqual([world.course]);
   expect(await issue([students[0]])).toMatchObject([
@@ -215,7 +220,10 @@ test('renaming the course changes neither the certificate nor its bytes', async 
     .where('id', '=', certificate.courseId)
     .execute();
   expect((await download()).bytes.equals(before.bytes)).toBe(true);
-  expect(await world.parent.ok('GET', `/certificates/${certificate.id}`)).toEqual({ ...certificate, canRevoke: false });
+  expect(await world.parent.ok('GET', `/certificates/${certificate.id}`)).toEqual({
+    ...certificate,
+    canRevoke: false,
+  });
 });
 
 test('without PUBLIC_URL nothing is issued, except as a specimen in the demo', async () => {

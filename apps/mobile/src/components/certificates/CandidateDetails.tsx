@@ -29,7 +29,9 @@ export function CandidateDetails({ candidate }: { candidate: Candidate }): React
       }),
     candidate.isWithdrawn && t('certificates.issue.withdrawn'),
     certificate?.status === 'revoked' && t('certificates.issue.wasRevoked'),
-    certificate?.status === 'valid' && certificate.source === 'manual' && t('certificates.issue.byHand'),
+    certificate?.status === 'valid' &&
+      certificate.source === 'manual' &&
+      t('certificates.issue.byHand'),
   ].filter((caution) => caution !== false);
   return (
     <>

@@ -12,7 +12,9 @@ export function CertificateActions({ certificate }: { certificate: Certificate }
   const { id, publicCode, courseTitle, pdfSha256, verifyUrl } = certificate;
   const name = `${t('certificates.one')} ${publicCode} ${courseTitle}`;
   return (
-    <FileButtons source={{ type: 'pdf', name, path: `/certificates/${id}/pdf`, version: pdfSha256 }}>
+    <FileButtons
+      source={{ type: 'pdf', name, path: `/certificates/${id}/pdf`, version: pdfSha256 }}
+    >
       <Button
         grow
         variant="outline"

@@ -31,7 +31,13 @@ export function CertificateFace({ certificate }: { certificate: Certificate }): 
             {t('certificates.completed')}
           </Text>
         )}
-        <Text variant="title" heading={2} center muted={!isValid} color={isValid ? colors.primary : undefined}>
+        <Text
+          variant="title"
+          heading={2}
+          center
+          muted={!isValid}
+          color={isValid ? colors.primary : undefined}
+        >
           {certificate.courseTitle}
         </Text>
         <Inline style={styles.badges}>

@@ -15,21 +15,21 @@ import { radius, space } from '@/theme/layout';
 export function CertificateFacts({ certificate }: { certificate: Certificate }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const facts = Object.entries({
-    code: groupVerifyCode(certificate.verifyCode),
-    issued: format.day(dayOf(certificate.issuedAt)),
-    hub: `${certificate.hubName}, ${certificate.district}`,
-    dates: format.dayRange(certificate.startDate, certificate.endDate),
-    issueReason: certificate.issueReason,
-    revokeReason: certificate.revokeReason,
-  }).filter(([, value]) => value);
+  const facts = [
+    [t('certificates.facts.code'), groupVerifyCode(certificate.verifyCode)],
+    [t('certificates.facts.issued'), format.day(dayOf(certificate.issuedAt))],
+    [t('certificates.facts.hub'), `${certificate.hubName}, ${certificate.district}`],
+    [t('certificates.facts.dates'), format.dayRange(certificate.startDate, certificate.endDate)],
+    [t('certificates.facts.issueReason'), certificate.issueReason],
+    [t('certificates.facts.revokeReason'), certificate.revokeReason],
+  ].filter(([, value]) => value);
   return (
     <Card>
       <Inline style={styles.facts}>
-        {facts.map(([name, value]) => (
-          <View key={name} style={styles.fact}>
+        {facts.map(([label, value]) => (
+          <View key={label} style={styles.fact}>
             <Text variant="caption" muted>
-              {t(`certificates.facts.${name}`)}
+              {label}
             </Text>
             <Text variant="label" selectable>
               {value}

@@ -26,7 +26,11 @@ function Tallies({ standings }: CertificateCourses['ended'][number]): ReactEleme
       {badges.map(
         ({ name, tone, total }) =>
           total > 0 && (
-            <Badge key={name} tone={tone} label={t(`certificates.groups.${name}.tally`, { total })} />
+            <Badge
+              key={name}
+              tone={tone}
+              label={t(`certificates.groups.${name}.tally`, { total })}
+            />
           ),
       )}
     </Inline>

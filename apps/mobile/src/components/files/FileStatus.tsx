@@ -37,7 +37,11 @@ export function FileStatus({ state, isKept, run, cancel }: FileActions): ReactEl
     const { place, ...details } = state.where;
     return (
       <View role="alert" aria-live="polite">
-        <Notice tone="success" title={t('common.saved')} message={t(`files.saved.${place}`, details)} />
+        <Notice
+          tone="success"
+          title={t('common.saved')}
+          message={t(`files.saved.${place}`, details)}
+        />
       </View>
     );
   }

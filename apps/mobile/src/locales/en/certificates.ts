@@ -66,7 +66,8 @@ export const certificates = {
   },
   manual: {
     title: 'Issue by hand',
-    explanation: 'It looks like any other certificate. The audit log records that you issued it by hand.',
+    explanation:
+      'It looks like any other certificate. The audit log records that you issued it by hand.',
     confirm: 'Issue certificate',
     done: 'Certificate issued',
   },

@@ -32,7 +32,9 @@ export default function CertificateScreen(): ReactElement {
             {certificate.revokedAt ? (
               <Notice
                 tone="danger"
-                message={t('certificates.revokedOn', { date: format.day(dayOf(certificate.revokedAt)) })}
+                message={t('certificates.revokedOn', {
+                  date: format.day(dayOf(certificate.revokedAt)),
+                })}
               />
             ) : (
               <CertificateActions certificate={certificate} />

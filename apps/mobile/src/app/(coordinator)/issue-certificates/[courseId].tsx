@@ -19,33 +19,45 @@ export default function IssueCertificatesScreen(): ReactElement {
   const [taps, setTaps] = useState<Record<string, boolean>>({});
 
   const idsOf = (standing: Standing): string[] =>
-    (query.data?.items ?? []).filter((it) => standingOf(it) === standing).map((it) => it.student.id);
+    (query.data?.items ?? [])
+      .filter((it) => standingOf(it) === standing)
+      .map((it) => it.student.id);
   const [ready, doubtful] = [idsOf('ready'), idsOf('check')];
-  const tickedIds = [...ready.filter((id) => taps[id] ?? true), ...doubtful.filter((id) => taps[id])];
+  const tickedIds = [
+    ...ready.filter((id) => taps[id] ?? true),
+    ...doubtful.filter((id) => taps[id]),
+  ];
   // With nobody left to issue to, pressing again has the server confirm that each one exists.
   const isFinished = ready.length + doubtful.length === 0;
   const studentIds = isFinished ? idsOf('issued') : tickedIds;
 
-  const footer = query.data?.canIssue && (!isFinished || studentIds.length > 0 || !issuing.mutation.isIdle) && (
-    <>
-      <IssueOutcome {...issuing} />
-      <Button
-        icon="ribbon-outline"
-        variant={isFinished ? 'secondary' : 'primary'}
-        label={
-          tickedIds.length > 0
-            ? t('certificates.issue.confirm', { count: tickedIds.length })
-            : t('certificates.issue.title')
-        }
-        disabled={studentIds.length === 0}
-        loading={issuing.mutation.isPending}
-        onPress={() => issuing.mutation.mutate(studentIds, { onSuccess: () => setTaps(withoutTicks) })}
-      />
-    </>
-  );
+  const footer = query.data?.canIssue &&
+    (!isFinished || studentIds.length > 0 || !issuing.mutation.isIdle) && (
+      <>
+        <IssueOutcome {...issuing} />
+        <Button
+          icon="ribbon-outline"
+          variant={isFinished ? 'secondary' : 'primary'}
+          label={
+            tickedIds.length > 0
+              ? t('certificates.issue.confirm', { count: tickedIds.length })
+              : t('certificates.issue.title')
+          }
+          disabled={studentIds.length === 0}
+          loading={issuing.mutation.isPending}
+          onPress={() =>
+            issuing.mutation.mutate(studentIds, { onSuccess: () => setTaps(withoutTicks) })
+          }
+        />
+      </>
+    );
 
   return (
-    <Screen title={t('certificates.issue.title')} subtitle={query.data?.course.title} footer={footer}>
+    <Screen
+      title={t('certificates.issue.title')}
+      subtitle={query.data?.course.title}
+      footer={footer}
+    >
       <QueryView
         query={query}
         empty={{
