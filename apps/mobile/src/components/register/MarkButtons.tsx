@@ -8,6 +8,7 @@ import { MARK_LOOK } from '@/components/ui/MarkBadge';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
+import { useLanguage } from '@/hooks/useLanguage';
 import { colors, tones } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
@@ -27,6 +28,8 @@ const MarkButton = memo(function MarkButton({
 }: Props & { mark: Mark; isChosen: boolean }): ReactElement {
   const { t } = useTranslation();
   const cramped = useCramped();
+  // The Tamil and Sinhala labels differ too much in length to fit in equal shares of a row.
+  const isEven = useLanguage() === 'en';
   const { tone, icon } = MARK_LOOK[mark];
   const label = t(`common.marks.${mark}`);
   const color = isChosen ? colors.text.inverse : colors.text.secondary;
@@ -39,7 +42,7 @@ const MarkButton = memo(function MarkButton({
       onPress={() => onChange(isChosen ? null : mark)}
       style={[
         styles.button,
-        cramped && styles.half,
+        isEven ? (cramped ? styles.half : styles.quarter) : cramped && styles.twoInRow,
         isChosen && { backgroundColor: tones[tone].text },
         disabled && !isChosen && styles.disabled,
       ]}
@@ -68,14 +71,16 @@ const styles = StyleSheet.create({
   // A button is never narrower than its label: the group wraps before a word is cut.
   button: {
     flexGrow: 1,
-    minWidth: '21%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  half: { minWidth: '40%' },
+  quarter: { minWidth: '23%' },
+  half: { minWidth: '48%' },
+  twoInRow: { minWidth: '34%' },
   disabled: { opacity: 0.45 },
 });

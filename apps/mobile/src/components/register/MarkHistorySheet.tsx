@@ -39,9 +39,13 @@ function Entry({ mark, state, facts }: EntryProps): ReactElement {
         )}
         {state}
       </Inline>
-      <Text variant="small" muted>
-        {facts.filter(Boolean).join('\n')}
-      </Text>
+      <Stack gap="xs">
+        {facts.filter(Boolean).map((fact) => (
+          <Text key={String(fact)} variant="small" muted>
+            {fact}
+          </Text>
+        ))}
+      </Stack>
     </Card>
   );
 }

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { QueueBadge } from '@/components/sync/QueueBadge';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Stack } from '@/components/ui/Stack';
+import { Inline, Stack } from '@/components/ui/Stack';
+import { useCramped } from '@/hooks/useCramped';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
 import { useRegisterActions } from '@/hooks/useRegisterActions';
 import type { Register } from '@/services/device/offline-data';
 
-import { RegisterFooter } from './RegisterFooter';
+import { FillButton, SaveButton } from './RegisterButtons';
 import { RegisterTally } from './RegisterTally';
 import { Roster } from './Roster';
 import { SessionNotes } from './SessionNotes';
@@ -24,6 +26,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
   const { session } = register;
   const { t } = useTranslation();
   const format = useFormat();
+  const cramped = useCramped();
   const now = useNow();
   const { refetch } = useOfflineData();
   const actions = useRegisterActions(session);
@@ -31,6 +34,12 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
   const [isCorrecting, setCorrecting] = useState(false);
   const afterLock = isCorrecting ? 'correcting' : 'locked';
   const lock = isLocked(Date.parse(session.endsAt), now) ? afterLock : 'open';
+
+  // These stay under the thumb, unless large text would let them crowd out the roster.
+  const tally = session.roster.length > 0 && <RegisterTally session={session} />;
+  const fill = lock !== 'locked' && (
+    <FillButton session={session} onPress={actions.markAllPresent} />
+  );
 
   return (
     <Screen
@@ -46,13 +55,19 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
       }
       footer={
         <>
-          {session.roster.length > 0 && <RegisterTally session={session} />}
-          <RegisterFooter
-            session={session}
-            actions={actions}
-            lock={lock}
-            onAskForCorrection={() => setCorrecting(true)}
-          />
+          {!cramped && tally}
+          <Inline>
+            {lock === 'locked' && (
+              <Button
+                grow
+                variant="outline"
+                label={t('attendance.lock.ask')}
+                onPress={() => setCorrecting(true)}
+              />
+            )}
+            {!cramped && fill}
+            <SaveButton sessionId={session.id} lock={lock} onPress={actions.save} />
+          </Inline>
         </>
       }
     >
@@ -66,6 +81,8 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
           message={t(isCorrecting ? 'attendance.lock.asking' : 'attendance.lock.message')}
         />
       )}
+      {cramped && tally}
+      {cramped && fill}
       <Stack gap="xs">
         <QueueBadge />
         <Roster register={register} isLocked={lock === 'locked'} onMark={actions.mark} />

@@ -9,7 +9,6 @@ import { Badge } from '@/components/ui/Badge';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useCramped } from '@/hooks/useCramped';
 import { useStandings } from '@/hooks/useRegister';
 import { marksOf } from '@/lib/marks';
 import { space } from '@/theme/layout';
@@ -19,7 +18,6 @@ const Count = memo(Badge);
 /** The running count, to check against the heads in the room. */
 export function RegisterTally({ session }: { session: OfflineSession }): ReactElement {
   const { t } = useTranslation();
-  const cramped = useCramped();
   const marks = marksOf(session.roster, useStandings(session.id));
   const { counts } = tally(marks);
   const progress = t('attendance.session.marked', {
@@ -34,16 +32,12 @@ export function RegisterTally({ session }: { session: OfflineSession }): ReactEl
       aria-label={[progress, ...spoken].join(', ')}
       style={styles.tally}
     >
-      <Text variant="label" growth={1.3}>
-        {progress}
-      </Text>
-      {!cramped && (
-        <Inline gap="xs" style={styles.counts}>
-          {MARKS.filter((mark) => counts[mark] > 0).map((mark) => (
-            <Count key={mark} {...MARK_LOOK[mark]} label={String(counts[mark])} />
-          ))}
-        </Inline>
-      )}
+      <Text variant="label">{progress}</Text>
+      <Inline gap="xs">
+        {MARKS.filter((mark) => counts[mark] > 0).map((mark) => (
+          <Count key={mark} {...MARK_LOOK[mark]} label={String(counts[mark])} />
+        ))}
+      </Inline>
     </View>
   );
 }
@@ -51,10 +45,10 @@ export function RegisterTally({ session }: { session: OfflineSession }): ReactEl
 const styles = StyleSheet.create({
   tally: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
     minHeight: 28,
   },
-  counts: { flexWrap: 'nowrap' },
 });

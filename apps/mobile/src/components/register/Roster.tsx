@@ -6,6 +6,7 @@ import { Empty } from '@/components/ui/Empty';
 import { Input } from '@/components/ui/Input';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
 import { asMark } from '@/lib/marks';
@@ -50,6 +51,7 @@ function Rows({ sessionId, students, ...row }: RowsProps): ReactElement {
 export function Roster({ register, ...row }: Props & { register: Register }): ReactElement {
   const { session, details } = register;
   const { t } = useTranslation();
+  const cramped = useCramped();
   const [search, setSearch] = useState('');
   const [inspected, setInspected] = useState<StudentBadge | null>(null);
   const students = useMemo(() => {
@@ -75,7 +77,7 @@ export function Roster({ register, ...row }: Props & { register: Register }): Re
         hideLabel
         icon="search"
         label={t('attendance.register.search')}
-        placeholder={t('attendance.register.search')}
+        placeholder={t(cramped ? 'common.search' : 'attendance.register.search')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="search"

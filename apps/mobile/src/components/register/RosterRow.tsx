@@ -33,7 +33,7 @@ export const RosterRow = memo(function RosterRow(props: Props): ReactElement {
   const { id, publicCode: code, avatarKey } = student;
   const { t } = useTranslation();
   const change = useCallback((next: Mark | null) => onMark(id, next), [onMark, id]);
-  const label = [t('attendance.history.open', { code }), status && t(`attendance.state.${status}`)];
+  const label = [code, status && t(`attendance.state.${status}`), t('attendance.history.title')];
   return (
     <Card flush testID="roster-row" style={styles.row}>
       <Tappable

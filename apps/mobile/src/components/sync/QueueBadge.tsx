@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: space.sm,
     maxWidth: '100%',
+    paddingVertical: space.sm,
   },
 });

@@ -73,7 +73,6 @@ export const attendance = {
   },
   history: {
     title: 'History of this mark',
-    open: 'History of {{code}}',
     none: 'The server has no mark for this student yet',
     cleared: 'Cleared',
     byYou: 'By you',

@@ -72,7 +72,6 @@ export const attendance: typeof english = {
   },
   history: {
     title: 'මෙම සටහනේ ඉතිහාසය',
-    open: '{{code}} හි ඉතිහාසය',
     none: 'මෙම සිසුවාට සේවාදායකයේ තවම සටහනක් නැත',
     cleared: 'මකා ඇත',
     byYou: 'සටහන් කළේ: ඔබ',

@@ -73,7 +73,6 @@ export const attendance: typeof english = {
   },
   history: {
     title: 'இப்பதிவின் வரலாறு',
-    open: '{{code}} இன் வரலாறு',
     none: 'இம்மாணவருக்குச் சேவையகத்தில் இன்னும் பதிவு இல்லை',
     cleared: 'நீக்கப்பட்டது',
     byYou: 'பதிந்தவர்: நீங்கள்',
