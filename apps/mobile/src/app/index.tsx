@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { homeOf } from '@/lib/navigation';
 import { useSessionStore } from '@/store/session.store';
 
 /** Every guard that refuses a screen sends the user here, to be sent on to their own start. */
@@ -9,5 +10,5 @@ export default function Start(): ReactElement {
   const role = useSessionStore(({ activeRole }) => activeRole);
   if (!signedIn) return <Redirect href="/sign-in" />;
   if (role === null) return <Redirect href="/choose-role" />;
-  return <Redirect href={role === 'parent' ? '/home' : '/today'} />;
+  return <Redirect href={homeOf(role)} />;
 }

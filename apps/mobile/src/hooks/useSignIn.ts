@@ -25,7 +25,18 @@ function chosenLanguage(): Language | undefined {
   return unsaved ? language : undefined;
 }
 
-export function useSignIn(): SignIn {
+export interface CodeCalls {
+  send: (phone: string) => Promise<unknown>;
+  verify: (phone: string, code: string) => Promise<unknown>;
+}
+
+const SIGN_IN: CodeCalls = {
+  send: (phone) => requestCode(phone, chosenLanguage()),
+  verify: (phone, code) => verifyCode(phone, code, chosenLanguage()),
+};
+
+/** Proves a phone number by a code: to sign in, or with other `calls`, to change the number. */
+export function useSignIn(calls = SIGN_IN): SignIn {
   const [sent, setSent] = useState<SignIn['sent']>(null);
   const [busy, setBusy] = useState<SignIn['busy']>(null);
   const [error, setError] = useState<ApiError | null>(null);
@@ -42,7 +53,7 @@ export function useSignIn(): SignIn {
   async function attempt(
     step: SignIn['busy'],
     phone: string,
-    call: () => Promise<void>,
+    call: () => Promise<unknown>,
   ): Promise<void> {
     if (working.current) return;
     working.current = true;
@@ -71,12 +82,11 @@ export function useSignIn(): SignIn {
     lock,
     send: (phone) =>
       attempt('send', phone, async () => {
-        await requestCode(phone, chosenLanguage());
+        await calls.send(phone);
         awaitCode(phone, RESEND_AFTER_MS);
       }),
     verify: async (code) => {
-      if (sent)
-        await attempt('verify', sent.phone, () => verifyCode(sent.phone, code, chosenLanguage()));
+      if (sent) await attempt('verify', sent.phone, () => calls.verify(sent.phone, code));
     },
     startOver: () => {
       setSent(null);

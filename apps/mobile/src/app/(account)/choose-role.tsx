@@ -9,14 +9,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { setActiveRole, useSessionStore } from '@/store/session.store';
-
-function choose(role: Role): void {
-  // Leaving first empties the history of the old role's screens.
-  if (router.canDismiss()) router.dismissAll();
-  void setActiveRole(role);
-  router.replace(role === 'parent' ? '/home' : '/today');
-}
+import { switchRole } from '@/lib/navigation';
+import { useSessionStore } from '@/store/session.store';
 
 export default function ChooseRoleScreen(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +47,7 @@ export default function ChooseRoleScreen(): ReactElement {
           tone={role === 'parent' ? 'amber' : 'brand'}
           title={t(`common.roles.${role}`)}
           subtitle={role === 'parent' ? t('common.chooseRole.parent') : hubsOf(role)}
-          onPress={() => choose(role)}
+          onPress={() => switchRole(role)}
         >
           {role === activeRole && <Badge label={t('common.chooseRole.current')} icon="checkmark" />}
         </Row>

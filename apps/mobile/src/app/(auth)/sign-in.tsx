@@ -4,13 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CodeStep } from '@/components/auth/CodeStep';
 import { DemoAccounts } from '@/components/auth/DemoAccounts';
 import { EndedNotice } from '@/components/auth/EndedNotice';
 import { LanguageChoice } from '@/components/auth/LanguageChoice';
 import { PhoneStep } from '@/components/auth/PhoneStep';
 import { ServerStep } from '@/components/auth/ServerStep';
+import { SignInCode } from '@/components/auth/SignInCode';
 import { SignInFrame } from '@/components/auth/SignInFrame';
+import { StepHeading } from '@/components/auth/StepHeading';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Stack';
@@ -37,8 +38,11 @@ export default function SignInScreen(): ReactElement {
       <EndedNotice />
       <Card style={styles.card}>
         {choosingServer && <ServerStep onDone={() => setChoosingServer(false)} />}
+        {askingPhone && (
+          <StepHeading title={t('common.signIn.title')} message={t('common.signIn.intro')} />
+        )}
         {askingPhone && <PhoneStep signIn={signIn} typed={typed} onType={setTyped} />}
-        {sent && <CodeStep key={sent.count} signIn={signIn} phone={sent.phone} />}
+        {sent && <SignInCode key={sent.count} signIn={signIn} phone={sent.phone} />}
       </Card>
       {askingPhone && <DemoAccounts onPick={pickDemoAccount} />}
       <Inline style={styles.links}>

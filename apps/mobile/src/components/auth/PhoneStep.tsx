@@ -8,7 +8,6 @@ import type { SignIn } from '@/hooks/useSignIn';
 import { isNetworkFailure } from '@/lib/api-error';
 
 import { SignInProblem } from './SignInProblem';
-import { StepHeading } from './StepHeading';
 
 interface Props {
   signIn: SignIn;
@@ -26,7 +25,6 @@ export function PhoneStep({ signIn, typed, onType }: Props): ReactElement {
   };
   return (
     <>
-      <StepHeading title={t('common.signIn.title')} message={t('common.signIn.intro')} />
       <Input
         label={t('common.signIn.phone')}
         placeholder={t('common.signIn.phoneExample')}
