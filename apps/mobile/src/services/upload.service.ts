@@ -2,6 +2,7 @@ import { MAX_UPLOAD_BYTES } from '@makerspace/domain/projects/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { ApiError } from '@/lib/api-error';
+import { unlessStalled } from '@/lib/stall';
 
 import { api } from './api.service';
 
@@ -24,8 +25,6 @@ export interface Upload {
   onProgress?: (fraction: number) => void;
 }
 
-const STALL_MS = 15_000;
-
 /** The last bytes count as sent while still in the network's buffers, and files queue for checks. */
 const ANSWER_MS = 120_000;
 
@@ -38,28 +37,22 @@ export async function pickFile(
   const picked = assets?.[0];
   if (!picked) return null;
   if (picked.size === 0) throw new ApiError('file_empty');
-  if ((picked.size ?? 0) > limit) throw new ApiError('file_too_large');
+  if ((picked.size ?? 0) > limit)
+    throw new ApiError({ code: 'file_too_large', message: '', limitMb: limit / 2 ** 20 });
   return { uri: picked.uri, name: picked.name, bytes: picked.size, blob: picked.file };
 }
 
 /** Times out when it stops moving, however long it takes in all. */
-export async function uploadFile<Reply>(upload: Upload): Promise<Reply> {
+export function uploadFile<Reply>(upload: Upload): Promise<Reply> {
   const { method, path, params, file, signal, onProgress } = upload;
-  if (signal?.aborted) throw new ApiError('cancelled');
-
   const body = new FormData();
   if (file.blob) body.append('file', file.blob, 'file');
   // React Native's FormData takes a description of a file, which the DOM's types do not know.
   else
     body.append('file', { uri: file.uri, name: 'file', type: 'application/octet-stream' } as never);
 
-  const transfer = new AbortController();
-  const cancel = (): void => transfer.abort();
-  let timer = setTimeout(cancel, STALL_MS);
-  signal?.addEventListener('abort', cancel);
-  let isOver = false;
-  try {
-    return await api.request<Reply>({
+  return unlessStalled(signal, (stop, moved) =>
+    api.request<Reply>({
       method,
       path,
       params,
@@ -67,21 +60,13 @@ export async function uploadFile<Reply>(upload: Upload): Promise<Reply> {
       // Left to itself, axios labels the body URL-encoded on a phone.
       headers: { 'Content-Type': 'multipart/form-data' },
       options: {
-        signal: transfer.signal,
+        signal: stop,
         timeout: 0,
         onUploadProgress({ progress = 0 }) {
-          if (isOver) return;
-          clearTimeout(timer);
-          timer = setTimeout(cancel, progress < 1 ? STALL_MS : ANSWER_MS);
+          moved(progress < 1 ? undefined : ANSWER_MS);
           onProgress?.(progress);
         },
       },
-    });
-  } catch (error) {
-    throw transfer.signal.aborted && !signal?.aborted ? new ApiError('timeout') : error;
-  } finally {
-    isOver = true;
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', cancel);
-  }
+    }),
+  );
 }

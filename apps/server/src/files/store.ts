@@ -59,7 +59,7 @@ export class FileStore {
 }
 
 /** A new name is durable only once its folder is. Windows can neither sync a folder nor needs to. */
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());

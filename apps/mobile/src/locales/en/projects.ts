@@ -1,1 +1,147 @@
-export const projects = {};
+export const projects = {
+  title: 'Project',
+  portfolio: 'Portfolio',
+  gone: 'This project is no longer here',
+  madeBy: 'Made by',
+  list: {
+    empty: 'No projects yet',
+    emptyForFamily: 'What your child makes at the hub appears here once a trainer adds it.',
+    emptyForStaff: 'Add photos of something this student has made. Their family sees it at once.',
+    add: 'Add a project',
+  },
+  publicity: {
+    private: 'Private',
+    waiting: 'Waiting for consent',
+    refused: 'No consent',
+    live: 'Public',
+  },
+  sharing: {
+    family: {
+      private:
+        'Only your family and the hub’s staff can see this. To share a link, ask the trainer to make it public.',
+      waiting:
+        'This can have a page of its own to send to others. Tap Share to see what it shows, and decide.',
+      refused:
+        'You have turned off public pages for this child. Tap Share if you change your mind.',
+      live: 'Anyone with the link can see this work. The page shows no name, student ID or hub.',
+    },
+    staff: {
+      private: 'Only the family and the hub’s staff can see this.',
+      waiting:
+        'The page stays hidden until a guardian agrees. They are asked when they tap Share in their app.',
+      refused: 'A guardian has said no to public pages for this child, so the page stays hidden.',
+      live: 'Anyone with the link can see this work.',
+    },
+    otherRefused:
+      'Another guardian has said no to public pages for this child, so there is no link to share.',
+    viewPage: 'View the public page',
+  },
+  consent: {
+    title: 'Allow public pages?',
+    shownTitle: 'Anyone with the link sees',
+    shown: 'The title, description, photos and PDF, with your child’s avatar.',
+    hiddenTitle: 'We never add',
+    hidden: 'Your child’s name, student ID, hub or any dates.',
+    scope:
+      'This covers every project of this child that a trainer makes public. You can stop it at any time, and the pages go at once. Copies that people have saved stay with them.',
+    agree: 'Agree and share',
+    notNow: 'Not now',
+    withdraw: 'Stop public pages',
+    withdrawTitle: 'Stop public pages?',
+    withdrawMessage:
+      'Every link to this child’s projects stops working at once. You still see them all here.',
+    withdrawn: 'Public pages are off',
+  },
+  photos: {
+    title: 'Photos',
+    counted: 'Photos ({{number}} of {{total}})',
+    numbered: 'Photo {{number}} of {{total}}',
+    one: 'Photo {{number}}',
+    cover: 'Cover photo',
+    makeCover: 'Make the cover: {{name}}',
+    enlarge: 'Show full screen',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    add: 'Add photos',
+    reminderTitle: 'No faces, no names',
+    reminder: 'Show only the work. Look out for name labels, school badges and reflections.',
+    unreadable_one:
+      '{{count}} file could not be read as a picture. Save it as a JPEG and add it again.',
+    unreadable_other:
+      '{{count}} files could not be read as pictures. Save them as JPEGs and add them again.',
+    surplus_one: 'A project holds 10 photos, so {{count}} was left out.',
+    surplus_other: 'A project holds 10 photos, so {{count}} were left out.',
+    unavailable:
+      'The photos could not be opened. Choose only pictures, and check that this app may see them.',
+  },
+  pdf: {
+    title: 'Project PDF',
+    badge: 'PDF',
+    hint: 'One file of up to 20 MB. Hidden details, such as its author and location, are removed.',
+    firstPage: 'The first page of the PDF',
+    pages_one: '{{count}} page',
+    pages_other: '{{count}} pages',
+    choose: 'Choose a PDF',
+    replace: 'Choose another PDF',
+    chosen: 'New PDF',
+    earlier: 'Earlier PDF',
+    download: 'Download',
+  },
+  editor: {
+    newTitle: 'New project',
+    editTitle: 'Edit project',
+    name: 'Title',
+    description: 'Description',
+    descriptionHint: 'What it does and how it was made. No names.',
+    public: 'Public page',
+    publicHint: 'The family can share a link to it. You check a preview first.',
+    remove: 'Remove: {{name}}',
+    notSent: 'Not sent yet',
+    sent: 'Saved',
+    sending: 'Sending file {{number}} of {{total}}',
+    checking: 'Checking file {{number}} of {{total}}',
+    invalid: 'Check the title and the description.',
+  },
+  publish: {
+    title: 'Check before publishing',
+    hint: 'Look at every photo, and open the PDF.',
+    checked: 'I have checked: this work shows no name and no face',
+    confirm: 'Make public',
+    live: 'Saved. The page is public.',
+    waiting: 'Saved. The page appears once a guardian agrees.',
+    keptPrivate: 'Saved as a private project',
+  },
+  delete: {
+    action: 'Delete project',
+    title: 'Delete this project?',
+    message: 'Its photos, PDF and public page are deleted too. This cannot be undone.',
+    confirm: 'Delete',
+    done: 'Project deleted',
+  },
+  avatar: {
+    title: 'Choose an avatar',
+    hint: 'Let the child pick. It stands for them here and on public pages.',
+    current: 'Now: {{name}}',
+    use: 'Use: {{name}}',
+  },
+  errors: {
+    files_refused:
+      'The project is saved, but a file was refused. Remove or replace the one marked in red.',
+    file_missing: 'No file arrived. Choose it again.',
+    file_incomplete: 'The file did not arrive whole. Try again.',
+    file_too_large: 'This file is larger than {{limitMb}} MB. Choose a smaller one.',
+    file_empty: 'This file is empty. Choose another.',
+    file_too_complex: 'This file is too complex to check. Save a smaller or simpler copy.',
+    not_a_pdf: 'This file is not a PDF, whatever its name says. Export it as a PDF.',
+    pdf_password: 'This PDF is protected by a password. Save a copy without the password.',
+    pdf_truncated: 'This PDF is cut off before its end. Download or export it again.',
+    pdf_damaged: 'This PDF is damaged and cannot be opened. Export it again.',
+    pdf_unsupported:
+      'Hidden details could not be removed from this PDF. Print it to a new PDF and use that.',
+    not_an_image: 'This file is not a picture that can be used. Save it as a JPEG or PNG.',
+    image_heic: 'This picture is in HEIC format. Save it as a JPEG.',
+    image_damaged: 'This picture is damaged or incomplete. Choose another.',
+    image_too_many_pixels: 'This picture has too many pixels. Save a smaller copy.',
+    too_many_images: 'A project holds up to 10 photos. Remove one first.',
+  },
+};

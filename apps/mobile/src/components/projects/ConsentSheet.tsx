@@ -1,0 +1,65 @@
+import type { Project } from '@makerspace/domain/projects/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { usePublicConsent } from '@/hooks/useProjects';
+import { errorText } from '@/lib/error-text';
+import { toast } from '@/store/toast.store';
+
+interface Props {
+  project: Project;
+  /** Called only if the page is now public. Another guardian may have said no. */
+  onGranted: () => void;
+  onClose: () => void;
+}
+
+export function ConsentSheet({ project, onGranted, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const answer = usePublicConsent(project.studentId);
+  const agree = (): void =>
+    answer.mutate(true, {
+      onSuccess({ consent }) {
+        onClose();
+        if (consent === 'granted') onGranted();
+        else toast.info(t('projects.sharing.otherRefused'));
+      },
+    });
+
+  return (
+    <Sheet
+      title={t('projects.consent.title')}
+      subtitle={project.student.publicCode}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="danger" message={answer.error && errorText(answer.error)} />
+          <Button label={t('projects.consent.agree')} loading={answer.isPending} onPress={agree} />
+          <Button label={t('projects.consent.notNow')} variant="ghost" onPress={onClose} />
+        </>
+      }
+    >
+      <Stack gap="sm">
+        <Notice
+          tone="brand"
+          icon="globe-outline"
+          title={t('projects.consent.shownTitle')}
+          message={t('projects.consent.shown')}
+        />
+        <Notice
+          tone="success"
+          icon="shield-checkmark"
+          title={t('projects.consent.hiddenTitle')}
+          message={t('projects.consent.hidden')}
+        />
+      </Stack>
+      <Text variant="small" muted>
+        {t('projects.consent.scope')}
+      </Text>
+    </Sheet>
+  );
+}

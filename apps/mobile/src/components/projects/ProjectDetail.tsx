@@ -1,0 +1,99 @@
+import { publicityOf } from '@makerspace/domain/projects/publicity';
+import type { Project } from '@makerspace/domain/projects/schemas';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Inline } from '@/components/ui/Stack';
+import { goBack } from '@/hooks/useGoBack';
+import { useDeleteProject } from '@/hooks/useProjects';
+import { useShareLink } from '@/hooks/useShareLink';
+import { errorText } from '@/lib/error-text';
+import { confirm } from '@/store/confirm.store';
+import { useSessionStore } from '@/store/session.store';
+import { toast } from '@/store/toast.store';
+
+import { ConsentSheet } from './ConsentSheet';
+import { ProjectWork } from './ProjectWork';
+import { PublicityCard } from './PublicityCard';
+
+function DeleteButton({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useDeleteProject(project.id);
+
+  async function askThenDelete(): Promise<void> {
+    const isSure = await confirm({
+      title: t('projects.delete.title'),
+      message: t('projects.delete.message'),
+      confirmLabel: t('projects.delete.confirm'),
+      destructive: true,
+    });
+    if (!isSure) return;
+    try {
+      // The server's event can take this button off the screen first, so no callback would run.
+      await deletion.mutateAsync();
+      toast.success(t('projects.delete.done'));
+      goBack();
+    } catch (error) {
+      toast.error(errorText(error));
+    }
+  }
+
+  return (
+    <Button
+      label={t('projects.delete.action')}
+      icon="trash-outline"
+      variant="danger"
+      loading={deletion.isPending}
+      onPress={askThenDelete}
+    />
+  );
+}
+
+export function ProjectDetail({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const isFamily = useSessionStore(({ activeRole }) => activeRole === 'parent');
+  const [isAsking, setIsAsking] = useState(false);
+  const shareLink = useShareLink();
+  const share = (): void => void shareLink(project.publicUrl, project.title);
+  const { id, studentId } = project;
+
+  const publicity = publicityOf(project);
+  const needsOwnConsent =
+    publicity === 'waiting' || (publicity === 'refused' && project.ownConsent === false);
+  const canShare = publicity === 'live' || (isFamily && needsOwnConsent);
+  const footer = (canShare || !isFamily) && (
+    <Inline>
+      {!isFamily && (
+        <Button
+          label={t('common.edit')}
+          icon="create-outline"
+          variant={canShare ? 'secondary' : 'primary'}
+          grow
+          onPress={() => router.push({ pathname: '/project-editor', params: { id, studentId } })}
+        />
+      )}
+      {canShare && (
+        <Button
+          label={t('common.share')}
+          icon="share-social-outline"
+          grow
+          onPress={publicity === 'live' ? share : () => setIsAsking(true)}
+        />
+      )}
+    </Inline>
+  );
+
+  return (
+    <Screen title={t('projects.title')} subtitle={project.student.publicCode} footer={footer}>
+      <ProjectWork project={project} />
+      <PublicityCard project={project} isFamily={isFamily} />
+      {!isFamily && <DeleteButton project={project} />}
+      {isAsking && (
+        <ConsentSheet project={project} onGranted={share} onClose={() => setIsAsking(false)} />
+      )}
+    </Screen>
+  );
+}

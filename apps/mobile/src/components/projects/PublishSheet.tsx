@@ -1,0 +1,43 @@
+import type { Project } from '@makerspace/domain/projects/schemas';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePublishProject } from '@/hooks/useProjects';
+import { errorText } from '@/lib/error-text';
+
+import { ProjectWork } from './ProjectWork';
+
+interface Props {
+  project: Project;
+  onPublished: () => void;
+  onClose: () => void;
+}
+
+/** The only way that the app makes a project public. The box comes after all of the work. */
+export function PublishSheet({ project, onPublished, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isChecked, setIsChecked] = useState(false);
+  const publish = usePublishProject(project.id);
+  return (
+    <Sheet
+      title={t('projects.publish.title')}
+      subtitle={t('projects.publish.hint')}
+      onClose={onClose}
+    >
+      <ProjectWork project={project} />
+      <Checkbox label={t('projects.publish.checked')} value={isChecked} onChange={setIsChecked} />
+      <Notice tone="danger" message={publish.error && errorText(publish.error)} />
+      <Button
+        label={t('projects.publish.confirm')}
+        icon="globe-outline"
+        disabled={!isChecked}
+        loading={publish.isPending}
+        onPress={() => publish.mutate(undefined, { onSuccess: onPublished })}
+      />
+    </Sheet>
+  );
+}
