@@ -49,8 +49,10 @@ export async function listHistory(
   }));
 }
 
-/** Everything ever stored about one child. The history is indexed by session, not by child. */
-export function aboutStudent(student: Pick<StudentRow, 'id' | 'hubId'>): HistoryFilter {
+/** Everything ever stored about one child. These tables are indexed by session, not by child. */
+export function aboutStudent(
+  student: Pick<StudentRow, 'id' | 'hubId'>,
+): (eb: ExpressionBuilder<Tables, 'attendanceHistory' | 'registerEntries'>) => Expression<SqlBool> {
   return (eb) =>
     eb('subject', '=', student.id).and(
       'sessionId',
@@ -65,5 +67,5 @@ export async function eraseAttendance(
   student: Pick<StudentRow, 'id' | 'hubId'>,
 ): Promise<void> {
   await db.deleteFrom('attendanceHistory').where(aboutStudent(student)).execute();
-  await db.deleteFrom('registerEntries').where('subject', '=', student.id).execute();
+  await db.deleteFrom('registerEntries').where(aboutStudent(student)).execute();
 }

@@ -4,7 +4,8 @@ import type { Ranked } from '@makerspace/domain/attendance/rank';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import { anyOf, chunks, groupBy, insertAll } from '../db/bulk';
+import { anyOf, groupBy, insertAll } from '../db/bulk';
+import type { Tables } from '../db/tables';
 import type { EntryRow, HistoryRow } from '../db/tables/attendance';
 import type { SessionRow } from '../db/tables/timetable';
 import { topics } from '../events/bus';
@@ -22,6 +23,10 @@ export interface Register {
   changedSubjects: Set<string>;
   added: HistoryRow[];
 }
+
+const REPLACE_ENTRY = sql`on conflict ("sessionId", "subject") do update set
+  "id" = excluded."id", "value" = excluded."value", "stamp" = excluded."stamp",
+  "fill" = excluded."fill", "doubtful" = excluded."doubtful", "device" = excluded."device"`;
 
 export function deviceKey(ctx: Context, actor: Actor): string {
   return keyedHash(ctx.secret, actor.userId, actor.deviceId).slice(0, 12);
@@ -94,7 +99,7 @@ export async function openRegisters(
 
 /** Makes an item, which must also be in `added`, the one that stands for its subject. */
 export function stand(register: Register, row: HistoryRow, device: string): void {
-  register.entries.set(row.subject, { ...toRanked(row), value: row.value, device });
+  register.entries.set(row.subject, Object.assign(toRanked(row), { value: row.value, device }));
   register.changedSubjects.add(row.subject);
 }
 
@@ -113,6 +118,14 @@ function changedEntries({ session, entries, changedSubjects }: Register): EntryR
     }));
 }
 
+function markedCourses({
+  session: { courseId },
+  changedSubjects,
+}: Register): Tables['markedCourses'][] {
+  const studentIds = [...changedSubjects].filter((subject) => !isNoteField(subject));
+  return studentIds.map((studentId) => ({ courseId, studentId }));
+}
+
 /** Staff hear of any new item. Guardians hear of their child's mark, and of a note. */
 function audienceOf({ session, roster, changedSubjects }: Register): string[] {
   const subjects = [...changedSubjects];
@@ -127,24 +140,13 @@ export async function saveRegisters(tx: Context, opened: Iterable<Register>): Pr
     'attendanceHistory',
     registers.flatMap((register) => register.added),
   );
-  for (const rows of chunks(registers.flatMap(changedEntries), 500)) {
-    await tx.db
-      .insertInto('registerEntries')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['sessionId', 'subject'])
-          .doUpdateSet(
-            Object.fromEntries(
-              ['id', 'value', 'stamp', 'fill', 'doubtful', 'device'].map((column) => [
-                column,
-                sql.ref(`excluded.${column}`),
-              ]),
-            ),
-          ),
-      )
-      .execute();
-  }
+  await insertAll(tx.db, 'registerEntries', registers.flatMap(changedEntries), REPLACE_ENTRY);
+  await insertAll(
+    tx.db,
+    'markedCourses',
+    registers.flatMap(markedCourses),
+    sql`on conflict do nothing`,
+  );
   for (const { session, hubVersion } of registers) {
     await tx.db
       .updateTable('sessions')

@@ -34,11 +34,33 @@ export function anyOf(db: Database, values: Iterable<string>): RawBuilder<string
     : sql`(select unnest(${list}::text[]))`;
 }
 
-/** Inserts any number of rows, staying under both databases' limits on parameters. */
+/** Rows as a query. They travel as one JSON parameter, which is faster than one for each value. */
+function selectRows(
+  db: Database,
+  table: string,
+  columns: string[],
+  rows: readonly object[],
+): RawBuilder<unknown> {
+  const json = JSON.stringify(rows);
+  if (isSqlite(db)) {
+    const values = sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`));
+    return sql`select ${values} from jsonb_each(${json}) where true`;
+  }
+  const values = sql.join(columns.map((column) => sql.ref(column)));
+  return sql`select ${values} from json_populate_recordset(null::${sql.table(table)}, ${json})`;
+}
+
+/** Inserts any number of rows. A column that only some rows give is null in the others. */
 export async function insertAll<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
+  onConflict: RawBuilder<unknown> = sql``,
 ): Promise<void> {
-  for (const some of chunks(rows, 500)) await db.insertInto(table).values(some).execute();
+  for (const some of chunks(rows, 2000)) {
+    const columns = Object.keys(Object.assign({}, ...some));
+    const names = sql.join(columns.map((column) => sql.ref(column)));
+    const query = selectRows(db, table, columns, some);
+    await sql`insert into ${sql.table(table)} (${names}) ${query} ${onConflict}`.execute(db);
+  }
 }

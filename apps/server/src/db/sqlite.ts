@@ -50,6 +50,7 @@ export function sqliteDialect(file: string): Dialect {
   // WAL's default can lose the last commits in a power cut, after they were acknowledged.
   sqlite.pragma('synchronous = full');
   sqlite.pragma('foreign_keys = on');
+  sqlite.pragma('temp_store = memory');
   // Erased records must not linger in free pages.
   sqlite.pragma('secure_delete = on');
   return {

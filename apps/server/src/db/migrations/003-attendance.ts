@@ -1,10 +1,10 @@
 import { type Kysely, sql } from 'kysely';
 
-import { primaryKey, required } from '../columns';
+import { ownedBy, primaryKey, refersTo, required } from '../columns';
 import { isSqlite } from '../sqlite';
 
-// These two tables take every mark, so they have no foreign keys and few indexes. They are written
-// only under their hub's lock, which is also where students are erased.
+// The first two tables take every mark, so they have no foreign keys and few indexes. They are
+// written only under their hub's lock, which is also where students are erased.
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('attendanceHistory')
@@ -45,15 +45,27 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint('registerEntries_key', ['sessionId', 'subject'])
     .modifyEnd(sql.raw(isSqlite(db) ? 'without rowid' : ''))
     .execute();
+
+  // An index of entries by child would cost a page written for every mark, and halve the intake.
+  // A child's marks are found through their courses instead, which costs one row a term.
   await db.schema
-    .createIndex('registerEntries_subject')
-    .on('registerEntries')
-    .column('subject')
+    .createTable('markedCourses')
+    .addColumn('courseId', 'text', refersTo('courses'))
+    .addColumn('studentId', 'text', ownedBy('students'))
+    .addPrimaryKeyConstraint('markedCourses_key', ['courseId', 'studentId'])
+    .execute();
+  await db.schema
+    .createIndex('markedCourses_studentId')
+    .on('markedCourses')
+    .column('studentId')
     .execute();
 
   await sql`
     create view "marks" as
-    select "sessionId", "subject" as "studentId", "value" as "mark" from "registerEntries"
-    where "value" is not null and "subject" not in ('classwork', 'outcomes', 'homework')
+    select s."id" as "sessionId", c."studentId", e."value" as "mark"
+    from "markedCourses" c
+    join "sessions" s on s."courseId" = c."courseId"
+    join "registerEntries" e on e."sessionId" = s."id" and e."subject" = c."studentId"
+    where e."value" is not null
   `.execute(db);
 }

@@ -30,6 +30,8 @@ export interface EntryRow extends ItemColumns {
 export interface AttendanceTables {
   attendanceHistory: HistoryRow;
   registerEntries: EntryRow;
+  /** The courses in which a child has an entry. */
+  markedCourses: { courseId: string; studentId: string };
   /** A view of `registerEntries`: the marks that stand, without notes and cleared marks. */
   marks: { sessionId: string; studentId: string; mark: Mark };
 }
