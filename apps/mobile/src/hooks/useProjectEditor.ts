@@ -93,6 +93,7 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
         setProgress(null);
         const left = await sending.mutateAsync({ ...draft, ...fields });
         if (!left.saved || newFiles(left).length > 0) throw new ApiError('files_refused');
+        form.reset(fields);
         onSaved(left.saved);
       }),
 

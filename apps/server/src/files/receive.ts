@@ -1,6 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import type {} from '@fastify/multipart';
@@ -12,12 +10,16 @@ import { fileProblems } from './problems';
 /** Room for the boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
 
+/** A phone that loses its signal never closes its connection. */
+const SILENCE_MS = 60_000;
+
 /** The content of the multipart field `file`. Its name and declared type are never looked at. */
 async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGenerator<Buffer> {
   const tooLarge = (): Problem => fileProblems.file_too_large({ limitMb: limit / 2 ** 20 });
   if (!request.isMultipart()) throw fileProblems.file_missing();
   if (Number(request.headers['content-length']) > limit + ENVELOPE_BYTES) throw tooLarge();
 
+  request.socket.setTimeout(SILENCE_MS);
   try {
     const part = await request.file({ limits: { fileSize: limit + ENVELOPE_BYTES, fields: 8 } });
     if (part?.fieldname !== 'file') throw fileProblems.file_missing();
@@ -31,6 +33,7 @@ async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGen
     }
     if (size > limit || part.file.truncated) throw tooLarge();
     if (size === 0) throw fileProblems.file_empty();
+    request.socket.setTimeout(0);
   } catch (error) {
     // The rest is discarded, not cut off: a browser reads no reply until it has sent everything.
     request.raw.unpipe().resume();
@@ -41,18 +44,6 @@ async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGen
 /** For small files, and those that must never touch the disk. */
 export function receiveBytes(request: FastifyRequest, limit: number): Promise<Buffer> {
   return buffer(uploadedChunks(request, limit));
-}
-
-/** Lends `use` a private folder, outside the data directory, and then removes it. */
-export async function withScratchFolder<Result>(
-  use: (folder: string) => Promise<Result>,
-): Promise<Result> {
-  const folder = await mkdtemp(join(tmpdir(), 'makerspace-upload-'));
-  try {
-    return await use(folder);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
 }
 
 /** For large files, which would fill the memory while they wait for a worker. */

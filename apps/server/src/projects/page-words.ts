@@ -1,7 +1,7 @@
 import type { Language } from '@makerspace/domain/people';
 
 const en = {
-  madeBy: 'Made by a young maker, known here as',
+  madeBy: 'Made by the young maker',
   summary: 'A project by a young maker at a community makerspace in Sri Lanka.',
   about: 'About this project',
   photos: 'Photos of the work',

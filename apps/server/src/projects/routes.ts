@@ -25,7 +25,6 @@ import { recordConsent } from '../privacy/consents';
 import { writeInHub } from '../write';
 import { changeProject, createProject, deleteFile, deleteProject } from './changes';
 import { publicConsentOf } from './consent';
-import { removeDiscarded } from './discarding';
 import { sendPdf, sendPicture } from './downloads';
 import { listProjects, projectFor, readProject } from './queries';
 import { attachFile, type Upload } from './uploads';
@@ -34,7 +33,6 @@ const byFile = byId.extend({ fileId: id });
 const response = { 200: projectSchema };
 
 export function projectRoutes(api: Api, ctx: Context): void {
-  api.addHook('onReady', () => removeDiscarded(ctx));
   recordRoutes(api, ctx);
   fileRoutes(api, ctx);
   childRoutes(api, ctx);

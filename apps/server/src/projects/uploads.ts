@@ -5,7 +5,7 @@ import { MAX_IMAGES } from '@makerspace/domain/projects/limits';
 
 import type { Context } from '../context';
 import type { ProjectFileRow } from '../db/tables/projects';
-import { withScratchFolder } from '../files/receive';
+import { withScratchFolder } from '../files/scratch';
 import type { Extension } from '../files/store';
 import { writeProject } from './changes';
 import { cleanUpload, type FileKind } from './cleaning/clean';

@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { withScratchFolder } from '../../src/files/receive';
+import { withScratchFolder } from '../../src/files/scratch';
 import { cleanUpload } from '../../src/projects/cleaning/clean';
 import { blankJpeg2000 } from '../../src/projects/cleaning/photo-metadata';
 import { CANARY, everythingIn, fixture, lookOf, makePdf, makePhoto } from './files';
@@ -196,6 +196,27 @@ describe('a refusal names its cause', () => {
     );
     return fc.assert(refused, { seed: 5, numRuns: 40 });
   });
+
+  test.each(['pdf', 'image'])(
+    'a corrupted %s is cleaned or refused, and never fails the server',
+    (kind) => {
+      const whole = kind === 'pdf' ? fixture('photo-with-gps.pdf') : photo;
+      const damage = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)), {
+        minLength: 1,
+        maxLength: 40,
+      });
+      const answered = fc.asyncProperty(fc.noBias(damage), async (changes) => {
+        const upload = Buffer.from(whole);
+        for (const [at, byte] of changes) upload[at] = byte;
+        const status = await clean(kind, upload).then(
+          () => 200,
+          (error) => error.statusCode ?? error,
+        );
+        expect(status).toBeOneOf([200, 415, 422]);
+      });
+      return fc.assert(answered, { seed: 11, numRuns: 25 });
+    },
+  );
 
   test('a PDF that unpacks to more than the memory limit is stopped, and the next is cleaned', async () => {
     const packed = deflateSync(deflateSync(Buffer.alloc(700 * 2 ** 20, ' '), { level: 1 }));

@@ -57,7 +57,13 @@ export function FileLine({
   );
 }
 
-export const filePicture = { width: 56, aspectRatio: 1, borderRadius: radius.small };
+export const filePicture = {
+  width: 56,
+  aspectRatio: 1,
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.small,
+};
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 0, paddingVertical: space.xs },

@@ -23,7 +23,12 @@ export function PhotoViewer({ onStep, onClose, ...picture }: Props): ReactElemen
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent aria-label={t('projects.photos.title')} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={t('projects.photos.title')}
+      onRequestClose={onClose}
+    >
       <OnTeal value>
         <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
           <View style={styles.bar}>
