@@ -29,8 +29,9 @@ export const BASE_STYLES = compactCss(`
   [hidden] { display: none !important }
   body {
     background: ${brand.page}; color: var(--ink); overflow-wrap: anywhere;
-    font: 1rem/1.6 sinhala, tamil, system-ui, sans-serif;
+    font: 1rem/1.6 sinhala, tamil, -apple-system, Roboto, 'Segoe UI', 'Noto Sans', sans-serif;
   }
+  body:lang(ta) { font-size: .92rem }
   h1 { font-size: 1.6rem; line-height: 1.35 }
   h2 { font-size: 1.1rem; line-height: 1.45 }
   h1:not(:lang(en)) { font-size: 1.3rem; line-height: 1.5 }
@@ -48,7 +49,7 @@ export const BASE_STYLES = compactCss(`
     font-size: .9rem; text-decoration: none; color: var(--soft);
   }
   nav a:hover, nav a[aria-current] { background: var(--mist); color: var(--deep) }
-  nav a[aria-current] { box-shadow: inset 0 -3px var(--teal) }
+  nav a[aria-current] { box-shadow: inset 0 0 0 1.5px var(--teal) }
   main { display: grid; grid-template-columns: minmax(0,1fr); gap: 1rem; padding-top: 1.25rem }
   body > footer { padding-bottom: 2rem; font-size: .85rem; text-align: center; color: var(--soft) }
   .card { padding: 1.25rem; border-radius: 16px; background: #fff; box-shadow: 0 1px 4px #0000001f }

@@ -15,6 +15,7 @@ const show = (result) => {
 find('checker').hidden = !crypto.subtle;
 find('file').onchange = async ({ target }) => {
   const [file] = target.files;
+  find('name').textContent = file?.name ?? '';
   show();
   if (!file) return;
   try {
@@ -32,8 +33,12 @@ export function FileCheck({ words, record }: { words: PageWords; record: Verific
       <h2>{words.fileTitle}</h2>
       <div id="checker" hidden>
         <p class="soft">{words.fileText}</p>
-        <label for="file">{words.fileLabel}</label>
-        <input id="file" type="file" accept="application/pdf,.pdf" />
+        {/* The browser's own control speaks the browser's language, so it lies unseen on ours. */}
+        <div class="picker">
+          <label for="file">{words.fileLabel}</label>
+          <input id="file" type="file" accept="application/pdf,.pdf" />
+          <p id="name" class="hint" />
+        </div>
         <div id="result" role="status">
           <p id="same" class={record.status} hidden>
             {record.status === 'valid' ? words.fileSame : words.fileSameRevoked}

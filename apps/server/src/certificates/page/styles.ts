@@ -25,7 +25,7 @@ export const VERIFY_STYLES = compactCss(`
   .award b { display: block; font-size: 1.4rem; line-height: 1.4 }
   .award h2 { margin-top: .2rem; font-size: 1.45rem; color: var(--teal) }
   .void .avatar { filter: grayscale(1) }
-  .void h2 { color: var(--soft); text-decoration: line-through 2px }
+  .void h2 { color: var(--soft) }
   dl { display: grid; grid-template-columns: repeat(auto-fit,minmax(min(15rem,100%),1fr)); gap: .6rem }
   dl > div { padding: .7rem .9rem; border-radius: 12px; background: var(--well) }
   dt, .hint { font-size: .85rem; color: var(--soft) }
@@ -38,11 +38,12 @@ export const VERIFY_STYLES = compactCss(`
   #code { padding: 0 .75rem; border: 1.5px solid var(--soft); font-size: 1.1rem; text-transform: uppercase }
   #code[aria-invalid=true] { border: 2px solid ${warning.text} }
   form .button { width: 100% }
-  #file { margin-top: .3rem; padding: .5rem; border: 2px dashed var(--teal); background: var(--mist) }
-  #file::file-selector-button {
-    min-height: 3rem; margin-right: .6rem; padding: 0 1rem; border: 0; border-radius: 10px;
-    background: var(--teal); color: #fff; font: inherit; font-weight: 700;
+  .picker {
+    position: relative; margin-top: .75rem; padding: 1.1rem; border: 2px dashed var(--teal);
+    border-radius: 12px; background: var(--mist); color: var(--deep); text-align: center;
   }
+  .picker:hover, .picker:focus-within { border-style: solid; box-shadow: 0 0 0 2px var(--deep) }
+  .picker input { position: absolute; inset: 0; height: 100%; opacity: 0; cursor: pointer }
   #result p { margin-top: .6rem; padding: .8rem 1rem; border-left: 5px solid; border-radius: 8px; background: ${danger.fill}; color: ${danger.text}; font-weight: 700 }
   #result .valid { background: ${success.fill}; color: ${success.text} }
   .print-only { display: none }
