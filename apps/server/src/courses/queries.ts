@@ -10,8 +10,8 @@ import { type Day, dayOf } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../context';
-import { anyOf } from '../db/bulk';
 import { found } from '../policy';
+import { changeSession } from '../sessions/changes';
 import { listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
 import { enrollAll, toEnrollment } from './enrollments';
@@ -78,18 +78,7 @@ async function cancelStranded(
   if (stranded.length === 0) return;
   if (stranded.some(({ status }) => status === 'completed')) throw problems.marked_outside_course();
   if (!isAgreed) throw problems.sessions_outside_course({ count: stranded.length });
-  await tx.db
-    .updateTable('sessions')
-    .set({ status: 'cancelled', updatedAt: tx.now() })
-    .where(
-      'id',
-      'in',
-      anyOf(
-        tx.db,
-        stranded.map(({ id }) => id),
-      ),
-    )
-    .execute();
+  for (const session of stranded) await changeSession(tx, session, { status: 'cancelled' }, []);
 }
 
 export function changeCourse(

@@ -5,6 +5,7 @@ import { audit } from '../audit';
 import type { Context } from '../context';
 import { announceAccessChange } from '../notify';
 import { found } from '../policy';
+import { changeSession } from '../sessions/changes';
 import { writeInHub } from '../write';
 import { problems } from './problems';
 import { listStaff } from './queries';
@@ -27,18 +28,14 @@ export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty
 async function handOver(tx: Context, hubId: string, fromId: string, toId: string): Promise<void> {
   const staff = await listStaff(tx, hubId);
   if (!staff.some(({ id }) => id === toId)) throw problems.successor_not_staff();
-  await tx.db
-    .updateTable('sessions')
-    .set({ trainerId: toId, updatedAt: tx.now() })
+  const sessions = await tx.db
+    .selectFrom('sessions')
+    .select(['id', 'hubId'])
     .where('hubId', '=', hubId)
     .where('startsAt', '>', tx.now())
     .where('trainerId', '=', fromId)
     .execute();
-  await tx.db
-    .updateTable('coverRequests')
-    .set({ status: 'withdrawn' })
-    .where((eb) => eb.and({ hubId, status: 'open', requestedBy: fromId }))
-    .execute();
+  for (const session of sessions) await changeSession(tx, session, { trainerId: toId }, [fromId]);
 }
 
 /** The hub's lock makes two coordinators who remove each other take turns, so one remains. */

@@ -73,7 +73,8 @@ export function linkGuardian(
     const guardians = await listGuardians(tx, student.id);
     const linked = guardians.find((guardian) => guardian.phone === phone);
     if (linked) return linked;
-    if (guardians.length >= MAX_GUARDIANS) throw problems.too_many_guardians();
+    if (guardians.length >= MAX_GUARDIANS)
+      throw problems.too_many_guardians({ limit: MAX_GUARDIANS });
     const [id] = await linkGuardians(tx, actorId, student.hubId, [
       { studentId: student.id, phone },
     ]);
