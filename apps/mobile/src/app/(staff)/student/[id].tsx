@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Guardians } from '@/components/students/Guardians';
+import { IdCardButtons } from '@/components/students/IdCardButtons';
+import { IdCardPreview } from '@/components/students/IdCardPreview';
+import { StudentCourses } from '@/components/students/StudentCourses';
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useActiveHub } from '@/hooks/useActiveHub';
+import { useStudentRecord } from '@/hooks/useStudents';
+
+export default function StudentScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useTranslation();
+  const record = useStudentRecord(id);
+  const { isCoordinator, hubs } = useActiveHub();
+  const hub = hubs.find(({ hubId }) => hubId === record.data?.hubId);
+  const canChange = isCoordinator && hub !== undefined;
+  // The device's last copy of an erased child must not go on showing.
+  const query = record.error?.code === 'not_found' ? { ...record, data: undefined } : record;
+
+  return (
+    <Screen title={t('hub.students.one')}>
+      <QueryView query={query}>
+        {(student) => (
+          <>
+            <IdCardPreview hubName={hub?.hubName ?? ''} student={student} />
+            <Row
+              icon="albums-outline"
+              tone="amber"
+              title={t('hub.students.portfolio')}
+              onPress={() => router.push(`/portfolio/${id}`)}
+            />
+            <StudentCourses student={student} canChange={canChange} />
+            {canChange && (
+              <>
+                <Guardians studentId={id} />
+                <Section title={t('hub.idCards.one')}>
+                  <IdCardButtons
+                    hubId={student.hubId}
+                    name={student.publicCode}
+                    only={{ studentId: id }}
+                  />
+                </Section>
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

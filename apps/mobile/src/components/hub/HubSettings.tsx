@@ -1,0 +1,28 @@
+import type { Hub } from '@makerspace/domain/hubs/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Toggle } from '@/components/ui/Toggle';
+import { useChangeSettings } from '@/hooks/useHub';
+import { errorText } from '@/lib/error-text';
+
+/** Key it by the stored setting, so that a saved choice shows only until the device has it too. */
+export function HubSettings({ hub }: { hub: Hub }): ReactElement {
+  const { t } = useTranslation();
+  const change = useChangeSettings(hub.id);
+  const { trainersSeeFeedback } = (!change.error && change.variables) || hub;
+  return (
+    <Card>
+      <Toggle
+        label={t('hub.settings.feedback')}
+        hint={t('hub.settings.feedbackHint')}
+        value={trainersSeeFeedback}
+        disabled={change.isPending}
+        onChange={(value) => change.mutate({ trainersSeeFeedback: value })}
+      />
+      <Notice tone="danger" message={change.error && errorText(change.error)} />
+    </Card>
+  );
+}

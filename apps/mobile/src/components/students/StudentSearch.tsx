@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Input } from '@/components/ui/Input';
+
+interface Props {
+  value: string;
+  onChange: (search: string) => void;
+}
+
+export function StudentSearch(props: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Input
+      hideLabel
+      icon="search"
+      label={t('hub.students.search')}
+      placeholder={t('common.search')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="search"
+      {...props}
+    />
+  );
+}

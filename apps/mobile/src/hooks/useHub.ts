@@ -1,0 +1,52 @@
+import type { HubDetails } from '@makerspace/domain/attendance/offline-schemas';
+import type { List } from '@makerspace/domain/fields';
+import type { Hub, HubSettings, NewStaff, StaffDuty } from '@makerspace/domain/hubs/schemas';
+import type { StaffRole } from '@makerspace/domain/people';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { ApiError } from '@/lib/api-error';
+import { api } from '@/services/api.service';
+import { useSyncStore } from '@/store/queue.store';
+
+import { useApiMutation, useApiQuery } from './useApi';
+import { useOfflineData } from './useOfflineData';
+
+export type Mutation<Input, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
+
+export interface HubDetailsQuery {
+  data: HubDetails | undefined;
+  error: ApiError | null;
+  refetch(): Promise<void>;
+}
+
+/** A hub's students, staff and courses, from the copy that the device keeps for offline use. */
+export function useHubDetails(hubId: string): HubDetailsQuery {
+  const { hubs, refetch } = useOfflineData();
+  const error = useSyncStore((state) => state.error);
+  return { data: hubs.find(({ hub }) => hub.id === hubId), error, refetch };
+}
+
+export function useChangeSettings(hubId: string): Mutation<HubSettings, Hub> {
+  return useApiMutation((settings) => api.patch<Hub>(`/hubs/${hubId}`, settings));
+}
+
+export function useStaffDuties(hubId: string): UseQueryResult<List<StaffDuty>, ApiError> {
+  return useApiQuery(`/hubs/${hubId}/staff`);
+}
+
+export function useAddStaff(hubId: string): Mutation<NewStaff> {
+  return useApiMutation((staff) => api.post(`/hubs/${hubId}/staff`, staff));
+}
+
+export function useRemoveStaff(
+  hubId: string,
+  userId: string,
+): Mutation<{ role: StaffRole; successorId?: string }> {
+  return useApiMutation(({ role, successorId }) =>
+    api.request({
+      method: 'DELETE',
+      path: `/hubs/${hubId}/staff/${userId}/${role}`,
+      params: { successorId },
+    }),
+  );
+}
