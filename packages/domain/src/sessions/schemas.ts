@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { day, id, instant } from '../fields';
-import { DAY_MS, instantOn } from '../time';
+import { DAY_MS, instantOn, toIso } from '../time';
 
 export const sessionSchema = z.object({
   id,
@@ -55,3 +55,15 @@ export const sessionQuerySchema = z.union([
     return span >= 0 && span < MAX_LISTED_DAYS * DAY_MS;
   }),
 ]);
+
+const clock = z.iso.time({ precision: -1 });
+
+/** A session as a coordinator enters it: one day, and two times on Colombo's clocks. */
+export const sessionFormSchema = newSessionSchema
+  .extend({ day, startsAt: clock, endsAt: clock })
+  .refine(({ startsAt, endsAt }) => startsAt < endsAt, { path: ['endsAt'] })
+  .transform(({ day: on, startsAt, endsAt, ...rest }) => ({
+    ...rest,
+    startsAt: toIso(instantOn(on, startsAt)),
+    endsAt: toIso(instantOn(on, endsAt)),
+  }));

@@ -1,1 +1,36 @@
-export const account = {};
+export const account = {
+  phone: {
+    purpose: 'You sign in with this number.',
+    change: 'Change number',
+    remove: 'Remove number',
+    intro: 'Enter your new number. We will text it a code.',
+    codeSent: 'Enter the code that was sent to {{phone}}.',
+    confirm: 'Confirm number',
+    changed: 'From now on, sign in with your new number',
+    keptTitle: 'Your number cannot be removed',
+    keep: 'Keep my number',
+    closeAccount: 'Close my account',
+  },
+  email: {
+    title: 'Email address',
+    none: 'No email address',
+    purpose: 'Optional. It is not used to sign in.',
+    add: 'Add email',
+    change: 'Change email',
+    remove: 'Remove email',
+    removeTitle: 'Remove your email address?',
+  },
+  devices: {
+    title: 'Devices',
+    lost: 'Lost a phone, or used a shared computer?',
+    message: 'This signs you out on every phone and browser, this one included.',
+    signOut: 'Sign out everywhere',
+    question: 'Sign out everywhere?',
+  },
+  errors: {
+    same_phone: 'That is already your number.',
+    phone_taken: 'Another account has this number. Sign in with it, or ask your hub for help.',
+    phone_required: 'It is the only way to sign in. You can change it, or close your account.',
+    no_sms: 'Text messages are not set up here. Ask your hub to link your new number.',
+  },
+};

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InboxPages } from '@/components/inbox/InboxPages';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useInboxPage, useMarkRead } from '@/hooks/useInbox';
+import { showFailure } from '@/store/toast.store';
+
+export default function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { items: [newest] = [], unread = 0 } = useInboxPage().data ?? {};
+  const markRead = useMarkRead();
+  return (
+    <Screen
+      title={t('staff.inbox.title')}
+      subtitle={unread ? t('staff.inbox.unreadCount', { unread }) : undefined}
+    >
+      {newest && unread > 0 && (
+        <Button
+          label={t('staff.inbox.readAll')}
+          icon="checkmark-done"
+          variant="secondary"
+          loading={markRead.isPending}
+          onPress={() => markRead.mutate({ upTo: newest.id }, { onError: showFailure })}
+        />
+      )}
+      <InboxPages />
+    </Screen>
+  );
+}

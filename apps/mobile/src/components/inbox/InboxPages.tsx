@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import type { EmptyProps } from '@/components/ui/Empty';
+import { QueryView } from '@/components/ui/QueryView';
+import { useInboxPage } from '@/hooks/useInbox';
+import { useNow } from '@/hooks/useNow';
+
+import { NotificationRow } from './NotificationRow';
+
+/** One page, and on request the pages after it. Each starts where the one above now ends. */
+export function InboxPages({ before }: { before?: string }): ReactElement {
+  const { t } = useTranslation();
+  const page = useInboxPage(before);
+  const now = useNow();
+  const [continued, setContinued] = useState(false);
+  const empty: EmptyProps = {
+    icon: 'notifications-outline',
+    title: t('staff.inbox.none'),
+    message: t('staff.inbox.noneMessage'),
+  };
+  return (
+    <QueryView query={page} compact={Boolean(before)} empty={before ? undefined : empty}>
+      {({ items, next }) => (
+        <>
+          {items.map((notification) => (
+            <NotificationRow key={notification.id} notification={notification} now={now} />
+          ))}
+          {next && continued && <InboxPages before={next} />}
+          {next && !continued && (
+            <Button
+              label={t('common.showMore')}
+              variant="secondary"
+              onPress={() => setContinued(true)}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,36 @@
+import type { InboxPage, Reading } from '@makerspace/domain/notifications/schemas';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import type { ApiError } from '@/lib/api-error';
+import { type NotificationLink, roleFor } from '@/lib/notification-link';
+import { refreshQueries } from '@/lib/query-client';
+import { api } from '@/services/api.service';
+import { bestEffort } from '@/services/device/caches';
+import { useSessionStore } from '@/store/session.store';
+
+import { useApiMutation, useApiQuery } from './useApi';
+import { switchRole } from './useGoBack';
+
+export function useInboxPage(before?: string): UseQueryResult<InboxPage, ApiError> {
+  return useApiQuery('/notifications', before ? { before } : undefined);
+}
+
+const markRead = (reading: Reading): Promise<void> => api.post('/notifications/read', reading);
+
+export function useMarkRead(): UseMutationResult<void, ApiError, Reading> {
+  return useApiMutation(markRead);
+}
+
+/** Goes to a notification's item, in a role that can see it. Offline, it stays unread. */
+export function followLink(link: NotificationLink, { unread = true } = {}): void {
+  const { user, activeRole } = useSessionStore.getState();
+  if (user?.id !== link.userId) return;
+  if (unread) void bestEffort(markRead({ id: link.id }).then(refreshQueries));
+
+  const role = roleFor(link, user.roles, activeRole);
+  if (!role) return;
+  if (role !== activeRole) switchRole(role);
+  if (link.isTab) router.dismissTo(link.href);
+  else router.push(link.href);
+}

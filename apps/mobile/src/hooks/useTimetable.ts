@@ -1,0 +1,40 @@
+import { OFFLINE_DAYS } from '@makerspace/domain/attendance/windows';
+import type { List } from '@makerspace/domain/fields';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import { addDays, type Day, dayOf } from '@makerspace/domain/time';
+
+import type { ApiError } from '@/lib/api-error';
+import { useOfflineStore } from '@/store/offline.store';
+
+import { useApiQuery } from './useApi';
+
+export interface MonthSessions {
+  /** Earliest first. Undefined for a day that neither the device nor the server has told of. */
+  on: (day: Day) => SessionSummary[] | undefined;
+  /** Why some of the month's days are unknown. */
+  error: ApiError | null;
+  refetch: () => unknown;
+}
+
+/** The device answers for the days that it holds, and the server for the rest of the month. */
+export function useMonthSessions(month: Day): MonthSessions {
+  const held = useOfflineStore((state) => state.sessions);
+  const heldAround = useOfflineStore(({ refreshedAt }) => refreshedAt && dayOf(refreshedAt));
+  const isHeld = (day: Day): boolean =>
+    !!heldAround &&
+    day >= addDays(heldAround, -OFFLINE_DAYS) &&
+    day <= addDays(heldAround, OFFLINE_DAYS);
+
+  const from = `${month.slice(0, 7)}-01`;
+  const to = addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1);
+  const needsServer = Boolean(heldAround) && !(isHeld(from) && isHeld(to));
+  const { data, error, refetch } = useApiQuery<List<SessionSummary>>(
+    needsServer ? '/sessions' : null,
+    { from, to },
+  );
+  return {
+    on: (day) => (isHeld(day) ? held : data?.items)?.filter((it) => dayOf(it.startsAt) === day),
+    error: data ? null : error,
+    refetch,
+  };
+}
