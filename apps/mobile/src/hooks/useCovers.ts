@@ -5,8 +5,9 @@ import { t } from 'i18next';
 
 import type { ApiError } from '@/lib/api-error';
 import { refreshQueries } from '@/lib/query-client';
+import { showFailure } from '@/lib/show-failure';
 import { api } from '@/services/api.service';
-import { showFailure, toast } from '@/store/toast.store';
+import { toast } from '@/store/toast.store';
 
 import { useApiMutation, useApiQuery } from './useApi';
 

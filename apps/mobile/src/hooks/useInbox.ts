@@ -3,6 +3,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import type { ApiError } from '@/lib/api-error';
+import { switchRole } from '@/lib/navigation';
 import { type NotificationLink, roleFor } from '@/lib/notification-link';
 import { refreshQueries } from '@/lib/query-client';
 import { api } from '@/services/api.service';
@@ -10,7 +11,6 @@ import { bestEffort } from '@/services/device/caches';
 import { useSessionStore } from '@/store/session.store';
 
 import { useApiMutation, useApiQuery } from './useApi';
-import { switchRole } from './useGoBack';
 
 export function useInboxPage(before?: string): UseQueryResult<InboxPage, ApiError> {
   return useApiQuery('/notifications', before ? { before } : undefined);

@@ -1,7 +1,7 @@
 import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
 import type { NewSession, Session, SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { toIso } from '@makerspace/domain/time';
-import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../context';
@@ -13,9 +13,7 @@ import { writeInHub } from '../write';
 import { problems } from './problems';
 
 /** A condition on the `sessions` table. Name its columns in full, as in `sessions.hubId`. */
-export type SessionFilter = (
-  eb: ExpressionBuilder<Tables, 'sessions'>,
-) => ExpressionWrapper<Tables, 'sessions', SqlBool>;
+export type SessionFilter = (eb: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>;
 
 /** Sessions without their notes, earliest first. */
 export async function listSessionSummaries(
