@@ -7,11 +7,11 @@ import type { AccessTable } from '../support/access';
 const staff = ['trainer', 'coordinator'] as const;
 const readers = ['parent', ...staff] as const;
 
-const onProject = (allow, files, make = async (_project) => ({})) => ({
+const onProject = (allow, files, make?) => ({
   allow: [...allow],
   async call(world) {
     const project = await addProject(world, files);
-    const { below = '', body } = await make(project);
+    const { below = '', body } = (await make?.(project)) ?? {};
     return { path: `/projects/${project.id}${below}`, body };
   },
 });

@@ -71,6 +71,7 @@ const HIDING_PLACES = {
   'a script after a link': note(() => ({ Subtype: 'Link', A: { S: 'GoTo', Next: script } })),
   'a link to a local file': note(() => ({
     Subtype: 'Link',
+    Contents: PDFString.of(`file:///home/${CANARY}/a.txt`),
     A: { S: 'URI', URI: PDFString.of(`file:///home/${CANARY}/a.txt`) },
   })),
   'a signature': note(() => ({

@@ -37,9 +37,10 @@ export function ProjectPicture({
 
   return (
     <View
-      {...(label
-        ? { accessible: true, role: 'img', 'aria-label': label }
-        : { 'aria-hidden': true })}
+      accessible={Boolean(label)}
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
       style={[styles.frame, style]}
     >
       {failed === attempt ? (

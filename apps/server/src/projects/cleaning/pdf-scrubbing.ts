@@ -83,6 +83,8 @@ function scrubNote(note: PDFDict): void {
   const kind = read(note, 'Subtype');
   // `T` is a note's author, except in a form, where it is the field's name.
   drop(note, (key) => NOTE_DROPS.has(key) || (key === 'T' && kind !== 'Widget'));
+  if (kind === 'Link' && FILE_NAME.test(read(note, 'Contents')))
+    note.delete(PDFName.of('Contents'));
   if (!MEDIA_NOTES.has(kind)) return;
 
   // What is left of an attachment or a film is its picture, if it has one.
