@@ -3,10 +3,16 @@ import { HOUR_MS } from '@makerspace/domain/time';
 import { buildApp } from './app';
 import { purgeSpentCredentials } from './auth/purge';
 import type { Context, OpenContext } from './context';
+import { removeAbandonedScratch } from './files/scratch';
 import type { Api } from './http/api';
+import { removeDiscarded } from './projects/discarding';
 
 /** Each is safe to repeat, and to run in several processes at once. */
-const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [purgeSpentCredentials];
+const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [
+  purgeSpentCredentials,
+  removeDiscarded,
+  removeAbandonedScratch,
+];
 
 /** How long requests under way get to finish once the server is told to stop. */
 const STOP_GRACE_MS = 8000;

@@ -23,6 +23,23 @@ interface Options {
 
 type Device = { platform?: 'web' | 'phone'; deviceId?: string };
 
+function createClock(start?: string) {
+  let source = Date.now;
+  let offset = 0;
+  const clock = {
+    now: () => source() + offset,
+    set: (instant: string | number) => void (offset = new Date(instant).getTime() - source()),
+    advance: (ms: number) => void (offset += ms),
+    /** From now on it moves only when told to. */
+    stop(instant: string) {
+      source = () => 0;
+      clock.set(instant);
+    },
+  };
+  if (start) clock.set(start);
+  return clock;
+}
+
 /** The real server in this process, on a free port and an empty database. */
 export async function startServer({ env, now, demo = false, onDisk }: Options = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'makerspace-'));
@@ -30,12 +47,7 @@ export async function startServer({ env, now, demo = false, onDisk }: Options = 
   const settings = { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: database.url, ...env };
   const config = { ...readConfig(settings), demo };
 
-  let offset = now ? Date.parse(now) - Date.now() : 0;
-  const clock = {
-    now: () => Date.now() + offset,
-    set: (instant: string | number) => void (offset = new Date(instant).getTime() - Date.now()),
-    advance: (ms: number) => void (offset += ms),
-  };
+  const clock = createClock(now);
   const logLines: string[] = [];
   const log = createLog(config, {
     write(line) {

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+
+import type { Device } from '@/services/device/create-device';
+import { storedEntries } from '@/services/device/offline-data';
+import { ofSession, standings } from '@/services/device/register';
+
+import type { Handset } from './handset';
+import { targetOf } from './rules';
+
+export const userOf = (tab: Device) => tab.account.store.getState().user?.id;
+
+export function queueOf(tab: Device) {
+  const { items, unsaved } = tab.queue.store.getState();
+  return [...items, ...unsaved];
+}
+
+/** What the register shows for a student or a note. An empty note is no note. */
+export function shownOn(tab: Device, sessionId: string, subject: string) {
+  const entries = storedEntries(tab.offline.store.getState(), sessionId);
+  return standings(entries, ofSession(queueOf(tab), sessionId))[subject]?.value || null;
+}
+
+/** What users did and were told, which is what the product has to answer for. */
+export function createTapLog() {
+  /** Who made each item that reached a disk, whether or not its tap lived to be confirmed. */
+  const makers = new Map<string, string>();
+  const confirmed = new Map<string, { item; handset: Handset; userId: string; saved: boolean }>();
+
+  return {
+    makers,
+    confirmed,
+
+    /** Until it is saved, a row is a draft, which its maker's next tap on that row may replace. */
+    retap(handset: Handset, userId: string, targets: string[]) {
+      for (const [id, tap] of confirmed) {
+        const isOwnDraft = !tap.saved && tap.handset === handset && tap.userId === userId;
+        if (isOwnDraft && targets.includes(targetOf(tap.item))) confirmed.delete(id);
+      }
+    },
+
+    save(handset: Handset, userId: string) {
+      for (const tap of confirmed.values())
+        tap.saved ||= tap.handset === handset && tap.userId === userId;
+    },
+
+    confirm(handset: Handset, userId: string, items) {
+      for (const item of items) confirmed.set(item.id, { item, handset, userId, saved: false });
+    },
+
+    /** Credits the items that are new on a disk to whoever has just been tapping. */
+    credit(handset: Handset, userId: string) {
+      for (const value of handset.disk.records.values()) {
+        const id = /^\{"id":"([^"]+)".*"clientMarkedAt"/.exec(value)?.[1];
+        if (id && !makers.has(id)) makers.set(id, userId);
+      }
+    },
+
+    checkOwnership(tab: Device) {
+      for (const { id } of queueOf(tab))
+        assert.equal(makers.get(id), userOf(tab), "shows another user's item");
+    },
+  };
+}
