@@ -2,7 +2,7 @@ import '@/lib/i18n';
 
 import type { Certificate } from '@makerspace/domain/certificates/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
 
@@ -27,7 +27,8 @@ const certificate = {
   pdfSha256: 'ab12',
   verifyUrl: 'https://hub.example/verify/7K2M9QXD4TB0HW3E',
 } as Certificate;
-const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const press = (name: string) =>
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 let phone: ReturnType<typeof preparePhoneFiles>;
 beforeEach(async () => {
@@ -38,7 +39,7 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 test('acceptance check 8: Save puts the PDF where the file app shows it', async () => {
-  press('Save');
+  await press('Save');
   await screen.findByText(
     isAndroid ? /in the folder “School”/ : /Files app, in the Makerspace folder/,
   );
@@ -50,7 +51,7 @@ test('acceptance check 8: Save puts the PDF where the file app shows it', async 
 if (isAndroid) {
   test('closing the folder picker says neither "Saved" nor that something failed', async () => {
     phone.pickFolder.mockRejectedValueOnce(new Error('The file picker was cancelled by the user'));
-    press('Save');
+    await press('Save');
     await screen.findByText('Opens offline');
     await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
     expect(screen.queryByText(/Saved|Try again/)).toBeNull();
@@ -60,19 +61,19 @@ if (isAndroid) {
 
 test('a download shows its progress, can be cancelled, and can be tried again', async () => {
   phone.download.mockImplementationOnce(hang).mockImplementationOnce(answerWith('%PDF-1.7 half'));
-  press('Save');
+  await press('Save');
   await screen.findByText('Downloading: 50%');
-  press('Cancel');
-  await waitFor(() => expect(screen.queryByText(/Downloading/)).toBeNull());
-  press('Save');
+  await press('Cancel');
+  expect(screen.queryByText(/Downloading/)).toBeNull();
+  await press('Save');
   await screen.findByText(/did not arrive whole/);
-  press('Try again');
+  await press('Try again');
   expect(await screen.findByText('Saved')).toBeVisible();
 });
 
 test("Share sends the verification link through the system's sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  press('Share');
+  await press('Share');
   const title = 'Certificate: Robotics: 1/2';
   await waitFor(() =>
     expect(share).toHaveBeenCalledWith({ title, message: `${title}\n${certificate.verifyUrl}` }),
