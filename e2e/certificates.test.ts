@@ -18,7 +18,7 @@ import {
 import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown, signOut } from './support/actions';
-import { screenFaults } from './support/checks';
+import { expectSoundScreen } from './support/checks';
 import { openPhone } from './support/phone';
 
 let server: TestServer;
@@ -195,8 +195,7 @@ test.each(LANGUAGES)('every state of the screens is sound in %s', async (languag
   await sendItems(world.coordinator, [markItem(sessions[0], students[1], 'absent', later)]);
   const phone = { language, ...(language === 'ta' && { width: 320, textScale: 2 }) };
   async function check(page: Page, name: string) {
-    // A sheet may still be sliding into place.
-    await expect.poll(() => screenFaults(page), { timeout: 30_000 }).toEqual([]);
+    await expectSoundScreen(page);
     await screenshot(page, `${name}-${language}`, { whole: true });
   }
 

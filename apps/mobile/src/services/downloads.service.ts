@@ -85,6 +85,7 @@ export async function localCopy(source: FileSource, transfer: Transfer): Promise
   try {
     if ('path' in source) await download(source, part, transfer);
     else part.write(source.base64, { encoding: 'base64' });
+    transfer.onProgress(1);
     if (everyVersion.exists) everyVersion.delete();
     folder.create({ intermediates: true });
     const file = new File(folder, name);

@@ -65,6 +65,7 @@ export async function localCopy(source: FileSource, transfer: Transfer): Promise
     'path' in source
       ? ((await keptCopy(source)) ?? (await download(source, transfer)))
       : Uint8Array.from(atob(source.base64), (byte) => byte.charCodeAt(0));
+  transfer.onProgress(1);
   return new File([bytes], fileNameOf(source), { type: FILE_TYPES[source.type].mimeType });
 }
 
