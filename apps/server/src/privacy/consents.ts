@@ -1,3 +1,5 @@
+import { NOTICE_VERSION } from '@makerspace/domain/privacy/rules';
+import type { ConsentChoice } from '@makerspace/domain/privacy/schemas';
 import { v7 as uuid } from 'uuid';
 
 import { audit } from '../audit';
@@ -5,18 +7,33 @@ import type { Context } from '../context';
 import type { StudentRow } from '../db/tables/people';
 import type { ConsentRow } from '../db/tables/privacy';
 import { topics } from '../events/bus';
+import { found } from '../policy';
 import { write } from '../write';
 
-const NOTICE_VERSION = 1;
+export type Child = Pick<StudentRow, 'id' | 'hubId'>;
+
+/** Runs `work` while the child's other such writers wait. An erased child is a 404. */
+export function writeAboutChild<Result>(
+  ctx: Context,
+  { id, hubId }: Child,
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> {
+  return write(ctx, async (tx) => {
+    const lock = tx.db.updateTable('students').set({ hubId }).where('id', '=', id);
+    found(await lock.returning('id').executeTakeFirst());
+    tx.publish([topics.student(id), topics.staff(hubId)], { type: 'changed' });
+    return work(tx);
+  });
+}
 
 /** Consents are only ever added. Ids rise with time, so a user's greatest is the one that stands. */
 export function recordConsent(
   ctx: Context,
   userId: string,
-  student: StudentRow,
-  { purpose, method, granted }: Pick<ConsentRow, 'purpose' | 'method'> & { granted: boolean },
+  student: Child,
+  { purpose, method, granted, language }: Pick<ConsentRow, 'purpose' | 'method'> & ConsentChoice,
 ): Promise<void> {
-  return write(ctx, async (tx) => {
+  return writeAboutChild(ctx, student, async (tx) => {
     await tx.db
       .insertInto('consents')
       .values({
@@ -27,7 +44,7 @@ export function recordConsent(
         granted: Number(granted),
         recordedBy: userId,
         noticeVersion: NOTICE_VERSION,
-        language: tx.db.selectFrom('users').select('language').where('id', '=', userId),
+        language: language ?? tx.db.selectFrom('users').select('language').where('id', '=', userId),
         at: tx.now(),
       })
       .execute();
@@ -38,6 +55,5 @@ export function recordConsent(
       subjectId: student.id,
       details: { purpose, method },
     });
-    tx.publish([topics.student(student.id), topics.staff(student.hubId)], { type: 'changed' });
   });
 }
