@@ -31,7 +31,7 @@
     columns: (31mm, 1fr), rows: height - 13mm, align: horizon,
     box(radius: 50%, clip: true, image("/" + student.avatar + ".svg", width: 27mm, alt: student.alt)),
     {
-      block(below: 4mm, box(width: 60mm, text(size: 22pt, weight: "bold", student.code)))
+      block(below: 4mm, box(width: 50mm, text(size: 20pt, weight: "bold", student.code)))
       caption
     },
   ))

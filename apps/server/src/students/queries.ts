@@ -30,11 +30,15 @@ export async function insertStudents(
   hubId: string,
   students: Pick<StudentRow, 'id' | 'rosterKey'>[],
 ): Promise<StudentRow[]> {
-  const offset = randomInt(AVATAR_KEYS.length);
+  const { dealt } = await tx.db
+    .selectFrom('students')
+    .select((eb) => eb.fn.countAll<number>().as('dealt'))
+    .where('hubId', '=', hubId)
+    .executeTakeFirstOrThrow();
   let waiting = students.map((student, index) => ({
     ...student,
     hubId,
-    avatarKey: AVATAR_KEYS[(offset + index) % AVATAR_KEYS.length] ?? AVATAR_KEYS[0],
+    avatarKey: AVATAR_KEYS[(dealt + index) % AVATAR_KEYS.length] ?? AVATAR_KEYS[0],
     createdAt: tx.now(),
   }));
 

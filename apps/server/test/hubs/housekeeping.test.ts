@@ -95,6 +95,11 @@ describe('staff', () => {
   });
 });
 
+test('students who are added one by one get different avatars', async () => {
+  const { students } = await seedHub(server, { studentCount: 12 });
+  expect(new Set(students.map(({ avatarKey }) => avatarKey)).size).toBe(12);
+});
+
 describe('guardians', () => {
   const guardiansPath = () => `/students/${world.student.id}/guardians`;
 

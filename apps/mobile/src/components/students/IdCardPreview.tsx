@@ -9,7 +9,7 @@ import { Drawing } from '@/components/ui/Drawing';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/colors';
-import { space } from '@/theme/layout';
+import { radius, space } from '@/theme/layout';
 
 interface Props {
   hubName: string;
@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
     backgroundColor: colors.teal[700],
   },
   hub: { flex: 1 },
