@@ -72,6 +72,18 @@ test('acceptance check 8: Save downloads the issued PDF under a good name, offli
   expect(await save(page)).toEqual(saved);
 });
 
+test('a certificate that was only listed opens with the server out of reach', async () => {
+  const certificate = await issuedCertificate(server, world);
+  const page = await openPhone(server, { as: world.parent, path: '/certificates' });
+  const row = shown(page, groupVerifyCode(certificate.verifyCode));
+  await row.waitFor();
+  await page.route('**/api/**', (route) => route.abort());
+  await row.click();
+  await button(page, 'Save').click();
+  await shown(page, 'The server could not be reached').waitFor();
+  expect(await shown(page, 'Kandy Makerspace, Kandy').isVisible()).toBe(true);
+});
+
 test('Open shows the PDF in a tab, and signing out forgets it', async () => {
   const { page } = await openCertificate();
   const [tab] = await Promise.all([page.waitForEvent('popup'), button(page, 'Open').click()]);

@@ -63,7 +63,7 @@ export function typesetCertificate(job: CertificateJob): Uint8Array {
   if (pdf.length < SIZE_LIMIT) return pdf;
 
   // Each different emoji embeds a drawing, and only dozens of them can reach the limit.
-  const plain = (text: string): string => text.replace(/\p{Extended_Pictographic}/gu, '\ufffd');
+  const plain = (text: string): string => text.replace(/[\p{ExtPict}\p{RI}]/gu, '\ufffd');
   const { courseTitle, hubName, district } = job;
   const names = {
     courseTitle: plain(courseTitle),

@@ -1,7 +1,7 @@
 import type { Candidate, Candidates } from '@makerspace/domain/certificates/schemas';
 import { type Standing, standingOf } from '@makerspace/domain/certificates/standing';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -9,6 +9,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useManualIssue } from '@/hooks/useCertificates';
+import { useCramped } from '@/hooks/useCramped';
 import { useFormat } from '@/hooks/useFormat';
 
 import { CandidateDetails, candidateTitle } from './CandidateDetails';
@@ -23,16 +24,20 @@ interface Props extends Candidates {
 export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const cramped = useCramped();
   const [exception, setException] = useState<Candidate['student']>();
   const manualIssue = useManualIssue(course.id, exception?.id ?? '');
   const having = (...standings: Standing[]): Candidate[] =>
     items.filter((candidate) => standings.includes(standingOf(candidate)));
 
+  const avatarOf = ({ student }: Candidate): ReactNode =>
+    !cramped && <Avatar avatarKey={student.avatarKey} />;
+
   const tick = (candidate: Candidate): ReactElement => (
     <Checkbox
       key={candidate.student.id}
       label={candidateTitle(candidate)}
-      leading={<Avatar avatarKey={candidate.student.avatarKey} />}
+      leading={avatarOf(candidate)}
       value={tickedIds.includes(candidate.student.id)}
       onChange={(isTicked) => onTick(candidate.student.id, isTicked)}
     >
@@ -51,7 +56,7 @@ export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Pr
         key={student.id}
         flat
         title={candidateTitle(candidate)}
-        leading={<Avatar avatarKey={student.avatarKey} />}
+        leading={avatarOf(candidate)}
         onPress={open}
       >
         <CandidateDetails candidate={candidate} />

@@ -6,7 +6,7 @@ export const certificates = {
   completed: 'has completed the course',
   valid: 'Valid',
   revoked: 'Revoked',
-  revokedOn: 'The hub revoked this certificate on {{date}}. Ask your hub about it.',
+  revokedOn: 'The hub revoked this certificate on {{date}}. It is no longer valid.',
   specimen: 'Specimen',
   page: 'Verification page',
   pageHint: 'Anyone with the link or the code can check this certificate.',
