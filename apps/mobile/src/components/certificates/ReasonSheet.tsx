@@ -20,6 +20,7 @@ interface Props {
 export function ReasonSheet({ action, publicCode, onSubmit, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm(reasonSchema, { reason: '' });
+  const reasonField = form.field('reason');
   const submit = (): Promise<void> =>
     form.submit(async ({ reason }) => {
       await onSubmit(reason);
@@ -50,7 +51,7 @@ export function ReasonSheet({ action, publicCode, onSubmit, onClose }: Props): R
         label={t('certificates.reason')}
         hint={t('certificates.reasonHint')}
         limit={REASON_MAX_LENGTH}
-        {...form.field('reason')}
+        {...reasonField}
       />
     </Sheet>
   );
