@@ -11,6 +11,7 @@ import { API_ROUTES, PAGE_ROUTES } from './features';
 import type { Api } from './http/api';
 import { sendError } from './http/errors';
 import { API_HEADERS, protectPages } from './http/headers';
+import { describeApi } from './http/openapi';
 import { problems } from './http/problems';
 import { serveWebApp } from './http/web-app';
 import { packagePath } from './paths';
@@ -49,6 +50,7 @@ export async function buildApp(ctx: OpenContext, prepare?: (app: Api) => void): 
 
   await app.register(
     async (api: Api) => {
+      await describeApi(api);
       api.decorateRequest('actor');
       api.addHook('onRequest', async (request, reply) => {
         reply.headers(API_HEADERS);

@@ -18,6 +18,10 @@ const settingsSchema = z.object({
     .optional(),
   SMS_URL: httpUrl
     .refine((url) => url.includes('{to}') && url.includes('{text}'), 'must hold {to} and {text}')
+    .refine(
+      (url) => !/^[^/]*\/\/[^/?]*@/.test(url),
+      'must have its password in the query, not before the host',
+    )
     .optional(),
   TRUST_PROXY: z
     .string()

@@ -5,11 +5,15 @@ import { purgeSpentCredentials } from './auth/purge';
 import type { Context, OpenContext } from './context';
 import { removeAbandonedScratch } from './files/scratch';
 import type { Api } from './http/api';
+import { purgeExpiredRecords } from './privacy/retention';
+import { finishErasures } from './privacy/traces';
 import { removeDiscarded } from './projects/discarding';
 
 /** Each is safe to repeat, and to run in several processes at once. */
 const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentCredentials,
+  purgeExpiredRecords,
+  finishErasures,
   removeDiscarded,
   removeAbandonedScratch,
 ];

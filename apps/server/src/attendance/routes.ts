@@ -8,6 +8,7 @@ import {
   studentAttendanceSchema,
 } from '@makerspace/domain/attendance/report-schemas';
 import {
+  batchItemSchema,
   batchReplySchema,
   batchSchema,
   historyEntrySchema,
@@ -32,7 +33,10 @@ export function attendanceRoutes(api: Api, ctx: Context): void {
   api.post(
     '/attendance/batch',
     {
-      config: { replacedPhone: true },
+      config: {
+        replacedPhone: true,
+        describedBody: batchSchema.extend({ items: batchItemSchema.array() }),
+      },
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { body: batchSchema, response: { 200: batchReplySchema } },
     },

@@ -1,5 +1,6 @@
 import type { Language } from '@makerspace/domain/people';
 
+import type { Config } from '../config';
 import type { Context } from '../context';
 
 const GATEWAY_TIMEOUT_MS = 15_000;
@@ -15,9 +16,14 @@ async function callGateway(template: string, to: string, text: string): Promise<
   const url = template
     .replaceAll('{to}', encodeURIComponent(to))
     .replaceAll('{text}', encodeURIComponent(text));
-  const response = await fetch(url, { signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS) });
+  // The address holds the code and the gateway's password, so errors that quote it are not kept.
+  const response = await fetch(url, { signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS) }).catch(
+    (error: Error & { cause?: { code?: string } }) => {
+      throw new Error(`The SMS gateway could not be reached (${error.cause?.code ?? error.name})`);
+    },
+  );
   await response.body?.cancel();
-  if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
+  if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
 }
 
 /** Sends in the background, so that a reply's timing does not show whether a number is known. */
@@ -26,4 +32,10 @@ export function sendCode(ctx: Context, phone: string, code: string, language: La
   callGateway(ctx.config.SMS_URL, phone, CODE_MESSAGES[language](code)).catch((err: unknown) =>
     ctx.log.error({ err }, 'The SMS gateway did not take a sign-in code'),
   );
+}
+
+export async function sendTestMessages({ SMS_URL }: Config, phone: string): Promise<void> {
+  if (!SMS_URL) throw new Error('SMS_URL is not set');
+  for (const write of Object.values(CODE_MESSAGES))
+    await callGateway(SMS_URL, phone, write('000000'));
 }

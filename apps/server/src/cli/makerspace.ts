@@ -4,15 +4,18 @@ import { newHubSchema } from '@makerspace/domain/hubs/schemas';
 import { Command } from 'commander';
 
 import { issueOperatorCode } from '../auth/sign-in';
+import { sendTestMessages } from '../auth/sms';
+import { backup } from '../backup/backup';
+import { restore } from '../backup/restore';
 import { readConfig } from '../config';
 import { openContext } from '../context';
 import { createHub } from '../hubs/queries';
 import { runDemo } from './demo';
 import { describeFailure, serveUntilStopped, withContext } from './run';
 
-const program = new Command('makerspace').description(
-  'The Makerspace Learning Companion server. Settings come from the environment.',
-);
+const program = new Command('makerspace')
+  .showSuggestionAfterError(false)
+  .description('The Makerspace Learning Companion server. Settings come from the environment.');
 
 program
   .command('serve')
@@ -43,6 +46,24 @@ program
     const number = phone.parse(typed);
     console.log(await withContext((ctx) => issueOperatorCode(ctx, number)));
   });
+
+program
+  .command('sms-test <phone>')
+  .description('send a sample sign-in message in each language through SMS_URL')
+  .action(async (typed: string) => {
+    await sendTestMessages(readConfig(process.env), phone.parse(typed));
+    console.log('The gateway took the three messages.');
+  });
+
+program
+  .command('backup <dir>')
+  .description('write a consistent copy of the data and files')
+  .action(async (dir: string) => console.log(await backup(readConfig(process.env), dir)));
+
+program
+  .command('restore <dir>')
+  .description('restore a backup into an empty DATA_DIR and database')
+  .action(async (dir: string) => console.log(await restore(readConfig(process.env), dir)));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(`makerspace: ${describeFailure(error)}`);

@@ -49,12 +49,16 @@ export function socketRoutes(api: Api, ctx: OpenContext): void {
   api.addHook('onClose', async () => clearInterval(pinger));
 
   // The token comes as the first message: browsers cannot set headers, and URLs get logged.
-  api.get('/socket', { websocket: true, config: { public: true } }, (socket) => {
-    const timeout = setTimeout(() => socket.close(), HELLO_WITHIN_MS).unref();
-    socket.on('pong', () => unanswered.delete(socket));
-    socket.once('message', (hello) => {
-      clearTimeout(timeout);
-      follow(ctx, socket, hello.toString()).catch(() => socket.close());
-    });
-  });
+  api.get(
+    '/socket',
+    { websocket: true, config: { public: true }, schema: { hide: true } },
+    (socket) => {
+      const timeout = setTimeout(() => socket.close(), HELLO_WITHIN_MS).unref();
+      socket.on('pong', () => unanswered.delete(socket));
+      socket.once('message', (hello) => {
+        clearTimeout(timeout);
+        follow(ctx, socket, hello.toString()).catch(() => socket.close());
+      });
+    },
+  );
 }

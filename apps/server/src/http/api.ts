@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 
 import type { Actor } from '../policy';
 
@@ -28,5 +29,7 @@ declare module 'fastify' {
     public?: boolean;
     /** The route also serves a phone that another has replaced, during its grace. */
     replacedPhone?: boolean;
+    /** What the OpenAPI description shows, where the route checks its body in its own way. */
+    describedBody?: ZodType;
   }
 }

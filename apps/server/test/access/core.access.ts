@@ -9,6 +9,7 @@ export default {
   'GET /*': 'public',
   'GET /api/health': 'public',
   'GET /api/config': 'public',
+  'GET /api/openapi.json': 'public',
   'GET /api/socket': 'public',
   'POST /api/auth/request-code': 'public',
   'POST /api/auth/verify': 'public',

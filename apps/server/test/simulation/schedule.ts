@@ -55,11 +55,12 @@ export async function runSchedule(server: TestServer, seed: number) {
     while (!done && handset.tabs.length > 0) await settle();
   }
 
-  async function tap(handset: Handset, tab: Device) {
+  async function tap(handset: Handset, tab: Device, evenIfNotLoaded = false) {
     const userId = userOf(tab);
     const { id } = random.pick(sessions);
-    if (!userId || !findSession(tab.offline.store.getState(), id)) return;
-    const fills = random.chance(15);
+    const isLoaded = findSession(tab.offline.store.getState(), id) !== undefined;
+    if (!userId || handset.tabs.length === 0 || !(isLoaded || evenIfNotLoaded)) return;
+    const fills = isLoaded && random.chance(15);
     const subject = random.pick(subjects);
     const value =
       subject === 'homework' ? `Page ${random.below(3)}` : random.pick([...MARKS, null]);
@@ -84,6 +85,21 @@ export async function runSchedule(server: TestServer, seed: number) {
       assert.equal(shownOn(tab, id, it), fills ? 'present' : value, 'the tap is not shown');
   }
 
+  async function save(handset: Handset, tab: Device) {
+    if (await attempt(tab.queue.save().then(() => true))) log.save(handset, userOf(tab));
+    void tab.sync.sync();
+  }
+
+  /** One user passes the handset to another while a send is still under way. */
+  async function handOver(handset: Handset, tab: Device) {
+    await tap(handset, tab);
+    await save(handset, tab);
+    await signIn(handset, tab, random.pick(users));
+    if (handset.tabs.length === 0 || !userOf(tab)) return;
+    await tap(handset, tab, true);
+    await save(handset, tab);
+  }
+
   /** With a working network, every tab that is signed in comes to show what the rules say stands. */
   async function checkConvergence() {
     const tabs = handsets.flatMap((handset) => handset.tabs);
@@ -106,13 +122,8 @@ export async function runSchedule(server: TestServer, seed: number) {
 
   const actions: [weight: number, act: (handset: Handset, tab: Device) => unknown][] = [
     [26, tap],
-    [
-      10,
-      async (handset, tab) => {
-        if (await attempt(tab.queue.save().then(() => true))) log.save(handset, userOf(tab));
-        void tab.sync.sync();
-      },
-    ],
+    [10, save],
+    [3, handOver],
     [6, (_, tab) => void tab.sync[random.pick(['send', 'check', 'catchUp'] as const)]()],
     [40, () => network.step(true)],
     [3, (handset) => (handset.writesLeft = 1 + random.below(4))],

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileButtons } from '@/components/files/FileButtons';
 import { RegisterGrid } from '@/components/reports/RegisterGrid';
 import { MarkBadge } from '@/components/ui/MarkBadge';
 import { QueryView } from '@/components/ui/QueryView';
@@ -10,10 +11,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCourseRegister } from '@/hooks/useAttendanceReports';
+import { useLanguage } from '@/hooks/useLanguage';
 
 export default function CourseRegisterScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
+  const language = useLanguage();
   const query = useCourseRegister(id);
 
   return (
@@ -29,6 +32,15 @@ export default function CourseRegisterScreen(): ReactElement {
       >
         {(register) => (
           <>
+            <FileButtons
+              source={{
+                type: 'xlsx',
+                name: register.course.title,
+                path: `/courses/${id}/register.xlsx?language=${language}`,
+              }}
+              actions={['save']}
+              labels={{ save: t('reports.grid.export') }}
+            />
             <Inline gap="xs">
               {MARKS.map((mark) => (
                 <MarkBadge key={mark} mark={mark} />

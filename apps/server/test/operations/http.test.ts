@@ -1,0 +1,76 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { newPhone } from '../support/hub';
+import { startServer } from '../support/server';
+import { serverForFile } from '../support/use-server';
+
+describe('the limit for one address', () => {
+  /** Uses up an address's allowance, and returns how two further clients fare. */
+  async function exhaust(env: Record<string, string>) {
+    const server = await startServer({ env });
+    onTestFinished(() => server.stop());
+    const from = (address: string, phone = 'not a number') =>
+      server.anonymous.request(
+        'POST',
+        '/auth/request-code',
+        { phone },
+        { 'x-forwarded-for': address },
+      );
+    for (let sent = 0; sent < 600; sent++) {
+      const { status } = await from('203.0.113.1', sent < 100 ? newPhone() : undefined);
+      expect(status).toBe(sent < 100 ? 204 : 400);
+    }
+    return [await from('203.0.113.2, 203.0.113.1'), await from('203.0.113.2')].map(
+      ({ body }) => body.code,
+    );
+  }
+
+  test('lets a whole hub share it, and sees the real client behind a trusted proxy', async () => {
+    expect(await exhaust({ TRUST_PROXY: '127.0.0.1' })).toEqual(['rate_limited', 'invalid_input']);
+  });
+
+  test('ignores a forwarded address from anyone else', async () => {
+    expect(await exhaust({})).toEqual(['rate_limited', 'rate_limited']);
+  });
+});
+
+const server = await serverForFile();
+
+test('the OpenAPI description has every route of the API', async () => {
+  const { paths } = await server.anonymous.ok('GET', '/openapi.json');
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
+    ),
+  );
+  const served = [...server.routes].filter(
+    (route) => route.includes(' /api/') && !route.endsWith('/socket'),
+  );
+  expect(described.sort()).toEqual(served.sort());
+
+  const batch = paths['/api/attendance/batch'].post;
+  expect(batch.security).toEqual([{ token: [] }]);
+  expect(JSON.stringify(batch.requestBody)).toContain('clientMarkedAt');
+  expect(Object.keys(batch.responses)).toEqual(['200', 'default']);
+  expect(paths['/api/auth/verify'].post.security).toEqual([]);
+});
+
+test.each(['/api/nothing', '/api/sessions/%zz', '/nothing.js'])(
+  '%s fails as {code, message}',
+  async (path) => {
+    const response = await fetch(server.url + path);
+    expect(response.status).toBeOneOf([400, 404]);
+    expect(await response.json()).toEqual({
+      code: expect.any(String),
+      message: expect.any(String),
+    });
+  },
+);
+
+test('each log line is JSON, and names a route by its pattern', async () => {
+  await server.anonymous.get('/students/077-123-4567/attendance');
+  await expect
+    .poll(() => server.logLines.map((line) => JSON.parse(line)).at(-1))
+    .toMatchObject({ route: '/api/students/:id/attendance', status: 401 });
+  expect(server.logLines.join('')).not.toContain('077-123');
+});
