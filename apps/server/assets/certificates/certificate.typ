@@ -15,7 +15,9 @@
   ("si", "ta", "en").map(lang => text(lang: lang, phrases.at(lang))).join(between)
 }
 #let dot = pdf.artifact(text(fill: amber)[ #h(0.3em)·#h(0.3em) ])
-#let caption(phrases) = text(size: 7.5pt, fill: muted, three(phrases, dot))
+// Text alone in a block is tagged as a paragraph only if it is made one.
+#let para(..arguments) = par(text(..arguments))
+#let caption(phrases) = para(size: 7.5pt, fill: muted, three(phrases, dot))
 
 #let spot(x, y, width, height, alignment, body) = place(
   dx: x, dy: y, block(width: width, height: height, align(alignment, body)),
@@ -37,7 +39,7 @@
     if height-at(size, column * 0.9) > needed { break }
     column *= 0.9
   }
-  block(width: column, text(size: size, if target == none { body } else { link(target, body) }))
+  block(width: column, para(size: size, if target == none { body } else { link(target, body) }))
 }
 
 #row(24mm, 16mm, heading(three(words.certificate, dot)))
@@ -47,8 +49,8 @@
 ))
 
 #row(90mm, 4mm, caption(words.studentId))
-#row(95mm, 8mm, text(size: 21pt, weight: "bold", data.publicCode))
-#row(107mm, 6mm, text(size: 10.5pt, fill: muted, three(words.completed, dot)))
+#row(95mm, 8mm, para(size: 21pt, weight: "bold", data.publicCode))
+#row(107mm, 6mm, para(size: 10.5pt, fill: muted, three(words.completed, dot)))
 
 #row(115mm, 29mm, {
   set text(weight: "bold", fill: teal)
@@ -65,19 +67,19 @@
 
 #let dates(x, width, label, value) = spot(x, 170mm, width, 18mm, left, {
   block(below: 2.8mm, caption(label))
-  text(size: 8.5pt, three(value, linebreak()))
+  para(size: 8.5pt, three(value, linebreak()))
 })
 #dates(30mm, 78mm, words.courseDates, data.courseDates)
 #dates(109mm, 66mm, words.issuedOn, data.issuedOn)
 
 #spot(237mm, 152mm, 32mm, 32mm, center, image(bytes(data.qr), width: 32mm, alt: data.qrName))
-#spot(172mm, 155mm, 63mm, 14mm, right, text(size: 7.5pt, fill: muted, three(words.scan, linebreak())))
-#spot(172mm, 170mm, 63mm, 5mm, right, text(size: 13pt, weight: "bold", fill: deep, data.code))
+#spot(172mm, 155mm, 63mm, 14mm, right, para(size: 7.5pt, fill: muted, three(words.scan, linebreak())))
+#spot(172mm, 170mm, 63mm, 5mm, right, para(size: 13pt, weight: "bold", fill: deep, data.code))
 #spot(172mm, 176mm, 63mm, 8mm, right, {
   set text(fill: teal)
   fitted(data.address, 63mm, 7mm, 8.5pt, target: data.url)
 })
 
 #if data.isSpecimen {
-  row(18.5mm, 6mm, text(size: 9pt, weight: "bold", fill: rgb(data.warning), three(words.specimen, dot)))
+  row(18.5mm, 6mm, para(size: 9pt, weight: "bold", fill: rgb(data.warning), three(words.specimen, dot)))
 }
