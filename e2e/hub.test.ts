@@ -213,8 +213,8 @@ test.each(LANGUAGES)(
 
     await page.goto('/import-roster');
     const rows = [
-      ['Name', 'Phone'],
-      ['A', '0770000101 / 0112000107'],
+      ['Name', 'Phone', 'Emergency'],
+      ['A', '0770000101 / 0112000107', '0740000103'],
       ['B', '9.47700E+10'],
     ];
     const file = await workbook({ Juniors: rows, Seniors: rows });

@@ -84,7 +84,25 @@ describe('headings', () => {
     const { layout } = await readRoster(
       csv('Student ID,Name,Guardian,Phone,Course name', '1041,Child A,A. Parent,0770000101,Clay'),
     );
-    expect(layout.columns).toEqual({ studentId: [], name: ['B'], phone: ['D'], course: ['E'] });
+    expect(layout.columns).toEqual({
+      studentId: [],
+      name: ['B'],
+      phone: ['D'],
+      course: ['E'],
+      otherPhone: [],
+    });
+  });
+
+  it('report numbers that are not taken, such as those grouped under an emergency', async () => {
+    const { layout, entries } = await readRoster(
+      csv(
+        ',Parent,Emergency,,Other',
+        'Name,Phone,Name,Phone,Alt,Postal code',
+        'A,0770000101,B,0710000102,0740000103',
+      ),
+    );
+    expect(layout.columns).toMatchObject({ phone: ['B'], otherPhone: ['D', 'E'], studentId: [] });
+    expect(entries).toMatchObject([{ name: 'a', phones: ['+94770000101'] }]);
   });
 });
 
@@ -141,7 +159,7 @@ describe('a workbook', () => {
 
 describe('a whole file is refused, with the cause,', () => {
   const cfb = Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(512)]);
-  const far = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+  const far = '<row r="9000"><c r="XFD9000"><v>1</v></c></row></sheetData>';
 
   it.each<[string, string, () => Buffer | string, number?]>([
     ['no_headings', 'without headings', () => CLEAN.replace(/^.*\n/, '')],

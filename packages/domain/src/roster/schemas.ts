@@ -54,7 +54,14 @@ export const rosterLayoutSchema = z.object({
   /** The names of a workbook's sheets that hold a roster. Only one is read at a time. */
   sheets: z.array(z.string()),
   headingRow: z.int(),
-  columns: z.object({ phone: letters, name: letters, course: letters, studentId: letters }),
+  columns: z.object({
+    phone: letters,
+    name: letters,
+    course: letters,
+    studentId: letters,
+    /** Columns with mobile numbers whose headings do not say that they are guardians'. */
+    otherPhone: letters,
+  }),
 });
 export type RosterLayout = z.infer<typeof rosterLayoutSchema>;
 

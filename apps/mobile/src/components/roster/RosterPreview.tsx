@@ -5,6 +5,7 @@ import { CourseChoice } from '@/components/courses/CourseChoice';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
+import { Notice } from '@/components/ui/Notice';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { RosterImport, Shown } from '@/hooks/useRosterImport';
@@ -35,6 +36,11 @@ export function RosterPreview({ hubId, request, result, onChange }: Props): Reac
             />
           ))}
         </Inline>
+        {columns.otherPhone.length > 0 && (
+          <Notice
+            message={t('hub.roster.otherPhone', { columns: columns.otherPhone.join(', ') })}
+          />
+        )}
         {sheets.length > 1 && (
           <Choice
             label={t('hub.roster.sheet')}

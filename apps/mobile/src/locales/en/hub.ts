@@ -130,7 +130,7 @@ export const hub = {
     since: 'From {{day}}',
     withdrawn: 'Withdrawn',
     withdrawnHint: 'Off the register after the last day. Earlier marks are kept.',
-    delete: 'Enrolled by mistake',
+    delete: 'Remove as a mistake',
     deleteMessage: 'This removes the enrolment, as if it had never been made.',
   },
   idCards: {
@@ -163,6 +163,8 @@ export const hub = {
     import: 'Import',
     read: 'Nothing is saved yet. These columns were read, below the headings in row {{row}}:',
     sheet: 'Sheet',
+    otherPhone:
+      "The numbers in column {{columns}} are not used. If they are guardians', change the heading to “Guardian phone”.",
     sheetHint: 'One sheet is imported at a time.',
     enrolIn: 'Also enrol them all in',
     noCourse: 'No course',

@@ -1,30 +1,35 @@
 import { parsePublicCode } from '@makerspace/domain/students/public-code';
 
+import { STUDENT_ID_LABEL } from '../../students/id-label';
 import type { Headings } from './headings';
 import { hasMobile } from './phones';
+import { comparable } from './words';
 
-/** Positions, counted from 0. */
-export type Columns = Record<'phone' | 'name' | 'course' | 'studentId', number[]>;
+/** Positions, counted from 0. `otherPhone` holds mobile numbers that are not taken as guardians'. */
+export type Columns = Record<'phone' | 'name' | 'course' | 'studentId' | 'otherPhone', number[]>;
+
+const OUR_ID_HEADINGS = Object.values(STUDENT_ID_LABEL).map(comparable);
 
 /** Settles from the cells below them what the headings leave open. */
 export function findColumns({ kinds, index }: Headings, rows: string[][], width: number): Columns {
   const body = rows.slice(index + 1);
-  const columns: Columns = { phone: [], name: [], course: [], studentId: [] };
+  const columns: Columns = { phone: [], name: [], course: [], studentId: [], otherPhone: [] };
 
   for (let column = 0; column < width; column++) {
     const kind = kinds[column];
-    const filled = (): string[] => body.flatMap((cells) => cells[column] || []);
-    // A heading merged across two columns is stored in the first alone.
-    const continuesPhones = !rows[index]?.[column] && columns.phone.at(-1) === column - 1;
+    const heading = comparable(rows[index]?.[column] ?? '');
+    const cells = body.flatMap((row) => row[column] || []);
 
-    if (kind === 'guardian' || continuesPhones) {
-      if (filled().some(hasMobile)) columns.phone.push(column);
-    } else if (kind === 'studentId') {
+    if (kind === 'studentId') {
       // A hub's own admission numbers may stand under the same heading as ours.
-      const cells = filled();
-      if (cells.length === 0 || cells.some(parsePublicCode)) columns.studentId.push(column);
-    } else if (kind) {
+      const isWaiting = cells.length === 0 && OUR_ID_HEADINGS.includes(heading);
+      if (isWaiting || cells.some(parsePublicCode)) columns.studentId.push(column);
+    } else if (kind && kind !== 'guardian') {
       columns[kind].push(column);
+    } else if (cells.some(hasMobile)) {
+      // A heading merged across two columns is stored in the first alone.
+      const continuesPhones = !heading && columns.phone.at(-1) === column - 1;
+      columns[kind || continuesPhones ? 'phone' : 'otherPhone'].push(column);
     }
   }
   return columns;

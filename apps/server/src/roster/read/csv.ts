@@ -1,8 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { ROSTER_MAX_ROWS } from '@makerspace/domain/roster/limits';
 import { CsvError, parse } from 'csv-parse/sync';
 
-import { findHeadings, HEADING_SEARCH_ROWS } from './headings';
+import { findHeadings, HEADING_SEARCH_ROWS, LAST_ROW } from './headings';
 import { hasMobile } from './phones';
 import { Refusal } from './refusal';
 
@@ -67,7 +66,7 @@ export function readCsv(bytes: Uint8Array): string[][] {
     }))
     .reduce((best, next) => (next.score > best.score ? next : best));
 
-  const { rows, openQuoteRow } = split(text, separator, HEADING_SEARCH_ROWS + ROSTER_MAX_ROWS + 1);
+  const { rows, openQuoteRow } = split(text, separator, LAST_ROW + 1);
   const headings = findHeadings(rows);
   if (!headings) return rows;
 

@@ -1,3 +1,5 @@
+import { ROSTER_MAX_ROWS } from '@makerspace/domain/roster/limits';
+
 import { hasMobile } from './phones';
 import { wordsOf } from './words';
 
@@ -13,6 +15,8 @@ export interface Headings {
 }
 
 export const HEADING_SEARCH_ROWS = 50;
+/** No roster within the limits reaches past this row. */
+export const LAST_ROW = HEADING_SEARCH_ROWS + ROSTER_MAX_ROWS;
 
 /** English words must match whole. Sinhala and Tamil ones are stems, since they take endings. */
 function vocabulary(english: string, stems: string): RegExp {
@@ -33,9 +37,10 @@ const CHILD = vocabulary(
   'ශිෂ්ය සිසු ළමයා ළමුන් දරුවා மாணவ பிள்ளை குழந்தை',
 );
 const SOMEONE_ELSE = vocabulary(
-  'emergency school office trainer teacher coordinator staff doctor driver hub',
-  'හදිසි පාසල පාසැල කාර්යාල පුහුණුකර ගුරු அவசர பாடசாலை பள்ளி அலுவலக பயிற்றுவிப்பாள ஆசிரிய',
+  'school office trainer teacher coordinator staff doctor driver hub',
+  'පාසල පාසැල කාර්යාල පුහුණුකර ගුරු பாடசாலை பள்ளி அலுவலக பயிற்றுவிப்பாள ஆசிரிய',
 );
+const EMERGENCY = vocabulary('emergency', 'හදිසි அவசர');
 const OTHER_DETAIL = vocabulary(
   'email mail address nic passport person occupation relationship date fee',
   'ලිපින ඊමේල් තැපැල් හැඳුනුම්පත දිනය முகவரி மின்னஞ்சல் அட்டை திகதி',
@@ -55,7 +60,7 @@ export function kindOf(heading: string): HeadingKind | null {
     if (has(PHONE)) return has(NAME) ? 'guardian' : 'phone';
     return has(NAME) || has(ID) ? null : 'guardian';
   }
-  if (has(SOMEONE_ELSE)) return null;
+  if (has(SOMEONE_ELSE) || has(EMERGENCY)) return null;
   // Whoever is linked can read the child's records, so a child's own number is never taken.
   if (has(PHONE)) return has(CHILD) || has(NAME) ? null : 'phone';
   if (has(COURSE)) return has(ID) ? null : 'course';
@@ -63,12 +68,20 @@ export function kindOf(heading: string): HeadingKind | null {
   return has(NAME) || (has(CHILD) && !words.includes(' ')) ? 'name' : null;
 }
 
+/** Whether a row of group names, each merged over its columns, puts a column under "Emergency". */
+function isUnderEmergency(groups: string[], column: number): boolean {
+  const group = groups.slice(0, column + 1).findLast(Boolean) ?? '';
+  return groups.filter(Boolean).length > 1 && EMERGENCY.test(wordsOf(group).join(' '));
+}
+
 /** The row of headings, below any titles: the one that names the most columns, a phone among them. */
 export function findHeadings(rows: string[][]): Headings | null {
   let best: Headings | null = null;
   for (const [index, cells] of rows.slice(0, HEADING_SEARCH_ROWS).entries()) {
     if (cells.some(hasMobile)) continue;
-    const kinds = cells.map(kindOf);
+    const kinds = cells
+      .map(kindOf)
+      .map((kind, at) => (kind && isUnderEmergency(rows[index - 1] ?? [], at) ? null : kind));
     const named = kinds.filter((kind) => kind !== null);
     if (!named.includes('phone') && !named.includes('guardian')) continue;
 

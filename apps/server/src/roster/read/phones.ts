@@ -66,5 +66,5 @@ export function readPhones(cell: string): PhoneCell {
 }
 
 export function hasMobile(cell: string): boolean {
-  return /\p{Nd}/u.test(cell) && readPhones(cell).mobiles.length > 0;
+  return (cell.match(/\p{Nd}/gu)?.length ?? 0) >= 9 && readPhones(cell).mobiles.length > 0;
 }

@@ -84,6 +84,7 @@ export async function readRoster(bytes: Buffer, sheetIndex = 0): Promise<Roster>
         name: letters('name'),
         course: letters('course'),
         studentId: letters('studentId'),
+        otherPhone: letters('otherPhone'),
       },
     },
     table: { rows, headingRow, idColumn: columns.studentId[0] },

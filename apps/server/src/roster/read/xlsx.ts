@@ -2,6 +2,7 @@ import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
 import { columnNumber } from './columns';
+import { LAST_ROW } from './headings';
 import { Refusal } from './refusal';
 
 export interface Sheet {
@@ -34,6 +35,7 @@ function cellsSpanned(part: Uint8Array): number {
   let columns = 0;
   for (const [, letters = '', row] of strFromU8(part).matchAll(CELL_WITH_VALUE)) {
     rows = Math.max(rows, Number(row));
+    if (rows > LAST_ROW) throw new Refusal('too_large');
     columns = Math.max(columns, columnNumber(letters));
   }
   return rows * columns;
