@@ -5,8 +5,11 @@ import { AppState } from 'react-native';
 
 import { refreshQueries } from '@/lib/query-client';
 
+import type { SessionState } from './device/account';
 import { bestEffort } from './device/caches';
 import { device } from './device.service';
+import { forgetDownloads } from './downloads.service';
+import { forgetPictures } from './pictures.service';
 import { connect, subscribe } from './realtime.service';
 import { loadServerUrl } from './server-address.service';
 import { protectStorage } from './storage.service';
@@ -19,10 +22,19 @@ const CHECK_MS = 5 * MINUTE_MS;
 const { account, queue, sync } = device;
 let started: Promise<void> | undefined;
 
+/** The files that were fetched for a user go when the user does. */
+function forgetOthersFiles({ hydrated, user }: SessionState, previous: SessionState): void {
+  const hasLeft = previous.user !== null && user?.id !== previous.user.id;
+  if (hasLeft) void forgetPictures();
+  // At launch this finishes a sign-out that was cut short.
+  if (hasLeft || hydrated !== previous.hydrated) void bestEffort(forgetDownloads(user?.id));
+}
+
 /** Reads what the device holds, once, and then sets the session store's `hydrated`. */
 export function hydrate(): Promise<void> {
   started ??= bestEffort(loadServerUrl()).then(() => {
     onAnnouncement(() => void device.reload());
+    account.store.subscribe(forgetOthersFiles);
     return device.start();
   });
   return started;

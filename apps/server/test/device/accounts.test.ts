@@ -114,6 +114,15 @@ describe('a session that ends', () => {
   });
 });
 
+test('a parent who is made a trainer has the rosters after one check', async () => {
+  const { phone, hub, parent, coordinator, session } = world;
+  await phone.app.signOut();
+  await phone.signIn(parent);
+  await coordinator.ok('POST', `/hubs/${hub.id}/staff`, { phone: parent.phone, role: 'trainer' });
+  await phone.app.sync.check();
+  expect(phone.app.offline.store.getState().sessions).toMatchObject([{ id: session.id }]);
+});
+
 describe('a replaced phone', () => {
   test('pushes its queue before the check, then signs out and says why', async () => {
     const { phone, session, students } = world;
@@ -121,7 +130,11 @@ describe('a replaced phone', () => {
     await replacePhone();
     phone.requests.length = 0;
     await phone.app.sync.check();
-    expect(phone.requests.map(({ path }) => path)).toEqual(['/attendance/batch', '/me']);
+    expect(phone.requests.map(({ path }) => path)).toEqual([
+      '/attendance/batch',
+      '/me',
+      '/offline',
+    ]);
     expect(await world.marks()).toEqual(['present', 'present', 'present']);
     expect(phone.session()).toMatchObject({
       user: null,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { QueueBadge } from '@/components/sync/QueueBadge';
+import { SessionActions } from '@/components/timetable/SessionActions';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -88,6 +89,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
         <Roster register={register} isLocked={lock === 'locked'} onMark={actions.mark} />
       </Stack>
       <SessionNotes sessionId={session.id} onWrite={actions.writeNote} firstInput={firstNote} />
+      <SessionActions session={session} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { searchByCode } from '@makerspace/domain/students/public-code';
 import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,9 +27,6 @@ interface RowsProps extends Props {
   onHistory: (student: StudentBadge) => void;
 }
 
-/** An ID is found however its dash, spaces and capitals are typed. */
-const bare = (code: string): string => code.toUpperCase().replace(/[\s-]/g, '');
-
 /** Only this part follows the marks, so a tap does not redraw the search box. */
 function Rows({ sessionId, students, ...row }: RowsProps): ReactElement {
   const standings = useStandings(sessionId);
@@ -56,11 +54,9 @@ export function Roster({ register, ...row }: Props & { register: Register }): Re
   const [inspected, setInspected] = useState<StudentBadge | null>(null);
   const students = useMemo(() => {
     const onRoster = new Set(session.roster);
-    return details.students
-      .filter(({ id }) => onRoster.has(id))
-      .sort((a, b) => (a.publicCode < b.publicCode ? -1 : 1));
+    return details.students.filter(({ id }) => onRoster.has(id));
   }, [session.roster, details.students]);
-  const found = students.filter(({ publicCode }) => bare(publicCode).includes(bare(search)));
+  const found = searchByCode(students, search);
 
   if (!students.length)
     return (

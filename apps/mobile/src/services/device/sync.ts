@@ -28,7 +28,7 @@ export interface Sync {
   send(): Promise<void>;
   /** Sends the queue, then refreshes the offline data. */
   sync(): Promise<void>;
-  /** Sends the queue, then checks the account and its phone, then refreshes the offline data. */
+  /** As `sync`, and beside the refresh it checks the account and its phone. */
   check(): Promise<void>;
   /** Does whatever an earlier run left undone, and makes no request if there is nothing. */
   catchUp(): Promise<void>;
@@ -49,6 +49,8 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
   let waiting: Promise<void> | null = null;
 
   const isCurrent = ({ token }: Credentials): boolean => account.credentials()?.token === token;
+
+  const hubIds = (): string[] => account.store.getState().user?.hubIds ?? [];
 
   async function sendOwn(credentials: Credentials): Promise<void> {
     await bestEffort(offline.reload());
@@ -91,8 +93,7 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
   /** It shares the send's lock, so its reply is never older than an acknowledgement. */
   async function refresh(credentials: Credentials): Promise<void> {
     const { cursors, hubs } = offline.store.getState();
-    if (!account.store.getState().user?.hubIds.length)
-      return hubs.length ? offline.apply([], clock.now()) : undefined;
+    if (!hubIds().length) return hubs.length ? offline.apply([], clock.now()) : undefined;
     const sentAt = ports.deviceTime();
     const reply = await client.request<OfflineReply>({
       method: 'GET',
@@ -116,23 +117,36 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
     if (settled.length) await queue.dismiss(settled.map(({ item }) => item.id));
   }
 
+  /** A step that fails stays due. */
+  async function attempt(
+    step: keyof typeof due,
+    credentials: Credentials,
+    work: (credentials: Credentials) => Promise<void>,
+  ): Promise<void> {
+    if (!due[step] || !isCurrent(credentials)) return;
+    due[step] = false;
+    await work(credentials).catch((error: unknown) => {
+      due[step] = true;
+      throw error;
+    });
+  }
+
   async function syncOwn(credentials: Credentials): Promise<void> {
     let sendFailure: unknown;
     await sendOwn(credentials).catch((error: unknown) => {
       if (isNetworkFailure(error)) throw error;
       sendFailure = error;
     });
-    for (const [step, work] of [
-      ['check', checkAccount],
-      ['refresh', refresh],
-    ] as const) {
-      if (!due[step] || !isCurrent(credentials)) continue;
-      due[step] = false;
-      await work(credentials).catch((error: unknown) => {
-        due[step] = true;
-        throw error;
-      });
-    }
+    const hubsBefore = hubIds().join();
+    const steps = [
+      attempt('check', credentials, checkAccount),
+      attempt('refresh', credentials, refresh),
+    ];
+    // Both must end inside the lock, even if one fails first.
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
+    due.refresh ||= hubIds().join() !== hubsBefore;
+    await attempt('refresh', credentials, refresh);
     if (sendFailure) throw sendFailure;
   }
 

@@ -2,6 +2,8 @@ import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Announcements } from '@/components/announcements/Announcements';
+import { CoverRequests } from '@/components/covers/CoverRequests';
 import { DaySessions, SessionSection } from '@/components/today/DaySessions';
 import { HubHero } from '@/components/today/HubHero';
 import { ErrorView } from '@/components/ui/ErrorView';
@@ -47,6 +49,8 @@ export default function TodayScreen(): ReactElement {
       {fault === 'implausible' && (
         <SessionSection showDay title={t('attendance.today.held')} sessions={sessions} />
       )}
+      <CoverRequests />
+      <Announcements />
     </Screen>
   );
 }
