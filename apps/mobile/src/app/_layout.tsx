@@ -1,19 +1,18 @@
 import '@/lib/i18n';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
 
+import { Crash } from '@/components/shell/Crash';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { Messages } from '@/components/ui/Messages';
 import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useBackgroundServices } from '@/hooks/useBackgroundServices';
 import { useLaunch } from '@/hooks/useLaunch';
 import { queryClient } from '@/lib/query-client';
-import { beginLaunch } from '@/services/launch.service';
+import { beginLaunch, finishLaunch } from '@/services/launch.service';
 import { useSessionStore } from '@/store/session.store';
-
-export { Crash as ErrorBoundary } from '@/components/shell/Crash';
 
 beginLaunch();
 
@@ -48,4 +47,10 @@ function GuardedGroups(): ReactElement {
       <Messages />
     </QueryClientProvider>
   );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  // The splash screen would otherwise hide a failure to start.
+  useEffect(finishLaunch, []);
+  return <Crash onRetry={retry} />;
 }

@@ -1,16 +1,13 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import { t } from 'i18next';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Empty } from '@/components/ui/Empty';
 import { Scroll } from '@/components/ui/Scroll';
-import { finishLaunch } from '@/services/launch.service';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
-export function Crash({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
-  useEffect(finishLaunch, []);
+export function Crash({ onRetry }: { onRetry: () => unknown }): ReactElement {
   return (
     <Scroll style={styles.page} contentContainerStyle={styles.center}>
       <Empty
@@ -18,7 +15,7 @@ export function Crash({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElemen
         tone="danger"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </Scroll>
   );

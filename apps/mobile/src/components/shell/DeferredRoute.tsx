@@ -15,7 +15,7 @@ export default function DeferredRoute(props: object): ReactElement {
 
   if (routes && file) return createElement(routes.routeComponent(file), props);
   // A reload also finds the new files, if the server was updated since this page loaded.
-  if (failed) return <Crash retry={async () => location.reload()} />;
+  if (failed) return <Crash onRetry={() => location.reload()} />;
   return <ActivityIndicator aria-hidden size="large" color={colors.primary} style={styles.fill} />;
 }
 

@@ -1,0 +1,100 @@
+import '@/lib/i18n';
+
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { ApiError } from '@/lib/api-error';
+import { toast } from '@/store/toast.store';
+
+import { Messages } from '../Messages';
+import { MonthCalendar } from '../MonthCalendar';
+import { QueryView } from '../QueryView';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { TimeField } from '../TimeField';
+
+const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+
+test.each([
+  ['2027-01-31', 31, '2026-12-01', '2027-02-01'],
+  ['2028-02-10', 29, '2028-01-01', '2028-03-01'],
+  ['2027-05-01', 31, '2027-04-01', '2027-06-01'],
+])('the calendar for %s has %i days, between its neighbours', (month, days, previous, next) => {
+  const onMonthChange = jest.fn();
+  render(
+    <MonthCalendar
+      month={month}
+      today={month}
+      onMonthChange={onMonthChange}
+      onDayPress={() => {}}
+    />,
+  );
+  expect(screen.getAllByTestId(/^day-\d/)).toHaveLength(days);
+  press('Previous month');
+  press('Next month');
+  expect(onMonthChange.mock.calls).toEqual([[previous], [next]]);
+});
+
+test.each([
+  ['09:30', '12', '00:30'],
+  ['15:30', '12', '12:30'],
+  ['12:00', 'am', '00:00'],
+  ['09:30', 'pm', '21:30'],
+  ['15:30', ':05', '15:05'],
+])('the time %s, with "%s" chosen, becomes %s', (value, chip, expected) => {
+  const onChange = jest.fn();
+  render(<TimeField label="Starts" value={value} onChange={onChange} />);
+  press(/^Starts/);
+  press(chip, 'radio');
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+test('a sheet with typed text asks before it closes', async () => {
+  const onClose = jest.fn();
+  render(
+    <Sheet title="Rate" dirty onClose={onClose}>
+      <Text>Note</Text>
+    </Sheet>,
+  );
+  press('Close');
+  await act(async () => press('Keep editing'));
+  expect(onClose).not.toHaveBeenCalled();
+  press('Close');
+  await act(async () => press('Discard'));
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1), { timeout: 30_000 });
+});
+
+test('a toast is drawn once, and outlives the sheet that raised it', () => {
+  const page = (open) => (
+    <>
+      <Messages />
+      <Sheet visible={open} title="Rate" onClose={() => {}} />
+    </>
+  );
+  render(page(false));
+  screen.rerender(page(true));
+  act(() => toast.success('Saved'));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  screen.rerender(page(false));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
+
+test.each([
+  [
+    'data, though its refresh failed',
+    { data: ['Robotics'], error: new ApiError('offline') },
+    false,
+    'Robotics',
+  ],
+  ['an empty list', { data: { items: [] } }, true, 'No courses'],
+  ['a failure', { error: new ApiError('timeout') }, true, /took too long/],
+  ['being offline', { error: new ApiError('offline') }, false, 'Not on this device yet'],
+])('a query view shows %s', (_, query, online, text) => {
+  onlineManager.setOnline(online);
+  render(
+    <QueryView query={{ ...query, refetch() {} }} empty={{ icon: 'book', title: 'No courses' }}>
+      {(titles) => <Text>{titles[0]}</Text>}
+    </QueryView>,
+  );
+  expect(screen.getByText(text)).toBeTruthy();
+});
