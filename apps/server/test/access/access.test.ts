@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import type { AccessTable } from '../support/access';
+import { loadAccessTable } from '../support/access';
 import { seedHub, type TestHub } from '../support/hub';
 import { startServer, type TestServer } from '../support/server';
 
-const tables = import.meta.glob<AccessTable>('./*.access.ts', { eager: true, import: 'default' });
-const rules: AccessTable = Object.assign({}, ...Object.values(tables));
+const rules = await loadAccessTable();
 
 let server: TestServer;
 let otherHub: TestHub;

@@ -1,5 +1,7 @@
+import { readdirSync } from 'node:fs';
+
 import type { Reply } from './client';
-import type { TestHub } from './hub';
+import { seedHub, type TestHub } from './hub';
 import type { TestServer } from './server';
 
 type Member = 'parent' | 'trainer' | 'coordinator';
@@ -25,3 +27,23 @@ export type Rule =
 
 /** By route, as in `GET /api/sessions/:id`. Paths in `call` are relative to /api. */
 export type AccessTable = Record<string, Rule>;
+
+/** Every feature's table, as one. */
+export async function loadAccessTable(): Promise<AccessTable> {
+  const folder = new URL('../access/', import.meta.url);
+  const files = readdirSync(folder).filter((file) => file.endsWith('.access.ts'));
+  const tables = await Promise.all(files.map((file) => import(new URL(file, folder).pathname)));
+  return Object.assign({}, ...tables.map((table) => table.default));
+}
+
+/** Sets a new hub up for a route, and returns the function that makes an allowed call to it. */
+export async function prepareCall(
+  server: TestServer,
+  route: string,
+  rule: Exclude<Rule, 'public'>,
+) {
+  const world = await seedHub(server, { studentCount: 2 });
+  const { path, body } = await rule.call(world, server);
+  const caller = world[rule.allow === 'own' ? 'trainer' : rule.allow[0]];
+  return () => caller.request(route.split(' ')[0], path, body);
+}

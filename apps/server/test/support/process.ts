@@ -31,8 +31,10 @@ export function runCommand(settings: Settings, ...args: string[]) {
 export async function spawnServer(
   settings: Settings,
   command = [process.execPath, PROGRAM, 'serve'],
+  cwd?: string,
 ) {
   const child = spawn(command[0], command.slice(1), {
+    cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
