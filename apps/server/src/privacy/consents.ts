@@ -1,4 +1,4 @@
-import { NOTICE_VERSION } from '@makerspace/domain/privacy/rules';
+import { NOTICE_VERSION } from '@makerspace/domain/privacy/notice';
 import type { ConsentChoice } from '@makerspace/domain/privacy/schemas';
 import { v7 as uuid } from 'uuid';
 

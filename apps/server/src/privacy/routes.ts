@@ -1,5 +1,5 @@
 import { byId, listOf } from '@makerspace/domain/fields';
-import { NOTICE_VERSION } from '@makerspace/domain/privacy/rules';
+import { NOTICE_VERSION } from '@makerspace/domain/privacy/notice';
 import {
   auditLineSchema,
   auditQuerySchema,

@@ -4,10 +4,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { combineConsents } from '../projects/publicity';
 import { type Day, dayOf } from '../time';
+import { NOTICE_VERSION } from './notice';
 import type { Standing } from './schemas';
-
-/** Raise it when the notice's meaning changes: guardians are then asked again. */
-export const NOTICE_VERSION = 1;
 
 export const MAX_REQUEST_TEXT = 1000;
 export const MAX_OPEN_REQUESTS = 10;

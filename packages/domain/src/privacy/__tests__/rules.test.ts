@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { dueDateOf, needsAnswer, NOTICE_VERSION, takingPartStanding } from '../rules';
+import { NOTICE_VERSION } from '../notice';
+import { dueDateOf, needsAnswer, takingPartStanding } from '../rules';
 
 const answer = (recordedBy: string, granted: boolean, noticeVersion = NOTICE_VERSION) => ({
   recordedBy,
