@@ -1,0 +1,67 @@
+import type { AuditLine } from '@makerspace/domain/privacy/schemas';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useAuditPage } from '@/hooks/usePrivacy';
+import { auditText } from '@/lib/audit-text';
+
+/** By an action's first word. */
+const ICONS: Record<string, IconName> = {
+  consent: 'shield-checkmark-outline',
+  guardian: 'call-outline',
+  staff: 'people-outline',
+  student: 'trash-outline',
+  certificate: 'ribbon-outline',
+  project: 'globe-outline',
+  request: 'chatbubble-outline',
+  data: 'download-outline',
+};
+
+function AuditRow({ line }: { line: AuditLine }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title, about, by } = auditText(t, line);
+  return (
+    <Row icon={ICONS[line.action.split('_')[0] ?? ''] ?? 'reader-outline'} title={title}>
+      {about ? <Text variant="small">{about}</Text> : null}
+      <Text variant="caption" muted>{`${format.dateTime(line.at)} · ${by}`}</Text>
+    </Row>
+  );
+}
+
+/** One page, and on request the pages after it. */
+export function AuditPages({ hubId, before }: { hubId: string; before?: string }): ReactElement {
+  const { t } = useTranslation();
+  const [showsOlder, setShowsOlder] = useState(false);
+  return (
+    <QueryView
+      query={useAuditPage(hubId, before)}
+      compact={before !== undefined}
+      empty={{ icon: 'reader-outline', title: t('privacy.audit.none') }}
+    >
+      {({ items, next }) => (
+        <>
+          {items.map((line) => (
+            <AuditRow key={line.id} line={line} />
+          ))}
+          {next &&
+            (showsOlder ? (
+              <AuditPages hubId={hubId} before={next} />
+            ) : (
+              <Button
+                variant="secondary"
+                label={t('common.showMore')}
+                onPress={() => setShowsOlder(true)}
+              />
+            ))}
+        </>
+      )}
+    </QueryView>
+  );
+}

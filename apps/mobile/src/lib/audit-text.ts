@@ -1,0 +1,32 @@
+import { ROLES } from '@makerspace/domain/people';
+import { formatPhone } from '@makerspace/domain/phone';
+import type { AuditLine } from '@makerspace/domain/privacy/schemas';
+import type { TFunction } from 'i18next';
+
+/** The details whose values have a wording of their own. */
+const WORDED = ['purpose', 'method', 'kind', 'decision', 'trainersSeeFeedback'];
+
+export function personText(t: TFunction, { phone }: { phone: string | null }): string {
+  return phone ? formatPhone(phone).replaceAll(' ', '\u00a0') : t('privacy.closedAccount');
+}
+
+/** An action from a newer server is shown by its code, since hiding it would falsify the log. */
+export function auditText(
+  t: TFunction,
+  { action, actor, publicCode, person, details }: AuditLine,
+): { title: string; about: string; by: string } {
+  const role = ROLES.find((it) => it === details.role);
+  const about = [
+    publicCode,
+    person && personText(t, person),
+    role && t(`common.roles.${role}`),
+    ...WORDED.filter((key) => key in details).map((key) =>
+      t(`privacy.${key}.${details[key]}`, { defaultValue: '' }),
+    ),
+  ];
+  return {
+    title: t(`privacy.audit.actions.${action}`, { defaultValue: action, replace: details }),
+    about: about.filter(Boolean).join(' · '),
+    by: actor ? t('privacy.audit.by', { who: personText(t, actor) }) : t('privacy.audit.byServer'),
+  };
+}
