@@ -36,7 +36,7 @@ export function clippedText(page: Page): Promise<string[]> {
       const slack = parseFloat(getComputedStyle(holder).fontSize) / 3;
       let [across, down] = [true, true];
       for (let box: Element | null = holder; box; box = box.parentElement) {
-        const { display, overflowX, overflowY } = getComputedStyle(box);
+        const { display, position, overflowX, overflowY } = getComputedStyle(box);
         if (display === 'inline' || display === 'contents') continue;
         if (overflowX === 'auto' || overflowX === 'scroll') across = false;
         if (overflowY === 'auto' || overflowY === 'scroll') down = false;
@@ -47,6 +47,25 @@ export function clippedText(page: Page): Promise<string[]> {
           found.push(`clipped: ${node.textContent.slice(0, 60)}`);
           break;
         }
+        if (position === 'fixed') break;
+      }
+    }
+    return found;
+  });
+}
+
+/** Words that are split over two lines, because their box is narrower than they are. */
+export function brokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const found = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\p{M}\u200d]+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const tops = [...range.getClientRects()].map(({ top }) => top);
+        if (Math.max(...tops) - Math.min(...tops) > 8) found.push(`broken word: ${word}`);
       }
     }
     return found;

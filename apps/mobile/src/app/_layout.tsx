@@ -10,6 +10,7 @@ import { Messages } from '@/components/ui/Messages';
 import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useBackgroundServices } from '@/hooks/useBackgroundServices';
 import { useLaunch } from '@/hooks/useLaunch';
+import { usePushAlerts } from '@/hooks/usePushAlerts';
 import { queryClient } from '@/lib/query-client';
 import { beginLaunch, finishLaunch } from '@/services/launch.service';
 import { useSessionStore } from '@/store/session.store';
@@ -26,6 +27,7 @@ function GuardedGroups(): ReactElement {
   const signedIn = useSessionStore(({ user }) => user !== null);
   const role = useSessionStore(({ activeRole }) => activeRole);
   useAccountLanguage();
+  usePushAlerts();
 
   const guards = {
     '(auth)': !signedIn,

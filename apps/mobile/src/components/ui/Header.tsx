@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { useCramped } from '@/hooks/useCramped';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSessionStore } from '@/store/session.store';
@@ -80,6 +81,7 @@ export function Header(props: HeaderProps): ReactElement {
           </View>
           <View style={styles.actions}>
             {actions}
+            {tab && <InboxBell />}
             {tab && (
               <IconButton
                 icon="person-outline"
