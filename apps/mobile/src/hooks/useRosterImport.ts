@@ -1,7 +1,8 @@
 import { ROSTER_MAX_BYTES } from '@makerspace/domain/roster/limits';
 import type { RosterResult } from '@makerspace/domain/roster/schemas';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { discardPickedCopy } from '@/services/picked-copy.service';
 import { type LocalFile, pickFile, uploadFile } from '@/services/upload.service';
 
 import { useApiMutation } from './useApi';
@@ -35,6 +36,10 @@ export function useRosterImport(hubId: string): RosterImport {
     uploadFile<RosterResult>({ method: 'POST', path: `/hubs/${hubId}/roster`, params, file }),
   );
 
+  // The file holds children's names, so no copy of it outlives the screen or the next choice.
+  const [picked, setPicked] = useState<LocalFile>();
+  useEffect(() => picked && (() => discardPickedCopy(picked)), [picked]);
+
   async function send(request: Request, dryRun: boolean): Promise<void> {
     if (upload.isPending) return;
     setError(null);
@@ -47,6 +52,7 @@ export function useRosterImport(hubId: string): RosterImport {
     // Phones label CSV files with many different types, so the server judges by content.
     const file = await pickFile('*/*', ROSTER_MAX_BYTES).catch(setError);
     if (!file) return;
+    setPicked(file);
     setShown(null);
     await send({ file, sheet: 0 }, true);
   }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StudentPrivacy } from '@/components/privacy/StudentPrivacy';
 import { Guardians } from '@/components/students/Guardians';
 import { IdCardButtons } from '@/components/students/IdCardButtons';
 import { IdCardPreview } from '@/components/students/IdCardPreview';
@@ -48,6 +49,7 @@ export default function StudentScreen(): ReactElement {
                 </Section>
               </>
             )}
+            <StudentPrivacy studentId={id} />
           </>
         )}
       </QueryView>
