@@ -1,0 +1,41 @@
+import type { Child, EndedCourse } from '@makerspace/domain/family/schemas';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BranchHero } from '@/components/branch/BranchHero';
+import { CoursePrompts, GivenCourseFeedback } from '@/components/feedback/CourseFeedback';
+import { FeedbackCard } from '@/components/feedback/FeedbackCard';
+import type { FeedbackSubject } from '@/components/feedback/FeedbackSheet';
+import { InvitationCard } from '@/components/invitations/InvitationCard';
+import { Section } from '@/components/ui/Section';
+
+import { NextSession } from './NextSession';
+
+const FeedbackSheet = lazy(() => import('@/components/feedback/FeedbackSheet'));
+
+export function ChildHome({ child }: { child: Child }): ReactElement {
+  const { t } = useTranslation();
+  const [subject, setSubject] = useState<FeedbackSubject>();
+  const rateCourse = (course: EndedCourse): void => setSubject({ course });
+  return (
+    <>
+      <BranchHero hubName={child.hubName} sessions={child.attended.length} />
+      <NextSession upcoming={child.upcoming} />
+      {child.invitations.length > 0 && (
+        <Section title={t('family.invitation.title')}>
+          {child.invitations.map((invitation) => (
+            <InvitationCard key={invitation.id} invitation={invitation} />
+          ))}
+        </Section>
+      )}
+      <CoursePrompts courses={child.endedCourses} onRate={rateCourse} />
+      <FeedbackCard sessions={child.attended} onRate={(session) => setSubject({ session })} />
+      <GivenCourseFeedback courses={child.endedCourses} onRate={rateCourse} />
+      <Suspense>
+        {subject && (
+          <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />
+        )}
+      </Suspense>
+    </>
+  );
+}

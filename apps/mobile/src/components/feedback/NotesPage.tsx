@@ -1,0 +1,50 @@
+import type { FeedbackNote, NotesQuery } from '@makerspace/domain/feedback/schemas';
+import { dayOf } from '@makerspace/domain/time';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
+import { useFeedbackNotes } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
+
+import { Opinion } from './Opinion';
+
+/** One page of notes, and then the next on request. */
+export function NotesPage({ hubId, page }: { hubId: string; page: NotesQuery }): ReactElement {
+  const { t } = useTranslation();
+  const [continued, setContinued] = useState(false);
+  return (
+    <QueryView
+      compact
+      query={useFeedbackNotes(hubId, page)}
+      empty={{ icon: 'chatbubble-outline', title: t('family.review.noNotes') }}
+    >
+      {({ items, next }) => (
+        <>
+          {items.map((note) => (
+            <NoteRow key={note.id} note={note} />
+          ))}
+          {next && continued && <NotesPage hubId={hubId} page={{ ...page, after: next }} />}
+          {next && !continued && (
+            <Button variant="ghost" label={t('common.showMore')} onPress={() => setContinued(true)} />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+function NoteRow({ note }: { note: FeedbackNote }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const about = note.sessionStartsAt
+    ? format.day(dayOf(note.sessionStartsAt), 'weekday')
+    : t('family.review.wholeCourse');
+  return (
+    <Row testID="note" title={note.courseTitle} subtitle={`${about} · ${note.student.publicCode}`}>
+      <Opinion {...note} />
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Invitation } from '@makerspace/domain/invitations/schemas';
+import type { InvitationStatus } from '@makerspace/domain/invitations/status';
+import type { StudentBadge } from '@makerspace/domain/students/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ShowMore } from '@/components/family/ShowMore';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Inline } from '@/components/ui/Stack';
+
+import { StatusBadge } from './StatusBadge';
+
+const ORDER: InvitationStatus[] = ['accepted', 'declined', 'pending', 'expired'];
+
+interface Props {
+  invitations: Invitation[];
+  students: StudentBadge[];
+}
+
+export function Answers({ invitations, students }: Props): ReactElement {
+  const { t } = useTranslation();
+  const statusOf = new Map(invitations.map((it) => [it.studentId, it.status]));
+  const groups = ORDER.map((status) => ({
+    status,
+    guests: students.filter(({ id }) => statusOf.get(id) === status),
+  })).filter(({ guests }) => guests.length > 0);
+  const rows = groups.flatMap(({ status, guests }) => guests.map((it) => ({ ...it, status })));
+  return (
+    <Section title={t('family.invite.answers')}>
+      <Inline gap="xs">
+        {groups.map(({ status, guests }) => (
+          <StatusBadge key={status} status={status} count={guests.length} />
+        ))}
+      </Inline>
+      <Card flush>
+        <ShowMore items={rows} first={30}>
+          {({ id, publicCode, avatarKey, status }) => (
+            <Row
+              flat
+              key={id}
+              testID="answer"
+              title={publicCode}
+              leading={<Avatar avatarKey={avatarKey} />}
+              trailing={<StatusBadge status={status} />}
+            />
+          )}
+        </ShowMore>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type {
+  CourseFeedback,
+  CourseRating,
+  FeedbackNote,
+  FeedbackSummary,
+  NotesQuery,
+  ReviewFilter,
+  SessionFeedback,
+  SessionRating,
+} from '@makerspace/domain/feedback/schemas';
+import type { List } from '@makerspace/domain/fields';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { api } from '@/services/api.service';
+
+import { useApiMutation, useApiQuery } from './useApi';
+
+export function useRateSession(id: string): (rating: SessionRating) => Promise<SessionFeedback> {
+  return useApiMutation((rating: SessionRating) =>
+    api.put<SessionFeedback>(`/sessions/${id}/feedback`, rating),
+  ).mutateAsync;
+}
+
+export function useRateCourse(id: string): (rating: CourseRating) => Promise<CourseFeedback> {
+  return useApiMutation((rating: CourseRating) =>
+    api.put<CourseFeedback>(`/courses/${id}/feedback`, rating),
+  ).mutateAsync;
+}
+
+export function useFeedbackSummary(
+  hubId: string,
+  filter: ReviewFilter,
+): UseQueryResult<FeedbackSummary> {
+  return useApiQuery(`/hubs/${hubId}/feedback`, filter);
+}
+
+export function useFeedbackNotes(
+  hubId: string,
+  page: NotesQuery,
+): UseQueryResult<List<FeedbackNote>> {
+  return useApiQuery(`/hubs/${hubId}/feedback/notes`, page);
+}
