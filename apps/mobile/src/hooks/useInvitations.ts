@@ -1,5 +1,4 @@
-import type { List } from '@makerspace/domain/fields';
-import type { Invitation } from '@makerspace/domain/invitations/schemas';
+import type { GuestList, Invitation } from '@makerspace/domain/invitations/schemas';
 import type { Answer } from '@makerspace/domain/invitations/status';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
@@ -15,7 +14,7 @@ export function useRespond(invitationId: string): UseMutationResult<Invitation, 
   );
 }
 
-export function useSessionInvitations(sessionId: string): UseQueryResult<List<Invitation>> {
+export function useGuestList(sessionId: string): UseQueryResult<GuestList> {
   return useApiQuery(`/sessions/${sessionId}/invitations`);
 }
 

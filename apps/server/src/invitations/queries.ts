@@ -1,12 +1,12 @@
 import type { ChildInvitation } from '@makerspace/domain/family/schemas';
-import type { Invitation } from '@makerspace/domain/invitations/schemas';
+import type { GuestList, Invitation } from '@makerspace/domain/invitations/schemas';
 import { statusAt } from '@makerspace/domain/invitations/status';
 import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../context';
 import { anyOf } from '../db/bulk';
 import { found } from '../policy';
-import { listSessionSummaries } from '../sessions/queries';
+import { listSessionSummaries, readSession } from '../sessions/queries';
 
 type Filter = Partial<Record<'invitations.id' | 'sessionId' | 'studentId', string>>;
 
@@ -29,6 +29,22 @@ export async function listInvitations(ctx: Context, filter: Filter): Promise<Inv
 export async function readInvitation(ctx: Context, filter: Filter): Promise<Invitation> {
   const [invitation] = await listInvitations(ctx, filter);
   return found(invitation);
+}
+
+export async function readGuestList(
+  ctx: Context,
+  { id, hubId }: { id: string; hubId: string },
+): Promise<GuestList> {
+  return {
+    session: await readSession(ctx, id),
+    invitations: await listInvitations(ctx, { sessionId: id }),
+    students: await ctx.db
+      .selectFrom('students')
+      .select(['id', 'publicCode', 'avatarKey'])
+      .where('hubId', '=', hubId)
+      .orderBy('publicCode')
+      .execute(),
+  };
 }
 
 /** A child's invitations to sessions that are not over, earliest first. */

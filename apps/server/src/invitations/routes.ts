@@ -2,6 +2,7 @@ import { byId, listOf } from '@makerspace/domain/fields';
 import {
   guestListSchema,
   invitationSchema,
+  newGuestsSchema,
   newInvitationSchema,
   responseSchema,
 } from '@makerspace/domain/invitations/schemas';
@@ -10,7 +11,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { found, sessionFor, studentFor } from '../policy';
 import { invite } from './invite';
-import { listInvitations, readInvitation } from './queries';
+import { readGuestList, readInvitation } from './queries';
 import { respond } from './respond';
 
 export function invitationRoutes(api: Api, ctx: Context): void {
@@ -27,7 +28,7 @@ export function invitationRoutes(api: Api, ctx: Context): void {
   api.post(
     '/sessions/:id/invitations',
     {
-      schema: { params: byId, body: guestListSchema, response: { 200: listOf(invitationSchema) } },
+      schema: { params: byId, body: newGuestsSchema, response: { 200: listOf(invitationSchema) } },
     },
     async ({ actor, params, body }) => {
       const session = await sessionFor(ctx, actor, params.id, 'coordinator');
@@ -37,10 +38,10 @@ export function invitationRoutes(api: Api, ctx: Context): void {
 
   api.get(
     '/sessions/:id/invitations',
-    { schema: { params: byId, response: { 200: listOf(invitationSchema) } } },
+    { schema: { params: byId, response: { 200: guestListSchema } } },
     async ({ actor, params }) => {
       const session = await sessionFor(ctx, actor, params.id, 'staff');
-      return { items: await listInvitations(ctx, { sessionId: session.id }) };
+      return readGuestList(ctx, session);
     },
   );
 

@@ -70,7 +70,13 @@ const styles = StyleSheet.create({
   beside: { flex: 1, paddingRight: 0, paddingBottom: space.xxxl + space.sm },
   count: { marginTop: space.sm, fontSize: 52, lineHeight: 60 },
   caption: { marginTop: space.sm },
-  art: { width: '57%', maxWidth: 280, alignSelf: 'flex-end', paddingVertical: space.md, marginRight: space.xs },
+  art: {
+    width: '57%',
+    maxWidth: 280,
+    alignSelf: 'flex-end',
+    paddingVertical: space.md,
+    marginRight: space.xs,
+  },
   artBelow: { width: '80%', alignSelf: 'center' },
   frame: { width: '100%', aspectRatio: FRAME.width / FRAME.height },
 });

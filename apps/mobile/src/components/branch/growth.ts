@@ -56,7 +56,11 @@ export function growthAt(sessions: number): Growth {
     leaves: LEAVES.slice(0, Math.ceil(sessions)).map((leaf, index) => ({
       ...leaf,
       // The newest leaves are whole but young, and fill out over the next few sessions.
-      size: leaf.size * youth * clamp(sessions - index) * mix(0.72, 1, clamp((sessions - index - 1) / 3)),
+      size:
+        leaf.size *
+        youth *
+        clamp(sessions - index) *
+        mix(0.72, 1, clamp((sessions - index - 1) / 3)),
     })),
     flowers: FLOWERS.map((flower, index) => ({
       ...flower,

@@ -7,6 +7,7 @@ import { CoursePrompts, GivenCourseFeedback } from '@/components/feedback/Course
 import { FeedbackCard } from '@/components/feedback/FeedbackCard';
 import type { FeedbackSubject } from '@/components/feedback/FeedbackSheet';
 import { InvitationCard } from '@/components/invitations/InvitationCard';
+import { AvatarPicker } from '@/components/projects/AvatarPicker';
 import { Section } from '@/components/ui/Section';
 
 import { NextSession } from './NextSession';
@@ -31,6 +32,7 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
       <CoursePrompts courses={child.endedCourses} onRate={rateCourse} />
       <FeedbackCard sessions={child.attended} onRate={(session) => setSubject({ session })} />
       <GivenCourseFeedback courses={child.endedCourses} onRate={rateCourse} />
+      <AvatarPicker student={child} />
       <Suspense>
         {subject && (
           <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ShowMore } from '@/components/hub/ShowMore';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MarkBadge } from '@/components/ui/MarkBadge';
@@ -17,7 +18,6 @@ import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
 import { SessionFlags } from './SessionFlags';
-import { ShowMore } from './ShowMore';
 
 const NOTE_LOOK: Record<NoteField, { icon: IconName; color: string }> = {
   classwork: { icon: 'construct-outline', color: colors.primary },

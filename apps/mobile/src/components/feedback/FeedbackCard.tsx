@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ShowMore } from '@/components/family/ShowMore';
+import { ShowMore } from '@/components/hub/ShowMore';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';

@@ -12,10 +12,9 @@ import { NotesPage } from './NotesPage';
 import { RatingsCard } from './RatingsCard';
 import { ReviewFilters } from './ReviewFilters';
 
-export function FeedbackReview(props: { hubId: string; initial: ReviewFilter }): ReactElement {
-  const { hubId, initial } = props;
+export function FeedbackReview({ hubId }: { hubId: string }): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(initial);
+  const [filter, setFilter] = useState<ReviewFilter>({});
   const query = useFeedbackSummary(hubId, filter);
   // Asked for here so that it loads beside the summary, and not after it.
   useFeedbackNotes(hubId, filter);

@@ -47,7 +47,11 @@ function SessionSheet(props: Props & { session: AttendedSession }): ReactElement
   );
 }
 
-function CourseSheet({ studentId, course, onClose }: Props & { course: EndedCourse }): ReactElement {
+function CourseSheet({
+  studentId,
+  course,
+  onClose,
+}: Props & { course: EndedCourse }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { feedback } = course;

@@ -28,7 +28,11 @@ export function NotesPage({ hubId, page }: { hubId: string; page: NotesQuery }):
           ))}
           {next && continued && <NotesPage hubId={hubId} page={{ ...page, after: next }} />}
           {next && !continued && (
-            <Button variant="ghost" label={t('common.showMore')} onPress={() => setContinued(true)} />
+            <Button
+              variant="ghost"
+              label={t('common.showMore')}
+              onPress={() => setContinued(true)}
+            />
           )}
         </>
       )}

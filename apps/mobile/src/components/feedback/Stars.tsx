@@ -15,7 +15,11 @@ const GOLD = '#D97706';
 
 function Star({ filled, size }: { filled: boolean; size: number }): ReactElement {
   return (
-    <Icon name={filled ? 'star' : 'star-outline'} size={size} color={filled ? GOLD : colors.outline} />
+    <Icon
+      name={filled ? 'star' : 'star-outline'}
+      size={size}
+      color={filled ? GOLD : colors.outline}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '@/components/family/ShowMore';
+import { ShowMore } from '@/components/hub/ShowMore';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';

@@ -49,7 +49,9 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
         subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
       >
         <Inline aria-live="polite" gap="xs">
-          {status !== 'pending' && session.status !== 'cancelled' && <StatusBadge status={status} />}
+          {status !== 'pending' && session.status !== 'cancelled' && (
+            <StatusBadge status={status} />
+          )}
           <SessionFlags session={session} />
         </Inline>
         {known.respondedBy !== null && known.respondedBy !== userId && (
@@ -63,10 +65,18 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
           {online ? (
             <Notice tone="danger" message={respond.error && errorText(respond.error)} />
           ) : (
-            <Notice tone="amber" icon="cloud-offline-outline" message={t('family.invitation.offline')} />
+            <Notice
+              tone="amber"
+              icon="cloud-offline-outline"
+              message={t('family.invitation.offline')}
+            />
           )}
           <Inline>
-            <Button variant="secondary" label={t('family.invitation.decline')} {...answering('declined')} />
+            <Button
+              variant="secondary"
+              label={t('family.invitation.decline')}
+              {...answering('declined')}
+            />
             <Button label={t('family.invitation.accept')} {...answering('accepted')} />
           </Inline>
         </Stack>

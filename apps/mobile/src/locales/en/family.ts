@@ -72,10 +72,7 @@ export const family = {
     answers: 'Answers',
     none: 'Nobody is invited yet',
     choose: 'Choose students',
-    search: 'Search by student ID',
-    all: 'Select all ({{total}})',
-    nobody: 'No more students to invite',
-    send: 'Send invitations ({{total}})',
+    send: 'Send invitations',
     sent: 'Invitations sent',
   },
   review: {
