@@ -11,6 +11,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
 import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
@@ -24,10 +25,11 @@ export function describePdf({ pages, bytes }: ProjectPdf, t: TFunction): string 
 
 function PdfCard({ project: { id, title, pdf } }: { project: Project }): ReactElement | null {
   const { t } = useTranslation();
+  const cramped = useCramped();
   if (!pdf) return null;
   return (
     <Card>
-      <View style={styles.line}>
+      <View style={cramped ? styles.stacked : styles.line}>
         <ProjectPicture
           projectId={id}
           fileId={pdf.id}
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     backgroundColor: colors.teal[50],
   },
-  words: { flex: 1 },
+  stacked: { gap: space.sm },
+  words: { flexShrink: 1 },
   page: { width: 84, borderWidth: 1, borderColor: colors.border, borderRadius: radius.small },
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCramped } from '@/hooks/useCramped';
 import { usePublishProject } from '@/hooks/useProjects';
 import { errorText } from '@/lib/error-text';
 
@@ -17,18 +18,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** The only way that the app makes a project public. The box comes after all of the work. */
+/** The only way that the app makes a project public. */
 export function PublishSheet({ project, onPublished, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChecked, setIsChecked] = useState(false);
   const publish = usePublishProject(project.id);
-  return (
-    <Sheet
-      title={t('projects.publish.title')}
-      subtitle={t('projects.publish.hint')}
-      onClose={onClose}
-    >
-      <ProjectWork project={project} />
+  const cramped = useCramped();
+  const confirmation = (
+    <>
       <Checkbox label={t('projects.publish.checked')} value={isChecked} onChange={setIsChecked} />
       <Notice tone="danger" message={publish.error && errorText(publish.error)} />
       <Button
@@ -38,6 +35,17 @@ export function PublishSheet({ project, onPublished, onClose }: Props): ReactEle
         loading={publish.isPending}
         onPress={() => publish.mutate(undefined, { onSuccess: onPublished })}
       />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('projects.publish.title')}
+      subtitle={t('projects.publish.hint')}
+      onClose={onClose}
+      footer={!cramped && confirmation}
+    >
+      <ProjectWork project={project} />
+      {cramped && confirmation}
     </Sheet>
   );
 }
