@@ -8,6 +8,7 @@ const TESTS = ['**/__tests__/**', '**/test/**', 'e2e/**', 'bench/**'];
 
 const BARRELS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
   name,
+  allowTypeImports: true,
   message: 'Import the one module that you need: the whole package is too large for the app.',
 }));
 
@@ -43,7 +44,10 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
     },
   },
   {
@@ -55,6 +59,9 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          // A literal that is passed to any function but these is a key or an option.
+          callees: { include: ['toast\\.\\w+'] },
+          'object-properties': { exclude: ['role'] },
           'jsx-attributes': {
             include: [
               ...['title', 'subtitle', 'label', 'message', 'hint', 'placeholder', 'alt'],
@@ -65,6 +72,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   layer([`${APP}/app/**`], ['**/server/**']),
   layer([`${APP}/components/**`], ['@/app/*']),
   layer([`${APP}/hooks/**`], ['@/app/*', '@/components/*']),
