@@ -1,44 +1,46 @@
 import { eraseAttendance } from '../attendance/history';
 import { audit } from '../audit';
+import { certificatesOf } from '../certificates/queries';
 import type { Context } from '../context';
 import { anyOf } from '../db/bulk';
+import { isSqlite } from '../db/sqlite';
 import type { StudentRow } from '../db/tables/people';
 import { announceAccessChange, guardianIdsOf } from '../notify';
+import { found } from '../policy';
 import { writeInHub } from '../write';
 import { emptyUnusedAccounts } from './accounts';
 import { parseDetails } from './audit-log';
-import { writeAboutChild } from './consents';
 import { removeErasedFiles, wipeDeletedRows } from './traces';
 
-/** Audit entries about a child name the child, or one of the child's certificates. */
-async function takeAuditTrail({ db }: Context, studentId: string): Promise<{ details: string }[]> {
-  const certificates = await db
-    .selectFrom('certificates')
-    .select('id')
-    .where('studentId', '=', studentId)
-    .execute();
-  return db
-    .deleteFrom('auditLog')
-    .where('subjectId', 'in', anyOf(db, [studentId, ...certificates.map(({ id }) => id)]))
-    .returning('details')
-    .execute();
+/** Waits for rows that are being added about the child, and lets no more in. SQLite has one writer. */
+export async function freezeChild({ db }: Context, id: string): Promise<void> {
+  if (isSqlite(db)) return;
+  await db.selectFrom('students').select('id').where('id', '=', id).forUpdate().execute();
 }
 
 /**
  * Deletes every row about a child, and empties the accounts of the child's guardians, past and
- * present, that then have no other use. Call it inside `writeInHub`.
+ * present, that then have no other use. Call it inside `writeInHub`, after `freezeChild`.
  */
-export function deleteChildRows(ctx: Context, student: StudentRow): Promise<void> {
-  return writeAboutChild(ctx, student, async (tx) => {
-    const guardianIds = await guardianIdsOf(tx, [student.id]);
-    const everLinked = (await takeAuditTrail(tx, student.id))
-      .map(({ details }) => parseDetails(details).userId)
-      .filter((userId) => typeof userId === 'string');
-    await eraseAttendance(tx, student);
-    await tx.db.deleteFrom('students').where('id', '=', student.id).execute();
-    await emptyUnusedAccounts(tx, [...guardianIds, ...everLinked]);
-    announceAccessChange(tx, guardianIds);
-  });
+export async function deleteChildRows(tx: Context, student: StudentRow): Promise<void> {
+  const { db } = tx;
+  const guardianIds = await guardianIdsOf(tx, [student.id]);
+  const certificates = await certificatesOf(tx, [student.id]);
+  await eraseAttendance(tx, student);
+  found(
+    await db.deleteFrom('students').where('id', '=', student.id).returning('id').executeTakeFirst(),
+  );
+  // This comes after the cascade, which waits for edits under way and so for their audit entries.
+  const trail = await db
+    .deleteFrom('auditLog')
+    .where('subjectId', 'in', anyOf(db, [student.id, ...certificates.map(({ id }) => id)]))
+    .returning('details')
+    .execute();
+  const everLinked = trail
+    .map(({ details }) => parseDetails(details).userId)
+    .filter((userId) => typeof userId === 'string');
+  await emptyUnusedAccounts(tx, [...guardianIds, ...everLinked]);
+  announceAccessChange(tx, guardianIds);
 }
 
 /** The audit entry keeps the student ID, which no longer leads to anything, to show what was done. */
@@ -59,7 +61,10 @@ export async function eraseChild(
   actorId: string,
   student: StudentRow,
 ): Promise<void> {
-  await writeInHub(ctx, student.hubId, (tx) => eraseChildRows(tx, actorId, student));
+  await writeInHub(ctx, student.hubId, async (tx) => {
+    await freezeChild(tx, student.id);
+    await eraseChildRows(tx, actorId, student);
+  });
   await removeErasedFiles(ctx, student.id);
   await wipeDeletedRows(ctx);
 }

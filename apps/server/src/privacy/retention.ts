@@ -11,7 +11,7 @@ import { insertAll } from '../db/bulk';
 import type { StudentRow } from '../db/tables/people';
 import { discard, removeDiscarded } from '../projects/discarding';
 import { writeInHub } from '../write';
-import { deleteChildRows, eraseChildRows } from './erasure';
+import { deleteChildRows, eraseChildRows, freezeChild } from './erasure';
 import { removeErasedFiles, wipeDeletedRows } from './traces';
 
 /** Children with no open request, about whom nothing is dated `since` or later. */
@@ -103,7 +103,7 @@ export async function purgeExpiredRecords(ctx: Context): Promise<void> {
       await nextTurn();
       const isGone = await writeInHub(ctx, hubId, async (tx) => {
         // The child may have come back, or another process may have been quicker.
-        await tx.db.updateTable('students').set({ hubId }).where('id', '=', id).execute();
+        await freezeChild(tx, id);
         const [student] = await listExpired(tx, since, { hubId, id });
         return student && purgeChild(tx, student);
       });
