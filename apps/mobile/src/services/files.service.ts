@@ -75,9 +75,7 @@ async function chosenFolder(): Promise<Directory> {
   return folder;
 }
 
-/** Puts a copy where the phone's file app shows it. */
-export async function saveFile(source: FileSource, transfer: Transfer): Promise<SavedPlace> {
-  const file = await localCopy(source, transfer);
+async function putInFileApp(file: File, source: FileSource): Promise<SavedPlace> {
   if (Platform.OS === 'ios') {
     await copyInto(Paths.document, file, source);
     return { place: 'appFolder' };
@@ -91,6 +89,17 @@ export async function saveFile(source: FileSource, transfer: Transfer): Promise<
   });
   // A storage provider's folder is addressed as `<volume>:<path>`.
   return { place: 'chosenFolder', folder: folder.name.replace(/^.*[:/](?=.)/, '') };
+}
+
+/** Puts a copy where the phone's file app shows it. */
+export async function saveFile(source: FileSource, transfer: Transfer): Promise<SavedPlace> {
+  const file = await localCopy(source, transfer);
+  try {
+    return await putInFileApp(file, source);
+  } finally {
+    // A file with no version is never opened from the cache again, and a roster holds names.
+    if (!('version' in source && source.version)) file.delete();
+  }
 }
 
 /** expo-sharing takes only files. Android ignores `url`, so the link goes in the message. */

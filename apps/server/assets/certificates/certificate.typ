@@ -16,7 +16,7 @@
 }
 #let dot = pdf.artifact(text(fill: amber)[ #h(0.3em)·#h(0.3em) ])
 // Text alone in a block is tagged as a paragraph only if it is made one.
-#let para(..arguments) = par(text(..arguments))
+#let para(body, ..style) = text(..style, par(body))
 #let caption(phrases) = para(size: 7.5pt, fill: muted, three(phrases, dot))
 
 #let spot(x, y, width, height, alignment, body) = place(

@@ -138,6 +138,15 @@ test('Save never replaces a file that has the same name', async () => {
   expect(visibleFiles()).toEqual({ 'Robot.pdf': PDF, 'Robot (2).pdf': other });
 });
 
+test('saving a file with no version leaves no copy in the cache', async () => {
+  await saveFile({ type: 'pdf', name: 'Roster', base64: btoa(PDF) }, transfer());
+  await saveFile({ ...source, version: undefined }, transfer());
+  expect([filesIn(Paths.cache), visibleFiles()]).toEqual([
+    {},
+    { 'Roster.pdf': PDF, 'Robot.pdf': PDF },
+  ]);
+});
+
 test('saving the same file twice leaves one copy', async () => {
   // The stand-in's checksum is of the address, where a phone's is of the content.
   jest.spyOn(File.prototype, 'md5', 'get').mockImplementation(function (this: File) {
