@@ -5,7 +5,6 @@ import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../context';
 import type { SessionFeedbackRow } from '../db/tables/family';
-import type { SessionRow } from '../db/tables/timetable';
 import { announceFeedback, type Author } from './author';
 import { problems } from './problems';
 
@@ -25,7 +24,7 @@ export async function feedbackBySession(
 export async function rateSession(
   ctx: Context,
   parentId: string,
-  session: Pick<SessionRow, 'id' | 'hubId' | 'status' | 'startsAt'>,
+  session: { id: string; hubId: string; status: string; startsAt: number | string },
   { studentId, stars, note }: SessionRating,
 ): Promise<SessionFeedback> {
   const key = { studentId, sessionId: session.id };

@@ -1,9 +1,9 @@
-import type { Child, EndedCourse } from '@makerspace/domain/family/schemas';
+import type { Child } from '@makerspace/domain/family/schemas';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BranchHero } from '@/components/branch/BranchHero';
-import { CoursePrompts, GivenCourseFeedback } from '@/components/feedback/CourseFeedback';
+import { CourseFeedback } from '@/components/feedback/CourseFeedback';
 import { FeedbackCard } from '@/components/feedback/FeedbackCard';
 import type { FeedbackSubject } from '@/components/feedback/FeedbackSheet';
 import { InvitationCard } from '@/components/invitations/InvitationCard';
@@ -17,7 +17,6 @@ const FeedbackSheet = lazy(() => import('@/components/feedback/FeedbackSheet'));
 export function ChildHome({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
   const [subject, setSubject] = useState<FeedbackSubject>();
-  const rateCourse = (course: EndedCourse): void => setSubject({ course });
   return (
     <>
       <BranchHero hubName={child.hubName} sessions={child.attended.length} />
@@ -29,9 +28,8 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
           ))}
         </Section>
       )}
-      <CoursePrompts courses={child.endedCourses} onRate={rateCourse} />
+      <CourseFeedback courses={child.endedCourses} onRate={(course) => setSubject({ course })} />
       <FeedbackCard sessions={child.attended} onRate={(session) => setSubject({ session })} />
-      <GivenCourseFeedback courses={child.endedCourses} onRate={rateCourse} />
       <AvatarPicker student={child} />
       <Suspense>
         {subject && (

@@ -8,7 +8,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -45,10 +44,9 @@ export function DayDetail({ day, sessions, now }: Props): ReactElement {
               title={session.courseTitle}
               subtitle={format.timeRange(session.startsAt, session.endsAt)}
             >
-              <Inline gap="xs">
+              <SessionFlags session={session}>
                 {state !== 'cancelled' && <Badge tone={tone} label={stateName(state)} />}
-                <SessionFlags session={session} />
-              </Inline>
+              </SessionFlags>
             </Row>
           );
         })}

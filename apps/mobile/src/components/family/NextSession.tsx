@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { Inline } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
@@ -47,10 +46,9 @@ export function NextSession({ upcoming }: { upcoming: SessionSummary[] }): React
           subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
           onPress={() => router.navigate(`/attendance?day=${dayOf(session.startsAt)}`)}
         >
-          <Inline gap="xs">
+          <SessionFlags session={session}>
             {session === next && <Badge label={howSoon(session.startsAt, now)} />}
-            <SessionFlags session={session} />
-          </Inline>
+          </SessionFlags>
         </Row>
       ))}
     </Section>

@@ -65,8 +65,9 @@ function WorkCard({ session }: { session: ChildSession }): ReactElement {
             {session.courseTitle}
           </Text>
         </View>
-        <SessionFlags session={session} />
-        {session.mark && session.status !== 'cancelled' && <MarkBadge mark={session.mark} />}
+        <SessionFlags session={session}>
+          {session.mark && session.status !== 'cancelled' && <MarkBadge mark={session.mark} />}
+        </SessionFlags>
       </Inline>
       {notesOf(session).map((field) => (
         <View key={field} style={[styles.note, field === 'homework' && styles.homework]}>

@@ -13,14 +13,12 @@ import { radius, space } from '@/theme/layout';
 /** A shade darker than the brand's amber, for a contrast of 3 on white. */
 const GOLD = '#D97706';
 
-function Star({ filled, size }: { filled: boolean; size: number }): ReactElement {
-  return (
-    <Icon
-      name={filled ? 'star' : 'star-outline'}
-      size={size}
-      color={filled ? GOLD : colors.outline}
-    />
-  );
+const MEANINGS = ['poor', 'fair', 'good', 'veryGood', 'excellent'] as const;
+
+/** `fill` is how much of this star the rating covers, shown to the nearest half. */
+function Star({ fill, size }: { fill: number; size: number }): ReactElement {
+  if (fill < 0.25) return <Icon name="star-outline" size={size} color={colors.outline} />;
+  return <Icon name={fill < 0.75 ? 'star-half' : 'star'} size={size} color={GOLD} />;
 }
 
 export function Stars({ value, size = 16 }: { value: number; size?: number }): ReactElement {
@@ -33,7 +31,7 @@ export function Stars({ value, size = 16 }: { value: number; size?: number }): R
       style={styles.stars}
     >
       {STARS.map((star) => (
-        <Star key={star} filled={star <= Math.round(value)} size={size} />
+        <Star key={star} fill={value - star + 1} size={size} />
       ))}
     </View>
   );
@@ -49,7 +47,7 @@ export interface StarInputProps {
 export function StarInput({ value, onChange, error }: StarInputProps): ReactElement {
   const { t } = useTranslation();
   const label = t('family.rating.stars');
-  const chosen = STARS.find((star) => star === value);
+  const chosen = MEANINGS[value - 1];
   return (
     <Field hideLabel label={label} error={error && t('family.rating.required')}>
       <View style={styles.panel}>
@@ -63,7 +61,7 @@ export function StarInput({ value, onChange, error }: StarInputProps): ReactElem
               onPress={() => onChange(star)}
               style={styles.choice}
             >
-              <Star filled={star <= value} size={38} />
+              <Star fill={value - star + 1} size={38} />
             </Tappable>
           ))}
         </View>

@@ -40,7 +40,7 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
   });
 
   return (
-    <Card flush testID="invitation" style={styles.card}>
+    <Card flush testID="invitation" aria-live="polite" style={styles.card}>
       <Row
         flat
         icon="sparkles"
@@ -48,12 +48,11 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
         title={session.courseTitle}
         subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
       >
-        <Inline aria-live="polite" gap="xs">
+        <SessionFlags session={session}>
           {status !== 'pending' && session.status !== 'cancelled' && (
             <StatusBadge status={status} />
           )}
-          <SessionFlags session={session} />
-        </Inline>
+        </SessionFlags>
         {known.respondedBy !== null && known.respondedBy !== userId && (
           <Text variant="caption" muted>
             {t('family.invitation.byOther')}
