@@ -6,11 +6,7 @@ import { bundle as en } from '@/locales/en';
 import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
-function flatten(node: object, prefix = ''): [key: string, text: string][] {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
-}
+import { flatten } from './support/texts';
 
 const english = new Map(flatten(en));
 const placeholders = (text = '') => [...new Set(text.match(/{{[^}]+}}/g))].sort();
