@@ -7,10 +7,12 @@ import type { Expression } from 'kysely';
 import { audit } from '../audit';
 import { certificatesOf } from '../certificates/queries';
 import type { Context } from '../context';
-import { insertAll } from '../db/bulk';
+import { anyOf, insertAll } from '../db/bulk';
 import type { StudentRow } from '../db/tables/people';
 import { discard, removeDiscarded } from '../projects/discarding';
-import { writeInHub } from '../write';
+import { write, writeInHub } from '../write';
+import { emptyUnusedAccounts } from './accounts';
+import { parseDetails } from './audit-log';
 import { deleteChildRows, eraseChildRows, freezeChild } from './erasure';
 import { removeErasedFiles, wipeDeletedRows } from './traces';
 
@@ -91,12 +93,36 @@ async function purgeChild(tx: Context, student: StudentRow): Promise<boolean> {
   return false;
 }
 
-/** Removes the records of children who left more than `RETENTION_MONTHS` ago, if that is set. */
+/** Accounts whose last child or role was taken from them before `since`. */
+async function purgeIdleAccounts(ctx: Context, since: Day): Promise<number> {
+  const departures = await ctx.db
+    .selectFrom('auditLog')
+    .select(['at', 'subjectId', 'details'])
+    .where('action', 'in', ['guardian_unlinked', 'staff_removed'])
+    .orderBy('at')
+    .execute();
+  const leftAt = new Map(
+    departures.map((row) => [String(parseDetails(row.details).userId ?? row.subjectId), row.at]),
+  );
+  const longGone = [...leftAt].filter(([, at]) => at < instantOn(since)).map(([id]) => id);
+  const idle = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', anyOf(ctx.db, longGone))
+    .where('phone', 'is not', null)
+    .except(ctx.db.selectFrom('guardianships').select('userId as id'))
+    .except(ctx.db.selectFrom('staffRoles').select('userId as id').where('removedAt', 'is', null))
+    .execute();
+  for (const { id } of idle) await write(ctx, (tx) => emptyUnusedAccounts(tx, [id]));
+  return idle.length;
+}
+
+/** Removes the records of those who left more than `RETENTION_MONTHS` ago, if that is set. */
 export async function purgeExpiredRecords(ctx: Context): Promise<void> {
   const months = ctx.config.RETENTION_MONTHS;
   if (months === undefined) return;
   const since = monthsFrom(dayOf(ctx.now()), -months);
-  let purged = 0;
+  let purged = await purgeIdleAccounts(ctx, since);
   for (const { id: hubId } of await ctx.db.selectFrom('hubs').select('id').execute()) {
     await nextTurn();
     for (const { id } of await listExpired(ctx, since, { hubId })) {

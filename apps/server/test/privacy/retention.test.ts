@@ -1,6 +1,7 @@
 import { addDays, DAY_MS, dayOf } from '@makerspace/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { removeStaff } from '../../src/hubs/staff';
 import { purgeExpiredRecords } from '../../src/privacy/retention';
 import { PUBLIC_URL } from '../certificates/support';
 import { filesOnDisk } from '../projects/support';
@@ -82,4 +83,21 @@ test('a new course, mark or project, or an open request, keeps a child', async (
   expect((await purgeAfter(350)).sort()).toEqual(
     [asking.id, enrolled.id, marked.id, maker.id].sort(),
   );
+});
+
+test('the numbers of former guardians and staff go after the period, unless they are back', async () => {
+  const { server, world, purgeAfter } = await hubWith({ RETENTION_MONTHS: '2' });
+  const { coordinator, hub, student, parent } = world;
+  const [gone, back] = [await world.addStaff(), await world.addStaff()];
+  for (const { id } of [gone, back]) {
+    await removeStaff(server.ctx, coordinator.id, hub.id, id, 'trainer');
+  }
+  await coordinator.ok('POST', `/students/${student.id}/guardians`, { phone: back.phone });
+  await coordinator.ok('DELETE', `/students/${student.id}/guardians/${parent.id}`);
+  const phones = [parent.phone, gone.phone, back.phone];
+
+  await purgeAfter(50);
+  expect(await rowsMentioning(server, phones)).toHaveLength(3);
+  await purgeAfter(20);
+  expect(await rowsMentioning(server, phones)).toMatchObject([{ phone: back.phone }]);
 });

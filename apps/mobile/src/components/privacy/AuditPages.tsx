@@ -1,4 +1,5 @@
 import type { AuditLine } from '@makerspace/domain/privacy/schemas';
+import { dayOf } from '@makerspace/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +31,9 @@ function AuditRow({ line }: { line: AuditLine }): ReactElement {
   return (
     <Row icon={ICONS[line.action.split('_')[0] ?? ''] ?? 'reader-outline'} title={title}>
       {about ? <Text variant="small">{about}</Text> : null}
-      <Text variant="caption" muted>{`${format.dateTime(line.at)} · ${by}`}</Text>
+      <Text variant="caption" muted>
+        {[format.day(dayOf(line.at)), format.time(line.at), by].join(' · ')}
+      </Text>
     </Row>
   );
 }

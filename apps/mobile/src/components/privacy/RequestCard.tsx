@@ -26,7 +26,7 @@ export function RequestCard({ request, children }: Props): ReactElement {
 
   return (
     <Card>
-      <ChildLine student={student} subtitle={format.dateTime(createdAt)} />
+      <ChildLine student={student} subtitle={format.day(dayOf(createdAt))} />
       <Inline gap="xs">
         <Badge label={t(`privacy.kind.${kind}`)} />
         {status === 'open' ? (
@@ -44,7 +44,7 @@ export function RequestCard({ request, children }: Props): ReactElement {
           />
         )}
       </Inline>
-      {note ? <Text variant="small">{note}</Text> : null}
+      {note ? <Text>{note}</Text> : null}
       <Notice tone="neutral" icon="chatbubble-outline" message={answer} />
       {children}
     </Card>

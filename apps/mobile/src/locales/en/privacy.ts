@@ -118,13 +118,15 @@ export const privacy = {
     messageHint: 'If you decline, give the reason.',
     advice: {
       correction: 'Make the correction, then answer.',
-      erasure: 'Erase the child, or decline with a reason.',
-      withdrawal: 'Speak to the family, then withdraw the child from courses or erase the child.',
-      guardian_left: 'The last guardian closed their account. Link another, or erase the child.',
+      erasure: 'Erase the child’s data, or decline with a reason.',
+      withdrawal:
+        'Speak to the family, then withdraw the child from courses or erase the child’s data.',
+      guardian_left:
+        'The last guardian closed their account. Link another, or erase the child’s data.',
     },
   },
   erase: {
-    open: 'Erase this child',
+    open: 'Erase child’s data',
     final: 'This cannot be undone',
     about:
       'Attendance, feedback, projects, certificates and their public pages are all removed. Printed certificates can no longer be checked.',
@@ -133,7 +135,7 @@ export const privacy = {
     type: 'Type {{publicCode}} to confirm',
     mismatch: 'That is not this child’s ID.',
     action: 'Erase for good',
-    done: '{{publicCode}} was erased',
+    done: 'The data of {{publicCode}} was erased',
   },
   close: {
     about:
@@ -173,13 +175,13 @@ export const privacy = {
       roster_imported: 'Roster imported. New students: {{created}}',
       staff_added: 'Staff role given',
       staff_removed: 'Staff role removed',
-      student_erased: 'Child erased',
+      student_erased: 'Child’s data erased',
       student_purged: 'Old records erased, certificates kept',
     },
   },
   errors: {
     too_many_data_requests: 'Wait for an answer to your earlier requests about this child.',
     request_answered: 'This request has been answered already.',
-    erasure_not_done: 'To meet this request, erase the child.',
+    erasure_not_done: 'To meet this request, erase the child’s data.',
   },
 };

@@ -119,7 +119,7 @@ export const privacy: typeof english = {
     decline: 'மறு',
     send: 'பதிலை அனுப்பு',
     outcome: 'முடிவு',
-    message: 'பாதுகாவலருக்கான செய்தி',
+    message: 'உங்கள் பதில்',
     messageHint: 'மறுத்தால் காரணத்தைத் தாருங்கள்.',
     advice: {
       correction: 'திருத்தத்தைச் செய்த பின் பதிலளியுங்கள்.',
