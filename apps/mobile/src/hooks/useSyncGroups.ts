@@ -2,6 +2,7 @@ import type { BatchItem } from '@makerspace/domain/attendance/schemas';
 import { useMemo } from 'react';
 
 import { needsAttention } from '@/services/device/queue-items';
+import type { QueueContents } from '@/services/device/queue-records';
 import { useQueueStore } from '@/store/queue.store';
 
 /** The items of one session that are in the same state for the same reason. */
@@ -20,31 +21,33 @@ export interface SyncGroup {
 
 type Facts = Pick<SyncGroup, 'status' | 'reason' | 'attempts'>;
 
-export function useSyncGroups(): SyncGroup[] {
-  const { items, failures, outcomes } = useQueueStore();
-  return useMemo(() => {
-    const groups = new Map<string, SyncGroup>();
-    function add(item: BatchItem, facts: Facts, winner?: string | null): void {
-      const { sessionId } = item;
-      const key = [facts.status, sessionId, facts.reason].join();
-      const group = groups.get(key) ?? { key, sessionId, ...facts, items: [], winners: {} };
-      group.items.push(item);
-      group.winners[item.id] = winner;
-      groups.set(key, group);
-    }
+function groupsOf({ items, failures, outcomes }: QueueContents): SyncGroup[] {
+  const groups = new Map<string, SyncGroup>();
+  function add(item: BatchItem, facts: Facts, winner?: string | null): void {
+    const { sessionId } = item;
+    const key = [facts.status, sessionId, facts.reason].join();
+    const group = groups.get(key) ?? { key, sessionId, ...facts, items: [], winners: {} };
+    group.items.push(item);
+    group.winners[item.id] = winner;
+    groups.set(key, group);
+  }
 
-    for (const item of items) {
-      const failure = failures[item.id];
-      if (!failure || !needsAttention(failure)) add(item, { status: 'waiting' });
-      else {
-        const attempts = failure.rejected ? undefined : failure.attempts;
-        add(item, { status: 'attention', reason: failure.lastError, attempts });
-      }
+  for (const item of items) {
+    const failure = failures[item.id];
+    if (!failure || !needsAttention(failure)) add(item, { status: 'waiting' });
+    else {
+      const attempts = failure.rejected ? undefined : failure.attempts;
+      add(item, { status: 'attention', reason: failure.lastError, attempts });
     }
-    for (const { item, result } of outcomes) {
-      if (result.status === 'held') add(item, { status: 'held', reason: result.reason });
-      else add(item, { status: 'superseded' }, result.current);
-    }
-    return [...groups.values()];
-  }, [items, failures, outcomes]);
+  }
+  for (const { item, result } of outcomes) {
+    if (result.status === 'held') add(item, { status: 'held', reason: result.reason });
+    else add(item, { status: 'superseded' }, result.current);
+  }
+  return [...groups.values()];
+}
+
+export function useSyncGroups(): SyncGroup[] {
+  const contents = useQueueStore();
+  return useMemo(() => groupsOf(contents), [contents]);
 }
