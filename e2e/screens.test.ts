@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { bundle as en } from '@/locales/en';
+import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
 import { DEMO_PHONES } from '../apps/server/src/demo/accounts';
@@ -39,6 +40,14 @@ async function wordsOn(page: Page) {
   return [...labels, ...(await page.innerText('body')).split('\n')];
 }
 
+/** A screen that only says it could not load would pass every other check. */
+const isFailure = (line: string, route: string) =>
+  [en, ta, si].some(
+    ({ common }) =>
+      [common.loadFailed, common.crash.title, common.errors.not_found].includes(line) ||
+      (line === common.notFound.title && route !== '+not-found'),
+  );
+
 test('every route is in the table of screens', () => {
   const routes = readdirSync(new URL('../apps/mobile/src/app', import.meta.url), {
     recursive: true,
@@ -68,7 +77,7 @@ describe.each(LANGUAGES.flatMap((language) => [100, 200].map((size) => [language
         // At twice the size, a long Tamil word is wider than the screen and has to break.
         if (size === 100) found.push(...(await brokenWords(page)));
         if (page.url() !== server.url + address) found.push(`led to ${page.url()}`);
-        found.push(...(await wordsOn(page)).filter((line) => line === en.common.loadFailed));
+        found.push(...(await wordsOn(page)).filter((line) => isFailure(line, route)));
         faults.push(...[...new Set(found)].map((fault) => `${route}: ${fault}`));
         const name = route.replace(/\(\w+\)\/|[[\]+]/g, '').replace('/', '-');
         await screenshot(page, `${language}-${size}-${name}`, { whole: true });

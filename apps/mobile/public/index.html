@@ -26,6 +26,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       #root:empty {
         background: url(/icons/favicon.png) center no-repeat;
       }

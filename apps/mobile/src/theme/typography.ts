@@ -8,11 +8,11 @@ export const typeScale = {
   display: { size: 28, weight: '700', growth: 1.25 },
   title: { size: 22, weight: '800', growth: 1.3 },
   heading: { size: 18, weight: '700', growth: 1.6 },
-  strong: { size: 15, weight: '700', growth: 2 },
+  strong: { size: 15, weight: '700', growth: 1.8 },
   button: { size: 16, weight: '600', growth: 1.75 },
   body: { size: 16, weight: '400', growth: 2 },
   small: { size: 14, weight: '400', growth: 2 },
-  label: { size: 14, weight: '600', growth: 2 },
+  label: { size: 14, weight: '600', growth: 1.8 },
   caption: { size: 12, weight: '400', growth: 2 },
   badge: { size: 12, weight: '600', growth: 2 },
 } as const;

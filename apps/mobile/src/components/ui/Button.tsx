@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useCramped } from '@/hooks/useCramped';
 import { colors } from '@/theme/colors';
 import { radius, shadow, space } from '@/theme/layout';
 
@@ -42,6 +43,7 @@ export function Button({
   testID,
 }: Props): ReactElement {
   const { fill, edge, text } = VARIANTS[variant];
+  const cramped = useCramped();
   return (
     <Tappable
       onPress={() => onPress()}
@@ -60,7 +62,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden color={text} />
       ) : (
-        icon && <Icon name={icon} size={20} color={text} />
+        icon && !cramped && <Icon name={icon} size={20} color={text} />
       )}
       <Text variant="button" color={text} center>
         {label}

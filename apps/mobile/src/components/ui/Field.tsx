@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCramped } from '@/hooks/useCramped';
 import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
@@ -20,19 +21,20 @@ interface Props extends FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, hideLabel, counter, children }: Props): ReactElement {
+  const cramped = useCramped();
   const note = error ?? hint;
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {note || counter ? (
-        <View style={styles.foot}>
+        <View style={cramped ? styles.stacked : styles.foot}>
           <Text
             variant="caption"
             role={error ? 'alert' : undefined}
             aria-live={error ? 'polite' : undefined}
             color={error ? colors.danger.text : colors.text.secondary}
-            style={styles.note}
+            style={!cramped && styles.note}
           >
             {note}
           </Text>
@@ -68,5 +70,6 @@ export const fieldStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   foot: { flexDirection: 'row', gap: space.sm },
+  stacked: { flexDirection: 'column-reverse' },
   note: { flex: 1 },
 });

@@ -33,9 +33,11 @@ export function Row(props: Props): ReactElement {
   const { title, subtitle, icon, tone, leading, trailing, children, onPress, flat } = props;
   const cramped = useCramped();
   const style = [styles.row, flat ? styles.flat : styles.card, props.style];
+  const lead =
+    leading ?? (icon && !cramped && <IconTile icon={icon} tone={tone} size={flat ? 40 : 48} />);
   const content = (
     <>
-      {leading ?? (icon && !cramped && <IconTile icon={icon} tone={tone} size={flat ? 40 : 48} />)}
+      {lead ? <View style={children ? styles.top : undefined}>{lead}</View> : null}
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
@@ -47,7 +49,11 @@ export function Row(props: Props): ReactElement {
         {cramped && trailing ? <View style={styles.under}>{trailing}</View> : null}
       </View>
       {!cramped && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {onPress && <Icon name="chevron-forward" size={18} color={colors.text.muted} />}
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color={colors.text.muted} />
+        </View>
+      )}
     </>
   );
   return onPress ? (
@@ -75,6 +81,8 @@ const styles = StyleSheet.create({
     ...shadow.row,
   },
   flat: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  top: { alignSelf: 'flex-start' },
+  chevron: { marginHorizontal: -space.xs },
   text: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   under: { alignItems: 'flex-start', marginTop: space.xs },
