@@ -13,7 +13,7 @@ export interface Growth {
   /** A young plant is drawn from closer up, so that it never looks lost in its frame. */
   zoom: number;
   stems: string[];
-  /** One at the tip of each stem that is still growing. */
+  /** One at the tip of each stem until its last leaf opens. */
   buds: Part[];
   leaves: Part[];
   flowers: Part[];
@@ -31,7 +31,8 @@ export function growthAt(sessions: number): Growth {
   const time = timeAt(sessions) + TIP_LEAD;
   const started = STEMS.filter((stem) => time > stem.start).map((stem) => {
     const reach = clamp((time - stem.start) / stem.span);
-    return { ...stem, reach, tip: pointAt(stem.curve, reach) };
+    const untilLastLeaf = stem.start + stem.span + TIP_LEAD - time;
+    return { ...stem, reach, untilLastLeaf, tip: pointAt(stem.curve, reach) };
   });
   const maturity = clamp(sessions / FULL_GROWTH);
   const youth = mix(1.4, 1, clamp(sessions / 16));
@@ -47,11 +48,11 @@ export function growthAt(sessions: number): Growth {
       taperedPath(curve, reach, width * mix(0.25, 1, reach)),
     ),
     buds: started
-      .filter(({ reach }) => reach < 1)
-      .map(({ curve, reach, tip }) => ({
+      .filter(({ untilLastLeaf }) => untilLastLeaf > 0.001)
+      .map(({ curve, reach, tip, untilLastLeaf }) => ({
         at: tip,
         angle: headingAt(curve, reach),
-        size: 0.8 * youth ** 2 * clamp(reach * 4) * clamp((1 - reach) * 12),
+        size: 0.8 * youth ** 2 * clamp(reach * 4) * clamp(untilLastLeaf * 10),
       })),
     leaves: LEAVES.slice(0, Math.ceil(sessions)).map((leaf, index) => ({
       ...leaf,

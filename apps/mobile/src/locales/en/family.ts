@@ -3,7 +3,7 @@ export const family = {
   branch: {
     attended_one: 'session attended',
     attended_other: 'sessions attended',
-    first: 'The first session brings the first leaf.',
+    first: 'This sprout grows with every session.',
     growing: 'A leaf for every session, a flower for every five.',
     full: 'In full bloom!',
   },

@@ -5,7 +5,7 @@ export const family: typeof english = {
   branch: {
     attended_one: 'සහභාගි වූ සැසි',
     attended_other: 'සහභාගි වූ සැසි',
-    first: 'පළමු සැසියෙන් පළමු දල්ල එනවා.',
+    first: 'හැම සැසියකටම මේ පැළය වැඩෙනවා.',
     growing: 'හැම සැසියකටම කොළයක්, සැසි පහකට මලක්.',
     full: 'මලින් පිරිලා!',
   },
