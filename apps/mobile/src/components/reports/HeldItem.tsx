@@ -30,12 +30,12 @@ export function HeldItem({ item, disabled, onDecide }: Props): ReactElement {
   const made = t('attendance.history.made', { time: format.dateTime(item.clientMarkedAt) });
 
   const value = (label: string, shown: string | null | undefined): ReactElement => (
-    <Inline>
+    <Inline style={styles.shrink}>
       <Text variant="small" muted>
         {label}
       </Text>
       {item.field ? (
-        <Text variant="small" style={styles.note}>
+        <Text variant="small" style={styles.shrink}>
           {shown || t('attendance.notes.blank')}
         </Text>
       ) : (
@@ -78,5 +78,5 @@ export function HeldItem({ item, disabled, onDecide }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   item: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
-  note: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
 });
