@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
-import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
 import { colors, tones } from '@/theme/colors';
-import { radius, space } from '@/theme/layout';
+import { radius, space, TARGET } from '@/theme/layout';
+
+import { MarkTarget } from './MarkTarget';
 
 interface Props {
   /** The student's public code, which names the buttons for a screen reader. */
@@ -33,25 +34,26 @@ const MarkButton = memo(function MarkButton({
   const { tone, icon } = MARK_LOOK[mark];
   const label = t(`common.marks.${mark}`);
   const color = isChosen ? colors.text.inverse : colors.text.secondary;
+  const evenShare = cramped ? '48%' : '23%';
+  const leastShare = cramped ? '34%' : TARGET;
   return (
-    <Tappable
-      role="radio"
-      aria-checked={isChosen}
-      aria-label={`${code} ${label}`}
+    <MarkTarget
+      label={`${code} ${label}`}
+      isChosen={isChosen}
       disabled={disabled}
       onPress={() => onChange(isChosen ? null : mark)}
-      style={[
-        styles.button,
-        isEven ? (cramped ? styles.half : styles.quarter) : cramped && styles.twoInRow,
-        isChosen && { backgroundColor: tones[tone].text },
-        disabled && !isChosen && styles.disabled,
-      ]}
+      style={{
+        ...button,
+        minWidth: isEven ? evenShare : leastShare,
+        backgroundColor: isChosen ? tones[tone].text : colors.well,
+        opacity: disabled && !isChosen ? 0.45 : 1,
+      }}
     >
       <Icon name={icon} size={18} color={color} />
       <Text variant="badge" color={color} center>
         {label}
       </Text>
-    </Tappable>
+    </MarkTarget>
   );
 });
 
@@ -68,19 +70,15 @@ export function MarkButtons({ chosen, ...props }: Props & { chosen: Mark | null 
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  // A button is never narrower than its label: the group wraps before a word is cut.
-  button: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    paddingHorizontal: 2,
-    borderRadius: radius.control,
-    backgroundColor: colors.well,
-  },
-  quarter: { minWidth: '23%' },
-  half: { minWidth: '48%' },
-  twoInRow: { minWidth: '34%' },
-  disabled: { opacity: 0.45 },
 });
+
+/** A button is never narrower than its label: the group wraps before a word is cut. */
+const button = {
+  flexGrow: 1,
+  maxWidth: '100%',
+  alignItems: 'center',
+  justifyContent: 'center',
+  paddingBlock: space.xs,
+  paddingInline: 1,
+  borderRadius: radius.control,
+} as const;

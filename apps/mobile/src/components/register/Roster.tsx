@@ -38,7 +38,8 @@ function Rows({ sessionId, students, ...row }: RowsProps): ReactElement {
           key={student.id}
           student={student}
           mark={asMark(standings[student.id]?.value)}
-          status={statuses[student.id]}
+          // The chosen button and the lit Save already show an unsaved tap.
+          status={statuses[student.id] === 'unsaved' ? undefined : statuses[student.id]}
           {...row}
         />
       ))}
