@@ -26,6 +26,7 @@ export function PhoneCard({ phone }: { phone: string }): ReactElement {
   return (
     <>
       <ActionCard
+        testID="phone-card"
         icon="call-outline"
         title={formatPhone(phone)}
         subtitle={t('account.phone.purpose')}
