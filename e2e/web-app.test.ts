@@ -110,6 +110,12 @@ test('an update waits for the app to close, and keeps its queued marks', async (
   await expect.poll(history, { timeout: 60_000 }).toHaveLength(3);
 });
 
+// Metro adds whatever two lazy imports share to the first load, as a further script.
+test('the first load is one script', async () => {
+  const html = await (await fetch(server.url)).text();
+  expect(html.match(/<script/g)).toHaveLength(1);
+});
+
 test('screens that fail to download offer a retry', async () => {
   const page = await openPhone(server, { as: hub.trainer, path: null });
   await page.route('**/all-routes-*.js', (route) => route.abort());

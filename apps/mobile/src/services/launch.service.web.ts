@@ -1,10 +1,13 @@
 import { loadRoutes } from '@/store/routes.store';
 
+import { hydrate } from './background.service';
+
 // Browsers allow service workers only on HTTPS and localhost. Elsewhere a start needs the network.
 const workers = __DEV__ || !('serviceWorker' in navigator) ? undefined : navigator.serviceWorker;
 
-/** Screens that are stored already cost no download, so they load while the session is read. */
+/** Reads the session while the router starts, and the screens too if they cost no download. */
 export function beginLaunch(): void {
+  void hydrate();
   if (workers?.controller) void loadRoutes();
 }
 
