@@ -17,7 +17,7 @@ export const reports = {
     },
   },
   missing: {
-    title: 'Registers not taken',
+    title: 'Missing registers',
     hint: "Marks that are still on a trainer's phone appear once that phone syncs.",
     none: 'Every register is complete',
     noneHint: 'Each session of the last {{days}} days has all its marks.',
