@@ -112,6 +112,19 @@ describe('sending', () => {
     expect([phone.badge(), attention()]).toEqual([0, 0]);
   });
 
+  test('a queue that cannot be sent does not keep the rosters from a new sign-in', async () => {
+    const { phone, session, student, trainer } = world;
+    await phone.take(session, [student], 'late');
+    await phone.app.signOut();
+    phone.network = (request, deliver) =>
+      request.path === '/attendance/batch'
+        ? Promise.reject(new ApiError('timeout'))
+        : deliver(request);
+    await phone.signIn(trainer);
+    expect(phone.badge()).toBe(1);
+    expect(phone.app.offline.store.getState().sessions).toHaveLength(1);
+  });
+
   test('after a time-out the batches are smaller', async () => {
     const { phone, session, students } = world;
     await phone.take(session, students, 'present');

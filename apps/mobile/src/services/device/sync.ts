@@ -134,7 +134,9 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
   async function syncOwn(credentials: Credentials): Promise<void> {
     let sendFailure: unknown;
     await sendOwn(credentials).catch((error: unknown) => {
-      if (isNetworkFailure(error)) throw error;
+      // More requests on a dead link would only delay the next try, unless there are no rosters.
+      const hasRosters = offline.store.getState().refreshedAt !== null;
+      if (isNetworkFailure(error) && hasRosters) throw error;
       sendFailure = error;
     });
     const hubsBefore = hubIds().join();

@@ -12,7 +12,9 @@ import { QueueBadge } from '@/components/sync/QueueBadge';
 import { Messages } from '@/components/ui/Messages';
 import { device } from '@/services/device.service';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
