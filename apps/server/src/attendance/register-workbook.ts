@@ -31,7 +31,7 @@ const WORDS: Record<Language, Record<Mark | 'unmarked' | 'sheet' | 'student', st
     late: 'ප්‍රමාද',
     absent: 'පැමිණ නැත',
     excused: 'අවසර ලත්',
-    unmarked: 'ලකුණු කර නැත',
+    unmarked: 'සටහනක් නැත',
   },
 };
 

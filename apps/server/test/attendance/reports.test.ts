@@ -80,7 +80,7 @@ describe("a course's register", () => {
   test.each([
     ['en', 'Late', 'Not marked'],
     ['ta', 'தாமதம்', 'பதியப்படவில்லை'],
-    ['si', 'ප්‍රමාද', 'ලකුණු කර නැත'],
+    ['si', 'ප්‍රමාද', 'සටහනක් නැත'],
   ])('exports in %s, with a title that stays text', async (language, late, unmarked) => {
     const title = '=HYPERLINK("x") ශ්‍රී கொ';
     await world.coordinator.ok('PATCH', `/courses/${world.course.id}`, { title });
