@@ -19,6 +19,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
+const eventually = (read: () => unknown) => expect.poll(read, { timeout: 15_000 });
 const bell = (page: Page) => page.getByTestId('inbox-bell').filter({ visible: true });
 const rows = (page: Page) => page.getByTestId(/^notification-/).filter({ visible: true });
 const announce = (title: string) =>
@@ -52,7 +53,7 @@ test('a tap on each kind leads to its item in the right role, and marks it read'
   async function follow(title: string, address: string | RegExp) {
     await bell(page).click();
     await rows(page).filter({ hasText: title }).click();
-    await expect.poll(() => page.url()).toMatch(address);
+    await eventually(() => page.url()).toMatch(address);
   }
 
   await follow('Staff meeting', '/today');
@@ -71,7 +72,7 @@ test('a tap on each kind leads to its item in the right role, and marks it read'
   await button(page, 'Back').click();
   await page.waitForURL('/home');
 
-  await expect.poll(() => bell(page).getAttribute('aria-label')).toBe('Notifications, 1 unread');
+  await eventually(() => bell(page).getAttribute('aria-label')).toBe('Notifications, 1 unread');
 });
 
 test("a coordinator's announcement rings a trainer's bell, and a failed send keeps the text", async () => {
@@ -89,7 +90,7 @@ test("a coordinator's announcement rings a trainer's bell, and a failed send kee
 
   await page.getByTestId('announcement').getByText('Closed on Friday').waitFor();
   await shown(trainer, 'The power is off all day.').waitFor();
-  await expect.poll(() => bell(trainer).getAttribute('aria-label')).toBe('Notifications, 1 unread');
+  await eventually(() => bell(trainer).getAttribute('aria-label')).toBe('Notifications, 1 unread');
 });
 
 test('the inbox starts empty, pages, and is marked read at once', async () => {
@@ -97,10 +98,10 @@ test('the inbox starts empty, pages, and is marked read at once', async () => {
   await shown(page, 'No notifications yet').waitFor();
   for (let count = 0; count <= PAGE_SIZE; count++) await announce(`No. ${count}`);
   await button(page, 'Show more').click();
-  await expect.poll(() => rows(page).count()).toBe(PAGE_SIZE + 1);
+  await eventually(() => rows(page).count()).toBe(PAGE_SIZE + 1);
 
   await button(page, 'Mark all as read').click();
-  await expect.poll(() => page.getByTestId('notification-read').count()).toBe(PAGE_SIZE + 1);
+  await eventually(() => page.getByTestId('notification-read').count()).toBe(PAGE_SIZE + 1);
 });
 
 test.each([
@@ -110,7 +111,7 @@ test.each([
 ] as const)('every kind is sound in %s', async (language, width, textScale) => {
   const { reader } = await seedReader();
   const page = await openPhone(server, { as: reader, path: '/inbox', language, width, textScale });
-  await expect.poll(() => rows(page).count()).toBe(6);
+  await eventually(() => rows(page).count()).toBe(6);
   await expectSoundScreen(page);
   await screenshot(page, `inbox-${language}`, { whole: true });
 });

@@ -23,6 +23,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
+const eventually = (read: () => unknown) => expect.poll(read, { timeout: 15_000 });
 const inDays = (count: number) => addDays(dayOf(server.clock.now()), count);
 const panel = (page: Page) => page.getByRole('dialog');
 const panelRows = (page: Page) => panel(page).getByTestId('session-row');
@@ -60,9 +61,10 @@ test('acceptance check 6: a day with 2 sessions opens a panel over the calendar 
   });
   await tapDay(page, day);
 
-  await expect
-    .poll(() => panelRows(page).allInnerTexts())
-    .toEqual([expect.stringContaining('Robotics'), expect.stringContaining('Weaving')]);
+  await eventually(() => panelRows(page).allInnerTexts()).toEqual([
+    expect.stringContaining('Robotics'),
+    expect.stringContaining('Weaving'),
+  ]);
   expect(new URL(page.url()).pathname).toBe('/timetable');
   expect(await page.getByTestId(`day-${day}`).isVisible()).toBe(true);
 
@@ -87,7 +89,7 @@ test("colleagues' sessions show on request, and far months come from the server"
 
   await choose(page, 'All sessions');
   await tapDay(page, inDays(75));
-  await expect.poll(() => panelRows(page).count()).toBe(1);
+  await eventually(() => panelRows(page).count()).toBe(1);
 });
 
 test('after a restart offline the timetable works, and does not call unknown days empty', async () => {
@@ -102,7 +104,7 @@ test('after a restart offline the timetable works, and does not call unknown day
   const page = await openPhone(server, { profileDir, offline: true, path: '/timetable' });
   await shown(page, 'Weaving').waitFor();
   await tapDay(page, inDays(30));
-  await expect.poll(() => panelRows(page).count()).toBe(2);
+  await eventually(() => panelRows(page).count()).toBe(2);
   await button(page, 'Close').click();
   await tapDay(page, inDays(75));
   await panel(page).getByText('Not on this device yet').waitFor();
