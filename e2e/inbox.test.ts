@@ -20,7 +20,7 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 const eventually = (read: () => unknown) => expect.poll(read, { timeout: 15_000 });
-const bell = (page: Page) => page.getByTestId('inbox-bell').filter({ visible: true });
+const bell = (page: Page) => button(page, /^Notifications/);
 const rows = (page: Page) => page.getByTestId(/^notification-/).filter({ visible: true });
 const announce = (title: string) =>
   hub.coordinator.ok('POST', '/announcements', { hubId: hub.hub.id, title, body: 'At 5 pm.' });
