@@ -62,8 +62,7 @@ test('a tap on each kind leads to its item in the right role, and marks it read'
   await button(page, /^Accept/).waitFor();
   await shown(page, guest.publicCode).waitFor();
   await follow('Session cancelled', '/attendance');
-  await page.getByRole('dialog').getByText('Robotics').waitFor();
-  await button(page, 'Close').click();
+  await page.getByTestId('day-detail').getByText('Cancelled').waitFor();
   await follow('Cover needed', `/session/${special.id}`);
   await button(page, 'Accept').waitFor();
   await button(page, 'Back').click();
