@@ -10,7 +10,7 @@ import { bundle as ta } from '@/locales/ta';
 
 import { DEMO_PHONES } from '../apps/server/src/demo/accounts';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
-import { button, screenshot, settled } from './support/actions';
+import { button, screenshot, settled, shown } from './support/actions';
 import { brokenWords, screenFaults } from './support/checks';
 import { openPhone, type PhoneOptions } from './support/phone';
 import { demoScreens, type Viewer } from './support/screens';
@@ -58,6 +58,14 @@ test('every route is in the table of screens', () => {
     )
     .map((path) => path.replace('.tsx', ''));
   expect(Object.values(screens).flatMap(Object.keys).sort()).toEqual(routes.sort());
+});
+
+test('the demo signs a sample account in with two taps, and says that it is the demo', async () => {
+  const page = await openPhone(server);
+  await button(page, /^Trainer/).click();
+  await button(page, 'Use this code').click();
+  await page.waitForURL('/today');
+  await shown(page, en.common.demo.strip).waitFor();
 });
 
 describe.each(LANGUAGES.flatMap((language) => [100, 200].map((size) => [language, size] as const)))(
