@@ -30,7 +30,7 @@ test('moving a session marks it changed, and tells the guardians and the trainer
     { ...news, studentId: null, body: `Robotics\n${when}` },
   ]);
   expect(await inboxOf(hub.parent)).toMatchObject([
-    { ...news, studentId: hub.student.id, body: `Robotics · ${hub.student.publicCode}\n${when}` },
+    { ...news, studentId: hub.student.id, body: `Robotics\n${hub.student.publicCode}\n${when}` },
   ]);
   expect(await inboxOf(hub.coordinator)).toEqual([]);
 });

@@ -48,8 +48,9 @@ export interface Wording {
   body: string;
 }
 
+/** A student ID has its own line, so that it never wraps at its hyphen. */
 function subjectOf(values: { courseTitle: string; publicCode?: string }): string {
-  return [values.courseTitle, values.publicCode].filter(Boolean).join(' · ');
+  return [values.courseTitle, values.publicCode].filter(Boolean).join('\n');
 }
 
 /** What a notification says, in the API, the inbox and the phone's alerts alike. */

@@ -86,7 +86,7 @@ test('each new, unread notification raises one alert, in the language in use', a
   arrive('new');
   await hear('notification');
   await hear('notification');
-  expect(alerts()).toMatchObject([{ title: 'புதிய சான்றிதழ்', body: 'Course new · DS-4K7Q2' }]);
+  expect(alerts()).toMatchObject([{ title: 'புதிய சான்றிதழ்', body: 'Course new\nDS-4K7Q2' }]);
 });
 
 test('what a failed read or a dropped socket missed is raised on reconnection', async () => {
@@ -96,7 +96,7 @@ test('what a failed read or a dropped socket missed is raised on reconnection', 
   await hear('notification');
   arrive('2');
   await hear('ready');
-  expect(alerts().map(({ body }) => body)).toEqual(['Course 1 · DS-4K7Q2', 'Course 2 · DS-4K7Q2']);
+  expect(alerts().map(({ body }) => body)).toEqual(['Course 1\nDS-4K7Q2', 'Course 2\nDS-4K7Q2']);
 });
 
 test('after a refusal messages still arrive, and alerts start once the settings allow', async () => {
