@@ -21,6 +21,11 @@ export async function demoScreens(
   const today = running.sessions.find(
     ({ startsAt }) => dayOf(startsAt) === dayOf(server.clock.now()),
   )!;
+  const invitation = await server.ctx.db
+    .selectFrom('invitations')
+    .select('sessionId')
+    .where('studentId', '=', child)
+    .executeTakeFirstOrThrow();
   const future = running.sessions.at(-1)!;
 
   return {
@@ -66,7 +71,7 @@ export async function demoScreens(
       '(coordinator)/held-marks': '/held-marks',
       '(coordinator)/id-cards': '/id-cards',
       '(coordinator)/import-roster': '/import-roster',
-      '(coordinator)/invite/[sessionId]': `/invite/${future.id}`,
+      '(coordinator)/invite/[sessionId]': `/invite/${invitation.sessionId}`,
       '(coordinator)/issue-certificates/index': '/issue-certificates',
       '(coordinator)/issue-certificates/[courseId]': `/issue-certificates/${ended.course.id}`,
       '(coordinator)/missing-registers': '/missing-registers',

@@ -30,7 +30,7 @@ export interface HeaderProps {
   dirty?: boolean;
 }
 
-const ROOM_FOR_LOGO = 380;
+const WIDE_PHONE = 380;
 
 /** White for families, and teal while a staff role is active. */
 export function Header(props: HeaderProps): ReactElement {
@@ -42,16 +42,14 @@ export function Header(props: HeaderProps): ReactElement {
   const focused = useIsFocused();
   const back = useGoBack(dirty);
   const teal = useSessionStore(({ activeRole }) => activeRole !== null && activeRole !== 'parent');
-  const compactTitle = cramped || title.length > 18 || (tab && width < ROOM_FOR_LOGO);
+  const compactTitle = cramped || title.length > 18 || width < WIDE_PHONE;
 
   return (
     <OnTeal value={teal}>
       {focused && <StatusBar style={teal ? 'light' : 'dark'} />}
       <View style={[teal ? styles.teal : styles.white, { paddingTop: top }]}>
         <View style={[styles.bar, tab && styles.tabBar]}>
-          {tab && !teal && !cramped && width >= ROOM_FOR_LOGO && (
-            <Drawing svg={LOGO_SVG} size={44} />
-          )}
+          {tab && !teal && !cramped && width >= WIDE_PHONE && <Drawing svg={LOGO_SVG} size={44} />}
           {!tab && !noBack && (
             <IconButton
               icon="arrow-back"
