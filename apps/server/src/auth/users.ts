@@ -4,21 +4,39 @@ import { toIso } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../context';
+import { chunks } from '../db/bulk';
 import type { UserRow } from '../db/tables/people';
+import { found } from '../policy';
 
 export function findUser({ db }: Context, phone: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
 }
 
-/** The id of the account with this number, which is made if there is none. */
+/**
+ * Account ids by number, making the accounts that do not exist. The numbers are sorted, so that
+ * two hubs' imports lock shared families in one order.
+ */
+export async function ensureUsers(
+  tx: Context,
+  phones: string[],
+): Promise<Map<string | null, string>> {
+  const ids = new Map<string | null, string>();
+  for (const some of chunks([...new Set(phones)].sort(), 500)) {
+    const users = await tx.db
+      .insertInto('users')
+      .values(some.map((phone) => ({ id: uuid(), phone, language: 'en', createdAt: tx.now() })))
+      .onConflict((conflict) =>
+        conflict.column('phone').doUpdateSet((eb) => ({ phone: eb.ref('excluded.phone') })),
+      )
+      .returning(['id', 'phone'])
+      .execute();
+    for (const { id, phone } of users) ids.set(phone, id);
+  }
+  return ids;
+}
+
 export async function ensureUser(tx: Context, phone: string): Promise<string> {
-  const user = await tx.db
-    .insertInto('users')
-    .values({ id: uuid(), phone, language: 'en', createdAt: tx.now() })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return user.id;
+  return found((await ensureUsers(tx, [phone])).get(phone));
 }
 
 export async function readUser({ db }: Context, id: string): Promise<User> {

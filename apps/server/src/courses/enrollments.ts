@@ -7,7 +7,7 @@ import { anyOf, groupBy, insertAll } from '../db/bulk';
 import type { EnrollmentRow } from '../db/tables/timetable';
 import { found } from '../policy';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { courseProblems } from './problems';
 
 const LAST_POSSIBLE_DAY = '2099-12-31';
 
@@ -51,7 +51,8 @@ export function enrollAll(
   startDate: Day = course.startDate,
 ): Promise<Enrollment[]> {
   return writeInHub(ctx, course.hubId, async (tx) => {
-    if (startDate > course.endDate) throw problems.starts_after_course({ fields: ['startDate'] });
+    if (startDate > course.endDate)
+      throw courseProblems.starts_after_course({ fields: ['startDate'] });
     const ids = new Set(studentIds);
     const ours = await tx.db
       .selectFrom('students')
@@ -59,7 +60,7 @@ export function enrollAll(
       .where('id', 'in', anyOf(tx.db, ids))
       .where('hubId', '=', course.hubId)
       .execute();
-    if (ours.length < ids.size) throw problems.different_hub();
+    if (ours.length < ids.size) throw courseProblems.different_hub();
 
     const periods = groupBy(await periodsOf(tx, course.id, ids), (period) => period.studentId);
     const kept: EnrollmentRow[] = [];
@@ -91,13 +92,14 @@ export function changeEnrollment(
     const row = { ...(await readEnrollment(tx, id)), ...change };
     const { startDate, endDate } = row;
     const lastDay = endDate ?? LAST_POSSIBLE_DAY;
-    if (lastDay < startDate) throw problems.last_day_before_first({ fields: ['endDate'] });
-    if (startDate > course.endDate) throw problems.starts_after_course({ fields: ['startDate'] });
+    if (lastDay < startDate) throw courseProblems.last_day_before_first({ fields: ['endDate'] });
+    if (startDate > course.endDate)
+      throw courseProblems.starts_after_course({ fields: ['startDate'] });
 
     const overlaps = (other: EnrollmentRow): boolean =>
       other.id !== id && other.startDate <= lastDay && startDate <= (other.endDate ?? startDate);
     const periods = await periodsOf(tx, course.id, [row.studentId]);
-    if (periods.some(overlaps)) throw problems.enrollments_overlap();
+    if (periods.some(overlaps)) throw courseProblems.enrollments_overlap();
 
     await tx.db
       .updateTable('enrollments')
@@ -121,7 +123,7 @@ export function deleteEnrollment(ctx: Context, course: Course, id: string): Prom
       .where('startsAt', '>=', instantOn(startDate))
       .where('startsAt', '<', instantOn(addDays(endDate ?? LAST_POSSIBLE_DAY, 1)))
       .executeTakeFirst();
-    if (mark) throw problems.enrollment_has_marks();
+    if (mark) throw courseProblems.enrollment_has_marks();
     await tx.db.deleteFrom('enrollments').where('id', '=', id).execute();
   });
 }

@@ -2,7 +2,7 @@ import { MAX_WEEKLY_SESSIONS } from '@makerspace/domain/courses/weekly';
 
 import { defineProblems } from '../http/problem';
 
-export const problems = defineProblems({
+export const courseProblems = defineProblems({
   different_hub: [400, 'The student and the course belong to different hubs.'],
   last_day_before_first: [400, 'The last day is before the first.'],
   starts_after_course: [400, 'The course has ended by that day.'],

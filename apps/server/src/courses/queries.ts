@@ -15,7 +15,7 @@ import { changeSession } from '../sessions/changes';
 import { listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
 import { enrollAll, toEnrollment } from './enrollments';
-import { problems } from './problems';
+import { courseProblems } from './problems';
 import { addWeeklySessions } from './weekly';
 
 /** The course, its weekly sessions and its enrolments are all made, or none is. */
@@ -76,8 +76,9 @@ async function cancelStranded(
     (it) => !it.isSpecial && it.status !== 'cancelled' && covers(before, it) && !covers(after, it),
   );
   if (stranded.length === 0) return;
-  if (stranded.some(({ status }) => status === 'completed')) throw problems.marked_outside_course();
-  if (!isAgreed) throw problems.sessions_outside_course({ count: stranded.length });
+  if (stranded.some(({ status }) => status === 'completed'))
+    throw courseProblems.marked_outside_course();
+  if (!isAgreed) throw courseProblems.sessions_outside_course({ count: stranded.length });
   for (const session of stranded) await changeSession(tx, session, { status: 'cancelled' }, []);
 }
 
@@ -94,7 +95,7 @@ export function changeCourse(
       .executeTakeFirstOrThrow();
     const after = { ...before, ...change };
     if (after.endDate < after.startDate) {
-      throw problems.last_day_before_first({ fields: ['endDate'] });
+      throw courseProblems.last_day_before_first({ fields: ['endDate'] });
     }
     await cancelStranded(tx, before, after, cancelOutside);
 

@@ -6,7 +6,7 @@ import { instantOn, toIso } from '@makerspace/domain/time';
 import type { Context } from '../context';
 import { createSession, listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { courseProblems } from './problems';
 
 /** Adds the sessions that the course does not have yet, so a repeated request adds none. */
 export function addWeeklySessions(
@@ -20,8 +20,8 @@ export function addWeeklySessions(
       course.endDate,
       weekdays,
     );
-    if (days.length === 0) throw problems.no_weekly_sessions();
-    if (days.length > MAX_WEEKLY_SESSIONS) throw problems.too_many_sessions();
+    if (days.length === 0) throw courseProblems.no_weekly_sessions();
+    if (days.length > MAX_WEEKLY_SESSIONS) throw courseProblems.too_many_sessions();
 
     const existing = await listSessionSummaries(tx, (eb) =>
       eb('sessions.courseId', '=', course.id),

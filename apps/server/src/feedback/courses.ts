@@ -8,7 +8,7 @@ import { v4 as uuid } from 'uuid';
 import type { Context } from '../context';
 import type { CourseFeedbackRow } from '../db/tables/family';
 import { announceFeedback, type Author } from './author';
-import { problems } from './problems';
+import { feedbackProblems } from './problems';
 
 function toFeedback(row: CourseFeedbackRow): CourseFeedback {
   return { ...row, submittedAt: toIso(row.submittedAt) };
@@ -58,7 +58,7 @@ export async function rateCourse(
   { studentId, ...rating }: CourseRating,
 ): Promise<CourseFeedback> {
   const finished = await listFinished(ctx, studentId);
-  if (!finished.some(({ id }) => id === course.id)) throw problems.course_not_finished();
+  if (!finished.some(({ id }) => id === course.id)) throw feedbackProblems.course_not_finished();
 
   const now = ctx.now();
   const row = await ctx.db
@@ -72,7 +72,7 @@ export async function rateCourse(
     )
     .returningAll()
     .executeTakeFirst();
-  if (!row) throw problems.feedback_locked();
+  if (!row) throw feedbackProblems.feedback_locked();
   announceFeedback(ctx, course.hubId, row);
   return toFeedback(row);
 }

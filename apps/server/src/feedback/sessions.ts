@@ -6,7 +6,7 @@ import { v4 as uuid } from 'uuid';
 import type { Context } from '../context';
 import type { SessionFeedbackRow } from '../db/tables/family';
 import { announceFeedback, type Author } from './author';
-import { problems } from './problems';
+import { feedbackProblems } from './problems';
 
 export async function feedbackBySession(
   { db }: Context,
@@ -33,7 +33,8 @@ export async function rateSession(
     .select('mark')
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  if (!marked || !wasAttended({ ...session, ...marked }, ctx.now())) throw problems.not_attended();
+  if (!marked || !wasAttended({ ...session, ...marked }, ctx.now()))
+    throw feedbackProblems.not_attended();
 
   const rating = { stars, note, updatedAt: ctx.now() };
   const row = await ctx.db

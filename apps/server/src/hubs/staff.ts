@@ -1,13 +1,15 @@
+import type { User } from '@makerspace/domain/auth/schemas';
 import type { StaffDuty } from '@makerspace/domain/hubs/schemas';
 import type { StaffRole } from '@makerspace/domain/people';
 
 import { audit } from '../audit';
+import { readUser } from '../auth/users';
 import type { Context } from '../context';
 import { announceAccessChange } from '../notify';
 import { found } from '../policy';
 import { changeSession } from '../sessions/changes';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { hubProblems } from './problems';
 import { listStaff } from './queries';
 
 export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty[]> {
@@ -25,9 +27,17 @@ export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty
   }));
 }
 
+/** An account as a coordinator may see it: only what it is in this hub. */
+export async function readUserInHub(ctx: Context, userId: string, hubId: string): Promise<User> {
+  const user = await readUser(ctx, userId);
+  const staffRoles = user.staffRoles.filter((held) => held.hubId === hubId);
+  const roles = staffRoles.map((held) => held.role);
+  return { ...user, email: null, activeDeviceId: null, staffRoles, hubIds: [hubId], roles };
+}
+
 async function handOver(tx: Context, hubId: string, fromId: string, toId: string): Promise<void> {
   const staff = await listStaff(tx, hubId);
-  if (!staff.some(({ id }) => id === toId)) throw problems.successor_not_staff();
+  if (!staff.some(({ id }) => id === toId)) throw hubProblems.successor_not_staff();
   const sessions = await tx.db
     .selectFrom('sessions')
     .select(['id', 'hubId'])
@@ -50,7 +60,7 @@ export function removeStaff(
   return writeInHub(ctx, hubId, async (tx) => {
     const holders = (await listStaff(tx, hubId)).filter(({ roles }) => roles.includes(role));
     found(holders.find(({ id }) => id === userId));
-    if (role === 'coordinator' && holders.length === 1) throw problems.last_coordinator();
+    if (role === 'coordinator' && holders.length === 1) throw hubProblems.last_coordinator();
 
     await tx.db
       .updateTable('staffRoles')

@@ -5,11 +5,11 @@ import { v4 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { anyOf } from '../db/bulk';
 import { topics } from '../events/bus';
-import { problems as common } from '../http/problems';
+import { problems } from '../http/problems';
 import { guardianIdsOf, notify } from '../notify';
 import { readSession } from '../sessions/queries';
 import { write } from '../write';
-import { problems } from './problems';
+import { invitationProblems } from './problems';
 import { listInvitations } from './queries';
 
 /**
@@ -23,8 +23,8 @@ export function invite(
 ): Promise<Invitation[]> {
   return write(ctx, async (tx) => {
     const session = await readSession(tx, sessionId);
-    if (!session.isSpecial) throw problems.not_special();
-    if (!isOpen(session, tx.now())) throw problems.invitations_closed();
+    if (!session.isSpecial) throw invitationProblems.not_special();
+    if (!isOpen(session, tx.now())) throw invitationProblems.invitations_closed();
     const students = await tx.db
       .selectFrom('students')
       .select(['id', 'publicCode'])
@@ -33,7 +33,7 @@ export function invite(
       // Two overlapping lists then take their rows in the same order, and cannot deadlock.
       .orderBy('id')
       .execute();
-    if (students.length < new Set(studentIds).size) throw common.not_found();
+    if (students.length < new Set(studentIds).size) throw problems.not_found();
 
     const { courseTitle, startsAt } = session;
     for (const { id: studentId, publicCode } of students) {

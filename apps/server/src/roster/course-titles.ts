@@ -1,6 +1,7 @@
 import type { Course } from '@makerspace/domain/courses/schemas';
 import { hasEnded } from '@makerspace/domain/time';
 
+import { groupBy } from '../db/bulk';
 import { comparable } from './read/words';
 
 type TitleFault = 'course_unknown' | 'course_ambiguous';
@@ -8,11 +9,7 @@ export type CourseFinder = (cells: string[]) => string[] | TitleFault;
 
 /** Turns a row's course cells into course ids. A title used term after term means the current one. */
 export function courseFinder(courses: Course[], now: number): CourseFinder {
-  const byTitle = new Map<string, Course[]>();
-  for (const course of courses) {
-    const title = comparable(course.title);
-    byTitle.set(title, [...(byTitle.get(title) ?? []), course]);
-  }
+  const byTitle = groupBy(courses, (course) => comparable(course.title));
 
   // A title may itself hold a comma, so a cell is a list only when it is no title.
   const titlesIn = (cell: string): string[] =>

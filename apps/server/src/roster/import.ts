@@ -4,7 +4,7 @@ import type { RosterQuery, RosterResult } from '@makerspace/domain/roster/schema
 import { audit } from '../audit';
 import { readUser } from '../auth/users';
 import type { Context } from '../context';
-import { problems as courseProblems } from '../courses/problems';
+import { courseProblems } from '../courses/problems';
 import { writeInHub } from '../write';
 import { courseFinder } from './course-titles';
 import { type KeyedRoster, readInWorker, writeSheetInWorker } from './jobs';

@@ -4,7 +4,7 @@ import type { RosterLayout } from '@makerspace/domain/roster/schemas';
 import { createWorkerPool } from '../workers/pool';
 import { JobStopped } from '../workers/protocol';
 import type { KeyedEntry } from './keys';
-import { problems } from './problems';
+import { rosterProblems } from './problems';
 import type { RefusalReason } from './read/refusal';
 import type { Fault } from './remarks';
 
@@ -47,11 +47,11 @@ function run(job: ReadJob | SheetJob): Promise<ReadOutcome | Buffer> {
 export async function readInWorker(job: ReadJob): Promise<KeyedRoster> {
   const outcome = await run(job).catch((error: unknown) => {
     const isTooMuch = error instanceof JobStopped && error.reason !== 'crash';
-    throw isTooMuch ? problems.roster_too_large() : error;
+    throw isTooMuch ? rosterProblems.roster_too_large() : error;
   });
   if (!('refused' in outcome)) return outcome;
 
-  const problem = problems[`roster_${outcome.refused}`]({ row: outcome.row });
+  const problem = rosterProblems[`roster_${outcome.refused}`]({ row: outcome.row });
   if (outcome.row) problem.message = `Row ${outcome.row}: ${problem.message}`;
   throw problem;
 }

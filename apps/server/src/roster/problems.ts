@@ -4,7 +4,7 @@ import { defineProblems } from '../http/problem';
 
 const SAVE_AGAIN = 'as .xlsx or as CSV UTF-8';
 
-export const problems = defineProblems({
+export const rosterProblems = defineProblems({
   roster_type: [415, `This is not a roster. Save the spreadsheet ${SAVE_AGAIN}.`],
   roster_old_excel: [
     415,

@@ -1,34 +1,17 @@
 import { MAX_GUARDIANS } from '@makerspace/domain/students/limits';
 import type { Guardian } from '@makerspace/domain/students/schemas';
-import { v4 as uuid } from 'uuid';
 
 import { audit, auditAll } from '../audit';
+import { ensureUsers } from '../auth/users';
 import type { Context } from '../context';
-import { chunks, insertAll } from '../db/bulk';
+import { insertAll } from '../db/bulk';
 import type { StudentRow } from '../db/tables/people';
 import { announceAccessChange } from '../notify';
 import { found } from '../policy';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { studentProblems } from './problems';
 
 type Child = Pick<StudentRow, 'id' | 'hubId'>;
-
-/** Account ids by number. Sorted, so that two hubs' imports lock shared families in one order. */
-async function ensureUsers(tx: Context, phones: string[]): Promise<Map<string | null, string>> {
-  const ids = new Map<string | null, string>();
-  for (const some of chunks([...new Set(phones)].sort(), 500)) {
-    const users = await tx.db
-      .insertInto('users')
-      .values(some.map((phone) => ({ id: uuid(), phone, language: 'en', createdAt: tx.now() })))
-      .onConflict((conflict) =>
-        conflict.column('phone').doUpdateSet((eb) => ({ phone: eb.ref('excluded.phone') })),
-      )
-      .returning(['id', 'phone'])
-      .execute();
-    for (const { id, phone } of users) ids.set(phone, id);
-  }
-  return ids;
-}
 
 /** Makes links that do not exist yet, and returns each one's account. Call it in the hub's write. */
 export async function linkGuardians(
@@ -74,7 +57,7 @@ export function linkGuardian(
     const linked = guardians.find((guardian) => guardian.phone === phone);
     if (linked) return linked;
     if (guardians.length >= MAX_GUARDIANS)
-      throw problems.too_many_guardians({ limit: MAX_GUARDIANS });
+      throw studentProblems.too_many_guardians({ limit: MAX_GUARDIANS });
     const [id] = await linkGuardians(tx, actorId, student.hubId, [
       { studentId: student.id, phone },
     ]);

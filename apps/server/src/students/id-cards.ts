@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { HubRow } from '../db/tables/people';
 import { createWorkerPool } from '../workers/pool';
 import type { IdCardsJob } from './id-cards.worker';
-import { problems } from './problems';
+import { studentProblems } from './problems';
 
 const printer = createWorkerPool<IdCardsJob, Uint8Array>({
   name: 'id-cards',
@@ -38,7 +38,7 @@ export async function printIdCards(
     .limit(MAX_ID_CARDS + 1)
     .execute();
 
-  if (students.length === 0) throw problems.no_id_cards();
-  if (students.length > MAX_ID_CARDS) throw problems.too_many_id_cards();
+  if (students.length === 0) throw studentProblems.no_id_cards();
+  if (students.length > MAX_ID_CARDS) throw studentProblems.too_many_id_cards();
   return printer.run({ hubName: hub.name, students, now: ctx.now() });
 }
