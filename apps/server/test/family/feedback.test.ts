@@ -1,21 +1,19 @@
 import { DAY_MS, instantOn, MINUTE_MS } from '@makerspace/domain/time';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { seedFamily, type TestFamily } from '../support/family';
+import { homeOf, seedFamily, type TestFamily } from '../support/family';
 import { markItem, sendItems } from '../support/hub';
-import { type Account, startServer, type TestServer } from '../support/server';
+import { type Account } from '../support/server';
+import { serverForFile } from '../support/use-server';
 
-let server: TestServer;
+const server = await serverForFile();
 let family: TestFamily;
 
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.stop());
 beforeEach(async () => {
   server.clock.set('2027-03-20T06:30:00Z');
   family = await seedFamily(server);
 });
 
-const homeOf = async (who: Account) => (await who.ok('GET', '/family')).items[0];
 const rate = (who: Account, session, stars, note = '') =>
   who.put(`/sessions/${session.id}/feedback`, { studentId: family.child.id, stars, note });
 const rateCourse = (who: Account, course, stars, text = '') =>

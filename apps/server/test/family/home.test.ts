@@ -1,13 +1,10 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { seedFamily } from '../support/family';
 import { noteItem, seedHub, sendItems } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
+import { serverForFile } from '../support/use-server';
 
-let server: TestServer;
-
-beforeAll(async () => void (server = await startServer({ now: '2027-03-20T06:30:00Z' })));
-afterAll(() => server.stop());
+const server = await serverForFile({ now: '2027-03-20T06:30:00Z' });
 
 test("one request holds all of a guardian's children, across hubs, and no others", async () => {
   const { mother, child, trainer } = await seedFamily(server);

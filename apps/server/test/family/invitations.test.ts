@@ -1,14 +1,13 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-import { seedFamily, type TestFamily } from '../support/family';
+import { homeOf, seedFamily, type TestFamily } from '../support/family';
 import { seedHub } from '../support/hub';
-import { type Account, startServer, type TestServer } from '../support/server';
+import { type Account } from '../support/server';
+import { serverForFile } from '../support/use-server';
 
-let server: TestServer;
+const server = await serverForFile();
 let family: TestFamily;
 
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.stop());
 beforeEach(async () => {
   server.clock.set('2027-03-20T06:30:00Z');
   family = await seedFamily(server);
@@ -18,7 +17,6 @@ const answer = (who: Account, { id }, status) =>
   who.ok('POST', `/invitations/${id}/response`, { status });
 const rosterOf = async ({ id }) =>
   (await family.trainer.ok('GET', `/sessions/${id}/register`)).session.roster;
-const homeOf = async (who: Account) => (await who.ok('GET', '/family')).items[0];
 
 test('when two guardians tap at once, both are given the one answer that came first', async () => {
   for (let round = 0; round < 8; round++) {

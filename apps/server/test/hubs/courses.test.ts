@@ -1,13 +1,11 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { rostersOf } from '../../src/attendance/rosters';
 import { markItem, seedHub, sendItems, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
+import { serverForFile } from '../support/use-server';
 
-let server: TestServer;
+const server = await serverForFile({ now: '2027-01-20T10:00:00Z' });
 let world: TestHub;
-beforeAll(async () => void (server = await startServer({ now: '2027-01-20T10:00:00Z' })));
-afterAll(() => server.stop());
 beforeEach(async () => void (world = await seedHub(server, { studentCount: 2 })));
 
 const JANUARY = { startDate: '2027-01-02', endDate: '2027-01-30' };

@@ -1,15 +1,13 @@
 import { DAY_MS } from '@makerspace/domain/time';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { notify } from '../../src/notify';
 import { markItem, newPhone, seedHub, sendItems, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
 import { openSocket } from '../support/socket';
+import { serverForFile } from '../support/use-server';
 
-let server: TestServer;
+const server = await serverForFile();
 let world: TestHub;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.stop());
 beforeEach(async () => void (world = await seedHub(server, { studentCount: 1 })));
 
 const staffPath = () => `/hubs/${world.hub.id}/staff`;

@@ -2,17 +2,15 @@ import { ROSTER_MAX_BYTES } from '@makerspace/domain/roster/limits';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { fileBody } from '../support/client';
 import { seedHub, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
+import { serverForFile } from '../support/use-server';
 import { csv, fixture } from './files';
 
-let server: TestServer;
+const server = await serverForFile({ now: '2027-01-06T04:00:00Z' });
 let world: TestHub;
-beforeAll(async () => void (server = await startServer({ now: '2027-01-06T04:00:00Z' })));
-afterAll(() => server.stop());
 beforeEach(async () => void (world = await seedHub(server, { studentCount: 1 })));
 
 const send = (file: Buffer, query = '') =>

@@ -1,7 +1,7 @@
 import { addDays, dayOf, instantOn } from '@makerspace/domain/time';
 
 import { markItem, newPhone, seedHub, sendItems } from './hub';
-import type { TestServer } from './server';
+import type { Account, TestServer } from './server';
 
 /** A hub, and in it a `child` with two guardians. Days are counted from today. */
 export async function seedFamily(server: TestServer) {
@@ -40,3 +40,6 @@ export async function seedFamily(server: TestServer) {
 }
 
 export type TestFamily = Awaited<ReturnType<typeof seedFamily>>;
+
+/** The home screen of a guardian's first child. */
+export const homeOf = async (who: Account) => (await who.ok('GET', '/family')).items[0];
