@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { ApiError } from '@/lib/api-error';
 import type { FileAddress, FileSource, SavedPlace } from '@/lib/file-source';
 import { hasCopy } from '@/services/downloads.service';
-import { openFile, saveFile, shareFile } from '@/services/files.service';
+import { openFile, saveFile } from '@/services/files.service';
 
-const ACTIONS = { open: openFile, save: saveFile, share: shareFile };
+const ACTIONS = { open: openFile, save: saveFile };
 export type FileAction = keyof typeof ACTIONS;
 
 export type FileState =

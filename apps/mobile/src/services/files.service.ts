@@ -39,10 +39,6 @@ export async function openFile(source: FileSource, transfer: Transfer): Promise<
   if (!wasViewed) await showShareSheet(file, source);
 }
 
-export async function shareFile(source: FileSource, transfer: Transfer): Promise<void> {
-  await showShareSheet(await localCopy(source, transfer), source);
-}
-
 /** Never replaces a file, never adds a second of the same, and leaves nothing behind on failure. */
 async function copyInto(folder: Directory, file: File, source: FileSource): Promise<void> {
   const existing = new Map(folder.list().map((entry) => [entry.name, entry]));

@@ -35,11 +35,6 @@ export async function openFile(source: FileSource, transfer: Transfer): Promise<
   else if (!window.open(addressOf(file))) throw new ApiError('tab_blocked');
 }
 
-export async function shareFile(source: FileSource, transfer: Transfer): Promise<void> {
-  const file = await localCopy(source, transfer);
-  if (!(await offer({ files: [file] }))) download(file);
-}
-
 export async function saveFile(source: FileSource, transfer: Transfer): Promise<SavedPlace> {
   download(await localCopy(source, transfer));
   return { place: 'downloads' };

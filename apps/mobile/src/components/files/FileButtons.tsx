@@ -9,15 +9,11 @@ import type { FileSource } from '@/lib/file-source';
 
 import { FileStatus } from './FileStatus';
 
-const ICONS: Record<FileAction, IconName> = {
-  open: 'open-outline',
-  save: 'download-outline',
-  share: 'share-outline',
-};
+const ICONS: Record<FileAction, IconName> = { open: 'open-outline', save: 'download-outline' };
 
 interface Props {
   source: FileSource;
-  /** The first is the main button. `share` sends the file itself. */
+  /** The first is the main button. */
   actions?: FileAction[];
   labels?: Partial<Record<FileAction, string>>;
   /** Further buttons on the same line. */

@@ -10,7 +10,7 @@ import type { RemoteFile } from '@/lib/file-source';
 import { api } from '../api.service';
 import { device } from '../device.service';
 import { forgetDownloads, hasCopy } from '../downloads.service';
-import { openFile, saveFile, shareFile } from '../files.service';
+import { openFile, saveFile } from '../files.service';
 import { answerWith, CHOSEN_FOLDER, filesIn, hang, PDF, preparePhoneFiles } from './phone-files';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
@@ -80,7 +80,7 @@ test('a file opens again offline, under a new name too, until its version change
 
 test('a file with no version is fetched each time', async () => {
   for (let count = 0; count < 2; count++)
-    await shareFile({ ...source, version: undefined }, transfer());
+    await openFile({ ...source, version: undefined }, transfer());
   expect(phone.download).toHaveBeenCalledTimes(2);
 });
 
