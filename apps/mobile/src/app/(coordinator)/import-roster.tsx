@@ -5,13 +5,12 @@ import { ImportedRoster } from '@/components/roster/ImportedRoster';
 import { RosterGuide } from '@/components/roster/RosterGuide';
 import { RosterPreview } from '@/components/roster/RosterPreview';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { useActiveHub } from '@/hooks/useActiveHub';
 import { goBack } from '@/hooks/useGoBack';
 import { useRosterImport } from '@/hooks/useRosterImport';
-import { errorText } from '@/lib/error-text';
 
 export default function ImportRosterScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export default function ImportRosterScreen(): ReactElement {
 
   const footer = (
     <>
-      <Notice tone="danger" message={error ? errorText(error) : null} />
+      <FailureNotice error={error} />
       <Inline>
         <Button
           grow

@@ -5,7 +5,7 @@ import { FeedbackReview } from '@/components/feedback/FeedbackReview';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveHub } from '@/hooks/useActiveHub';
 
-export default function Feedback(): ReactElement {
+export default function FeedbackScreen(): ReactElement {
   const { t } = useTranslation();
   const { hubId, hubName } = useActiveHub();
   return (

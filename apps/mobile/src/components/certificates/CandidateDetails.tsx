@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { formatPercentage } from '@/lib/percentage';
 import { colors } from '@/theme/colors';
 
 const DAYS_NAMED = 4;
 
 export function candidateTitle({ student, percentage }: Candidate): string {
-  return `${student.publicCode} · ${percentage === null ? '–' : `${percentage}%`}`;
+  return `${student.publicCode} · ${formatPercentage(percentage)}`;
 }
 
 /** The counts behind a percentage, and any reason to doubt it. */

@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/hub/FormSheet';
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { useAddWeeklySessions } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';

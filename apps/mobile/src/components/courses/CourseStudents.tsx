@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/hub/FormSheet';
-import { ShowMore } from '@/components/hub/ShowMore';
 import { StudentPicker } from '@/components/students/StudentPicker';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { useEnroll } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useHubDetails } from '@/hooks/useHub';

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/hub/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Toggle } from '@/components/ui/Toggle';
 import { useChangeEnrollment, useDeleteEnrollment } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
-import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 
 interface Props {
@@ -63,7 +62,7 @@ export function EnrollmentSheet(props: Props): ReactElement {
       {endDate !== null && (
         <DateField label={t('hub.courses.lastDay')} {...form.field('endDate')} value={endDate} />
       )}
-      <Notice tone="danger" message={remove.error && errorText(remove.error)} />
+      <FailureNotice error={remove.error} />
       <Button
         variant="danger"
         label={t('hub.enrollment.delete')}

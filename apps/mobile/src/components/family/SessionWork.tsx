@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MarkBadge } from '@/components/ui/MarkBadge';
 import { QueryView } from '@/components/ui/QueryView';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useChildSessions } from '@/hooks/useChildRecords';

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { formatPercentage } from '@/lib/percentage';
 import { colors, tones } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
@@ -22,7 +23,7 @@ export function TermCard({ term }: { term: StudentAttendance['terms'][number] })
           {courseTitle}
         </Text>
         <Text variant="title" language="en" color={colors.primary} style={styles.figure}>
-          {percentage === null ? '–' : `${percentage}%`}
+          {formatPercentage(percentage)}
         </Text>
       </View>
       <View aria-hidden style={styles.bar}>

@@ -1,9 +1,9 @@
 import type { FeedbackNote, NotesQuery } from '@makerspace/domain/feedback/schemas';
 import { dayOf } from '@makerspace/domain/time';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { useFeedbackNotes } from '@/hooks/useFeedback';
@@ -14,7 +14,6 @@ import { Opinion } from './Opinion';
 /** One page of notes, and then the next on request. */
 export function NotesPage({ hubId, page }: { hubId: string; page: NotesQuery }): ReactElement {
   const { t } = useTranslation();
-  const [continued, setContinued] = useState(false);
   return (
     <QueryView
       compact
@@ -26,13 +25,10 @@ export function NotesPage({ hubId, page }: { hubId: string; page: NotesQuery }):
           {items.map((note) => (
             <NoteRow key={note.id} note={note} />
           ))}
-          {next && continued && <NotesPage hubId={hubId} page={{ ...page, after: next }} />}
-          {next && !continued && (
-            <Button
-              variant="ghost"
-              label={t('common.showMore')}
-              onPress={() => setContinued(true)}
-            />
+          {next && (
+            <NextPage>
+              <NotesPage hubId={hubId} page={{ ...page, after: next }} />
+            </NextPage>
           )}
         </>
       )}

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/Choice';
+import { PhoneInput } from '@/components/ui/PhoneInput';
 import { useForm } from '@/hooks/useForm';
 import { useAddStaff } from '@/hooks/useHub';
 
 import { FormSheet } from './FormSheet';
-import { PhoneInput } from './PhoneInput';
 
 interface Props {
   hubId: string;

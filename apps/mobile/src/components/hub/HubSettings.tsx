@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Toggle } from '@/components/ui/Toggle';
 import { useChangeSettings } from '@/hooks/useHub';
-import { errorText } from '@/lib/error-text';
 
 /** Key it by the stored setting, so that a saved choice shows only until the device has it too. */
 export function HubSettings({ hub }: { hub: Hub }): ReactElement {
@@ -22,7 +21,7 @@ export function HubSettings({ hub }: { hub: Hub }): ReactElement {
         disabled={change.isPending}
         onChange={(value) => change.mutate({ trainersSeeFeedback: value })}
       />
-      <Notice tone="danger" message={change.error && errorText(change.error)} />
+      <FailureNotice error={change.error} />
     </Card>
   );
 }

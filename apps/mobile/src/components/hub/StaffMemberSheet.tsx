@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRemoveStaff } from '@/hooks/useHub';
-import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 import { useSessionStore } from '@/store/session.store';
 
@@ -62,7 +62,7 @@ export function StaffMemberSheet({ hubId, member, staff, onClose }: Props): Reac
         />
       )}
       {isLastCoordinator && <Notice message={t('hub.errors.last_coordinator')} />}
-      <Notice tone="danger" message={remove.error && errorText(remove.error)} />
+      <FailureNotice error={remove.error} />
       {removable.map((role) => (
         <Button
           key={role}

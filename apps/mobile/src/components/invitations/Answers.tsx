@@ -4,11 +4,11 @@ import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Inline } from '@/components/ui/Stack';
 
 import { StatusBadge } from './StatusBadge';

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { SessionFlags } from '@/components/family/SessionFlags';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Inline, Stack } from '@/components/ui/Stack';
@@ -15,7 +16,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRespond } from '@/hooks/useInvitations';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
-import { errorText } from '@/lib/error-text';
 import { useSessionStore } from '@/store/session.store';
 import { space } from '@/theme/layout';
 
@@ -62,7 +62,7 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
       {status === 'pending' && (
         <Stack gap="sm" style={styles.answers}>
           {online ? (
-            <Notice tone="danger" message={respond.error && errorText(respond.error)} />
+            <FailureNotice error={respond.error} />
           ) : (
             <Notice
               tone="amber"

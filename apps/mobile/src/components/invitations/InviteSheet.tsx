@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { StudentPicker } from '@/components/students/StudentPicker';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useInvite } from '@/hooks/useInvitations';
-import { errorText } from '@/lib/error-text';
 import { toast } from '@/store/toast.store';
 
 interface Props {
@@ -32,7 +31,7 @@ export function InviteSheet({ sessionId, students, onClose }: Props): ReactEleme
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" message={invite.error && errorText(invite.error)} />
+          <FailureNotice error={invite.error} />
           <Button
             label={t('family.invite.send')}
             disabled={chosen.length === 0}

@@ -7,14 +7,13 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Inline } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useChooseAvatar } from '@/hooks/useProjects';
-import { errorText } from '@/lib/error-text';
 import { colors } from '@/theme/colors';
 import { radius } from '@/theme/layout';
 
@@ -35,7 +34,7 @@ function AvatarSheet({ student, onClose }: Props & { onClose: () => void }): Rea
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" message={choose.error && errorText(choose.error)} />
+          <FailureNotice error={choose.error} />
           <Button
             label={t('projects.avatar.use', { name: avatarName(chosen, language) })}
             loading={choose.isPending}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePublicConsent } from '@/hooks/useProjects';
-import { errorText } from '@/lib/error-text';
 import { toast } from '@/store/toast.store';
 
 interface Props {
@@ -37,7 +37,7 @@ export function ConsentSheet({ project, onGranted, onClose }: Props): ReactEleme
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" message={answer.error && errorText(answer.error)} />
+          <FailureNotice error={answer.error} />
           <Button label={t('projects.consent.agree')} loading={answer.isPending} onPress={agree} />
           <Button label={t('projects.consent.notNow')} variant="ghost" onPress={onClose} />
         </>

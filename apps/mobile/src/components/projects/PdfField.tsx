@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ProjectEditor } from '@/hooks/useProjectEditor';
-import { errorText } from '@/lib/error-text';
 import { keptPdf } from '@/lib/project-draft';
 
 import { FileLine, filePicture } from './FileLine';
@@ -19,14 +18,14 @@ import { describePdf } from './ProjectWork';
 export function PdfField({ editor }: { editor: ProjectEditor }): ReactElement {
   const { t } = useTranslation();
   const { draft, progress, form } = editor;
-  const [problem, setProblem] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
   const { newPdf } = draft;
   const stored = keptPdf(draft);
   const storedName = newPdf ? t('projects.pdf.earlier') : t('projects.pdf.badge');
 
   function choose(): void {
-    setProblem(undefined);
-    editor.choosePdf().catch((error: unknown) => setProblem(errorText(error)));
+    setFailure(undefined);
+    editor.choosePdf().catch(setFailure);
   }
 
   const removeButton = (id: string, name: string): ReactElement => (
@@ -76,7 +75,7 @@ export function PdfField({ editor }: { editor: ProjectEditor }): ReactElement {
           {removeButton(newPdf.id, t('projects.pdf.chosen'))}
         </FileLine>
       )}
-      <Notice tone="danger" message={problem} />
+      <FailureNotice error={failure} />
       <Button
         label={stored || newPdf ? t('projects.pdf.replace') : t('projects.pdf.choose')}
         icon="document-attach-outline"

@@ -10,7 +10,7 @@ import { Inline } from '@/components/ui/Stack';
 import { goBack } from '@/hooks/useGoBack';
 import { useDeleteProject } from '@/hooks/useProjects';
 import { useShareLink } from '@/hooks/useShareLink';
-import { errorText } from '@/lib/error-text';
+import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
 import { useSessionStore } from '@/store/session.store';
 import { toast } from '@/store/toast.store';
@@ -37,7 +37,7 @@ function DeleteButton({ project }: { project: Project }): ReactElement {
       toast.success(t('projects.delete.done'));
       goBack();
     } catch (error) {
-      toast.error(errorText(error));
+      showFailure(error);
     }
   }
 

@@ -10,7 +10,7 @@ import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePublicConsent } from '@/hooks/useProjects';
-import { errorText } from '@/lib/error-text';
+import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';
 
@@ -29,7 +29,6 @@ export function PublicityCard({
   const answer = usePublicConsent(project.studentId);
   const publicity = publicityOf(project);
   const otherRefused = isFamily && publicity === 'refused' && project.ownConsent !== false;
-  const showFailure = (error: unknown): void => toast.error(errorText(error));
 
   async function withdraw(): Promise<void> {
     const isSure = await confirm({

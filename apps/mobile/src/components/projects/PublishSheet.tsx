@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCramped } from '@/hooks/useCramped';
 import { usePublishProject } from '@/hooks/useProjects';
-import { errorText } from '@/lib/error-text';
 
 import { ProjectWork } from './ProjectWork';
 
@@ -27,7 +26,7 @@ export function PublishSheet({ project, onPublished, onClose }: Props): ReactEle
   const confirmation = (
     <>
       <Checkbox label={t('projects.publish.checked')} value={isChecked} onChange={setIsChecked} />
-      <Notice tone="danger" message={publish.error && errorText(publish.error)} />
+      <FailureNotice error={publish.error} />
       <Button
         label={t('projects.publish.confirm')}
         icon="globe-outline"

@@ -2,30 +2,30 @@ import { MARKS } from '@makerspace/domain/attendance/marks';
 import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
 import { dayOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
+import { useShowMore } from '@/components/ui/ShowMore';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { formatPercentage } from '@/lib/percentage';
 import { colors, tones } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/layout';
 
 type GridRow = CourseRegister['rows'][number];
 
-const ROWS_PER_PAGE = 40;
 /** The fixed and the scrolling half must line up, so text in the grid grows only this much. */
 const GROWTH = 1.15;
 
 function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
   const { t } = useTranslation();
-  const share = percentage === null ? '–' : `${percentage}%`;
+  const share = formatPercentage(percentage);
   const spoken = MARKS.map((mark) => `${t(`common.marks.${mark}`)} ${counts[mark]}`);
   return (
     <View
@@ -87,8 +87,7 @@ function MarkCell({
 export function RegisterGrid({ sessions, rows }: CourseRegister): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [limit, setLimit] = useState(ROWS_PER_PAGE);
-  const shown = rows.slice(0, limit);
+  const { shown, more } = useShowMore(rows);
 
   const columns = sessions.map(({ id, startsAt }, index) => {
     const day = format.day(dayOf(startsAt), 'short');
@@ -125,13 +124,7 @@ export function RegisterGrid({ sessions, rows }: CourseRegister): ReactElement {
         </View>
         <ScrollView horizontal>{columns.reverse()}</ScrollView>
       </Card>
-      {rows.length > limit && (
-        <Button
-          variant="ghost"
-          label={t('common.showMore')}
-          onPress={() => setLimit(limit + ROWS_PER_PAGE)}
-        />
-      )}
+      {more}
     </>
   );
 }

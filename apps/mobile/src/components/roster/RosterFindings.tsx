@@ -3,9 +3,9 @@ import { MAX_GUARDIANS } from '@makerspace/domain/students/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Inline } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
 

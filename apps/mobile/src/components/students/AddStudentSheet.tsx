@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { FormSheet } from '@/components/hub/FormSheet';
-import { PhoneInput } from '@/components/hub/PhoneInput';
+import { PhoneInput } from '@/components/ui/PhoneInput';
 import { useForm } from '@/hooks/useForm';
 import { useAddStudent } from '@/hooks/useStudents';
 

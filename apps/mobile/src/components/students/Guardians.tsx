@@ -4,15 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/hub/FormSheet';
-import { PhoneInput } from '@/components/hub/PhoneInput';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { PhoneInput } from '@/components/ui/PhoneInput';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useForm } from '@/hooks/useForm';
 import { useGuardians, useLinkGuardian, useUnlinkGuardian } from '@/hooks/useStudents';
-import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 import { colors } from '@/theme/colors';
 
@@ -88,7 +87,7 @@ export function Guardians({ studentId }: Props): ReactElement {
           ))
         }
       </QueryView>
-      <Notice tone="danger" message={unlink.error && errorText(unlink.error)} />
+      <FailureNotice error={unlink.error} />
       {isLinking && <LinkSheet studentId={studentId} onClose={() => setIsLinking(false)} />}
     </Section>
   );

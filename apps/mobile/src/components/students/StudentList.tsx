@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
 
 import { StudentSearch } from './StudentSearch';

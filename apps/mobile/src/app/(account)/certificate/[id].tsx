@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCertificate } from '@/hooks/useCertificates';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
+import { showFailure } from '@/lib/show-failure';
 import { useSessionStore } from '@/store/session.store';
 
 export default function CertificateScreen(): ReactElement {
@@ -44,7 +45,9 @@ export default function CertificateScreen(): ReactElement {
               icon="qr-code-outline"
               title={t('certificates.page')}
               subtitle={t('certificates.pageHint')}
-              onPress={() => openURL(`${certificate.verifyUrl}?lang=${language}`)}
+              onPress={() =>
+                openURL(`${certificate.verifyUrl}?lang=${language}`).catch(showFailure)
+              }
             />
             {isCoordinating && certificate.canRevoke && <RevokeButton certificate={certificate} />}
           </>

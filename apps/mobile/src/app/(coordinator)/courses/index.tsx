@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '@/components/hub/ShowMore';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { useActiveHub } from '@/hooks/useActiveHub';
 import { useFormat } from '@/hooks/useFormat';
 import { useHubDetails } from '@/hooks/useHub';

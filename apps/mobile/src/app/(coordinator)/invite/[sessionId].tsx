@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useGuestList } from '@/hooks/useInvitations';
 import { useNow } from '@/hooks/useNow';
 
-export default function Invite(): ReactElement {
+export default function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChildAttendance } from '@/components/family/ChildAttendance';
 import { ChildScreen } from '@/components/family/ChildScreen';
 
-export default function Attendance(): ReactElement {
+export default function AttendanceScreen(): ReactElement {
   const { t } = useTranslation();
   const { day } = useLocalSearchParams<{ day?: string }>();
   const isDay = new Date(`${day}T00:00:00Z`).toJSON()?.slice(0, 10) === day;

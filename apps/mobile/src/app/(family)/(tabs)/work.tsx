@@ -6,7 +6,7 @@ import { SessionWork } from '@/components/family/SessionWork';
 import { type WorkKind, WorkSwitch } from '@/components/family/WorkSwitch';
 import { ProjectList } from '@/components/projects/ProjectList';
 
-export default function Work(): ReactElement {
+export default function WorkScreen(): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState<WorkKind>('sessions');
   return (

@@ -1,0 +1,38 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+const STEP = 40;
+
+/** The part of a long list that is drawn so far, and the button that adds to it. */
+export function useShowMore<Item>(items: Item[], first = STEP): { shown: Item[]; more: ReactNode } {
+  const { t } = useTranslation();
+  const [count, setCount] = useState(first);
+  const more = items.length > count && (
+    <Button
+      variant="ghost"
+      label={`${t('common.showMore')} (${items.length - count})`}
+      onPress={() => setCount(count + STEP)}
+    />
+  );
+  return { shown: items.slice(0, count), more };
+}
+
+interface Props<Item> {
+  items: Item[];
+  /** How many are drawn at first. */
+  first?: number;
+  children: (item: Item) => ReactNode;
+}
+
+/** A long list among other content, drawn a part at a time. */
+export function ShowMore<Item>({ items, first, children }: Props<Item>): ReactElement {
+  const { shown, more } = useShowMore(items, first);
+  return (
+    <>
+      {shown.map(children)}
+      {more}
+    </>
+  );
+}
