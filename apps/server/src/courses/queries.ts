@@ -12,11 +12,10 @@ import { v4 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { found } from '../policy';
 import { changeSession } from '../sessions/changes';
-import { listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
 import { enrollAll, toEnrollment } from './enrollments';
 import { courseProblems } from './problems';
-import { addWeeklySessions } from './weekly';
+import { addWeeklySessions, sessionsOf } from './weekly';
 
 /** The course, its weekly sessions and its enrolments are all made, or none is. */
 export function createCourse(
@@ -40,10 +39,6 @@ export async function enroll(
 ): Promise<Enrollment> {
   const [enrollment] = await enrollAll(ctx, course, [student.id], startDate);
   return found(enrollment);
-}
-
-function sessionsOf(ctx: Context, courseId: string): Promise<SessionSummary[]> {
-  return listSessionSummaries(ctx, (eb) => eb('sessions.courseId', '=', courseId));
 }
 
 export async function readCourseRecord(ctx: Context, course: Course): Promise<CourseRecord> {

@@ -8,6 +8,10 @@ import { createSession, listSessionSummaries } from '../sessions/queries';
 import { writeInHub } from '../write';
 import { courseProblems } from './problems';
 
+export function sessionsOf(ctx: Context, courseId: string): Promise<SessionSummary[]> {
+  return listSessionSummaries(ctx, (eb) => eb('sessions.courseId', '=', courseId));
+}
+
 /** Adds the sessions that the course does not have yet, so a repeated request adds none. */
 export function addWeeklySessions(
   ctx: Context,
@@ -23,9 +27,7 @@ export function addWeeklySessions(
     if (days.length === 0) throw courseProblems.no_weekly_sessions();
     if (days.length > MAX_WEEKLY_SESSIONS) throw courseProblems.too_many_sessions();
 
-    const existing = await listSessionSummaries(tx, (eb) =>
-      eb('sessions.courseId', '=', course.id),
-    );
+    const existing = await sessionsOf(tx, course.id);
     const taken = new Set(
       existing.filter(({ status }) => status !== 'cancelled').map(({ startsAt }) => startsAt),
     );

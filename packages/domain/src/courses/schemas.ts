@@ -69,7 +69,6 @@ export const newEnrollmentSchema = z.object({
   courseId: id,
   startDate: day.optional(),
 });
-export type NewEnrollment = z.output<typeof newEnrollmentSchema>;
 
 export const newEnrollmentsSchema = z.object({
   studentIds: studentIds.min(1),
