@@ -23,6 +23,13 @@ async function registerPlugins(app: Api): Promise<void> {
       problems.rate_limited({ retryAfterSeconds: Math.ceil(ttl / 1000) }),
   });
   await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  // Some clients name JSON as the type of every request, with a body or without.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 1024 } });
 }

@@ -6,7 +6,14 @@ export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 
 export const day = z.iso.date().refine((value) => value >= '2000' && value < '2100');
-export const instant = z.iso.datetime({ offset: true });
+
+/** An offset can carry a time past the years that four digits write, so those two are left out. */
+export const instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'Not an ISO 8601 time',
+  )
+  .refine((value) => value >= '0001' && value < '9999', 'Not a plausible time');
 
 export const phone = z
   .string()
@@ -24,6 +31,8 @@ export const phone = z
  */
 const UNSTORABLE = /[\0-\x08\v\f\x0e-\x1f\x7f\ud800-\udfff]/gu;
 
+const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
+
 /** Free text of any number of lines, possibly empty. */
 export function text(maxLength: number): z.ZodString {
   return z
@@ -36,7 +45,7 @@ export function text(maxLength: number): z.ZodString {
 /** A name or title: one line, and not empty. */
 export function line(maxLength: number): z.ZodString {
   return text(maxLength)
-    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .overwrite((value) => (INVISIBLE.test(value) ? '' : value.replace(/\s+/g, ' ')))
     .min(1);
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
 import {
   type Batch,
   batchItemSchema,
@@ -9,6 +10,7 @@ import {
 import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../context';
+import { problems } from '../http/problems';
 import type { Actor } from '../policy';
 import { write } from '../write';
 import { recordBatches, type Submission } from './batches';
@@ -49,6 +51,9 @@ export function createIntake(ctx: Context): (actor: Actor, batch: Batch) => Prom
   }
 
   return async (actor, { batchId, deviceTime, items }) => {
+    if (items.length > MAX_BATCH_ITEMS) {
+      throw problems.too_large({ message: `A batch holds at most ${MAX_BATCH_ITEMS} items.` });
+    }
     const results = await new Promise<ItemResult[]>((resolve, reject) => {
       waiting.push({
         actor,

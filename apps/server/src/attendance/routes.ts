@@ -1,3 +1,4 @@
+import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
 import {
   offlineQuerySchema,
   offlineReplySchema,
@@ -18,7 +19,8 @@ import { byId, listOf } from '@makerspace/domain/fields';
 
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { found, hubFor, sessionFor, staffHubIds, studentFor } from '../policy';
+import { listStaff } from '../hubs/queries';
+import { found, hubFor, isCoordinator, sessionFor, staffHubIds, studentFor } from '../policy';
 import { listHistory } from './history';
 import { createIntake } from './intake';
 import { listRegisters, readHubDetails, readOfflineData } from './offline';
@@ -35,7 +37,7 @@ export function attendanceRoutes(api: Api, ctx: Context): void {
     {
       config: {
         replacedPhone: true,
-        describedBody: batchSchema.extend({ items: batchItemSchema.array() }),
+        describedBody: batchSchema.extend({ items: batchItemSchema.array().max(MAX_BATCH_ITEMS) }),
       },
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { body: batchSchema, response: { 200: batchReplySchema } },
@@ -72,7 +74,15 @@ export function attendanceRoutes(api: Api, ctx: Context): void {
     async ({ actor, params, query }) => {
       const session = await sessionFor(ctx, actor, params.id, 'staff');
       const about = { sessionId: session.id, subject: query.studentId };
-      return { items: await listHistory(ctx, (eb) => eb.and(about)) };
+      const items = await listHistory(ctx, (eb) => eb.and(about));
+      if (isCoordinator(actor, session.hubId)) return { items };
+      // Someone who has left the staff may still be a guardian, whose number trainers may not see.
+      const colleagues = new Set((await listStaff(ctx, session.hubId)).map(({ id }) => id));
+      return {
+        items: items.map((it) =>
+          colleagues.has(it.markedBy) ? it : { ...it, markedByPhone: null },
+        ),
+      };
     },
   );
 

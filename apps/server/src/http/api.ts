@@ -31,5 +31,7 @@ declare module 'fastify' {
     replacedPhone?: boolean;
     /** What the OpenAPI description shows, where the route checks its body in its own way. */
     describedBody?: ZodType;
+    /** The body is multipart, with one `file`. */
+    upload?: boolean;
   }
 }

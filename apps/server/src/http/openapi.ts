@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import type { Api } from './api';
 
+const upload = z.object({ file: z.file() });
 const problem = problemSchema.describe('A failure');
 
 /** Serves an OpenAPI description, made from the schemas of the routes that are added after this. */
@@ -21,7 +22,8 @@ export async function describeApi(api: Api): Promise<void> {
         ...rest,
         schema: {
           ...schema,
-          body: config?.describedBody ?? schema.body,
+          body: config?.upload ? upload : (config?.describedBody ?? schema.body),
+          ...(config?.upload && { consumes: ['multipart/form-data'] }),
           response: { ...(schema.response ?? { '2XX': z.unknown() }), default: problem },
           security: config?.public ? [] : [{ token: [] }],
         },

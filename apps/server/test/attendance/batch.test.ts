@@ -75,10 +75,20 @@ describe('a batch', () => {
     expect(await history()).toMatchObject([{ mark: 'present', markedBy: world.trainer.id }]);
   });
 
+  test.each([
+    ['2027-01-06T09:30+05:30', 'applied'],
+    ['1970-01-01T00:00:00Z', 'applied'],
+    ['9999-12-31T23:59:59-05:00', 'rejected'],
+    ['0000-01-01T00:00:00+05:30', 'rejected'],
+  ])('with a stamp of %s is %s, and its history stays readable', async (clientMarkedAt, status) => {
+    expect((await send(tap('late', 0, { clientMarkedAt }))).status).toBe(status);
+    expect(await history()).toHaveLength(status === 'applied' ? 1 : 0);
+  });
+
   test('holds up to 1,000 items', async () => {
     const items = Array.from({ length: 1001 }, (_, index) => tap('present', index));
     const tooMany = await world.trainer.post('/attendance/batch', { batchId: randomUUID(), items });
-    expect([tooMany.status, await history()]).toEqual([400, []]);
+    expect([tooMany.status, await history()]).toEqual([413, []]);
     await sendItems(world.trainer, items.slice(1));
     expect(await history()).toHaveLength(1000);
   });
@@ -261,4 +271,17 @@ describe('held', () => {
     server.clock.advance(31 * DAY_MS);
     expect(await send(tap('late'))).toEqual(rejected('unknown_session'));
   });
+});
+
+test('only coordinators see the number of a marker who has left the staff', async () => {
+  const leaver = await world.addStaff();
+  await send(tap('late'), leaver);
+  expect((await history())[0].markedByPhone).toBe(leaver.phone);
+  await world.coordinator.ok('DELETE', `/hubs/${world.hub.id}/staff/${leaver.id}/trainer`);
+  expect((await history())[0].markedByPhone).toBeNull();
+  const { items } = await world.coordinator.ok(
+    'GET',
+    `/sessions/${world.session.id}/attendance/history`,
+  );
+  expect(items[0].markedByPhone).toBe(leaver.phone);
 });

@@ -43,7 +43,8 @@ test('signing out ends that session and its socket, and no other', async () => {
   const { trainer: browser } = await seedHub(server);
   const phone = await onPhone(browser.phone);
   const socket = await openSocket(server.url, phone.token);
-  expect((await phone.post('/auth/sign-out')).status).toBe(204);
+  const headers = { 'content-type': 'application/json' };
+  expect((await phone.request('POST', '/auth/sign-out', undefined, headers)).status).toBe(204);
 
   await vi.waitFor(() => expect(socket.types.at(-1)).toBe('signed_out'), 10_000);
   expect((await phone.get('/me')).body.code).toBe('unauthorized');

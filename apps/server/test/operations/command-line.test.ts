@@ -1,11 +1,13 @@
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { afterAll, expect, test, vi } from 'vitest';
 
+import { packagePath } from '../../src/paths';
 import { createClient } from '../support/client';
 import { createDatabase } from '../support/database';
 import { freePort, runCommand, spawnServer } from '../support/process';
@@ -53,7 +55,11 @@ test.each([
   [{}, ['code', '011 200 0107'], /mobile number/],
   [{}, ['code', '077 999 9999'], /No account/],
   [{}, ['hub', 'add', '--name', 'x'], /--district/],
-  [{}, ['hub', 'add', '--name', ' ', '--district', 'x', '--coordinator', '0771234567'], /name/],
+  [
+    {},
+    ['hub', 'add', '--name', ' \u200b', '--district', 'x', '--coordinator', '0771234567'],
+    /name/,
+  ],
   [{}, ['serf'], /unknown command/],
   [{}, ['sms-test', '0771234567'], /SMS_URL is not set/],
   [{ PORT: 'eighty' }, ['serve'], /PORT: must be a port number/],
@@ -82,4 +88,16 @@ test('a server that is told to stop finishes the request under way', async () =>
   slow.end(JSON.stringify({ phone: '0770000000' }));
   const [response] = await once(slow, 'response');
   expect([response.statusCode, await stopped]).toEqual([204, 0]);
+});
+
+test('the demo leaves alone a folder of its name that it did not make', () => {
+  const folder = join(settings.DATA_DIR, 'makerspace-demo');
+  mkdirSync(folder);
+  writeFileSync(join(folder, 'notes.txt'), 'Mine');
+  const { status } = spawnSync(process.execPath, [packagePath('dist/makerspace.js'), 'demo'], {
+    cwd: settings.DATA_DIR,
+    env: { PORT: '0' },
+    timeout: 30_000,
+  });
+  expect([status, readdirSync(folder)]).toEqual([1, ['notes.txt']]);
 });

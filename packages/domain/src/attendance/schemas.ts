@@ -1,14 +1,7 @@
 import * as z from 'zod';
 
 import { id, instant, text } from '../fields';
-import {
-  HOLD_REASONS,
-  MARKS,
-  MAX_BATCH_ITEMS,
-  MAX_NOTE_LENGTH,
-  NOTE_FIELDS,
-  REJECT_REASONS,
-} from './marks';
+import { HOLD_REASONS, MARKS, MAX_NOTE_LENGTH, NOTE_FIELDS, REJECT_REASONS } from './marks';
 
 const stamped = {
   id,
@@ -40,7 +33,7 @@ export const batchSchema = z.object({
   batchId: z.guid(),
   /** The device's uncorrected clock at sending, in ISO 8601 or epoch milliseconds. */
   deviceTime: z.union([instant, z.number()]).optional(),
-  items: z.array(z.unknown()).max(MAX_BATCH_ITEMS),
+  items: z.array(z.unknown()),
 });
 export type Batch = z.infer<typeof batchSchema>;
 
