@@ -3,8 +3,8 @@ import type { family as english } from '../en/family';
 export const family: typeof english = {
   children: 'உங்கள் பிள்ளைகள்',
   branch: {
-    attended_one: 'அமர்வில் பங்கேற்பு',
-    attended_other: 'அமர்வுகளில் பங்கேற்பு',
+    attended_one: 'அமர்வு வருகை',
+    attended_other: 'அமர்வுகள் வருகை',
     first: 'ஒவ்வொரு அமர்விலும் இந்தத் தளிர் வளரும்.',
     growing: 'அமர்வுக்கு ஓர் இலை, ஐந்துக்கு ஒரு பூ.',
     full: 'பூத்துக் குலுங்குகிறது!',
