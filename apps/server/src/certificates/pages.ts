@@ -1,16 +1,24 @@
 import { readVerifyCode } from '@makerspace/domain/certificates/verify-code';
-import * as z from 'zod';
+import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { pageAssets } from '../pages/assets';
 import { queryOf, visitorLanguage } from '../pages/language';
+import { preferencesIn } from '../pages/preferences';
 import { makePublic } from '../pages/public';
 import { sendPage } from '../pages/send';
 import { found } from '../policy';
 import { certificatePage } from './page/certificate-page';
 import { formPage, unknownPage } from './page/form-page';
 import { findCertificate, toVerification, verifyUrlOf } from './queries';
+
+function wantsJson({ headers }: FastifyRequest): boolean {
+  const offered = ['text/html', 'application/json'];
+  return (
+    preferencesIn(headers.accept).find((type) => offered.includes(type)) === 'application/json'
+  );
+}
 
 function verifyRoutes(app: Api, ctx: Context): void {
   makePublic(app);
@@ -24,25 +32,22 @@ function verifyRoutes(app: Api, ctx: Context): void {
     return reply.redirect(`/verify/${code}?lang=${language}`, 303);
   });
 
-  app.get(
-    '/verify/:verifyCode',
-    { schema: { params: z.object({ verifyCode: z.string() }) } },
-    async (request, reply) => {
-      const typed = request.params.verifyCode;
-      const code = readVerifyCode(typed);
-      const row = code ? await findCertificate(ctx, 'verifyCode', code) : undefined;
-      if (request.headers.accept?.includes('application/json')) {
-        return reply.header('cache-control', 'no-store').send(toVerification(found(row)));
-      }
+  // A wildcard, so that an address with a slash or other text run on still gets a page.
+  app.get<{ Params: { '*': string } }>('/verify/*', async (request, reply) => {
+    const typed = request.params['*'];
+    const code = readVerifyCode(typed);
+    const row = code ? await findCertificate(ctx, 'verifyCode', code) : undefined;
+    if (wantsJson(request)) {
+      return reply.header('cache-control', 'no-store').send(toVerification(found(row)));
+    }
 
-      const language = visitorLanguage(request);
-      if (!typed) return sendPage(reply, formPage(language));
-      if (!row) return sendPage(reply.code(404), unknownPage(language, typed));
-      const url = verifyUrlOf(ctx, row.verifyCode);
-      const record = toVerification(row);
-      return sendPage(reply, certificatePage({ record, language, url, now: ctx.now() }));
-    },
-  );
+    const language = visitorLanguage(request);
+    if (!typed) return sendPage(reply, formPage(language));
+    if (!row) return sendPage(reply.code(404), unknownPage(language, typed));
+    const url = verifyUrlOf(ctx, row.verifyCode);
+    const record = toVerification(row);
+    return sendPage(reply, certificatePage({ record, language, url, now: ctx.now() }));
+  });
 }
 
 export async function verificationPages(app: Api, ctx: Context): Promise<void> {

@@ -2,6 +2,7 @@ import type { FastifyError } from 'fastify';
 
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { problems } from '../http/problems';
 import { queryOf, visitorLanguage } from '../pages/language';
 import { makePublic } from '../pages/public';
 import { sendNotice, sendPage } from '../pages/send';
@@ -22,8 +23,11 @@ const SUMMARY_LENGTH = 160;
 
 function summarise(description: string): string {
   const line = description.replace(/\s+/g, ' ');
-  const cut = line.lastIndexOf(' ', SUMMARY_LENGTH);
-  return line.length <= SUMMARY_LENGTH ? line : `${line.slice(0, cut > 0 ? cut : SUMMARY_LENGTH)}…`;
+  if (line.length <= SUMMARY_LENGTH) return line;
+  const space = line.lastIndexOf(' ', SUMMARY_LENGTH);
+  const cut =
+    space > 0 ? space : new Intl.Segmenter().segment(line).containing(SUMMARY_LENGTH)?.index;
+  return `${line.slice(0, cut)}…`;
 }
 
 export async function projectPages(app: Api, ctx: Context): Promise<void> {
@@ -79,4 +83,15 @@ function publicRoutes(app: Api, ctx: Context): void {
       return sendPicture(ctx, reply, project, params, UNCACHED);
     },
   );
+
+  app.get<BySlug>('/p/:publicSlug/', async (request, reply) => {
+    const project = found(await publishedProject(ctx, request.params.publicSlug));
+    return reply
+      .header('cache-control', 'no-store')
+      .redirect(`/p/${project.publicSlug}?lang=${visitorLanguage(request)}`, 303);
+  });
+
+  app.get('/p/*', () => {
+    throw problems.not_found();
+  });
 }

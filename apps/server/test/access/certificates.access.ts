@@ -8,7 +8,7 @@ const aboutCertificate = (suffix: string, body?: object) => async (world, server
 
 export default {
   'GET /verify': 'public',
-  'GET /verify/:verifyCode': 'public',
+  'GET /verify/*': 'public',
   'GET /page-assets/*': 'public',
   'GET /api/certificates': {
     allow: ['parent', 'trainer', 'coordinator'],

@@ -58,6 +58,8 @@ export default {
     },
   ),
   'GET /p/:publicSlug': 'public',
+  'GET /p/*': 'public',
+  'GET /p/:publicSlug/': 'public',
   'GET /p/:publicSlug/pdf': 'public',
   'GET /p/:publicSlug/files/:fileId/:size': 'public',
 } satisfies AccessTable;

@@ -113,6 +113,32 @@ test.each([
   expect(page.html).toContain(advice);
 });
 
+test.each(['/', '.', ').'])(
+  'an address that ends in %j still finds its certificate',
+  async (end) => {
+    expect((await visit(certificate.verifyUrl + end)).heading).toBe('Valid certificate');
+  },
+);
+
+test.each(['a/b', 'A'.repeat(150)])('a mangled address gets the form again', async (rest) => {
+  expect(await visit(`/verify/${rest}`)).toMatchObject({
+    status: 404,
+    heading: 'No certificate found',
+  });
+});
+
+test.each([
+  ['Application/JSON; charset=utf-8', 'application/json'],
+  ['application/json, text/plain, */*', 'application/json'],
+  ['text/html;q=0.5, application/json', 'application/json'],
+  ['text/html, application/json;q=0.1', 'text/html'],
+  ['application/json;q=0, */*', 'text/html'],
+  ['*/*', 'text/html'],
+])('Accept %j gives %s', async (accept, type) => {
+  const { headers } = await visit(certificate.verifyUrl, { accept });
+  expect(headers.get('content-type')).toContain(type);
+});
+
 test('an unknown code is a 404 in JSON too', async () => {
   expect(await asJson('/verify/7K2M9QXD4TB0HW3E')).toMatchObject({
     status: 404,

@@ -21,6 +21,7 @@ async function visit(address, headers = {}) {
 
 const addressesOf = ({ publicUrl, images, pdf }) => [
   publicUrl,
+  `${publicUrl}/`,
   `${publicUrl}/pdf`,
   ...[...images, pdf].flatMap(({ id }) =>
     ['thumb', 'medium', 'full'].map((size) => `${publicUrl}/files/${id}/${size}`),
@@ -141,4 +142,19 @@ test('the page shows the work and the avatar, and nothing that finds the child',
     /^attachment; filename="script alert/,
   );
   expect(download.headers.get('last-modified')).toBeNull();
+});
+
+test.each(['x/y', 'a'.repeat(150)])(
+  'a mangled address gets the page for an unknown one',
+  async (rest) => {
+    const unknown = await visit(`/p/${'0'.repeat(32)}`);
+    expect(await visit(`/p/${rest}`)).toMatchObject({ status: 404, text: unknown.text });
+  },
+);
+
+test.each(['😀', 'ශ්‍රී'])('a link preview is never cut inside %s', async (letter) => {
+  const start = 'a'.repeat(159);
+  const project = await addProject({ trainer, student }, { description: start + letter.repeat(2) });
+  await answerConsent(mother, student, true);
+  expect((await visit(project.publicUrl)).text).toContain(`content="${start}…"`);
 });

@@ -18,13 +18,14 @@ export function groupVerifyCode(code: string): string {
 
 /**
  * The code that someone meant by what they typed or pasted, or null if it cannot be one.
- * A whole verification address counts, since that is what a chat message holds.
+ * A whole verification address counts, since that is what a chat message holds, and so does the
+ * punctuation of the sentence around it.
  */
 export function readVerifyCode(typed: string): string | null {
   const code = (/\/verify\/([^/?#]+)/i.exec(typed)?.[1] ?? typed)
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[\s\p{Dash}\p{Cf}]/gu, '')
+    .replace(/[\s\p{Dash}\p{P}\p{Cf}]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return WELL_FORMED.test(code) ? code : null;

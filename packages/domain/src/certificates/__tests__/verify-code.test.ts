@@ -31,6 +31,7 @@ test('a code reads back however it is typed', () => {
       const typed = groupVerifyCode(code).replaceAll('-', separator).replaceAll('0', 'O');
       expect(readVerifyCode(` ${typed.toLowerCase().replaceAll('1', one)} `)).toBe(code);
       expect(readVerifyCode(`https://hub.example/verify/${code}?lang=ta`)).toBe(code);
+      expect(readVerifyCode(`(see https://hub.example/verify/${code}).`)).toBe(code);
     }),
     { seed: 4 },
   );
