@@ -33,7 +33,7 @@ async function startFront() {
     readFileSync(new URL(`../dist/web/${name}`, import.meta.url), 'utf8');
   const state = { released: false, apiUp: true };
   const front = createServer((incoming, outgoing) => {
-    const path = incoming.url!.split('?')[0];
+    const path = incoming.url!.split('?')[0]!;
     if (path.startsWith('/api/') && !state.apiUp) return outgoing.writeHead(502).end();
     if (state.released && path === '/sw.js') {
       const worker = built('sw.js').replace(/(?<=url:"index.html",revision:")\w+/, 'next');

@@ -17,7 +17,7 @@ export async function demoScreens(
   const first = async (path: string) => (await parent.ok('GET', path)).items[0].id;
   const certificate = await first(`/certificates?studentId=${child}`);
   const project = await first(`/students/${child}/projects`);
-  const [running, ended] = [home.courses[0], home.courses.at(-1)!];
+  const [running, ended] = [home.courses[0]!, home.courses.at(-1)!];
   const today = running.sessions.find(
     ({ startsAt }) => dayOf(startsAt) === dayOf(server.clock.now()),
   )!;
