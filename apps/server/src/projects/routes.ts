@@ -86,12 +86,16 @@ function fileRoutes(api: Api, ctx: Context): void {
     return readProject(ctx, request.actor.userId, project);
   }
 
-  api.put('/projects/:id/pdf', { schema: { params: byId, response } }, (request) =>
-    upload(request, request.params.id, { kind: 'pdf', id: randomUUID() }),
+  api.put(
+    '/projects/:id/pdf',
+    { config: { upload: true }, schema: { params: byId, response } },
+    (request) => upload(request, request.params.id, { kind: 'pdf', id: randomUUID() }),
   );
 
-  api.put('/projects/:id/images/:fileId', { schema: { params: byFile, response } }, (request) =>
-    upload(request, request.params.id, { kind: 'image', id: request.params.fileId }),
+  api.put(
+    '/projects/:id/images/:fileId',
+    { config: { upload: true }, schema: { params: byFile, response } },
+    (request) => upload(request, request.params.id, { kind: 'image', id: request.params.fileId }),
   );
 
   api.delete(
