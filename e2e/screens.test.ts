@@ -105,6 +105,8 @@ test.each(ROLES)(
     const english = new Set(
       flatten(en).flatMap(([key, text]) => (text === tamil.get(key) ? [] : text)),
     );
+    // The language choice names each language in its own.
+    english.delete('English');
     const page = await openAs(role, { language: 'en' });
     await page.getByRole('tablist').waitFor();
     // Tabs that were drawn in English stay alive under the profile, and must change too.

@@ -21,7 +21,9 @@ export async function axeViolations(page: Page): Promise<string[]> {
 }
 
 /** Text that is cut off, runs off the screen or spills out of the box that holds it. */
-export function clippedText(page: Page): Promise<string[]> {
+export async function clippedText(page: Page): Promise<string[]> {
+  // A row that the browser skips while it is off the screen has only a guessed height.
+  await page.addStyleTag({ content: '* { content-visibility: visible !important }' });
   return page.evaluate(() => {
     const found = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
