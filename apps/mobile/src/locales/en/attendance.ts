@@ -77,7 +77,7 @@ export const attendance = {
     cleared: 'Cleared',
     byYou: 'By you',
     by: 'By {{phone}}',
-    byFormer: 'By a closed account',
+    byFormer: 'By a former colleague',
     made: 'Made {{time}}',
     received: 'Received {{time}}',
     fill: 'From "Mark all present"',
