@@ -1,6 +1,6 @@
 import { defineProblems } from '../http/problem';
 
-export const problems = defineProblems({
+export const accountProblems = defineProblems({
   same_phone: [400, 'The account already has this number.'],
   phone_taken: [409, 'Another account has this number.'],
   phone_required: [409, 'The phone is the only way to sign in. Change it, or close the account.'],

@@ -11,7 +11,7 @@ import { readUser } from '../auth/users';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { changePhone, sendPhoneCode } from './phone';
-import { problems } from './problems';
+import { accountProblems } from './problems';
 
 /** This is the one route that texts a number of the caller's choosing, at the operator's cost. */
 const CODES_PER_ACCOUNT: RateLimitOptions = {
@@ -50,6 +50,6 @@ export function accountRoutes(api: Api, ctx: Context): void {
   );
 
   api.delete('/me/phone', () => {
-    throw problems.phone_required();
+    throw accountProblems.phone_required();
   });
 }

@@ -10,7 +10,7 @@ import { notify } from '../notify';
 import { changeSession } from '../sessions/changes';
 import { readSession } from '../sessions/queries';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { coverProblems } from './problems';
 import { listOpenCovers, readCover } from './queries';
 
 /** Notifies the hub's present staff, or those of them in `only`. */
@@ -34,7 +34,8 @@ export function askForCover(
   { id: sessionId, hubId }: Pick<SessionSummary, 'id' | 'hubId'>,
 ): Promise<CoverRequest> {
   return writeInHub(ctx, hubId, async (tx) => {
-    if (!canBeCovered(await readSession(tx, sessionId), tx.now())) throw problems.cover_too_late();
+    if (!canBeCovered(await readSession(tx, sessionId), tx.now()))
+      throw coverProblems.cover_too_late();
     const open = (await listOpenCovers(tx, [hubId])).find((it) => it.sessionId === sessionId);
     if (open) return open;
 
@@ -58,10 +59,10 @@ export function acceptCover(
     const cover = await readCover(tx, id);
     const { session, status, requestedBy } = cover;
     if (cover.acceptedBy === userId) return cover;
-    if (status === 'filled') throw problems.cover_taken();
-    if (status === 'withdrawn') throw problems.cover_withdrawn();
-    if (session.trainerId === userId) throw problems.cover_own_session();
-    if (!canBeCovered(session, tx.now())) throw problems.cover_too_late();
+    if (status === 'filled') throw coverProblems.cover_taken();
+    if (status === 'withdrawn') throw coverProblems.cover_withdrawn();
+    if (session.trainerId === userId) throw coverProblems.cover_own_session();
+    if (!canBeCovered(session, tx.now())) throw coverProblems.cover_too_late();
 
     // Giving the session another trainer is what fills its request.
     await changeSession(tx, session, { trainerId: userId }, [userId, session.trainerId]);
@@ -74,7 +75,7 @@ export function acceptCover(
 export function withdrawCover(ctx: Context, { id, session }: CoverRequest): Promise<CoverRequest> {
   return writeInHub(ctx, session.hubId, async (tx) => {
     const cover = await readCover(tx, id);
-    if (cover.status === 'filled') throw problems.cover_taken();
+    if (cover.status === 'filled') throw coverProblems.cover_taken();
     const change = { status: 'withdrawn' } as const;
     await tx.db.updateTable('coverRequests').set(change).where('id', '=', id).execute();
     return { ...cover, ...change };

@@ -1,6 +1,6 @@
 import { defineProblems } from '../http/problem';
 
-export const problems = defineProblems({
+export const coverProblems = defineProblems({
   cover_too_late: [409, 'The session has ended or is cancelled.'],
   cover_taken: [409, 'Another trainer has already taken this session.'],
   cover_withdrawn: [409, 'This cover request was withdrawn.'],

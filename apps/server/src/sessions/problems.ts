@@ -1,6 +1,6 @@
 import { defineProblems } from '../http/problem';
 
-export const problems = defineProblems({
+export const sessionProblems = defineProblems({
   ends_before_start: [400, 'A session must end after it starts.'],
   not_staff: [400, "The trainer is not on this hub's staff."],
 });

@@ -10,7 +10,7 @@ import type { Tables } from '../db/tables';
 import { listStaff } from '../hubs/queries';
 import { found } from '../policy';
 import { writeInHub } from '../write';
-import { problems } from './problems';
+import { sessionProblems } from './problems';
 
 /** A condition on the `sessions` table. Name its columns in full, as in `sessions.hubId`. */
 export type SessionFilter = (eb: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>;
@@ -77,13 +77,13 @@ export async function readSession(ctx: Context, id: string): Promise<Session> {
 }
 
 export function checkTimes({ startsAt, endsAt }: { startsAt: number; endsAt: number }): void {
-  if (endsAt <= startsAt) throw problems.ends_before_start({ fields: ['endsAt'] });
+  if (endsAt <= startsAt) throw sessionProblems.ends_before_start({ fields: ['endsAt'] });
 }
 
 export async function checkTrainer(tx: Context, hubId: string, trainerId: string): Promise<void> {
   const staff = await listStaff(tx, hubId);
   if (!staff.some((member) => member.id === trainerId)) {
-    throw problems.not_staff({ fields: ['trainerId'] });
+    throw sessionProblems.not_staff({ fields: ['trainerId'] });
   }
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { day, id, line } from '../fields';
-import { sessionSummarySchema } from '../sessions/schemas';
+import { clockTime, sessionSummarySchema } from '../sessions/schemas';
 
 export const courseSchema = z.object({
   id,
@@ -13,7 +13,6 @@ export const courseSchema = z.object({
 });
 export type Course = z.infer<typeof courseSchema>;
 
-const clockTime = z.iso.time({ precision: -1 });
 const studentIds = z.array(id).max(1_000);
 
 /** Sessions at one time of day in Colombo. Weekday 0 is Monday. */

@@ -45,7 +45,7 @@ export const sessionChangeSchema = newSessionSchema
   .partial();
 export type SessionChange = z.output<typeof sessionChangeSchema>;
 
-export const MAX_LISTED_DAYS = 92;
+const MAX_LISTED_DAYS = 92;
 
 /** One course's sessions, or those of all the caller's hubs on the days `from` to `to`. */
 export const sessionQuerySchema = z.union([
@@ -56,11 +56,12 @@ export const sessionQuerySchema = z.union([
   }),
 ]);
 
-const clock = z.iso.time({ precision: -1 });
+/** `HH:mm` on Colombo's clocks. */
+export const clockTime = z.iso.time({ precision: -1 });
 
 /** A session as a coordinator enters it: one day, and two times on Colombo's clocks. */
 export const sessionFormSchema = newSessionSchema
-  .extend({ day, startsAt: clock, endsAt: clock })
+  .extend({ day, startsAt: clockTime, endsAt: clockTime })
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, { path: ['endsAt'] })
   .transform(({ day: on, startsAt, endsAt, ...rest }) => ({
     ...rest,
