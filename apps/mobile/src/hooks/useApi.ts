@@ -11,6 +11,8 @@ import {
 import { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
+export type Mutation<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
+
 /** A GET whose last answer stays readable offline. A null path waits. */
 export function useApiQuery<Reply>(
   path: string | null,
@@ -29,7 +31,7 @@ export function useApiQuery<Reply>(
 export function useApiMutation<Input = void, Reply = unknown>(
   send: (input: Input) => Promise<Reply>,
   options?: Omit<UseMutationOptions<Reply, ApiError, Input>, 'mutationFn'>,
-): UseMutationResult<Reply, ApiError, Input> {
+): Mutation<Input, Reply> {
   return useMutation({
     mutationFn: (input) =>
       onlineManager.isOnline() ? send(input) : Promise.reject(new ApiError('offline')),

@@ -12,8 +12,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
-import { useApiMutation, useApiQuery } from './useApi';
-import type { Mutation } from './useHub';
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 export function useCourseRecord(id: string): UseQueryResult<CourseRecord, ApiError> {
   return useApiQuery(`/courses/${id}`);

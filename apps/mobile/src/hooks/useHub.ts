@@ -2,16 +2,14 @@ import type { HubDetails } from '@makerspace/domain/attendance/offline-schemas';
 import type { List } from '@makerspace/domain/fields';
 import type { Hub, HubSettings, NewStaff, StaffDuty } from '@makerspace/domain/hubs/schemas';
 import type { StaffRole } from '@makerspace/domain/people';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 import { useSyncStore } from '@/store/queue.store';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 import { useOfflineData } from './useOfflineData';
-
-export type Mutation<Input, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
 
 export interface HubDetailsQuery {
   data: HubDetails | undefined;

@@ -9,17 +9,16 @@ import type {
   NoticeFacts,
   RequestAnswer,
 } from '@makerspace/domain/privacy/schemas';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 import { signOut } from '@/services/auth.service';
 import { useServerStore } from '@/store/server.store';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 type Read<Reply> = UseQueryResult<Reply, ApiError>;
-type Change<Input = void> = UseMutationResult<unknown, ApiError, Input>;
 
 export function useNoticeFacts(): Read<NoticeFacts> {
   const hasServer = useServerStore(({ url }) => url !== '');
@@ -37,7 +36,7 @@ export function useConsentSummary(studentId: string): Read<ConsentSummary> {
 export function useAnswerConsent(
   studentId: string,
   how: 'taking-part' | 'paper',
-): Change<ConsentChoice> {
+): Mutation<ConsentChoice> {
   return useApiMutation((choice) => api.put(`/students/${studentId}/consents/${how}`, choice));
 }
 
@@ -49,19 +48,19 @@ export function useHubRequests(hubId: string): Read<List<DataRequest>> {
   return useApiQuery(hubId ? `/hubs/${hubId}/data-requests` : null);
 }
 
-export function useMakeRequest(studentId: string): Change<NewDataRequest> {
+export function useMakeRequest(studentId: string): Mutation<NewDataRequest> {
   return useApiMutation((request) => api.post(`/students/${studentId}/data-requests`, request));
 }
 
-export function useAnswerRequest(id: string): Change<RequestAnswer> {
+export function useAnswerRequest(id: string): Mutation<RequestAnswer> {
   return useApiMutation((answer) => api.post(`/data-requests/${id}/answer`, answer));
 }
 
-export function useEraseChild(studentId: string): Change {
+export function useEraseChild(studentId: string): Mutation {
   return useApiMutation(() => api.delete(`/students/${studentId}`));
 }
 
-export function useCloseAccount(): Change {
+export function useCloseAccount(): Mutation {
   return useApiMutation(() => api.delete('/me').then(() => signOut()));
 }
 

@@ -1,13 +1,11 @@
 import type { AvatarKey } from '@makerspace/domain/avatars/keys';
 import type { Portfolio, Project, PublicConsentState } from '@makerspace/domain/projects/schemas';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
-import { useApiMutation, useApiQuery } from './useApi';
-
-type Change<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 export function usePortfolio(studentId: string): UseQueryResult<Portfolio, ApiError> {
   return useApiQuery(`/students/${studentId}/projects`);
@@ -26,20 +24,20 @@ export function useProject(
   return { data: project, error, refetch };
 }
 
-export function usePublishProject(id: string): Change {
+export function usePublishProject(id: string): Mutation {
   return useApiMutation(() => api.patch(`/projects/${id}`, { isPublic: true }));
 }
 
-export function useDeleteProject(id: string): Change {
+export function useDeleteProject(id: string): Mutation {
   return useApiMutation(() => api.delete(`/projects/${id}`));
 }
 
-export function usePublicConsent(studentId: string): Change<boolean, PublicConsentState> {
+export function usePublicConsent(studentId: string): Mutation<boolean, PublicConsentState> {
   return useApiMutation((granted) =>
     api.put(`/students/${studentId}/consents/public-projects`, { granted }),
   );
 }
 
-export function useChooseAvatar(studentId: string): Change<AvatarKey> {
+export function useChooseAvatar(studentId: string): Mutation<AvatarKey> {
   return useApiMutation((avatarKey) => api.put(`/students/${studentId}/avatar`, { avatarKey }));
 }

@@ -10,8 +10,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
-import { useApiMutation, useApiQuery } from './useApi';
-import type { Mutation } from './useHub';
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiError> {
   return useApiQuery(`/students/${id}`);

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { errorText } from '@/lib/error-text';
+import { showFailure } from '@/lib/show-failure';
 import { device } from '@/services/device.service';
 import { confirm } from '@/store/confirm.store';
-import { toast } from '@/store/toast.store';
 
 export interface SyncActions {
   /** Sends everything now, rejected items included. */
@@ -14,13 +13,12 @@ export interface SyncActions {
 }
 
 const { queue, sync } = device;
-const report = (error: unknown): void => toast.error(errorText(error));
 
 export function useSyncActions(): SyncActions {
   const { t } = useTranslation();
   return {
-    retry: () => queue.forgive().then(sync.check, report),
-    dismiss: (ids) => queue.dismiss(ids).catch(report),
+    retry: () => queue.forgive().then(sync.check, showFailure),
+    dismiss: (ids) => queue.dismiss(ids).catch(showFailure),
     async discard(ids, count) {
       const isSure = await confirm({
         title: t('attendance.sync.discardTitle'),
@@ -28,7 +26,7 @@ export function useSyncActions(): SyncActions {
         confirmLabel: t('attendance.sync.discard'),
         destructive: true,
       });
-      if (isSure) await queue.discard(ids).catch(report);
+      if (isSure) await queue.discard(ids).catch(showFailure);
     },
   };
 }

@@ -23,7 +23,7 @@ export const api = {
   delete: <Reply = void>(path: string): Promise<Reply> => request({ method: 'DELETE', path }),
 };
 
-export interface Transfer {
+interface PreparedTransfer {
   url: string;
   headers: Record<string, string>;
   /** Names the failure in a reply, if any. A refused token ends the session, as on any call. */
@@ -31,7 +31,7 @@ export interface Transfer {
 }
 
 /** For a download that the platform makes itself, outside axios. */
-export function prepareTransfer(path: string): Transfer {
+export function prepareTransfer(path: string): PreparedTransfer {
   const credentials = device.account.credentials();
   return {
     url: `${serverUrl()}/api${path}`,

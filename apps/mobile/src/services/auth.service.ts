@@ -14,10 +14,6 @@ export function verifyCode(phone: string, code: string, language?: Language): Pr
   return device.signIn({ phone, code, language, platform });
 }
 
-export async function refreshUser(): Promise<void> {
-  await device.account.setUser(await api.get<User>('/me'));
-}
-
 export async function saveLanguage(language: Language): Promise<void> {
   await device.account.setUser(await api.patch<User>('/me', { language }));
 }

@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { ShowMore } from '@/components/ui/ShowMore';

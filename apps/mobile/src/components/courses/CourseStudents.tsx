@@ -2,12 +2,12 @@ import { type CourseRecord, newEnrollmentsSchema } from '@makerspace/domain/cour
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { StudentPicker } from '@/components/students/StudentPicker';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { ShowMore } from '@/components/ui/ShowMore';

@@ -2,7 +2,7 @@ import type { Course, CourseChange } from '@makerspace/domain/courses/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useChangeCourse } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { errorCode } from '@/lib/api-error';

@@ -3,10 +3,10 @@ import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Toggle } from '@/components/ui/Toggle';
 import { useChangeEnrollment, useDeleteEnrollment } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';

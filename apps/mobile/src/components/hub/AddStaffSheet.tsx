@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/Choice';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { PhoneInput } from '@/components/ui/PhoneInput';
 import { useForm } from '@/hooks/useForm';
 import { useAddStaff } from '@/hooks/useHub';
-
-import { FormSheet } from './FormSheet';
 
 interface Props {
   hubId: string;

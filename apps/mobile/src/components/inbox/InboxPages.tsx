@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import type { EmptyProps } from '@/components/ui/Empty';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { useInboxPage } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
@@ -14,7 +14,6 @@ export function InboxPages({ before }: { before?: string }): ReactElement {
   const { t } = useTranslation();
   const page = useInboxPage(before);
   const now = useNow();
-  const [continued, setContinued] = useState(false);
   const empty: EmptyProps = {
     icon: 'notifications-outline',
     title: t('staff.inbox.none'),
@@ -27,13 +26,10 @@ export function InboxPages({ before }: { before?: string }): ReactElement {
           {items.map((notification) => (
             <NotificationRow key={notification.id} notification={notification} now={now} />
           ))}
-          {next && continued && <InboxPages before={next} />}
-          {next && !continued && (
-            <Button
-              label={t('common.showMore')}
-              variant="secondary"
-              onPress={() => setContinued(true)}
-            />
+          {next && (
+            <NextPage>
+              <InboxPages before={next} />
+            </NextPage>
           )}
         </>
       )}

@@ -3,8 +3,8 @@ import { type DataRequest, requestAnswerSchema } from '@makerspace/domain/privac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { Choice } from '@/components/ui/Choice';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Input } from '@/components/ui/Input';
 import { useForm } from '@/hooks/useForm';
 import { useAnswerRequest } from '@/hooks/usePrivacy';

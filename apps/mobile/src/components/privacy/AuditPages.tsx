@@ -1,10 +1,10 @@
 import type { AuditLine } from '@makerspace/domain/privacy/schemas';
 import { dayOf } from '@makerspace/domain/time';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +41,6 @@ function AuditRow({ line }: { line: AuditLine }): ReactElement {
 /** One page, and on request the pages after it. */
 export function AuditPages({ hubId, before }: { hubId: string; before?: string }): ReactElement {
   const { t } = useTranslation();
-  const [showsOlder, setShowsOlder] = useState(false);
   return (
     <QueryView
       query={useAuditPage(hubId, before)}
@@ -53,16 +52,11 @@ export function AuditPages({ hubId, before }: { hubId: string; before?: string }
           {items.map((line) => (
             <AuditRow key={line.id} line={line} />
           ))}
-          {next &&
-            (showsOlder ? (
+          {next && (
+            <NextPage>
               <AuditPages hubId={hubId} before={next} />
-            ) : (
-              <Button
-                variant="secondary"
-                label={t('common.showMore')}
-                onPress={() => setShowsOlder(true)}
-              />
-            ))}
+            </NextPage>
+          )}
         </>
       )}
     </QueryView>

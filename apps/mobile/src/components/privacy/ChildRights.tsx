@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Inline } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAnswerConsent } from '@/hooks/usePrivacy';
 import { usePublicConsent } from '@/hooks/useProjects';
-import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 
 import { ChildLine } from './ChildLine';
@@ -73,7 +72,7 @@ export function ChildRights({ child }: { child: ChildConsents }): ReactElement {
         disabled={answerPublic.isPending}
         onChange={(on) => (on ? allowPages() : answerPublic.mutate(false))}
       />
-      <Notice tone="danger" message={error && errorText(error)} />
+      <FailureNotice error={error} />
       <Inline>
         {(['correction', 'erasure'] as const).map((kind) => (
           <Button

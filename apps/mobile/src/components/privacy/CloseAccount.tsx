@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCloseAccount } from '@/hooks/usePrivacy';
 import { useSignOut } from '@/hooks/useSignOut';
-import { errorText } from '@/lib/error-text';
 import { bestEffort } from '@/services/device/caches';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';
@@ -38,7 +38,7 @@ export function CloseAccount(): ReactElement {
           {t('privacy.close.about')}
         </Text>
         {hasUnsynced && <Notice tone="warning" message={t('privacy.close.unsynced')} />}
-        <Notice tone="danger" message={closing.error && errorText(closing.error)} />
+        <FailureNotice error={closing.error} />
         <Button
           variant="danger"
           label={t('privacy.close.action')}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { FormSheet } from '@/components/hub/FormSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { useForm } from '@/hooks/useForm';

@@ -4,8 +4,8 @@ import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { Choice } from '@/components/ui/Choice';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useForm } from '@/hooks/useForm';
 import { useLanguage } from '@/hooks/useLanguage';

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAnswerConsent } from '@/hooks/usePrivacy';
-import { errorText } from '@/lib/error-text';
 import { bestEffort } from '@/services/device/caches';
 import { toast } from '@/store/toast.store';
 
@@ -37,7 +37,7 @@ export function TakingPartSheet({ child, onClose }: Props): ReactElement {
 
   const choices = (
     <Stack gap="sm">
-      <Notice tone="danger" message={answer.error && errorText(answer.error)} />
+      <FailureNotice error={answer.error} />
       {[true, false].map((granted) => (
         <Button
           key={String(granted)}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SessionBadges } from '@/components/sessions/SessionBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Inline } from '@/components/ui/Stack';
@@ -57,12 +58,8 @@ export function SessionRow({ session, showDay = false, onOpen }: Props): ReactEl
       }}
     >
       <Inline gap="xs" style={styles.badges}>
-        {isCancelled && <Badge tone="danger" label={t('attendance.session.cancelled')} />}
         {isUnderWay && <Badge label={t('attendance.session.now')} />}
-        {status === 'changed' && <Badge tone="info" label={t('attendance.session.changed')} />}
-        {session.isSpecial && (
-          <Badge tone="amber" icon="star" label={t('attendance.session.special')} />
-        )}
+        <SessionBadges {...session} />
         {isDue && isTaken && <Badge tone="success" label={t('attendance.session.taken')} />}
         {isDue && !isTaken && (
           <Badge

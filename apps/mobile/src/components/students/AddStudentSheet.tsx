@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { FormSheet } from '@/components/hub/FormSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { PhoneInput } from '@/components/ui/PhoneInput';
 import { useForm } from '@/hooks/useForm';
 import { useAddStudent } from '@/hooks/useStudents';

@@ -3,8 +3,8 @@ import { type Guardian, newGuardianSchema } from '@makerspace/domain/students/sc
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/hub/FormSheet';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { PhoneInput } from '@/components/ui/PhoneInput';
 import { QueryView } from '@/components/ui/QueryView';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EnrollmentRow } from '@/components/courses/EnrollmentRow';
 import { EnrollmentSheet } from '@/components/courses/EnrollmentSheet';
-import { FormSheet } from '@/components/hub/FormSheet';
 import { Choice } from '@/components/ui/Choice';
 import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Section } from '@/components/ui/Section';
 import { useEnroll } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';

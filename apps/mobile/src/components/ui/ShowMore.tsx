@@ -6,14 +6,18 @@ import { Button } from '@/components/ui/Button';
 const STEP = 40;
 
 /** The part of a long list that is drawn so far, and the button that adds to it. */
-export function useShowMore<Item>(items: Item[], first = STEP): { shown: Item[]; more: ReactNode } {
+export function useShowMore<Item>(
+  items: Item[],
+  first = STEP,
+  step = STEP,
+): { shown: Item[]; more: ReactNode } {
   const { t } = useTranslation();
   const [count, setCount] = useState(first);
   const more = items.length > count && (
     <Button
       variant="ghost"
       label={`${t('common.showMore')} (${items.length - count})`}
-      onPress={() => setCount(count + STEP)}
+      onPress={() => setCount(count + step)}
     />
   );
   return { shown: items.slice(0, count), more };
@@ -23,12 +27,14 @@ interface Props<Item> {
   items: Item[];
   /** How many are drawn at first. */
   first?: number;
+  /** How many each tap adds. */
+  step?: number;
   children: (item: Item) => ReactNode;
 }
 
 /** A long list among other content, drawn a part at a time. */
-export function ShowMore<Item>({ items, first, children }: Props<Item>): ReactElement {
-  const { shown, more } = useShowMore(items, first);
+export function ShowMore<Item>({ items, first, step, children }: Props<Item>): ReactElement {
+  const { shown, more } = useShowMore(items, first, step);
   return (
     <>
       {shown.map(children)}

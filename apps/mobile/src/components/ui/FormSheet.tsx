@@ -5,10 +5,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Form } from '@/hooks/useForm';
 
-interface Props<Values, Output> {
+export type SheetForm<Output> = Pick<
+  Form<unknown, Output>,
+  'submit' | 'failure' | 'busy' | 'dirty'
+>;
+
+interface Props<Output> {
   title: string;
   subtitle?: string;
-  form: Form<Values, Output>;
+  form: SheetForm<Output>;
   action: string;
   /** The sheet closes once this resolves. */
   onSave: (output: Output) => Promise<unknown>;
@@ -16,7 +21,7 @@ interface Props<Values, Output> {
   children: ReactNode;
 }
 
-export function FormSheet<Values, Output>(props: Props<Values, Output>): ReactElement {
+export function FormSheet<Output>(props: Props<Output>): ReactElement {
   const { form, action, onSave, ...sheet } = props;
   const save = (): Promise<void> => form.submit((output) => onSave(output).then(sheet.onClose));
   return (
