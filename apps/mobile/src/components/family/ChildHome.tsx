@@ -1,18 +1,16 @@
 import type { Child } from '@makerspace/domain/family/schemas';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BranchHero } from '@/components/branch/BranchHero';
 import { CourseFeedback } from '@/components/feedback/CourseFeedback';
 import { FeedbackCard } from '@/components/feedback/FeedbackCard';
-import type { FeedbackSubject } from '@/components/feedback/FeedbackSheet';
+import { FeedbackSheet, type FeedbackSubject } from '@/components/feedback/FeedbackSheet';
 import { InvitationCard } from '@/components/invitations/InvitationCard';
 import { AvatarPicker } from '@/components/projects/AvatarPicker';
 import { Section } from '@/components/ui/Section';
 
 import { NextSession } from './NextSession';
-
-const FeedbackSheet = lazy(() => import('@/components/feedback/FeedbackSheet'));
 
 export function ChildHome({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
@@ -31,11 +29,9 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
       <CourseFeedback courses={child.endedCourses} onRate={(course) => setSubject({ course })} />
       <FeedbackCard sessions={child.attended} onRate={(session) => setSubject({ session })} />
       <AvatarPicker student={child} />
-      <Suspense>
-        {subject && (
-          <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />
-        )}
-      </Suspense>
+      {subject && (
+        <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />
+      )}
     </>
   );
 }

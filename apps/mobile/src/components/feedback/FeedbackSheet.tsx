@@ -22,8 +22,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** The default export is for loading on demand, which keeps the schemas out of the first load. */
-export default function FeedbackSheet(props: Props & FeedbackSubject): ReactElement {
+export function FeedbackSheet(props: Props & FeedbackSubject): ReactElement {
   return 'session' in props ? <SessionSheet {...props} /> : <CourseSheet {...props} />;
 }
 
