@@ -12,6 +12,7 @@ export function rosterRoutes(api: Api, ctx: Context): void {
   api.post(
     '/hubs/:id/roster',
     {
+      config: { upload: true },
       schema: {
         params: byId,
         querystring: rosterQuerySchema,
