@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 export type Extension = 'pdf' | 'jpg' | 'webp';
 
 /** The suffix of a file that is still being written. A backup leaves those out. */
-export const UNFINISHED = '.part';
+const UNFINISHED = '.part';
 
 const STORED_PATH = /^students\/[\w-]+(\/[\w-]+\.[a-z]+)?$/;
 

@@ -2,7 +2,7 @@ import type { Language } from '@makerspace/domain/people';
 import type { RosterLayout } from '@makerspace/domain/roster/schemas';
 
 import { createWorkerPool } from '../workers/pool';
-import { JobStopped } from '../workers/protocol';
+import { hitLimit } from '../workers/protocol';
 import type { KeyedEntry } from './keys';
 import { rosterProblems } from './problems';
 import type { RefusalReason } from './read/refusal';
@@ -46,8 +46,7 @@ function run(job: ReadJob | SheetJob): Promise<ReadOutcome | Buffer> {
 
 export async function readInWorker(job: ReadJob): Promise<KeyedRoster> {
   const outcome = await run(job).catch((error: unknown) => {
-    const isTooMuch = error instanceof JobStopped && error.reason !== 'crash';
-    throw isTooMuch ? rosterProblems.roster_too_large() : error;
+    throw hitLimit(error) ? rosterProblems.roster_too_large() : error;
   });
   if (!('refused' in outcome)) return outcome;
 

@@ -7,3 +7,8 @@ export class JobStopped extends Error {
     super(`The job was stopped: ${reason}`);
   }
 }
+
+/** Whether a job ran out of time or memory, where a crash would be the server's own fault. */
+export function hitLimit(error: unknown): boolean {
+  return error instanceof JobStopped && error.reason !== 'crash';
+}

@@ -1,5 +1,5 @@
 import { createWorkerPool } from '../../workers/pool';
-import { JobStopped } from '../../workers/protocol';
+import { hitLimit } from '../../workers/protocol';
 import { projectProblems } from '../problems';
 import type { CleaningResult, Measures } from './job';
 
@@ -24,8 +24,7 @@ export type FileKind = keyof typeof POOLS;
 /** Cleans the upload in a scratch folder, or throws the problem that names what is wrong with it. */
 export async function cleanUpload(kind: FileKind, folder: string): Promise<Measures> {
   const result = await POOLS[kind].run(folder).catch((error: unknown) => {
-    const hitLimit = error instanceof JobStopped && error.reason !== 'crash';
-    throw hitLimit ? projectProblems.file_too_complex() : error;
+    throw hitLimit(error) ? projectProblems.file_too_complex() : error;
   });
   if ('refused' in result) throw projectProblems[result.refused]();
   return result;
