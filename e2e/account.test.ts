@@ -1,7 +1,7 @@
 import { formatPhone } from '@makerspace/domain/phone';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { startGateway } from '../apps/server/test/staff/support';
+import { startGateway } from '../apps/server/test/support/gateway';
 import { newPhone, seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown } from './support/actions';

@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
+import { startGateway } from '../support/gateway';
 import { newPhone, seedHub, type TestHub } from '../support/hub';
 import { type Account, startServer, type TestServer } from '../support/server';
-import { startGateway } from './support';
 
 let gateway: Awaited<ReturnType<typeof startGateway>>;
 let server: TestServer;

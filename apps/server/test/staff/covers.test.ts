@@ -1,11 +1,12 @@
 import { HOUR_MS } from '@makerspace/domain/time';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { seedHub, type TestHub } from '../support/hub';
-import { type Account, startServer, type TestServer } from '../support/server';
+import { type Account } from '../support/server';
+import { serverForFile } from '../support/use-server';
 import { titlesOf } from './support';
 
-let server: TestServer;
+const server = await serverForFile();
 let hub: TestHub;
 let colleague: Account;
 let cover: { id: string };
@@ -16,15 +17,11 @@ const withdraw = (asker: Account) => asker.post(`/cover-requests/${cover.id}/wit
 const openCovers = async () => (await colleague.ok('GET', '/cover-requests')).items;
 const session = () => hub.trainer.ok('GET', `/sessions/${hub.session.id}`);
 
-beforeAll(async () => {
-  server = await startServer();
-});
 beforeEach(async () => {
   hub = await seedHub(server, { studentCount: 1 });
   colleague = await hub.addStaff();
   cover = (await ask()).body;
 });
-afterAll(() => server.stop());
 
 test('a request reaches the rest of the staff, and no family', async () => {
   expect(await openCovers()).toMatchObject([

@@ -1,21 +1,17 @@
 import { DAY_MS } from '@makerspace/domain/time';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { PAGE_SIZE } from '../../src/inbox/queries';
 import { seedHub, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
 import { openSocket } from '../support/socket';
+import { serverForFile } from '../support/use-server';
 import { inboxOf, titlesOf } from './support';
 
-let server: TestServer;
+const server = await serverForFile();
 let hub: TestHub;
-beforeAll(async () => {
-  server = await startServer();
-});
 beforeEach(async () => {
   hub = await seedHub(server, { studentCount: 1 });
 });
-afterAll(() => server.stop());
 
 const announce = (title: string, body = 'Details') =>
   hub.coordinator.post('/announcements', { hubId: hub.hub.id, title, body });

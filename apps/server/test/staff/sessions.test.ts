@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { markItem, seedHub, sendItems, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
+import { serverForFile } from '../support/use-server';
 import { inboxOf, titlesOf } from './support';
 
-let server: TestServer;
+const server = await serverForFile({ now: '2027-01-06T04:00:00Z' });
 let hub: TestHub;
-beforeAll(async () => {
-  server = await startServer({ now: '2027-01-06T04:00:00Z' });
-});
 beforeEach(async () => {
   hub = await seedHub(server, { studentCount: 1 });
 });
-afterAll(() => server.stop());
 
 const change = (fields: object, { id } = hub.session) =>
   hub.coordinator.patch(`/sessions/${id}`, fields);
