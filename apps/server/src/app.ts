@@ -11,6 +11,7 @@ import { API_ROUTES, PAGE_ROUTES } from './features';
 import type { Api } from './http/api';
 import { sendError } from './http/errors';
 import { API_HEADERS, protectPages } from './http/headers';
+import { acceptJsonBodies } from './http/json-bodies';
 import { describeApi } from './http/openapi';
 import { problems } from './http/problems';
 import { serveWebApp } from './http/web-app';
@@ -22,14 +23,8 @@ async function registerPlugins(app: Api): Promise<void> {
     errorResponseBuilder: (_, { ttl }) =>
       problems.rate_limited({ retryAfterSeconds: Math.ceil(ttl / 1000) }),
   });
-  await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
-  // Some clients name JSON as the type of every request, with a body or without.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
-  );
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  acceptJsonBodies(app);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 1024 } });
 }

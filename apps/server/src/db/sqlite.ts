@@ -49,6 +49,8 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('journal_mode = wal');
   // WAL's default can lose the last commits in a power cut, after they were acknowledged.
   sqlite.pragma('synchronous = full');
+  // A longer log lets a checkpoint copy a busy page once, and not after every few commits.
+  sqlite.pragma('wal_autocheckpoint = 8000');
   sqlite.pragma('foreign_keys = on');
   sqlite.pragma('temp_store = memory');
   // Erased records must not linger in free pages.
