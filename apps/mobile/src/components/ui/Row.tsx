@@ -38,17 +38,18 @@ export function Row(props: Props): ReactElement {
   const content = (
     <>
       {lead ? <View style={children ? styles.top : undefined}>{lead}</View> : null}
-      <View style={styles.text}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" muted>
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-        {cramped && trailing ? <View style={styles.under}>{trailing}</View> : null}
+      <View style={styles.body}>
+        <View style={[styles.text, cramped && styles.whole]}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" muted>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {!cramped && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {onPress && (
         <View style={styles.chevron}>
           <Icon name="chevron-forward" size={18} color={colors.text.muted} />
@@ -83,7 +84,15 @@ const styles = StyleSheet.create({
   flat: { paddingHorizontal: space.lg, paddingVertical: space.md },
   top: { alignSelf: 'flex-start' },
   chevron: { marginHorizontal: -space.xs },
-  text: { flex: 1, gap: 2 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
-  under: { alignItems: 'flex-start', marginTop: space.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2 },
+  whole: { flexBasis: '100%' },
+  trailing: { maxWidth: '100%' },
 });

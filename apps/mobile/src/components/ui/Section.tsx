@@ -37,5 +37,10 @@ export function Section({ title, action, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   section: { marginTop: space.sm },
   head: { justifyContent: 'space-between' },
-  link: { justifyContent: 'center', maxWidth: '100%', marginVertical: -space.md },
+  link: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginVertical: -space.md,
+    paddingVertical: space.md,
+  },
 });
