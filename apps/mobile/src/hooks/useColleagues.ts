@@ -1,6 +1,6 @@
-import { formatPhone } from '@makerspace/domain/phone';
 import { useTranslation } from 'react-i18next';
 
+import { unbrokenPhone } from '@/lib/phone-text';
 import { useSessionStore } from '@/store/session.store';
 
 import { useOfflineData } from './useOfflineData';
@@ -26,7 +26,7 @@ export function useColleagues(hubId: string): Colleagues {
     labelOf(userId) {
       if (userId === user?.id) return t('staff.you');
       const phone = staff.find(({ id }) => id === userId)?.phone;
-      return phone ? formatPhone(phone).replaceAll(' ', '\u00a0') : t('staff.formerStaff');
+      return phone ? unbrokenPhone(phone) : t('staff.formerStaff');
     },
   };
 }

@@ -4,6 +4,7 @@ import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { addDays, type Day, dayOf } from '@makerspace/domain/time';
 
 import type { ApiError } from '@/lib/api-error';
+import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { useOfflineStore } from '@/store/offline.store';
 
 import { useApiQuery } from './useApi';
@@ -25,8 +26,8 @@ export function useMonthSessions(month: Day): MonthSessions {
     day >= addDays(heldAround, -OFFLINE_DAYS) &&
     day <= addDays(heldAround, OFFLINE_DAYS);
 
-  const from = `${month.slice(0, 7)}-01`;
-  const to = addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1);
+  const from = firstOfMonth(month);
+  const to = addDays(firstOfNextMonth(month), -1);
   const needsServer = Boolean(heldAround) && !(isHeld(from) && isHeld(to));
   const { data, error, refetch } = useApiQuery<List<SessionSummary>>(
     needsServer ? '/sessions' : null,

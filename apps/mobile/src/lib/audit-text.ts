@@ -1,13 +1,14 @@
 import { ROLES } from '@makerspace/domain/people';
-import { formatPhone } from '@makerspace/domain/phone';
 import type { AuditLine } from '@makerspace/domain/privacy/schemas';
 import type { TFunction } from 'i18next';
+
+import { unbrokenPhone } from '@/lib/phone-text';
 
 /** The details whose values have a wording of their own. */
 const WORDED = ['purpose', 'method', 'kind', 'decision', 'trainersSeeFeedback'];
 
 export function personText(t: TFunction, { phone }: { phone: string | null }): string {
-  return phone ? formatPhone(phone).replaceAll(' ', '\u00a0') : t('privacy.closedAccount');
+  return phone ? unbrokenPhone(phone) : t('privacy.closedAccount');
 }
 
 /** An action from a newer server is shown by its code, since hiding it would falsify the log. */

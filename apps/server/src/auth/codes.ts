@@ -12,7 +12,7 @@ import type { SignInCodeRow, SignInLimitRow } from '../db/tables/people';
 import type { Problem } from '../http/problem';
 import { keyedHash } from '../secret';
 import { write } from '../write';
-import { problems } from './problems';
+import { authProblems } from './problems';
 
 /** A number has at most one live code for each purpose, so a resend spares the operator's code. */
 type Purpose = SignInCodeRow['purpose'];
@@ -37,7 +37,7 @@ async function takeLimits(tx: Context, phone: string): Promise<SignInLimitRow> {
     .returningAll()
     .executeTakeFirstOrThrow();
   if (limits.lockedUntil > updatedAt)
-    throw problems.locked(waitFor(limits.lockedUntil - updatedAt));
+    throw authProblems.locked(waitFor(limits.lockedUntil - updatedAt));
   return limits;
 }
 
@@ -55,7 +55,7 @@ export function issueCode(ctx: Context, phone: string, purpose: Purpose): Promis
     const { phoneKey, sentAt, updatedAt: now } = await takeLimits(tx, phone);
     if (purpose !== 'operator') {
       const wait = sentAt + RESEND_AFTER_MS - now;
-      if (wait > 0) throw problems.too_soon(waitFor(wait));
+      if (wait > 0) throw authProblems.too_soon(waitFor(wait));
       await setLimits(tx, phoneKey, { sentAt: now });
     }
     const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -90,11 +90,11 @@ export async function redeemCode(
     const attemptsLeft = MAX_WRONG_CODES - wrongCount - 1;
     if (!spent && attemptsLeft > 0) {
       await setLimits(tx, phoneKey, { wrongCount: wrongCount + 1 });
-      return problems.wrong_code({ attemptsLeft });
+      return authProblems.wrong_code({ attemptsLeft });
     }
     await codes.execute();
     await setLimits(tx, phoneKey, { wrongCount: 0, lockedUntil: spent ? 0 : now + LOCK_MS });
-    return spent ? undefined : problems.locked(waitFor(LOCK_MS));
+    return spent ? undefined : authProblems.locked(waitFor(LOCK_MS));
   });
   if (refusal) throw refusal;
 }

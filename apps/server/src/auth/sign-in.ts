@@ -5,7 +5,7 @@ import { audit } from '../audit';
 import type { Context } from '../context';
 import { write } from '../write';
 import { issueCode, redeemCode } from './codes';
-import { problems } from './problems';
+import { authProblems } from './problems';
 import { sendCode } from './sms';
 import { issueToken } from './tokens';
 import { findUser, readUser } from './users';
@@ -20,7 +20,7 @@ export async function requestCode(ctx: Context, phone: string, language?: Langua
 export function issueOperatorCode(ctx: Context, phone: string): Promise<string> {
   return write(ctx, async (tx) => {
     const user = await findUser(tx, phone);
-    if (!user) throw problems.unknown_phone();
+    if (!user) throw authProblems.unknown_phone();
     await audit(tx, { action: 'code_issued', actorId: null, hubId: null, subjectId: user.id });
     return issueCode(tx, phone, 'operator');
   });
@@ -30,7 +30,7 @@ export async function signIn(ctx: Context, attempt: Verify): Promise<SignedIn> {
   const { phone, code, language } = attempt;
   const user = await findUser(ctx, phone);
   await redeemCode(ctx, phone, user ? code : 'never right', ['sign_in', 'operator']);
-  if (!user) throw problems.unknown_phone();
+  if (!user) throw authProblems.unknown_phone();
   return write(ctx, async (tx) => {
     if (language)
       await tx.db.updateTable('users').set({ language }).where('id', '=', user.id).execute();

@@ -1,25 +1,18 @@
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { purgeSpentCredentials } from '../../src/auth/purge';
 import { CODE_MESSAGES } from '../../src/auth/sms';
 import { createClient } from '../support/client';
+import { startGateway } from '../support/gateway';
 import { newPhone, seedHub } from '../support/hub';
 import { serverForFile } from '../support/use-server';
 
-const messages: { to: string; text: string }[] = [];
-const gateway = createServer((request, response) => {
-  messages.push(Object.fromEntries(new URL(request.url, 'http://gateway').searchParams));
-  response.end();
-});
-await new Promise<void>((resolve) => gateway.listen(0, '127.0.0.1', resolve));
-afterAll(() => void gateway.close());
+const gateway = await startGateway();
+afterAll(gateway.stop);
+const messages = gateway.texts;
 
-const SMS_URL = `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?to={to}&text={text}`;
-const server = await serverForFile({ env: { SMS_URL } });
+const server = await serverForFile({ env: { SMS_URL: gateway.url } });
 const world = await seedHub(server);
 
 const knownPhone = async () => (await world.addStudent()).guardianPhones[0];

@@ -15,6 +15,8 @@ export async function startGateway() {
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?to={to}&text={text}`,
+    /** Those that `codeSentTo` has not taken. */
+    texts,
     /** Waits for the next text to a number, and returns the code in it. */
     async codeSentTo(phone: string) {
       const index = await vi.waitUntil(() => texts.findIndex(({ to }) => to === phone) + 1, 10_000);

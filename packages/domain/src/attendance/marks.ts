@@ -8,7 +8,6 @@ export const MAX_NOTE_LENGTH = 4000;
 export const MAX_BATCH_ITEMS = 1000;
 
 export const REJECT_REASONS = ['malformed', 'unknown_session', 'unknown_student'] as const;
-export type RejectReason = (typeof REJECT_REASONS)[number];
 
 export const HOLD_REASONS = [
   'after_lock',

@@ -54,4 +54,3 @@ export const sessionRegisterSchema = z.object({
   details: hubDetailsSchema,
   session: offlineSessionSchema,
 });
-export type SessionRegister = z.infer<typeof sessionRegisterSchema>;

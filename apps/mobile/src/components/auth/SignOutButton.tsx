@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useSignOut } from '@/hooks/useSignOut';
-import { errorText } from '@/lib/error-text';
+import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
-import { toast } from '@/store/toast.store';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function SignOutButton(): ReactElement {
       destructive: true,
     };
     if (unsynced > 0 && !(await confirm(warning))) return;
-    await signOut().catch((error: unknown) => toast.error(errorText(error)));
+    await signOut().catch(showFailure);
   };
   return (
     <Button

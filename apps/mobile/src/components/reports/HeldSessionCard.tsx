@@ -8,7 +8,7 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDecideHeld } from '@/hooks/useAttendanceReports';
 import { useFormat } from '@/hooks/useFormat';
-import { errorText } from '@/lib/error-text';
+import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';
 
@@ -24,7 +24,7 @@ export function HeldSessionCard({ session, held }: HeldSession): ReactElement {
   const decide = (itemIds: string[], decision: Decision): Promise<void> =>
     mutateAsync({ itemIds, decision }).then(
       () => toast.success(t(`attendance.history.${decision}`)),
-      (error: unknown) => toast.error(errorText(error)),
+      showFailure,
     );
 
   async function decideAll(decision: Decision): Promise<void> {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
+import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { colors, type Tone, tones } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
@@ -33,8 +34,6 @@ interface Props {
   onDayPress: (day: Day) => void;
   describeDay?: (day: Day) => DayLook | undefined;
 }
-
-const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
 /** The month's weeks from Monday, with null where a day belongs to another month. */
 function weeksOf(first: Day): (Day | null)[][] {
@@ -68,7 +67,7 @@ export function MonthCalendar(props: Props): ReactElement {
           icon="chevron-forward"
           variant="plain"
           label={t('common.nextMonth')}
-          onPress={() => props.onMonthChange(firstOfMonth(addDays(first, 31)))}
+          onPress={() => props.onMonthChange(firstOfNextMonth(first))}
         />
       </View>
       <View aria-hidden style={styles.week}>

@@ -14,20 +14,12 @@ import { StatusStrips } from './StatusStrips';
 interface Props extends HeaderProps {
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
-  /** False when the child is a list that scrolls itself. Give it `screenContent` as its padding. */
-  scroll?: boolean;
   /** What pulling down does. By default it refetches whatever is on screen. */
   onRefresh?: () => unknown;
   children: ReactNode;
 }
 
-export function Screen({
-  footer,
-  scroll = true,
-  onRefresh,
-  children,
-  ...header
-}: Props): ReactElement {
+export function Screen({ footer, onRefresh, children, ...header }: Props): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   const queries = useQueryClient();
   const online = useOnline();
@@ -58,19 +50,15 @@ export function Screen({
     >
       <Header {...header} />
       <StatusStrips />
-      {scroll ? (
-        <Scroll
-          refreshControl={pull || undefined}
-          contentContainerStyle={[
-            screenContent,
-            { paddingBottom: space.xxl + (footer ? 0 : clearance) },
-          ]}
-        >
-          {children}
-        </Scroll>
-      ) : (
-        <View style={[styles.fill, !footer && { paddingBottom: clearance }]}>{children}</View>
-      )}
+      <Scroll
+        refreshControl={pull || undefined}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: space.xxl + (footer ? 0 : clearance) },
+        ]}
+      >
+        {children}
+      </Scroll>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: clearance }]}>
           <View style={styles.footerContent}>{footer}</View>
@@ -80,11 +68,9 @@ export function Screen({
   );
 }
 
-export const screenContent = { ...column, gap: space.md, padding: space.lg };
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  fill: { flex: 1 },
+  content: { ...column, gap: space.md, padding: space.lg },
   footer: { backgroundColor: colors.card, ...shadow.bar },
   footerContent: {
     ...column,

@@ -24,8 +24,6 @@ import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 interface Props {
-  /** May be left out when the sheet is only rendered while it is open. */
-  visible?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -40,11 +38,7 @@ const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
 
 /** A panel that slides up over the screen, and is dragged down by its head to close. */
-export function Sheet({ visible = true, ...props }: Props): ReactElement | null {
-  return visible ? <OpenSheet {...props} /> : null;
-}
-
-function OpenSheet({ title, subtitle, onClose, dirty, footer, children }: Props): ReactElement {
+export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

@@ -68,7 +68,7 @@ test('a toast is drawn once, and outlives the sheet that raised it', () => {
   const page = (open) => (
     <>
       <Messages />
-      <Sheet visible={open} title="Rate" onClose={() => {}} />
+      {open && <Sheet title="Rate" onClose={() => {}} />}
     </>
   );
   render(page(false));
