@@ -1,7 +1,6 @@
 export const files = {
   open: 'Open',
   save: 'Save',
-  share: 'Share',
   downloading: 'Downloading',
   progress: 'Downloading: {{percent}}%',
   kept: 'Opens offline',

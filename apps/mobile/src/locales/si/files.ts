@@ -3,7 +3,6 @@ import type { files as english } from '../en/files';
 export const files: typeof english = {
   open: 'විවෘත කරන්න',
   save: 'සුරකින්න',
-  share: 'බෙදාගන්න',
   downloading: 'බාගත වෙමින්',
   progress: 'බාගත වෙමින්: {{percent}}%',
   kept: 'අන්තර්ජාලය නැතිවත් විවෘත වේ',

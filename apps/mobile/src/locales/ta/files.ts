@@ -3,7 +3,6 @@ import type { files as english } from '../en/files';
 export const files: typeof english = {
   open: 'திற',
   save: 'சேமி',
-  share: 'பகிர்',
   downloading: 'பதிவிறக்குகிறது',
   progress: 'பதிவிறக்குகிறது: {{percent}}%',
   kept: 'இணையம் இன்றியும் திறக்கும்',
