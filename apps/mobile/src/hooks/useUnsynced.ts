@@ -8,6 +8,8 @@ export interface Unsynced {
   marks: number;
   notes: number;
   needsAttention: boolean;
+  /** There are taps on disk that Save has not queued yet. */
+  hasUnsaved: boolean;
   /** Marks and notes that were held, or that lost to someone else's. */
   outcomes: number;
 }
@@ -19,6 +21,7 @@ export function useUnsynced(): Unsynced {
       unreadable.length > 0 || Object.values(failures).some(needsAttention),
   );
   const outcomes = useQueueStore((state) => state.outcomes.length);
+  const hasUnsaved = useQueueStore((state) => state.unsaved.length > 0);
   const counts = useMemo(() => countUnsynced(items), [items]);
-  return { ...counts, needsAttention: isTroubled, outcomes };
+  return { ...counts, needsAttention: isTroubled, hasUnsaved, outcomes };
 }

@@ -13,7 +13,7 @@ import { STATUS_LOOK } from './status-look';
 /** What is waiting to reach the server. A tap opens the sync screen. */
 export function QueueBadge(): ReactElement {
   const { t } = useTranslation();
-  const { marks, notes, needsAttention, outcomes } = useUnsynced();
+  const { marks, notes, needsAttention, hasUnsaved, outcomes } = useUnsynced();
   return (
     <Tappable testID="queue-badge" style={styles.pills} onPress={() => router.push('/sync')}>
       {marks > 0 && (
@@ -29,9 +29,13 @@ export function QueueBadge(): ReactElement {
       {needsAttention && (
         <Badge {...STATUS_LOOK.attention} label={t('attendance.state.attention')} />
       )}
-      {marks + notes === 0 && !needsAttention && (
-        <Badge tone="success" icon="cloud-done-outline" label={t('attendance.sync.done')} />
-      )}
+      {marks + notes === 0 &&
+        !needsAttention &&
+        (hasUnsaved ? (
+          <Badge tone="neutral" icon="create-outline" label={t('attendance.state.unsaved')} />
+        ) : (
+          <Badge tone="success" icon="cloud-done-outline" label={t('attendance.sync.done')} />
+        ))}
       {outcomes > 0 && (
         <Badge
           tone="info"
