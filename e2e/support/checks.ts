@@ -23,7 +23,12 @@ export async function axeViolations(page: Page): Promise<string[]> {
 /** Text that is cut off, runs off the screen or spills out of the box that holds it. */
 export async function clippedText(page: Page): Promise<string[]> {
   // A row that the browser skips while it is off the screen has only a guessed height.
-  await page.addStyleTag({ content: '* { content-visibility: visible !important }' });
+  await page.evaluate(() => {
+    // The public pages' content policy would refuse a style tag.
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync('* { content-visibility: visible !important }');
+    document.adoptedStyleSheets = [sheet];
+  });
   return page.evaluate(() => {
     const found = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);

@@ -56,7 +56,7 @@ export const attendance = {
     send: 'Send correction',
   },
   state: {
-    unsaved: 'Changed',
+    unsaved: 'Not saved yet',
     waiting: 'Waiting to sync',
     attention: 'Needs attention',
     held: 'Sent for approval',

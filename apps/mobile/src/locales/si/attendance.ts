@@ -56,7 +56,7 @@ export const attendance: typeof english = {
     send: 'නිවැරදි කිරීම යවන්න',
   },
   state: {
-    unsaved: 'වෙනස් කළා',
+    unsaved: 'තවම සුරැකී නැත',
     waiting: 'යැවීමට ඇත',
     attention: 'අවධානය අවශ්‍යයි',
     held: 'රඳවා ඇත',

@@ -56,7 +56,7 @@ export const attendance: typeof english = {
     send: 'திருத்தத்தை அனுப்பு',
   },
   state: {
-    unsaved: 'மாற்றப்பட்டது',
+    unsaved: 'சேமிக்கவில்லை',
     waiting: 'அனுப்பவுள்ளது',
     attention: 'கவனம் தேவை',
     held: 'நிலுவையில்',
