@@ -1,19 +1,34 @@
 import { subjectOf } from '@makerspace/domain/attendance/marks';
-import type { BatchItem } from '@makerspace/domain/attendance/schemas';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { ApiError } from '@/lib/api-error';
 import { findSession, type Register } from '@/services/device/offline-data';
 import { needsAttention, type Outcome } from '@/services/device/queue-items';
-import { ofSession, type Standing, standings } from '@/services/device/register';
+import { entryOf, ofSession, type Standing, standings } from '@/services/device/register';
 import { device } from '@/services/device.service';
 import { useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
 
 import { useApiQuery } from './useApi';
 
+/** Long enough for the frame that shows a tap to be painted first. */
+const LAG_MS = 100;
+
 export type Standings = Record<string, Standing>;
 export type SyncStatus = 'unsaved' | 'waiting' | 'attention' | Outcome['result']['status'];
+
+/** A student or a note, as it stands without the taps that are not saved yet. */
+export interface Subject {
+  sessionId: string;
+  subject: string;
+  saved: Standing | undefined;
+  savedStatus: SyncStatus | undefined;
+}
+
+interface Shown {
+  standing: Standing | undefined;
+  status: SyncStatus | undefined;
+}
 
 export interface RegisterQuery {
   data: Register | undefined;
@@ -48,25 +63,50 @@ export function useSavedStandings(sessionId: string): Standings {
   );
 }
 
-export function useUnsaved(sessionId: string): BatchItem[] {
-  const unsaved = useQueueStore((state) => state.unsaved);
-  return useMemo(() => ofSession(unsaved, sessionId), [unsaved, sessionId]);
+export function useHasUnsaved(sessionId: string): boolean {
+  return useQueueStore(({ unsaved }) => ofSession(unsaved, sessionId).length > 0);
 }
 
-/** What the register shows: the saved standings, under the taps that are not saved yet. */
-export function useStandings(sessionId: string): Standings {
+/** What the register shows for one subject. A tap on another subject does not redraw it. */
+export function useShown({ sessionId, subject, saved, savedStatus }: Subject): Shown {
+  const item = useQueueStore(({ unsaved }) => {
+    const taps = unsaved.filter((each) => subjectOf(each) === subject);
+    return standings(saved ? { [subject]: saved } : {}, ofSession(taps, sessionId))[subject]?.item;
+  });
+  return item && item !== saved?.item
+    ? { standing: { ...entryOf(item), item }, status: 'unsaved' }
+    : { standing: saved, status: savedStatus };
+}
+
+/** The whole register, a moment after each tap, for what sums it up. */
+export function useLaggingStandings(sessionId: string): Standings {
   const saved = useSavedStandings(sessionId);
-  const unsaved = useUnsaved(sessionId);
-  return useMemo(() => standings(saved, unsaved), [saved, unsaved]);
+  const [unsaved, setUnsaved] = useState(useQueueStore.getState().unsaved);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const follow = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setUnsaved(useQueueStore.getState().unsaved), LAG_MS);
+    };
+    follow();
+    const stop = useQueueStore.subscribe(follow);
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, []);
+  return useMemo(
+    () => standings(saved, ofSession(unsaved, sessionId)),
+    [saved, unsaved, sessionId],
+  );
 }
 
-/** By subject: how far the user's last change has come. A synced subject has no status. */
-export function useSyncStatuses(sessionId: string): Record<string, SyncStatus> {
+/** By subject: how far the user's last saved change has come. A synced subject has no status. */
+function useSyncStatuses(sessionId: string): Record<string, SyncStatus> {
   const items = useQueueStore((state) => state.items);
   const failures = useQueueStore((state) => state.failures);
   const outcomes = useQueueStore((state) => state.outcomes);
-  const unsaved = useUnsaved(sessionId);
-  const saved = useMemo(() => {
+  return useMemo(() => {
     const statuses: Record<string, SyncStatus> = {};
     for (const { item, result } of outcomes)
       if (item.sessionId === sessionId) statuses[subjectOf(item)] = result.status;
@@ -74,8 +114,16 @@ export function useSyncStatuses(sessionId: string): Record<string, SyncStatus> {
       statuses[subjectOf(item)] = needsAttention(failures[item.id]) ? 'attention' : 'waiting';
     return statuses;
   }, [items, failures, outcomes, sessionId]);
-  return {
-    ...saved,
-    ...Object.fromEntries(unsaved.map((item) => [subjectOf(item), 'unsaved'] as const)),
-  };
+}
+
+/** Looks up a session's subjects, for `useShown`. */
+export function useSubjects(sessionId: string): (subject: string) => Subject {
+  const saved = useSavedStandings(sessionId);
+  const statuses = useSyncStatuses(sessionId);
+  return (subject) => ({
+    sessionId,
+    subject,
+    saved: saved[subject],
+    savedStatus: statuses[subject],
+  });
 }

@@ -12,11 +12,25 @@ import type { Storage } from './device/ports';
 const NAME = 'records';
 const database = createStore('makerspace', NAME);
 
+let connection: IDBDatabase | undefined;
+
+/** idb-keyval lends its connection only through a transaction, which is too slow for each write. */
+function connect(): Promise<IDBDatabase> {
+  return database('readonly', ({ transaction: { db } }) => {
+    db.addEventListener('close', () => (connection = undefined));
+    return (connection = db);
+  });
+}
+
 /** By default a browser reports a write before flushing it, and a dead battery would lose it. */
-const durable: UseStore = (mode, work) =>
-  database('readonly', ({ transaction }) =>
-    work(transaction.db.transaction(NAME, mode, { durability: 'strict' }).objectStore(NAME)),
-  );
+const durable: UseStore = async (mode, work) => {
+  const db = connection ?? (await connect());
+  const transaction = db.transaction(NAME, mode, { durability: 'strict' });
+  const done = work(transaction.objectStore(NAME));
+  // Left alone, the flush would start only after each request's answer had come back.
+  transaction.commit();
+  return done;
+};
 
 export const storage: Storage = {
   async keys(prefix) {

@@ -15,7 +15,7 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useMarkHistory } from '@/hooks/useMarkHistory';
-import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
+import { useShown, useSubjects } from '@/hooks/useRegister';
 import { asMark } from '@/lib/marks';
 import { useSessionStore } from '@/store/session.store';
 
@@ -89,8 +89,8 @@ export function MarkHistorySheet({ sessionId, student, onClose }: Props): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const history = useMarkHistory(sessionId, student.id);
-  const standing = useStandings(sessionId)[student.id];
-  const status = useSyncStatuses(sessionId)[student.id];
+  const lookUp = useSubjects(sessionId);
+  const { standing, status } = useShown(lookUp(student.id));
   return (
     <Sheet title={student.publicCode} subtitle={t('attendance.history.title')} onClose={onClose}>
       <Stack>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TARGET } from '@/theme/layout';
 
 import type { MarkTargetProps } from './MarkTarget';
+import { pressHandlers } from './touch-press';
 
 const CSS = `
   .mark { display: flex; flex-direction: column; border: 0; min-width: ${TARGET}px; min-height: ${TARGET}px; touch-action: manipulation; user-select: none; }
@@ -22,7 +23,7 @@ export function MarkTarget({ label, isChosen, onPress, ...rest }: MarkTargetProp
         className="mark"
         aria-checked={isChosen}
         aria-label={label}
-        onClick={onPress}
+        {...pressHandlers(onPress)}
         {...rest}
       />
     </>

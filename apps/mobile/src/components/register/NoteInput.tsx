@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Input } from '@/components/ui/Input';
-import type { SyncStatus } from '@/hooks/useRegister';
+import { type Subject, useShown } from '@/hooks/useRegister';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
 
-interface Props {
+interface Props extends Subject {
   field: NoteField;
-  stored: string;
-  status: SyncStatus | undefined;
   onWrite: RegisterActions['writeNote'];
   inputRef?: Ref<TextInput>;
 }
 
 /** Each keystroke goes to disk. Until what was typed is all there, the field keeps showing it. */
 export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
-  const { field, stored, status, onWrite, inputRef } = props;
+  const { field, onWrite, inputRef } = props;
+  const { standing, status } = useShown(props);
+  const stored = standing?.value ?? '';
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
   const [isFocused, setFocused] = useState(false);

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useStandings, useUnsaved } from '@/hooks/useRegister';
+import { useHasUnsaved, useLaggingStandings } from '@/hooks/useRegister';
 import { marksOf } from '@/lib/marks';
 
 const Action = memo(Button);
@@ -16,7 +16,7 @@ interface FillProps {
 /** "Mark all present", for as long as anyone is unmarked. */
 export function FillButton({ session, onPress }: FillProps): ReactElement | null {
   const { t } = useTranslation();
-  if (!marksOf(session.roster, useStandings(session.id)).includes(null)) return null;
+  if (!marksOf(session.roster, useLaggingStandings(session.id)).includes(null)) return null;
   return (
     <Action
       grow
@@ -36,7 +36,7 @@ interface SaveProps {
 /** The lock is on marks only, so a locked register has this button while a note is unsaved. */
 export function SaveButton({ sessionId, lock, onPress }: SaveProps): ReactElement | null {
   const { t } = useTranslation();
-  const hasChanges = useUnsaved(sessionId).length > 0;
+  const hasChanges = useHasUnsaved(sessionId);
   if (lock === 'locked' && !hasChanges) return null;
   const label = t(lock === 'correcting' ? 'attendance.lock.send' : 'common.save');
   return <Action grow label={label} disabled={!hasChanges} onPress={onPress} />;

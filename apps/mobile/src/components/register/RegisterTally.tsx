@@ -1,7 +1,7 @@
 import { MARKS } from '@makerspace/domain/attendance/marks';
 import type { OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
 import { tally } from '@makerspace/domain/attendance/tally';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,24 +9,16 @@ import { Badge } from '@/components/ui/Badge';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { type Standings, useStandings } from '@/hooks/useRegister';
+import { useLaggingStandings } from '@/hooks/useRegister';
 import { marksOf } from '@/lib/marks';
 import { space } from '@/theme/layout';
 
-/** The count follows a moment later, so that it does not delay the frame that shows the mark. */
-const LAG_MS = 100;
-
 const Count = memo(Badge);
 
-const Figures = memo(function Figures({
-  roster,
-  standings,
-}: {
-  roster: string[];
-  standings: Standings;
-}): ReactElement {
+/** The running count, to check against the heads in the room. */
+export function RegisterTally({ session }: { session: OfflineSession }): ReactElement {
   const { t } = useTranslation();
-  const marks = marksOf(roster, standings);
+  const marks = marksOf(session.roster, useLaggingStandings(session.id));
   const { counts } = tally(marks);
   const progress = t('attendance.session.marked', {
     marked: marks.filter(Boolean).length,
@@ -48,17 +40,6 @@ const Figures = memo(function Figures({
       </Inline>
     </View>
   );
-});
-
-/** The running count, to check against the heads in the room. */
-export function RegisterTally({ session }: { session: OfflineSession }): ReactElement {
-  const standings = useStandings(session.id);
-  const [counted, setCounted] = useState(standings);
-  useEffect(() => {
-    const timer = setTimeout(() => setCounted(standings), LAG_MS);
-    return () => clearTimeout(timer);
-  }, [standings]);
-  return <Figures roster={session.roster} standings={counted} />;
 }
 
 const styles = StyleSheet.create({

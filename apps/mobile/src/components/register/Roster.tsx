@@ -8,9 +8,8 @@ import { Input } from '@/components/ui/Input';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
-import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
+import { useSubjects } from '@/hooks/useRegister';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
-import { asMark } from '@/lib/marks';
 import type { Register } from '@/services/device/offline-data';
 
 import { MarkHistorySheet } from './MarkHistorySheet';
@@ -27,21 +26,13 @@ interface RowsProps extends Props {
   onHistory: (student: StudentBadge) => void;
 }
 
-/** Only this part follows the marks, so a tap does not redraw the search box. */
+/** Only this part follows the saved marks, so a sync does not redraw the search box. */
 function Rows({ sessionId, students, ...row }: RowsProps): ReactElement {
-  const standings = useStandings(sessionId);
-  const statuses = useSyncStatuses(sessionId);
+  const lookUp = useSubjects(sessionId);
   return (
     <Stack gap="sm">
       {students.map((student) => (
-        <RosterRow
-          key={student.id}
-          student={student}
-          mark={asMark(standings[student.id]?.value)}
-          // The chosen button and the lit Save already show an unsaved tap.
-          status={statuses[student.id] === 'unsaved' ? undefined : statuses[student.id]}
-          {...row}
-        />
+        <RosterRow key={student.id} student={student} {...lookUp(student.id)} {...row} />
       ))}
     </Stack>
   );

@@ -9,17 +9,16 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { SyncStatus } from '@/hooks/useRegister';
+import { type Subject, type SyncStatus, useShown } from '@/hooks/useRegister';
+import { asMark } from '@/lib/marks';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
 import { MarkButtons } from './MarkButtons';
 import { StatusLine } from './StatusLine';
 
-interface Props {
+interface Props extends Subject {
   student: StudentBadge;
-  mark: Mark | null;
-  status: SyncStatus | undefined;
   isLocked: boolean;
   onMark: (studentId: string, mark: Mark | null) => void;
   onHistory: (student: StudentBadge) => void;
@@ -29,7 +28,7 @@ const Student = memo(function Student({
   student,
   status,
   onHistory,
-}: Pick<Props, 'student' | 'status' | 'onHistory'>): ReactElement {
+}: Pick<Props, 'student' | 'onHistory'> & { status: SyncStatus | undefined }): ReactElement {
   const { publicCode, avatarKey } = student;
   const { t } = useTranslation();
   const label = [
@@ -55,14 +54,25 @@ const Student = memo(function Student({
   );
 });
 
-/** Memoised, so that a tap redraws one row however long the roster is. */
+/** Each row follows its own taps, so that a tap redraws one row however long the roster is. */
 export const RosterRow = memo(function RosterRow(props: Props): ReactElement {
-  const { student, mark, status, isLocked, onMark, onHistory } = props;
+  const { student, isLocked, onMark, onHistory } = props;
+  const { standing, status } = useShown(props);
   const change = useCallback((next: Mark | null) => onMark(student.id, next), [onMark, student.id]);
   return (
     <Card flush testID="roster-row" style={styles.row}>
-      <Student student={student} status={status} onHistory={onHistory} />
-      <MarkButtons code={student.publicCode} chosen={mark} disabled={isLocked} onChange={change} />
+      {/* The chosen button and the lit Save already show an unsaved tap. */}
+      <Student
+        student={student}
+        status={status === 'unsaved' ? undefined : status}
+        onHistory={onHistory}
+      />
+      <MarkButtons
+        code={student.publicCode}
+        chosen={asMark(standing?.value)}
+        disabled={isLocked}
+        onChange={change}
+      />
     </Card>
   );
 });

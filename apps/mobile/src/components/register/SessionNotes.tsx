@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useStandings, useSyncStatuses } from '@/hooks/useRegister';
+import { useSubjects } from '@/hooks/useRegister';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
 
 import { NoteInput } from './NoteInput';
@@ -17,14 +17,12 @@ interface Props {
 }
 
 function NoteInputs({ sessionId, firstInput, ...input }: Props): ReactElement[] {
-  const standings = useStandings(sessionId);
-  const statuses = useSyncStatuses(sessionId);
+  const lookUp = useSubjects(sessionId);
   return NOTE_FIELDS.map((field, index) => (
     <NoteInput
       key={field}
       field={field}
-      stored={standings[field]?.value ?? ''}
-      status={statuses[field]}
+      {...lookUp(field)}
       inputRef={index === 0 ? firstInput : undefined}
       {...input}
     />
