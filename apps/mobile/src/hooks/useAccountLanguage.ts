@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
+import { bestEffort } from '@/lib/best-effort';
 import { saveLanguage } from '@/services/auth.service';
-import { bestEffort } from '@/services/device/caches';
 import { setLanguage, useLanguageStore } from '@/store/language.store';
 import { useSessionStore } from '@/store/session.store';
 

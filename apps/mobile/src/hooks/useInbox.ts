@@ -3,11 +3,11 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import type { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 import { switchRole } from '@/lib/navigation';
 import { type NotificationLink, roleFor } from '@/lib/notification-link';
 import { refreshQueries } from '@/lib/query-client';
 import { api } from '@/services/api.service';
-import { bestEffort } from '@/services/device/caches';
 import { useSessionStore } from '@/store/session.store';
 
 import { useApiMutation, useApiQuery } from './useApi';

@@ -3,6 +3,7 @@ import { wordingOf } from '@makerspace/domain/notifications/wording';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 
+import { bestEffort } from '@/lib/best-effort';
 import { linkOf } from '@/lib/notification-link';
 import {
   clearAlerts,
@@ -12,7 +13,6 @@ import {
   showAlert,
 } from '@/services/alerts.service';
 import { device } from '@/services/device.service';
-import { bestEffort } from '@/services/device/caches';
 import { pushGateway } from '@/services/push.service';
 import { useLanguageStore } from '@/store/language.store';
 import { useSessionStore } from '@/store/session.store';

@@ -7,7 +7,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { bestEffort } from '@/services/device/caches';
+import { bestEffort } from '@/lib/best-effort';
 import { device } from '@/services/device.service';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';

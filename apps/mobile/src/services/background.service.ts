@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@makerspace/domain/time';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { bestEffort } from '@/lib/best-effort';
 import { refreshQueries } from '@/lib/query-client';
 
 import type { SessionState } from './device/account';
-import { bestEffort } from './device/caches';
 import { device } from './device.service';
 import { forgetDownloads } from './downloads.service';
 import { forgetPictures } from './pictures.service';

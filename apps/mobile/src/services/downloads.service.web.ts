@@ -2,6 +2,7 @@ import axios, { isAxiosError } from 'axios';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 import {
   assertWhole,
   EDGE_BYTES,
@@ -16,7 +17,6 @@ import { unlessStalled } from '@/lib/stall';
 import { useSessionStore } from '@/store/session.store';
 
 import { prepareTransfer } from './api.service';
-import { bestEffort } from './device/caches';
 
 /** Apart from the queue's database, so that a large file never delays a mark. */
 const downloads = createStore('makerspace-downloads', 'files');

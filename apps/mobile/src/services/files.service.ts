@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 import {
   FILE_TYPES,
   fileNameOf,
@@ -12,7 +13,6 @@ import {
   type Transfer,
 } from '@/lib/file-source';
 
-import { bestEffort } from './device/caches';
 import { localCopy } from './downloads.service';
 import { storage } from './storage.service';
 

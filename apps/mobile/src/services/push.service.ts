@@ -2,9 +2,10 @@ import type { InboxPage, Notification } from '@makerspace/domain/notifications/s
 
 import { askToAlert, mayAlert } from './alerts.service';
 import { api } from './api.service';
-import { bestEffort } from './device/caches';
 import { subscribe } from './realtime.service';
 import { storage } from './storage.service';
+
+import { bestEffort } from '@/lib/best-effort';
 
 const ASKED = 'alerts-asked';
 

@@ -3,9 +3,9 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { bestEffort } from '@/lib/best-effort';
 import { i18next, loadLanguage } from '@/lib/i18n';
 import { parseJson } from '@/lib/json';
-import { bestEffort } from '@/services/device/caches';
 import { storage } from '@/services/storage.service';
 
 const KEY = 'language';

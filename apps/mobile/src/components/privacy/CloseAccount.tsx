@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCloseAccount } from '@/hooks/usePrivacy';
 import { useSignOut } from '@/hooks/useSignOut';
-import { bestEffort } from '@/services/device/caches';
+import { bestEffort } from '@/lib/best-effort';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';
 

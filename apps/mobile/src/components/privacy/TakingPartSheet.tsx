@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAnswerConsent } from '@/hooks/usePrivacy';
-import { bestEffort } from '@/services/device/caches';
+import { bestEffort } from '@/lib/best-effort';
 import { toast } from '@/store/toast.store';
 
 import { ChildLine } from './ChildLine';

@@ -3,8 +3,8 @@ import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StudentSearch } from '@/components/students/StudentSearch';
 import { Empty } from '@/components/ui/Empty';
-import { Input } from '@/components/ui/Input';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
@@ -61,14 +61,8 @@ export function Roster({ register, ...row }: Props & { register: Register }): Re
     );
   return (
     <Stack>
-      <Input
-        hideLabel
-        icon="search"
-        label={t('attendance.register.search')}
-        placeholder={t(cramped ? 'common.search' : 'attendance.register.search')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="search"
+      <StudentSearch
+        placeholder={t(cramped ? 'common.search' : 'hub.students.search')}
         value={search}
         onChange={setSearch}
       />

@@ -5,6 +5,7 @@ import { Input } from '@/components/ui/Input';
 
 interface Props {
   value: string;
+  placeholder?: string;
   onChange: (search: string) => void;
 }
 

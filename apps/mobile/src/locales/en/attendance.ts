@@ -30,7 +30,6 @@ export const attendance = {
     students_other: '{{count}} students',
   },
   register: {
-    search: 'Search by student ID',
     noMatch: 'No student has this ID',
     clearSearch: 'Show everyone',
     empty: 'Nobody is on this register',

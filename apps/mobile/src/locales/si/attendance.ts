@@ -32,7 +32,6 @@ export const attendance: typeof english = {
     students_other: 'සිසුන් {{count}}',
   },
   register: {
-    search: 'ශිෂ්‍ය අංකය සොයන්න',
     noMatch: 'මෙම අංකය ඇති සිසුවෙක් නැත',
     clearSearch: 'සියල්ලන් පෙන්වන්න',
     empty: 'මෙම ලේඛනයේ කිසිවෙක් නැත',

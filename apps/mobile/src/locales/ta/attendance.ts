@@ -32,7 +32,6 @@ export const attendance: typeof english = {
     students_other: '{{count}} மாணவர்கள்',
   },
   register: {
-    search: 'மாணவர் இலக்கம்',
     noMatch: 'இந்த இலக்கத்தில் மாணவர் இல்லை',
     clearSearch: 'எல்லோரையும் காட்டு',
     empty: 'இப்பதிவேட்டில் எவரும் இல்லை',

@@ -2,9 +2,10 @@ import type { SignedIn, User } from '@makerspace/domain/auth/schemas';
 import type { Role } from '@makerspace/domain/people';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { bestEffort } from '@/lib/best-effort';
 import { parseJson } from '@/lib/json';
 
-import { bestEffort, clearCaches, writeOverCaches } from './caches';
+import { clearCaches, writeOverCaches } from './caches';
 import type { Ports } from './ports';
 
 const ACCOUNT = 'account';

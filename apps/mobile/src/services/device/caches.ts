@@ -26,11 +26,3 @@ export async function writeOverCaches(storage: Storage, records: StoredRecord[])
   }
   throw new ApiError('storage_failed');
 }
-
-/** For a write that only spares later work, and whose failure loses nothing. */
-export async function bestEffort(work: Promise<unknown>): Promise<boolean> {
-  return work.then(
-    () => true,
-    () => false,
-  );
-}

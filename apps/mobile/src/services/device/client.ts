@@ -1,7 +1,7 @@
 import type { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 
 import type { Account, Credentials } from './account';
-import { bestEffort } from './caches';
 import type { HttpRequest, Ports } from './ports';
 import type { Queue } from './queue';
 import { latestOnly } from './queue-items';

@@ -3,9 +3,9 @@ import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
 import { v7 } from 'uuid';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { bestEffort } from '@/lib/best-effort';
 import { parseJson } from '@/lib/json';
 
-import { bestEffort } from './caches';
 import type { Ports } from './ports';
 
 const KEY = 'clock';

@@ -1,9 +1,10 @@
 import type { SignedIn, Verify } from '@makerspace/domain/auth/schemas';
 
 import { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 
 import { type Account, createAccount } from './account';
-import { bestEffort, writeOverCaches } from './caches';
+import { writeOverCaches } from './caches';
 import { type Client, createClient } from './client';
 import { type Clock, createClock } from './clock';
 import { createOfflineData, type OfflineData } from './offline-data';

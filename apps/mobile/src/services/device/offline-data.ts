@@ -6,9 +6,10 @@ import type {
 } from '@makerspace/domain/attendance/offline-schemas';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { bestEffort } from '@/lib/best-effort';
 import { parseJson } from '@/lib/json';
 
-import { bestEffort, OFFLINE_CACHE } from './caches';
+import { OFFLINE_CACHE } from './caches';
 import type { Ports, StoredRecord } from './ports';
 
 /** By subject: a student's id, or a note's field. */

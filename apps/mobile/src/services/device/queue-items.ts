@@ -3,7 +3,7 @@ import type { BatchItem, ItemResult } from '@makerspace/domain/attendance/schema
 
 import { isRecord } from '@/lib/json';
 
-export const ATTEMPTS_BEFORE_ATTENTION = 5;
+const ATTEMPTS_BEFORE_ATTENTION = 5;
 
 export interface Failure {
   attempts: number;

@@ -3,8 +3,9 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { ApiError } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 
-import { bestEffort, writeOverCaches } from './caches';
+import { writeOverCaches } from './caches';
 import type { Ports, StoredRecord } from './ports';
 import { type Failure, failuresOf, oldestFirst, type Outcome, targetOf } from './queue-items';
 import { type QueueContents, queueRecords, type QueueRecords } from './queue-records';

@@ -4,9 +4,9 @@ import type { User } from '@makerspace/domain/auth/schemas';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { ApiError, isNetworkFailure } from '@/lib/api-error';
+import { bestEffort } from '@/lib/best-effort';
 
 import type { Account, Credentials } from './account';
-import { bestEffort } from './caches';
 import type { Client } from './client';
 import type { Clock } from './clock';
 import { type OfflineData, storedEntries } from './offline-data';

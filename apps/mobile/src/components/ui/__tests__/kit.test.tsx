@@ -2,6 +2,7 @@ import '@/lib/i18n';
 
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { ApiError } from '@/lib/api-error';
 import { toast } from '@/store/toast.store';
@@ -66,10 +67,10 @@ test('a sheet with typed text asks before it closes', async () => {
 
 test('a toast is drawn once, and outlives the sheet that raised it', () => {
   const page = (open) => (
-    <>
+    <View>
       <Messages />
       {open && <Sheet title="Rate" onClose={() => {}} />}
-    </>
+    </View>
   );
   render(page(false));
   screen.rerender(page(true));
