@@ -19,6 +19,7 @@ import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown, signOut } from './support/actions';
 import { expectSoundScreen } from './support/checks';
+import { holdRequests } from './support/network';
 import { openPhone } from './support/phone';
 
 let server: TestServer;
@@ -114,8 +115,9 @@ test('a 404, a sign-in page, half a file or a cancel saves nothing, and a retry 
   let downloads = 0;
   page.on('download', () => downloads++);
 
-  await page.route(PDF_ROUTE, () => undefined, { times: 1 });
+  const nextDownload = await holdRequests(page, PDF_ROUTE);
   await button(page, 'Save').click();
+  await nextDownload();
   await page.getByRole('progressbar', { name: 'Downloading' }).waitFor();
   await button(page, 'Cancel').click();
 
@@ -124,13 +126,15 @@ test('a 404, a sign-in page, half a file or a cancel saves nothing, and a retry 
     [{ status: 404, json: { code: 'not_found', message: 'Gone' } }, 'no longer exists'],
     [{ body: bytes.subarray(0, bytes.length / 2) }, 'did not arrive whole'],
   ] as const) {
-    await page.route(PDF_ROUTE, (route) => route.fulfill(reply), { times: 1 });
     await button(page, 'Save').click();
+    await (await nextDownload()).fulfill(reply);
     await shown(page, message).waitFor();
   }
   await screenshot(page, 'certificate-failed');
   expect(downloads).toBe(0);
-  expect((await save(page, 'Try again')).sha256).toBe(certificate.pdfSha256);
+  const retry = save(page, 'Try again');
+  await (await nextDownload()).continue();
+  expect((await retry).sha256).toBe(certificate.pdfSha256);
 });
 
 test('Share copies the verification link where the browser has no share sheet', async () => {

@@ -11,6 +11,7 @@ import { seedHub } from '../apps/server/test/support/hub';
 import { startServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown, tab } from './support/actions';
 import { axeViolations, clippedText, expectSoundScreen } from './support/checks';
+import { holdRequests } from './support/network';
 import { openPhone } from './support/phone';
 
 let server;
@@ -134,27 +135,28 @@ test('a dropped connection or a cancel loses neither the form nor the files alre
   await choose(page, 'Add photos', await Promise.all([ROBOT, TRACK, CIRCUIT].map(photoFile)));
   await shown(page, 'Photos (3 of 10)').waitFor();
 
-  const faults = [
-    (route) => route.continue(),
-    (route) => route.abort(),
-    (route) => route.continue(),
-    () => {},
-  ];
+  const nextUpload = await holdRequests(page, '**/images/*');
   const sent = [];
-  await page.route('**/images/*', (route) => {
+  async function upload() {
+    const route = await nextUpload();
     sent.push(route.request().url());
-    return (faults.shift() ?? ((next) => next.continue()))(route);
-  });
+    return route;
+  }
   await button(page, 'Save').click();
-  await shown(page, 'The server could not be reached').waitFor({ timeout: 120_000 });
+  await (await upload()).continue();
+  await (await upload()).abort();
+  await shown(page, 'The server could not be reached').waitFor();
   expect(await page.getByText('Not sent yet').count()).toBe(2);
 
   await button(page, 'Try again').click();
-  await shown(page, /file 2 of 2/).waitFor({ timeout: 120_000 });
+  await (await upload()).continue();
+  await upload();
+  await shown(page, /file 2 of 2/).waitFor();
   await screenshot(page, 'project-uploading');
   await button(page, 'Cancel').click();
   expect(await page.getByLabel('Title').inputValue()).toBe('Test track');
   await button(page, 'Try again').click();
+  await (await upload()).continue();
   await button(page, 'Add a project').waitFor({ timeout: 120_000 });
 
   const [project, ...others] = await projectsOf(world);

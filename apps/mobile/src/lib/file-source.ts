@@ -1,14 +1,18 @@
 import { ApiError } from './api-error';
 
-/** `start` opens every file of the type, and `end` is the trailer that a cut-off one lacks. */
+// `start` opens every file of the format, and `end` is its trailer, up to the very last byte.
+// `%%EOF` alone would not do, since each font's character map inside a PDF ends with it too.
+const PDF = { start: '%PDF-', end: /startxref\s+\d+\s+%%EOF\s*$/ };
+// eslint-disable-next-line no-control-regex
+const ZIP = { start: 'PK', end: /PK\x05\x06[^]{16}\0\0$/ };
+
 export const FILE_TYPES = {
-  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', start: '%PDF-', end: '%%EOF' },
-  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive', start: 'PK', end: 'PK\x05\x06' },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', ...PDF },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive', ...ZIP },
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     UTI: 'org.openxmlformats.spreadsheetml.sheet',
-    start: 'PK',
-    end: 'PK\x05\x06',
+    ...ZIP,
   },
 };
 export type FileType = keyof typeof FILE_TYPES;
@@ -50,12 +54,11 @@ export function fileNameOf({ name, type }: Named, copy = 1): string {
 }
 
 /** How much of each end of a file `assertWhole` looks at. */
-export const EDGE_BYTES = 1024;
+export const EDGE_BYTES = 64;
 
 /** Refuses a Wi-Fi sign-in page that came with a 200, and a download that stopped early. */
 export function assertWhole(type: FileType, head: Uint8Array, tail: Uint8Array): void {
   const { start, end } = FILE_TYPES[type];
   const opens = String.fromCharCode(...head).startsWith(start);
-  if (!opens || !String.fromCharCode(...tail).includes(end))
-    throw new ApiError('download_incomplete');
+  if (!opens || !end.test(String.fromCharCode(...tail))) throw new ApiError('download_incomplete');
 }

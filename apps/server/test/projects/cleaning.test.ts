@@ -162,12 +162,18 @@ describe('a refusal names its cause', () => {
     png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
     return png;
   };
+  const cutAfterFontMap = async () => {
+    const map = '%%EndResource\n%%EOF\n';
+    const whole = Buffer.from(await makePdf(onPage((pdf) => ({ Contents: stream(pdf, map) }))));
+    return whole.subarray(0, whole.indexOf(map) + map.length);
+  };
   const hexPhoto = Buffer.from(`${photo.toString('hex')}>`);
 
   test.each([
     ['pdf', 'pdf_password', () => fixture('needs-password.pdf')],
     ['pdf', 'not_a_pdf', () => photo],
-    ['pdf', 'pdf_damaged', () => Buffer.from('%PDF-1.7\nnothing here\n%%EOF\n')],
+    ['pdf', 'pdf_damaged', () => Buffer.from('%PDF-1.7\nnothing here\nstartxref\n9\n%%EOF\n')],
+    ['pdf', 'pdf_truncated', cutAfterFontMap],
     [
       'pdf',
       'pdf_truncated',

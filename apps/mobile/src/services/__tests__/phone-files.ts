@@ -1,7 +1,7 @@
 // Helpers over the in-memory file system that expo-file-system ships for jest-expo.
 import { Directory, File, Paths } from 'expo-file-system';
 
-export const PDF = '%PDF-1.7\nA whole document\n%%EOF\n';
+export const PDF = '%PDF-1.7\nA whole document\nstartxref\n9\n%%EOF\n';
 export const CHOSEN_FOLDER = 'file:///mock/storage/primary%3ASchool';
 
 /** Every file under a folder, as its content by its name. */

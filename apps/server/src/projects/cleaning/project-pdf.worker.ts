@@ -11,8 +11,10 @@ import { writePictures } from './pictures';
 function checkWhole(file: Buffer): void {
   if (!file.subarray(0, 1024).includes('%PDF-')) throw new Refusal('not_a_pdf');
   const end = file.lastIndexOf('%%EOF');
+  // Each font's character map ends with the same marker, but only the file's follows `startxref`.
+  const isTrailer = file.subarray(Math.max(0, end - 256), Math.max(0, end)).includes('startxref');
   // Padding may follow the marker. Objects may not: they are a later part whose own end is lost.
-  if (end < 0 || /^%%EOF\s*\d|obj|xref/.test(file.toString('latin1', end)))
+  if (!isTrailer || /^%%EOF\s*\d|obj|xref/.test(file.toString('latin1', end)))
     throw new Refusal('pdf_truncated');
 }
 
