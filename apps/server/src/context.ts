@@ -29,15 +29,20 @@ export interface Context {
   publish(topics: string[], event: ServerEvent): void;
 }
 
+/** As much of the context as a thread with its own connection has. */
+export type DataContext = Pick<Context, 'db' | 'secret' | 'now' | 'publish'>;
+
 export interface OpenContext extends Context {
   bus: EventBus;
+  /** The database's file, unless it is PostgreSQL or in memory. */
+  sqliteFile?: string;
   close(): Promise<void>;
 }
 
 export interface ContextOptions {
   now?: () => number;
   log?: Logger;
-  sqliteFile?: string;
+  inMemory?: boolean;
 }
 
 /** Opens the installation's data, creating and migrating it as needed. */
@@ -45,11 +50,8 @@ export async function openContext(
   config: Config,
   options: ContextOptions = {},
 ): Promise<OpenContext> {
-  const {
-    now = Date.now,
-    log = createLog(config),
-    sqliteFile = join(config.DATA_DIR, SQLITE_FILE),
-  } = options;
+  const { now = Date.now, log = createLog(config), inMemory } = options;
+  const sqliteFile = inMemory ? ':memory:' : join(config.DATA_DIR, SQLITE_FILE);
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
   const secret = loadSecret(config.DATA_DIR);
   const db = openDatabase({ postgresUrl: config.DATABASE_URL, sqliteFile }, log);
@@ -68,6 +70,7 @@ export async function openContext(
     log,
     secret,
     bus,
+    sqliteFile: inMemory || config.DATABASE_URL ? undefined : sqliteFile,
     now,
     publicUrl: config.PUBLIC_URL ?? `http://${config.HOST}:${config.PORT}`,
     publish: bus.publish,

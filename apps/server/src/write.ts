@@ -1,4 +1,4 @@
-import type { Context } from './context';
+import type { Context, DataContext } from './context';
 import { topics } from './events/bus';
 
 /**
@@ -6,9 +6,9 @@ import { topics } from './events/bus';
  * `work` is given: SQLite has one connection, so a query on the outer one would wait for ever.
  * For the same reason, do slow things (files, workers, the network) before or after.
  */
-export async function write<Result>(
-  ctx: Context,
-  work: (tx: Context) => Promise<Result>,
+export async function write<Ctx extends DataContext, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
   if (ctx.db.isTransaction) return work(ctx);
   const events: Parameters<Context['publish']>[] = [];

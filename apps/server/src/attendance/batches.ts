@@ -2,11 +2,12 @@ import { type Arrival, judge } from '@makerspace/domain/attendance/judge';
 import { subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
 import type { BatchItem, ItemResult } from '@makerspace/domain/attendance/schemas';
 
-import type { Context } from '../context';
+import type { DataContext } from '../context';
 import { anyOf } from '../db/bulk';
 import type { HistoryRow } from '../db/tables/attendance';
 import { type Actor, standingAt } from '../policy';
-import { deviceKey, openRegisters, type Register, saveRegisters, stand } from './registers';
+import { write } from '../write';
+import { add, deviceKey, openRegisters, type Register, saveRegisters } from './registers';
 
 export interface Submission {
   actor: Actor;
@@ -26,7 +27,7 @@ interface Ledger {
   outsiderHubs: Map<string, string>;
 }
 
-async function openLedger(tx: Context, submissions: Submission[]): Promise<Ledger> {
+async function openLedger(tx: DataContext, submissions: Submission[]): Promise<Ledger> {
   const { db } = tx;
   const items = submissions.flatMap((it) => it.items).filter((item) => item !== undefined);
   const hubIds = submissions.flatMap(({ actor }) => actor.staffRoles.map((role) => role.hubId));
@@ -85,15 +86,15 @@ function store(register: Register, item: BatchItem, markedBy: string, arrival: A
     stamp,
     fill: Number(fill),
     doubtful: Number(doubtful),
+    // A replaced phone that repeats another device's value does not make it its own to change.
+    device: (arrival.replacedAt !== null && current?.device) || arrival.device,
+    stands: Number(wins),
     markedBy,
     syncedAt: arrival.now,
     heldReason,
     decision: null,
   };
-  register.added.push(row);
-  // A replaced phone that repeats another device's value does not make it its own to change.
-  if (wins)
-    stand(register, row, (arrival.replacedAt !== null && current?.device) || arrival.device);
+  add(register, row);
   return row;
 }
 
@@ -106,7 +107,7 @@ function resultOf(row: Stored, register: Register, arrival: Arrival): ItemResult
   return { status: 'superseded', current: mayRead ? current?.value : undefined };
 }
 
-function judgeAll(tx: Context, ledger: Ledger, submission: Submission): ItemResult[] {
+function judgeAll(tx: DataContext, ledger: Ledger, submission: Submission): ItemResult[] {
   const { actor, receivedAt: now, deviceTime } = submission;
   const device = deviceKey(tx, actor);
   const arrivals = new Map<string, Arrival>();
@@ -140,13 +141,15 @@ function judgeAll(tx: Context, ledger: Ledger, submission: Submission): ItemResu
   });
 }
 
-/** Judges and stores batches in order, within the caller's transaction. */
-export async function recordBatches(
-  tx: Context,
+/** Judges and stores batches in order, in one transaction. */
+export function recordBatches(
+  ctx: DataContext,
   submissions: Submission[],
 ): Promise<ItemResult[][]> {
-  const ledger = await openLedger(tx, submissions);
-  const results = submissions.map((submission) => judgeAll(tx, ledger, submission));
-  await saveRegisters(tx, ledger.registers.values());
-  return results;
+  return write(ctx, async (tx) => {
+    const ledger = await openLedger(tx, submissions);
+    const results = submissions.map((submission) => judgeAll(tx, ledger, submission));
+    await saveRegisters(tx, ledger.registers.values());
+    return results;
+  });
 }

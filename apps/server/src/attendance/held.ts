@@ -11,7 +11,7 @@ import type { Actor } from '../policy';
 import { listSessionSummaries } from '../sessions/queries';
 import { write } from '../write';
 import { type HistoryFilter, listHistory } from './history';
-import { deviceKey, openRegisters, saveRegisters, stand, toRanked } from './registers';
+import { add, deviceKey, openRegisters, saveRegisters, toStanding } from './registers';
 
 function heldIn(hubId: string): HistoryFilter {
   return (eb) =>
@@ -85,12 +85,12 @@ export function decideHeld(
       .execute();
 
     // Where several are about one child, the highest-ranked is written last, and so stands.
-    decided.sort((a, b) => (outranks(toRanked(a), toRanked(b)) ? 1 : -1));
+    decided.sort((a, b) => (outranks(toStanding(a), toStanding(b)) ? 1 : -1));
     for (const { sessionId, subject, value } of decision === 'accepted' ? decided : []) {
       const register = registers.get(sessionId);
       if (!register) continue;
       const current = register.entries.get(subject);
-      const row = {
+      add(register, {
         id: uuid(),
         sessionId,
         subject,
@@ -98,13 +98,13 @@ export function decideHeld(
         stamp: Math.max(tx.now(), current && !current.doubtful ? current.stamp + 1 : 0),
         fill: 0,
         doubtful: 0,
+        device: deviceKey(tx, actor),
+        stands: 1,
         markedBy: actor.userId,
         syncedAt: tx.now(),
         heldReason: null,
         decision: null,
-      };
-      register.added.push(row);
-      stand(register, row, deviceKey(tx, actor));
+      });
     }
     await saveRegisters(tx, registers.values());
     if (decided.length > 0) {

@@ -26,7 +26,7 @@ export async function listHistory(
         .onRef('entry.subject', '=', 'item.subject'),
     )
     .selectAll('item')
-    .select(['users.phone', 'entry.id as currentId', 'entry.value as current'])
+    .select(['users.phone', 'entry.value as current'])
     .orderBy('item.syncedAt')
     .orderBy('item.stamp')
     .execute();
@@ -38,7 +38,7 @@ export async function listHistory(
       : { kind: 'mark', studentId: subject, mark: MARKS.find((mark) => mark === value) ?? null }),
     fill: Boolean(row.fill),
     doubtful: Boolean(row.doubtful),
-    status: row.heldReason ? 'held' : row.id === row.currentId ? 'applied' : 'superseded',
+    status: row.heldReason ? 'held' : row.stands ? 'applied' : 'superseded',
     reason: row.heldReason,
     decision: row.decision,
     markedBy: row.markedBy,
@@ -49,10 +49,8 @@ export async function listHistory(
   }));
 }
 
-/** Everything ever stored about one child. These tables are indexed by session, not by child. */
-export function aboutStudent(
-  student: Pick<StudentRow, 'id' | 'hubId'>,
-): (eb: ExpressionBuilder<Tables, 'attendanceHistory' | 'registerEntries'>) => Expression<SqlBool> {
+/** Everything ever stored about one child. The table is indexed by session, not by child. */
+export function aboutStudent(student: Pick<StudentRow, 'id' | 'hubId'>): HistoryFilter {
   return (eb) =>
     eb('subject', '=', student.id).and(
       'sessionId',
@@ -61,11 +59,10 @@ export function aboutStudent(
     );
 }
 
-/** These tables do not cascade from `students`. Call it inside `writeInHub`. */
+/** The table does not cascade from `students`. Call it inside `writeInHub`. */
 export async function eraseAttendance(
   { db }: Context,
   student: Pick<StudentRow, 'id' | 'hubId'>,
 ): Promise<void> {
   await db.deleteFrom('attendanceHistory').where(aboutStudent(student)).execute();
-  await db.deleteFrom('registerEntries').where(aboutStudent(student)).execute();
 }

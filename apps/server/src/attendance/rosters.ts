@@ -1,18 +1,22 @@
 import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
 import { dayOf } from '@makerspace/domain/time';
+import { sql } from 'kysely';
 
-import type { Context } from '../context';
+import type { DataContext } from '../context';
 import { anyOf, groupBy } from '../db/bulk';
 
 /** Each session's students: whoever was enrolled on its day, plus accepted invitations. */
 export async function rostersOf(
-  { db }: Context,
+  { db }: DataContext,
   sessions: { id: string; courseId: string; startsAt: number | string }[],
 ): Promise<Map<string, Set<string>>> {
+  // Most of a class joins on one day, and one row for them all reads faster than a row each.
   const enrollments = await db
     .selectFrom('enrollments')
-    .select(['courseId', 'studentId', 'startDate', 'endDate'])
+    .select(['courseId', 'startDate', 'endDate'])
+    .select(sql<string>`string_agg("studentId", ',')`.as('studentIds'))
     .where('courseId', 'in', anyOf(db, new Set(sessions.map((session) => session.courseId))))
+    .groupBy(['courseId', 'startDate', 'endDate'])
     .execute();
   const guests = await db
     .selectFrom('invitations')
@@ -34,7 +38,8 @@ export async function rostersOf(
     sessions.map(({ id, courseId, startsAt }) => {
       const day = dayOf(startsAt);
       const enrolled = enrollmentsOf.get(courseId)?.filter((it) => isEnrolledOn(it, day)) ?? [];
-      return [id, new Set([...enrolled, ...(guestsOf.get(id) ?? [])].map((it) => it.studentId))];
+      const invited = guestsOf.get(id)?.map((it) => it.studentId) ?? [];
+      return [id, new Set([...enrolled.flatMap((it) => it.studentIds.split(',')), ...invited])];
     }),
   );
 }

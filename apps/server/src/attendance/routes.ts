@@ -17,7 +17,7 @@ import {
 } from '@makerspace/domain/attendance/schemas';
 import { byId, listOf } from '@makerspace/domain/fields';
 
-import type { Context } from '../context';
+import type { OpenContext } from '../context';
 import type { Api } from '../http/api';
 import { listStaff } from '../hubs/queries';
 import { found, hubFor, isCoordinator, sessionFor, staffHubIds, studentFor } from '../policy';
@@ -29,8 +29,9 @@ import { readStudentAttendance } from './student-attendance';
 /** Room for a full batch of the longest notes in a three-byte script, once unzipped. */
 const BATCH_BODY_LIMIT = 16 * 2 ** 20;
 
-export function attendanceRoutes(api: Api, ctx: Context): void {
-  const takeBatch = createIntake(ctx);
+export function attendanceRoutes(api: Api, ctx: OpenContext): void {
+  const intake = createIntake(ctx);
+  api.addHook('onClose', intake.stop);
 
   api.post(
     '/attendance/batch',
@@ -42,7 +43,7 @@ export function attendanceRoutes(api: Api, ctx: Context): void {
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { body: batchSchema, response: { 200: batchReplySchema } },
     },
-    ({ actor, body }) => takeBatch(actor, body),
+    ({ actor, body }) => intake.take(actor, body),
   );
 
   api.get(

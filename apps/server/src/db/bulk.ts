@@ -1,4 +1,4 @@
-import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { type InsertObject, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from './open';
 import { isSqlite } from './sqlite';
@@ -34,33 +34,15 @@ export function anyOf(db: Database, values: Iterable<string>): RawBuilder<string
     : sql`(select unnest(${list}::text[]))`;
 }
 
-/** Rows as a query. They travel as one JSON parameter, which is faster than one for each value. */
-function selectRows(
-  db: Database,
-  table: string,
-  columns: string[],
-  rows: readonly object[],
-): RawBuilder<unknown> {
-  const json = JSON.stringify(rows);
-  if (isSqlite(db)) {
-    const values = sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`));
-    return sql`select ${values} from jsonb_each(${json}) where true`;
-  }
-  const values = sql.join(columns.map((column) => sql.ref(column)));
-  return sql`select ${values} from json_populate_recordset(null::${sql.table(table)}, ${json})`;
-}
+/** Few enough that SQLite's cache holds a statement for each count. */
+const ROWS_PER_INSERT = 60;
 
-/** Inserts any number of rows. A column that only some rows give is null in the others. */
+/** Inserts any number of rows. */
 export async function insertAll<Table extends keyof Tables>(
   db: Database,
   table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-  onConflict: RawBuilder<unknown> = sql``,
+  rows: readonly InsertObject<Tables, Table>[],
 ): Promise<void> {
-  for (const some of chunks(rows, 2000)) {
-    const columns = Object.keys(Object.assign({}, ...some));
-    const names = sql.join(columns.map((column) => sql.ref(column)));
-    const query = selectRows(db, table, columns, some);
-    await sql`insert into ${sql.table(table)} (${names}) ${query} ${onConflict}`.execute(db);
-  }
+  for (const some of chunks(rows, ROWS_PER_INSERT))
+    await db.insertInto(table).values(some).execute();
 }

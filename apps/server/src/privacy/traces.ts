@@ -8,6 +8,9 @@ import { isSqlite } from '../db/sqlite';
 /** Requests wait while the database is rewritten, so a larger one is left to the operator. */
 const MAX_REWRITTEN_BYTES = 200e6;
 
+/** Long enough for a commit of marks that is under way on the intake's thread. */
+const COMMIT_WAIT_MS = 500;
+
 /** A failure is logged, since the rows are gone whatever happens. `finishErasures` tries again. */
 export function removeErasedFiles({ files, log }: Context, studentId: string): Promise<void> {
   return files
@@ -17,12 +20,12 @@ export function removeErasedFiles({ files, log }: Context, studentId: string): P
 
 /**
  * The write-ahead log holds earlier versions of each page. A backup that is reading keeps it from
- * being emptied, and waiting for that would stall every request, so the hourly job tries again.
+ * being emptied, and waiting long for that would stall every request, so the hourly job tries again.
  */
 function emptyLog({ db }: Context): Promise<void> {
   return db.connection().execute(async (own) => {
     const { rows } = await sql<{ timeout: number }>`pragma busy_timeout`.execute(own);
-    await sql`pragma busy_timeout = 0`.execute(own);
+    await sql`pragma busy_timeout = ${sql.lit(COMMIT_WAIT_MS)}`.execute(own);
     try {
       await sql`pragma wal_checkpoint(truncate)`.execute(own);
     } finally {

@@ -144,7 +144,8 @@ test('a backup under load holds whole batches, all that was acknowledged, and it
   await restore(target.config, dir);
   const [copy, live] = [await contents(target.config), await contents(source)];
   const inHistory = new Set(copy.rows.attendanceHistory.map(({ id }) => id));
-  const inRegisters = new Set(copy.rows.registerEntries.map(({ id }) => id));
+  const standing = copy.rows.attendanceHistory.filter((row) => row.stands);
+  const inRegisters = new Set(standing.map(({ id }) => id));
   const kept = batches.filter((ids) => inHistory.has(ids[0])).length;
   expect(kept).toBeGreaterThanOrEqual(acknowledged);
   for (const ids of [inHistory, inRegisters]) {

@@ -11,8 +11,8 @@ import { spawnServer } from '../support/process';
 import { startServer } from '../support/server';
 import { openSocket } from '../support/socket';
 
-async function start() {
-  const server = await startServer({ onDisk: true });
+async function start({ onDisk = true } = {}) {
+  const server = await startServer({ onDisk });
   onTestFinished(() => server.stop());
   return { server, world: await seedHub(server) };
 }
@@ -33,7 +33,8 @@ test('kill -9 under load, 50 times, loses no acknowledged mark', { timeout: 600_
 test.skipIf(POSTGRES_URL)(
   'a full disk acknowledges nothing, and the phone sends again',
   async () => {
-    const { server, world } = await start();
+    // The limit on pages holds for one connection, and a database in memory has only that one.
+    const { server, world } = await start({ onDisk: false });
     const phone = await createPhone(server);
     await phone.signIn(world.trainer);
     const limitPages = (pages: number) =>
@@ -61,6 +62,42 @@ test.skipIf(POSTGRES_URL)(
     expect([phone.badge(), (await history()).items.length]).toEqual([0, 4]);
   },
 );
+
+test.skipIf(POSTGRES_URL)(
+  "a failure on the intake's thread keeps nothing and is logged, and the retry reaches the parent",
+  async () => {
+    const { server, world } = await start();
+    const parent = await openSocket(server.url, world.parent.token);
+    const items = [markItem(world.session, world.student, 'late')];
+    const history = () =>
+      world.coordinator.ok('GET', `/sessions/${world.session.id}/attendance/history`);
+
+    await sql`create trigger fault before update on sessions
+      begin select raise(fail, 'Planted fault'); end`.execute(server.ctx.db);
+    for (let attempt = 0; attempt < 3; attempt++) {
+      const batch = { batchId: randomUUID(), items };
+      expect((await world.trainer.post('/attendance/batch', batch)).status).toBe(503);
+    }
+    expect(server.logLines.join('')).toMatch(/SQLITE_CONSTRAINT_TRIGGER.*Planted fault/);
+    expect([(await history()).items, parent.types]).toEqual([[], ['ready']]);
+
+    await sql`drop trigger fault`.execute(server.ctx.db);
+    await sendItems(world.trainer, items);
+    expect((await history()).items).toMatchObject([{ mark: 'late', status: 'applied' }]);
+    await vi.waitFor(() => expect(parent.types).toContain('changed'), 15_000);
+  },
+);
+
+test("marks and the hub's other writes take turns, and all succeed", async () => {
+  const { server, world } = await start();
+  const load = startSending(world, () => server.url);
+  for (let added = 0; added < 20; added++) {
+    await load.progress(2);
+    await world.coordinator.ok('POST', '/students', { hubId: world.hub.id, guardianPhones: [] });
+  }
+  expect(await load.stopAndFindLost()).toEqual([]);
+  expect(server.logLines.filter((line) => line.includes('"status":503'))).toEqual([]);
+});
 
 test.runIf(POSTGRES_URL)(
   'a lost database signs nobody out, and all works once it is back',

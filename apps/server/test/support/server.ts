@@ -55,8 +55,7 @@ export async function startServer({ env, now, demo = false, onDisk }: Options = 
       if (process.env.SHOW_SERVER_ERRORS && line.includes('"level":50')) console.error(line);
     },
   });
-  const sqliteFile = onDisk ? undefined : ':memory:';
-  const ctx = await openContext(config, { now: clock.now, log, sqliteFile });
+  const ctx = await openContext(config, { now: clock.now, log, inMemory: !onDisk });
 
   const routes = new Set<string>();
   const server = await serve(ctx, (app) =>

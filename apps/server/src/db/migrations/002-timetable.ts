@@ -25,7 +25,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createIndex('enrollments_courseId')
     .on('enrollments')
-    .columns(['courseId'])
+    .columns(['courseId', 'startDate', 'endDate', 'studentId'])
     .execute();
   await db.schema
     .createIndex('enrollments_studentId')

@@ -1,9 +1,8 @@
 import { type Kysely, sql } from 'kysely';
 
 import { ownedBy, primaryKey, refersTo, required } from '../columns';
-import { isSqlite } from '../sqlite';
 
-// The first two tables take every mark, so they have no foreign keys and few indexes. They are
+// The first table takes every mark, so it has no foreign keys and few indexes. It is
 // written only under their hub's lock, which is also where students are erased.
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
@@ -15,15 +14,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('stamp', 'bigint', required)
     .addColumn('fill', 'integer', required)
     .addColumn('doubtful', 'integer', required)
+    .addColumn('device', 'text', required)
+    .addColumn('stands', 'integer', required)
     .addColumn('markedBy', 'text', required)
     .addColumn('syncedAt', 'bigint', required)
     .addColumn('heldReason', 'text')
     .addColumn('decision', 'text')
     .execute();
   await db.schema
-    .createIndex('attendanceHistory_sessionId')
+    .createIndex('attendanceHistory_subject')
     .on('attendanceHistory')
-    .column('sessionId')
+    .columns(['sessionId', 'subject'])
     .execute();
   await db.schema
     .createIndex('attendanceHistory_awaiting')
@@ -32,19 +33,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .where(sql<boolean>`"heldReason" is not null and "decision" is null`)
     .execute();
 
-  await db.schema
-    .createTable('registerEntries')
-    .addColumn('sessionId', 'text', required)
-    .addColumn('subject', 'text', required)
-    .addColumn('id', 'text', required)
-    .addColumn('value', 'text')
-    .addColumn('stamp', 'bigint', required)
-    .addColumn('fill', 'integer', required)
-    .addColumn('doubtful', 'integer', required)
-    .addColumn('device', 'text', required)
-    .addPrimaryKeyConstraint('registerEntries_key', ['sessionId', 'subject'])
-    .modifyEnd(sql.raw(isSqlite(db) ? 'without rowid' : ''))
-    .execute();
+  await sql`
+    create view "registerEntries" as
+    select "sessionId", "subject", "id", "value", "stamp", "fill", "doubtful", "device"
+    from "attendanceHistory" where "stands" = 1
+  `.execute(db);
 
   // An index of entries by child would cost a page written for every mark, and halve the intake.
   // A child's marks are found through their courses instead, which costs one row a term.

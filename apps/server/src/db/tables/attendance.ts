@@ -1,6 +1,6 @@
 import type { HoldReason, Mark } from '@makerspace/domain/attendance/marks';
 
-interface ItemColumns {
+export interface EntryRow {
   /** The item's id, chosen by the device. */
   id: string;
   sessionId: string;
@@ -11,24 +11,23 @@ interface ItemColumns {
   stamp: number;
   fill: number;
   doubtful: number;
+  /** The `deviceKey` of the user and device that gave this value. */
+  device: string;
 }
 
 /** Every item that was ever stored. */
-export interface HistoryRow extends ItemColumns {
+export interface HistoryRow extends EntryRow {
+  /** 1 for the highest-ranked item of each session and subject, leaving out held ones. */
+  stands: number;
   markedBy: string;
   syncedAt: number;
   heldReason: HoldReason | null;
   decision: 'accepted' | 'declined' | null;
 }
 
-/** The highest-ranked item of each session and subject, leaving out held ones. */
-export interface EntryRow extends ItemColumns {
-  /** The `deviceKey` of the user and device that gave this value. */
-  device: string;
-}
-
 export interface AttendanceTables {
   attendanceHistory: HistoryRow;
+  /** A view of `attendanceHistory`: the items that stand. */
   registerEntries: EntryRow;
   /** The courses in which a child has an entry. */
   markedCourses: { courseId: string; studentId: string };
