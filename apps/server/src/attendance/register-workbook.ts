@@ -1,38 +1,15 @@
-import { type Mark, MARKS } from '@makerspace/domain/attendance/marks';
+import { MARK_NAMES } from '@makerspace/domain/attendance/mark-names';
+import { MARKS } from '@makerspace/domain/attendance/marks';
 import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
 import type { Language } from '@makerspace/domain/people';
 import { dayOf, timeOf } from '@makerspace/domain/time';
 
 import { writeWorkbook } from '../files/spreadsheet';
 
-const WORDS: Record<Language, Record<Mark | 'unmarked' | 'sheet' | 'student', string>> = {
-  en: {
-    sheet: 'Attendance',
-    student: 'Student ID',
-    present: 'Present',
-    late: 'Late',
-    absent: 'Absent',
-    excused: 'Excused',
-    unmarked: 'Not marked',
-  },
-  ta: {
-    sheet: 'வருகைப்பதிவு',
-    student: 'மாணவர் இலக்கம்',
-    present: 'வருகை',
-    late: 'தாமதம்',
-    absent: 'வரவில்லை',
-    excused: 'விடுப்பு',
-    unmarked: 'பதியப்படவில்லை',
-  },
-  si: {
-    sheet: 'පැමිණීම',
-    student: 'ශිෂ්‍ය අංකය',
-    present: 'පැමිණ ඇත',
-    late: 'ප්‍රමාද',
-    absent: 'පැමිණ නැත',
-    excused: 'අවසර ලත්',
-    unmarked: 'සටහනක් නැත',
-  },
+const WORDS: Record<Language, Record<'sheet' | 'student', string>> = {
+  en: { sheet: 'Attendance', student: 'Student ID' },
+  ta: { sheet: 'வருகைப்பதிவு', student: 'மாணவர் இலக்கம்' },
+  si: { sheet: 'පැමිණීම', student: 'ශිෂ්‍ය අංකය' },
 };
 
 /** A cell is empty where the child was not on the roster, and so is a percentage of nothing. */
@@ -40,7 +17,8 @@ export function writeRegisterWorkbook(
   { course, sessions, rows }: CourseRegister,
   language: Language,
 ): Promise<Buffer> {
-  const words = WORDS[language];
+  const { none, ...marks } = MARK_NAMES[language];
+  const words = { ...WORDS[language], ...marks, unmarked: none };
   const headings = [
     words.student,
     '%',

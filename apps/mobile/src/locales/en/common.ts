@@ -1,3 +1,5 @@
+import { MARK_NAMES } from '@makerspace/domain/attendance/mark-names';
+
 export const common = {
   appName: 'Makerspace',
   save: 'Save',
@@ -26,13 +28,7 @@ export const common = {
     am: 'am',
     pm: 'pm',
   },
-  marks: {
-    present: 'Present',
-    late: 'Late',
-    absent: 'Absent',
-    excused: 'Excused',
-    none: 'Not marked',
-  },
+  marks: MARK_NAMES.en,
   roles: {
     parent: 'Parent',
     trainer: 'Trainer',

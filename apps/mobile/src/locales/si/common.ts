@@ -1,3 +1,5 @@
+import { MARK_NAMES } from '@makerspace/domain/attendance/mark-names';
+
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -28,13 +30,7 @@ export const common: typeof english = {
     am: 'පෙ.ව.',
     pm: 'ප.ව.',
   },
-  marks: {
-    present: 'පැමිණ ඇත',
-    late: 'ප්‍රමාද',
-    absent: 'පැමිණ නැත',
-    excused: 'අවසර ලත්',
-    none: 'සටහනක් නැත',
-  },
+  marks: MARK_NAMES.si,
   roles: {
     parent: 'මාපියන්',
     trainer: 'පුහුණුකරු',

@@ -1,3 +1,5 @@
+import { MARK_NAMES } from '@makerspace/domain/attendance/mark-names';
+
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -28,13 +30,7 @@ export const common: typeof english = {
     am: 'மு.ப',
     pm: 'பி.ப',
   },
-  marks: {
-    present: 'வருகை',
-    late: 'தாமதம்',
-    absent: 'வரவில்லை',
-    excused: 'விடுப்பு',
-    none: 'பதியப்படவில்லை',
-  },
+  marks: MARK_NAMES.ta,
   roles: {
     parent: 'பெற்றோர்',
     trainer: 'பயிற்றுவிப்பாளர்',
