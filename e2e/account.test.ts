@@ -1,26 +1,16 @@
 import { formatPhone } from '@makerspace/domain/phone';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-import { startGateway } from '../apps/server/test/support/gateway';
 import { newPhone, seedHub, type TestHub } from '../apps/server/test/support/hub';
-import { startServer, type TestServer } from '../apps/server/test/support/server';
+import { textingServerForFile } from '../apps/server/test/support/use-server';
 import { button, screenshot, shown } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { openPhone } from './support/phone';
 
-let gateway: Awaited<ReturnType<typeof startGateway>>;
-let server: TestServer;
+const { server, gateway } = await textingServerForFile();
 let hub: TestHub;
-beforeAll(async () => {
-  gateway = await startGateway();
-  server = await startServer({ env: { SMS_URL: gateway.url } });
-});
 beforeEach(async () => {
   hub = await seedHub(server, { studentCount: 1 });
-});
-afterAll(async () => {
-  await server.stop();
-  gateway.stop();
 });
 
 const openAccount = (options = {}) =>

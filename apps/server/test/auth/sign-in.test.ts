@@ -1,18 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
-import { afterAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { purgeSpentCredentials } from '../../src/auth/purge';
 import { CODE_MESSAGES } from '../../src/auth/sms';
 import { createClient } from '../support/client';
-import { startGateway } from '../support/gateway';
 import { newPhone, seedHub } from '../support/hub';
-import { serverForFile } from '../support/use-server';
+import { textingServerForFile } from '../support/use-server';
 
-const gateway = await startGateway();
-afterAll(gateway.stop);
+const { server, gateway } = await textingServerForFile();
 const messages = gateway.texts;
-
-const server = await serverForFile({ env: { SMS_URL: gateway.url } });
 const world = await seedHub(server);
 
 const knownPhone = async () => (await world.addStudent()).guardianPhones[0];

@@ -1,22 +1,13 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
-import { startGateway } from '../support/gateway';
 import { newPhone, seedHub, type TestHub } from '../support/hub';
-import { type Account, startServer, type TestServer } from '../support/server';
+import { type Account, startServer } from '../support/server';
+import { textingServerForFile } from '../support/use-server';
 
-let gateway: Awaited<ReturnType<typeof startGateway>>;
-let server: TestServer;
+const { server, gateway } = await textingServerForFile();
 let hub: TestHub;
-beforeAll(async () => {
-  gateway = await startGateway();
-  server = await startServer({ env: { SMS_URL: gateway.url } });
-});
 beforeEach(async () => {
   hub = await seedHub(server, { studentCount: 1 });
-});
-afterAll(async () => {
-  await server.stop();
-  gateway.stop();
 });
 
 const askForCode = (user: Account, phone: string) => user.post('/me/phone/request-code', { phone });
