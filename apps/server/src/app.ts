@@ -15,6 +15,7 @@ import { acceptJsonBodies } from './http/json-bodies';
 import { describeApi } from './http/openapi';
 import { problems } from './http/problems';
 import { serveWebApp } from './http/web-app';
+import { routablePageUrl } from './pages/public';
 import { packagePath } from './paths';
 
 async function registerPlugins(app: Api): Promise<void> {
@@ -37,6 +38,7 @@ export async function buildApp(ctx: OpenContext, prepare?: (app: Api) => void): 
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: ctx.config.TRUST_PROXY,
     frameworkErrors: sendError,
+    rewriteUrl: ({ url = '/' }) => routablePageUrl(url),
   });
   prepare?.(app);
   app.setValidatorCompiler(validatorCompiler);

@@ -8,6 +8,23 @@ import { PAGE_WORDS } from './words';
 /** For each address, a minute. A school behind one address fits, with a page's pictures counted. */
 export const PUBLIC_REQUESTS_A_MINUTE = 600;
 
+const PUBLIC_PATH = /^\/(p|verify)\/[^?#]*/;
+
+/**
+ * The router refuses a path with broken percent-encoding before any page sees it. Taken literally,
+ * such a path is one more unknown code or slug, with the same page, headers and rate limit.
+ */
+export function routablePageUrl(url: string): string {
+  return url.replace(PUBLIC_PATH, (path) => {
+    try {
+      decodeURIComponent(path);
+      return path;
+    } catch {
+      return path.replaceAll('%', '%25');
+    }
+  });
+}
+
 /** Gives every route of a plugin what a public page needs. Call it before adding them. */
 export function makePublic(app: FastifyInstance): void {
   const countRequest = app.createRateLimit({ max: PUBLIC_REQUESTS_A_MINUTE, timeWindow: 60_000 });

@@ -67,6 +67,23 @@ test.each(['/api/nothing', '/api/sessions/%zz', '/nothing.js'])(
   },
 );
 
+test.each([
+  ['/verify/%E0', '/verify/nothing'],
+  ['/verify/100%?lang=ta', '/verify/nothing?lang=ta'],
+  ['/p/%E0', '/p/nothing'],
+  ['/p/%zz/pdf?lang=si', '/p/nothing/pdf?lang=si'],
+  ['/p/nothing/files/%C0%AF/full', '/p/nothing'],
+  [`/p/${'%E0'.repeat(200)}`, '/p/nothing'],
+])('the broken address %s gets the same page as %s', async (broken, unknown) => {
+  async function visit(path: string) {
+    const response = await fetch(server.url + path, { headers: { accept: 'text/html' } });
+    const headers = { ...Object.fromEntries(response.headers), date: '', 'content-length': '' };
+    const heading = /<h1.*<\/h1>/.exec(await response.text())![0];
+    return { status: response.status, headers, heading };
+  }
+  expect(await visit(broken)).toEqual({ ...(await visit(unknown)), status: 404 });
+});
+
 test('each log line is JSON, and names a route by its pattern', async () => {
   await server.anonymous.get('/students/077-123-4567/attendance');
   await expect
