@@ -79,7 +79,7 @@ export function brokenWords(page: Page): Promise<string[]> {
   });
 }
 
-/** Controls under 48 dp. A calendar's seven columns cannot be that wide on a narrow phone. */
+/** Controls under 48 dp. Where seven of those do not fit, a calendar's day is a seventh of the screen. */
 export function smallTargets(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const roles = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
@@ -88,7 +88,8 @@ export function smallTargets(page: Page): Promise<string[]> {
     );
     return [...controls].flatMap((control) => {
       const { width, height } = control.getBoundingClientRect();
-      const leastWidth = control.matches('[data-testid^=day-]') ? 36 : 47.5;
+      const isDay = control.matches('[data-testid^=day-]');
+      const leastWidth = Math.min(48, isDay ? innerWidth / 7 : 48) - 0.5;
       if (!control.checkVisibility() || (width >= leastWidth && height >= 47.5)) return [];
       const name = control.getAttribute('aria-label') ?? control.textContent;
       return `small target: ${name} is ${Math.round(width)}×${Math.round(height)}`;

@@ -2,6 +2,7 @@ import { type Day, dayOf } from '@makerspace/domain/time';
 import { type ReactElement, useState } from 'react';
 
 import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme/layout';
 
 import type { FieldProps } from './Field';
 import { MonthCalendar } from './MonthCalendar';
@@ -12,6 +13,9 @@ interface Props extends FieldProps {
   value: Day;
   onChange: (day: Day) => void;
 }
+
+/** A screen's gutter and a card's padding. A sheet's margin is less. */
+const INSET = 2 * space.lg;
 
 export function DateField({ value, onChange, ...field }: Props): ReactElement {
   const format = useFormat();
@@ -25,6 +29,7 @@ export function DateField({ value, onChange, ...field }: Props): ReactElement {
           onMonthChange={setBrowsed}
           today={today}
           selected={value}
+          inset={INSET}
           onDayPress={(day) => {
             onChange(day);
             close();

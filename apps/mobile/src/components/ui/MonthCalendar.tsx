@@ -2,13 +2,13 @@ import { weekdayNames } from '@makerspace/domain/format-date';
 import { addDays, type Day, weekdayOf } from '@makerspace/domain/time';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
 import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { colors, type Tone, tones } from '@/theme/colors';
-import { radius, space } from '@/theme/layout';
+import { radius, space, TARGET } from '@/theme/layout';
 
 import { Card } from './Card';
 import { IconButton } from './IconButton';
@@ -33,6 +33,8 @@ interface Props {
   selected?: Day | null;
   onDayPress: (day: Day) => void;
   describeDay?: (day: Day) => DayLook | undefined;
+  /** How far its place is from each side of the screen, at most. By default, the gutter. */
+  inset?: number;
 }
 
 /** The month's weeks from Monday, with null where a day belongs to another month. */
@@ -46,13 +48,31 @@ function weeksOf(first: Day): (Day | null)[][] {
   ).filter((week) => week.some(Boolean));
 }
 
+const WEEK_WIDTH = 7 * TARGET;
+
+/** A band from one edge of the screen to the other, whose own margins give way to the days. */
+function band(width: number): ViewStyle {
+  const spare = Math.max(width - WEEK_WIDTH, 0);
+  return {
+    width,
+    alignSelf: 'center',
+    borderRadius: 0,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    paddingHorizontal: Math.min(spare / 2, space.lg),
+  };
+}
+
 export function MonthCalendar(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
+  const { width } = useWindowDimensions();
+  const cardFits = width - 2 * ((props.inset ?? space.lg) + space.xs) >= WEEK_WIDTH;
   const first = firstOfMonth(props.month);
   return (
-    <Card flush style={styles.card}>
+    <Card flush style={[styles.card, !cardFits && band(width)]}>
       <View style={styles.head}>
         <IconButton
           icon="chevron-back"
@@ -133,7 +153,7 @@ function DayCell(props: Props & { day: Day }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.sm },
+  card: { paddingVertical: space.sm, paddingHorizontal: space.xs },
   head: { flexDirection: 'row', alignItems: 'center', marginBottom: space.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
