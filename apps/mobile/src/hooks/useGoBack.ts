@@ -1,7 +1,8 @@
 import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { askBeforeUnload, holdBrowserBack } from '@/services/leaving.service';
 import { confirmDiscard } from '@/store/confirm.store';
 
 /** Goes back, or to the start when the screen was opened by its address. */
@@ -17,14 +18,16 @@ async function askThenGoBack(): Promise<void> {
 /** The back button's action. While `dirty`, leaving by the system's own means asks first too. */
 export function useGoBack(dirty: boolean): () => void {
   const navigation = useNavigation();
+  // A screen under the top one still holds its text, so this does not wait for focus.
+  useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
 
   useFocusEffect(
     useCallback(() => {
       if (!dirty) return;
       if (Platform.OS === 'web') {
-        const warn = (event: Event): void => event.preventDefault();
-        addEventListener('beforeunload', warn);
-        return () => removeEventListener('beforeunload', warn);
+        return holdBrowserBack(async (proceed) => {
+          if (await confirmDiscard()) proceed();
+        });
       }
       navigation.setOptions({ gestureEnabled: false });
       const hardwareBack = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -12,6 +12,7 @@ import {
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserDismiss } from '@/hooks/useBrowserDismiss';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { confirmDiscard } from '@/store/confirm.store';
 import { colors } from '@/theme/colors';
@@ -27,7 +28,7 @@ interface Props {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Asks before a drag, a tap outside or the back button throws typed text away. */
+  /** Asks before a drag, a tap outside, the back button or a reload throws typed text away. */
   dirty?: boolean;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
@@ -51,6 +52,8 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Pro
     if (dirty && !(await confirmDiscard())) slide(offset, 0, duration).start();
     else slide(offset, height, duration / 1.5).start(() => onClose());
   };
+
+  useBrowserDismiss(dirty, dismiss);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
