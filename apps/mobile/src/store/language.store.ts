@@ -20,15 +20,20 @@ export const useLanguageStore = create<LanguageState>(() => ({ language: 'en', u
 
 let latest: LanguageState | undefined;
 
-/** Switches every screen at once. Of choices whose bundles are still loading, the last wins. */
-export async function setLanguage(next: LanguageState): Promise<void> {
+/** Of choices whose bundles are still loading, the last wins, and the others return false. */
+async function show(next: LanguageState): Promise<boolean> {
   latest = next;
   await loadLanguage(next.language);
-  if (latest !== next) return;
+  if (latest !== next) return false;
   useLanguageStore.setState(next);
   if (Platform.OS === 'web') document.documentElement.lang = next.language;
   if (i18next.language !== next.language) await i18next.changeLanguage(next.language);
-  await bestEffort(storage.write([[KEY, JSON.stringify(next)]]));
+  return true;
+}
+
+/** Switches every screen at once, and remembers the choice. */
+export async function setLanguage(next: LanguageState): Promise<void> {
+  if (await show(next)) await bestEffort(storage.write([[KEY, JSON.stringify(next)]]));
 }
 
 /** The language last used here, or at first the device's own. */
@@ -36,5 +41,6 @@ export async function restoreLanguage(): Promise<void> {
   const stored = parseJson<LanguageState>((await storage.read([KEY]))[0]);
   const wanted = stored?.language ?? getLocales()[0]?.languageCode;
   const language = LANGUAGES.find((known) => known === wanted) ?? 'en';
-  await setLanguage({ language, unsaved: stored?.unsaved ?? language !== 'en' });
+  // Asking the device is slow, so its answer is stored like a choice.
+  await (stored ? show : setLanguage)({ language, unsaved: stored?.unsaved ?? language !== 'en' });
 }

@@ -84,7 +84,7 @@ export function createDevice(ports: Ports): Device {
 
     async start() {
       await reload();
-      await bestEffort(queue.save());
+      if (queue.store.getState().unsaved.length) await bestEffort(queue.save());
       account.store.setState({ hydrated: true });
     },
 
