@@ -4,7 +4,6 @@ import { buildApp } from './app';
 import { purgeSpentCredentials } from './auth/purge';
 import type { Context, OpenContext } from './context';
 import { removeAbandonedScratch } from './files/scratch';
-import { removeUnusedFiles } from './files/unused';
 import type { Api } from './http/api';
 import { purgeExpiredRecords } from './privacy/retention';
 import { finishErasures } from './privacy/traces';
@@ -17,7 +16,6 @@ const HOURLY_JOBS: ((ctx: Context) => Promise<unknown>)[] = [
   finishErasures,
   removeDiscarded,
   removeAbandonedScratch,
-  removeUnusedFiles,
 ];
 
 /** How long requests under way get to finish once the server is told to stop. */
