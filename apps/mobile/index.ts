@@ -1,5 +1,1 @@
 import 'expo-router/entry';
-
-import { beginLaunch } from '@/services/launch.service';
-
-beginLaunch();

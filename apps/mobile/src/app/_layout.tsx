@@ -12,8 +12,10 @@ import { useBackgroundServices } from '@/hooks/useBackgroundServices';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePushAlerts } from '@/hooks/usePushAlerts';
 import { queryClient } from '@/lib/query-client';
-import { finishLaunch } from '@/services/launch.service';
+import { beginLaunch, finishLaunch } from '@/services/launch.service';
 import { useSessionStore } from '@/store/session.store';
+
+beginLaunch();
 
 export default function Root(): ReactElement | null {
   useBackgroundServices();
