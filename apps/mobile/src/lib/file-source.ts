@@ -3,7 +3,6 @@ import { ApiError } from './api-error';
 // `start` opens every file of the format, and `end` is its trailer, up to the very last byte.
 // `%%EOF` alone would not do, since each font's character map inside a PDF ends with it too.
 const PDF = { start: '%PDF-', end: /startxref\s+\d+\s+%%EOF\s*$/ };
-// eslint-disable-next-line no-control-regex
 const ZIP = { start: 'PK', end: /PK\x05\x06[^]{16}\0\0$/ };
 
 export const FILE_TYPES = {
