@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
-import { expect, test, vi } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { loadAccessTable, prepareCall } from '../support/access';
 import { POSTGRES_URL } from '../support/database';
@@ -39,5 +40,16 @@ test.skipIf(POSTGRES_URL)(
     await server.stop();
     expect(statements.length).toBeGreaterThan(100);
     expect(scans).toEqual([]);
+  },
+);
+
+test.skipIf(POSTGRES_URL).each(['registerEntries', 'marks'])(
+  'reading %s passes over superseded items, however often a register is changed',
+  async (view) => {
+    const server = await startServer();
+    onTestFinished(() => server.stop());
+    const plan = sql`explain query plan select * from ${sql.table(view)} where "sessionId" = ''`;
+    const { rows } = await plan.execute(server.ctx.db);
+    expect(JSON.stringify(rows)).toContain('(sessionId=? AND stands=?');
   },
 );

@@ -22,9 +22,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('decision', 'text')
     .execute();
   await db.schema
-    .createIndex('attendanceHistory_subject')
+    .createIndex('attendanceHistory_register')
     .on('attendanceHistory')
-    .columns(['sessionId', 'subject'])
+    .columns(['sessionId', 'stands', 'subject'])
     .execute();
   await db.schema
     .createIndex('attendanceHistory_awaiting')
