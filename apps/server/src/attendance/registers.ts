@@ -13,7 +13,6 @@ import { rostersOf } from './rosters';
 /** A session's register, as a transaction that holds its hub's lock sees and changes it. */
 export interface Register {
   session: Pick<SessionRow, 'id' | 'hubId' | 'courseId' | 'startsAt' | 'endsAt' | 'createdAt'>;
-  hubVersion: number;
   roster: Set<string>;
   /** What stands, by subject. */
   entries: Map<string, Standing>;
@@ -35,18 +34,14 @@ export function toStanding({ id, value, stamp, fill, doubtful, device }: EntryRo
 }
 
 /** Hubs are locked in one order, so that two transactions cannot wait for each other. */
-async function lockHubs(tx: DataContext, hubIds: string[]): Promise<Map<string, number>> {
-  const versions = new Map<string, number>();
+async function lockHubs(tx: DataContext, hubIds: string[]): Promise<void> {
   for (const id of [...new Set(hubIds)].sort()) {
-    const { version } = await tx.db
+    await tx.db
       .updateTable('hubs')
       .set((eb) => ({ version: eb('version', '+', 1) }))
       .where('id', '=', id)
-      .returning('version')
-      .executeTakeFirstOrThrow();
-    versions.set(id, version);
+      .execute();
   }
-  return versions;
 }
 
 /** Locks and loads the registers of those sessions that exist and are in one of `hubIds`. */
@@ -62,7 +57,7 @@ export async function openRegisters(
     .where('id', 'in', anyOf(db, sessionIds))
     .execute();
   const sessions = named.filter((session) => hubIds.has(session.hubId));
-  const versions = await lockHubs(
+  await lockHubs(
     tx,
     sessions.map((session) => session.hubId),
   );
@@ -79,7 +74,6 @@ export async function openRegisters(
       session.id,
       {
         session,
-        hubVersion: versions.get(session.hubId) ?? 0,
         roster: rosters.get(session.id) ?? new Set(),
         entries: new Map(entriesOf.get(session.id)?.map((row) => [row.subject, toStanding(row)])),
         added: [],
@@ -133,12 +127,13 @@ export async function saveRegisters(tx: DataContext, opened: Iterable<Register>)
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  for (const { session, hubVersion } of registers) {
-    await db
-      .updateTable('sessions')
-      .set({ version: hubVersion, updatedAt: tx.now() })
-      .where('id', '=', session.id)
-      .execute();
-  }
+  await db
+    .updateTable('sessions')
+    .set((eb) => ({
+      version: eb.selectFrom('hubs').select('hubs.version').whereRef('hubs.id', '=', 'hubId'),
+      updatedAt: tx.now(),
+    }))
+    .where('id', 'in', anyOf(db, sessionIds))
+    .execute();
   tx.publish(registers.flatMap(audienceOf), { type: 'changed' });
 }
