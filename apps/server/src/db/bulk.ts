@@ -1,4 +1,5 @@
-import { type InsertObject, type RawBuilder, sql } from 'kysely';
+import { CompiledQuery, type Insertable, type RawBuilder, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 import type { Database } from './open';
 import { isSqlite } from './sqlite';
@@ -37,12 +38,28 @@ export function anyOf(db: Database, values: Iterable<string>): RawBuilder<string
 /** Few enough that SQLite's cache holds a statement for each count. */
 const ROWS_PER_INSERT = 60;
 
-/** Inserts any number of rows. */
+/** By dialect, table, columns and count. Building an insert costs nearly as much as running it. */
+const inserts = new LRUCache<string, string>({ max: 200 });
+
+function insertText(db: Database, table: keyof Tables, columns: string[], count: number): string {
+  const key = [isSqlite(db), table, columns, count].join();
+  const blank = Object.fromEntries(columns.map((column) => [column, null]));
+  const text =
+    inserts.get(key) ?? db.insertInto(table).values(Array(count).fill(blank)).compile().sql;
+  inserts.set(key, text);
+  return text;
+}
+
+/** Inserts any number of rows. What a row leaves out is null. */
 export async function insertAll<Table extends keyof Tables>(
   db: Database,
   table: Table,
-  rows: readonly InsertObject<Tables, Table>[],
+  rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const some of chunks(rows, ROWS_PER_INSERT))
-    await db.insertInto(table).values(some).execute();
+  for (const some of chunks<Record<string, unknown>>(rows, ROWS_PER_INSERT)) {
+    const columns = Object.keys(Object.assign({}, ...some));
+    const values: unknown[] = [];
+    for (const row of some) for (const column of columns) values.push(row[column] ?? null);
+    await db.executeQuery(CompiledQuery.raw(insertText(db, table, columns, some.length), values));
+  }
 }

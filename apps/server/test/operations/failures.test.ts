@@ -64,7 +64,7 @@ test.skipIf(POSTGRES_URL)(
 );
 
 test.skipIf(POSTGRES_URL)(
-  "a failure on the intake's thread keeps nothing and is logged, and the retry reaches the parent",
+  "a failure on the recorder's thread keeps nothing and is logged, and the retry reaches the parent",
   async () => {
     const { server, world } = await start();
     const parent = await openSocket(server.url, world.parent.token);
