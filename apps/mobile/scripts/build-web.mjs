@@ -9,7 +9,12 @@ import { writeServiceWorker } from './service-worker.mjs';
 import { writeFonts } from './web-fonts.mjs';
 
 const OUT_DIR = join(APP_DIR, '../../dist/web');
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+const OPTIMIZED = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+  // A live default import loads at once, used or not. So no module may reassign what it exports.
+  EXPO_UNSTABLE_LIVE_BINDINGS: '0',
+};
 const quick = process.argv.includes('--quick');
 
 async function declareFonts() {
@@ -25,7 +30,7 @@ async function precompress(path) {
 }
 
 await rm(OUT_DIR, { recursive: true, force: true });
-expo(['export', '--platform', 'web', '--output-dir', OUT_DIR], { env: quick ? {} : TREE_SHAKING });
+expo(['export', '--platform', 'web', '--output-dir', OUT_DIR], { env: quick ? {} : OPTIMIZED });
 await rm(join(OUT_DIR, 'metadata.json'));
 await declareFonts();
 await writeServiceWorker(OUT_DIR);

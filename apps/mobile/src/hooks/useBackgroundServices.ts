@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { hydrate, keepInStep } from '@/services/background.service';
 import { watchNetwork } from '@/services/network.service';
@@ -7,7 +7,8 @@ import { useSessionStore } from '@/store/session.store';
 
 /** For the root layout: loads the session, then runs the sync, the socket and the device check. */
 export function useBackgroundServices(): void {
-  const hydrated = useSessionStore((state) => state.hydrated);
+  // Deferred, so that the first screen is painted before the network's libraries load.
+  const hydrated = useDeferredValue(useSessionStore((state) => state.hydrated));
   const userId = useSessionStore((state) => state.user?.id);
   const serverUrl = useServerStore((state) => state.url);
 

@@ -1,3 +1,4 @@
+import { bestEffort } from '@/lib/best-effort';
 import { loadRoutes } from '@/store/routes.store';
 
 import { hydrate } from './background.service';
@@ -8,6 +9,8 @@ const workers = __DEV__ || !('serviceWorker' in navigator) ? undefined : navigat
 /** Reads the session while the router starts, and the screens too if they cost no download. */
 export function beginLaunch(): void {
   void hydrate();
+  // Without their font, the first layout would search the system's fonts for each icon.
+  void bestEffort(document.fonts.load('1px ionicons'));
   if (workers?.controller) void loadRoutes();
 }
 
