@@ -56,7 +56,15 @@ export function TabBar(props: BottomTabBarProps & { tabs: TabName[] }): ReactEle
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, ...shadow.bar },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  // A long label takes room from its neighbours, and so keeps clear of the screen's edge.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    paddingHorizontal: 2,
+  },
   icon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.card },
   active: { backgroundColor: colors.teal[50] },
 });
