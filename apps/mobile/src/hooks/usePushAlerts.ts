@@ -1,7 +1,7 @@
 import type { Notification } from '@makerspace/domain/notifications/schemas';
 import { wordingOf } from '@makerspace/domain/notifications/wording';
 import { t } from 'i18next';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { bestEffort } from '@/lib/best-effort';
 import { linkOf } from '@/lib/notification-link';
@@ -29,10 +29,8 @@ async function raise(notification: Notification): Promise<void> {
 /** For the root layout: turns the signed-in user's new notifications into the system's alerts. */
 export function usePushAlerts(): void {
   const userId = useSessionStore(({ user }) => user?.id);
-  const isPainted = useDeferredValue(true, false);
 
   useEffect(() => {
-    if (!isPainted) return;
     // Whoever holds the phone next must not read the last user's alerts.
     if (!userId) return void bestEffort(clearAlerts());
     void bestEffort(prepareAlerts(t('staff.inbox.title'))).then(pushGateway.register);
@@ -41,5 +39,5 @@ export function usePushAlerts(): void {
       onAlertTap(followLink),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [userId, isPainted]);
+  }, [userId]);
 }

@@ -1,11 +1,11 @@
 import type { InboxPage, Notification } from '@makerspace/domain/notifications/schemas';
 
+import { bestEffort } from '@/lib/best-effort';
+
 import { askToAlert, mayAlert } from './alerts.service';
 import { api } from './api.service';
-import { subscribe } from './realtime.service';
+import { isReady, subscribe } from './realtime.service';
 import { storage } from './storage.service';
-
-import { bestEffort } from '@/lib/best-effort';
 
 const ASKED = 'alerts-asked';
 
@@ -49,7 +49,8 @@ export const pushGateway: PushGateway = {
     const unsubscribe = subscribe(({ type }) => {
       if (type === 'notification' || type === 'ready') look();
     });
-    look();
+    // An earlier look would only compete with the first screen's own requests.
+    if (isReady()) look();
     return () => {
       listening = false;
       unsubscribe();

@@ -8,6 +8,12 @@ const LAST_RETRY_MS = 30_000;
 
 type Listener = (event: ServerEvent) => void;
 const listeners = new Set<Listener>();
+let hasHeardReady = false;
+
+/** Whether the latest socket has said `ready`. If not, a new listener will hear it when it does. */
+export function isReady(): boolean {
+  return hasHeardReady;
+}
 
 /** Listens across reconnections and sign-ins. Returns the function that stops listening. */
 export function subscribe(listener: Listener): () => void {
@@ -28,6 +34,7 @@ export function connect(token: string): Connection {
 
   function close(): void {
     clearTimeout(retry);
+    hasHeardReady = false;
     if (!socket) return;
     socket.onclose = socket.onmessage = null;
     socket.close();
@@ -40,7 +47,10 @@ export function connect(token: string): Connection {
     opened.onopen = () => opened.send(JSON.stringify({ token }));
     opened.onmessage = ({ data }) => {
       const event = parseJson<ServerEvent>(String(data));
-      if (event?.type === 'ready') delay = FIRST_RETRY_MS;
+      if (event?.type === 'ready') {
+        hasHeardReady = true;
+        delay = FIRST_RETRY_MS;
+      }
       if (event) for (const listener of listeners) listener(event);
     };
     opened.onclose = () => {

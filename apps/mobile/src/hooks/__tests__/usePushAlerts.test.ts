@@ -31,6 +31,7 @@ jest.mock('@/services/api.service', () => ({ api: { get: jest.fn(), post: jest.f
 
 const system = jest.mocked(Notifications);
 let inbox: object[];
+let connection: ReturnType<typeof connect>;
 let socket: { onmessage(message: { data: string }): void };
 
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
@@ -66,8 +67,9 @@ beforeEach(async () => {
   allow(true);
   useLanguageStore.setState({ language: 'en' });
   useSessionStore.setState({ user: null, activeRole: null });
-  globalThis.WebSocket = jest.fn(() => (socket = {} as never)) as never;
-  connect('token');
+  globalThis.WebSocket = jest.fn(() => (socket = { close() {} } as never)) as never;
+  connection = connect('token');
+  await hear('ready');
   renderHook(usePushAlerts);
 });
 
@@ -87,6 +89,17 @@ test('each new, unread notification raises one alert, in the language in use', a
   await hear('notification');
   await hear('notification');
   expect(alerts()).toMatchObject([{ title: 'புதிய சான்றிதழ்', body: 'Course new\nDS-4K7Q2' }]);
+});
+
+test('the inbox is first read once the socket is ready, and what it holds raises nothing', async () => {
+  connection.reconnect();
+  arrive('old');
+  await signInAs('a');
+  expect(api.get).not.toHaveBeenCalled();
+  await hear('ready');
+  arrive('new');
+  await hear('notification');
+  expect(alerts().map(({ body }) => body)).toEqual(['Course new\nDS-4K7Q2']);
 });
 
 test('what a failed read or a dropped socket missed is raised on reconnection', async () => {
