@@ -14,11 +14,14 @@ export function beginLaunch(): void {
   if (workers?.controller) void loadRoutes();
 }
 
-/** Once the first screen is drawn, fetches the others, and then stores the app for offline use. */
+function fetchTheRest(): void {
+  loadRoutes()
+    .then(() => workers?.register('/sw.js'))
+    .catch(console.warn);
+}
+
+/** Once the first screen is painted, fetches the others, and then stores the app for offline use. */
 export function finishLaunch(): void {
-  requestAnimationFrame(() => {
-    loadRoutes()
-      .then(() => workers?.register('/sw.js'))
-      .catch(console.warn);
-  });
+  // A frame's callbacks run before it is painted, and a timer set in one runs after.
+  requestAnimationFrame(() => setTimeout(fetchTheRest));
 }
