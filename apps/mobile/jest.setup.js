@@ -9,3 +9,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => {
+  const { randomFillSync, randomUUID } = require('node:crypto');
+  return { getRandomValues: randomFillSync, randomUUID };
+});
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});

@@ -2,12 +2,12 @@ import { MAX_BATCH_ITEMS, subjectOf, valueOf } from '@makerspace/domain/attendan
 import type { BatchItem, BatchReply, ItemResult } from '@makerspace/domain/attendance/schemas';
 import { CLOCK_TOLERANCE_MS } from '@makerspace/domain/attendance/windows';
 import { toIso } from '@makerspace/domain/time';
-import { gzipSync, strToU8 } from 'fflate';
 
 import { ApiError, errorCode } from '@/lib/api-error';
 import { isRecord } from '@/lib/json';
 
 import type { Clock } from './clock';
+import { gzipBody } from './gzip-body';
 import type { Entries } from './offline-data';
 import type { Ports } from './ports';
 import type { Queue } from './queue';
@@ -99,7 +99,7 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
       path: '/attendance/batch',
       token,
       headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-      body: gzipSync(strToU8(json), { mtime: 0 }),
+      body: gzipBody(json),
     });
     if (reply.status !== 200 || !isReplyTo(batchId, items.length, reply.body))
       throw failureOf(reply) ?? new ApiError('offline');

@@ -12,18 +12,6 @@ import { QueueBadge } from '@/components/sync/QueueBadge';
 import { Messages } from '@/components/ui/Messages';
 import { device } from '@/services/device.service';
 
-jest.mock('expo-crypto', () => ({
-  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
-}));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key: string) => keychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => keychain.set(key, value),
-    deleteItemAsync: async (key: string) => keychain.delete(key),
-  };
-});
-
 const students = ['DS-AAAAA', 'DS-BBBBB', 'DS-CCCCC'].map((publicCode, index) => ({
   id: `student-${index}`,
   publicCode,
