@@ -29,13 +29,18 @@ export function useGoBack(dirty: boolean): () => void {
           if (await confirmDiscard()) proceed();
         });
       }
-      navigation.setOptions({ gestureEnabled: false });
+      // On a group's first screen, iOS's swipe belongs to the stack that holds the group.
+      const allowSwipe = (gestureEnabled: boolean): void => {
+        navigation.setOptions({ gestureEnabled });
+        navigation.getParent()?.setOptions({ gestureEnabled });
+      };
+      allowSwipe(false);
       const hardwareBack = BackHandler.addEventListener('hardwareBackPress', () => {
         void askThenGoBack();
         return true;
       });
       return () => {
-        navigation.setOptions({ gestureEnabled: true });
+        allowSwipe(true);
         hardwareBack.remove();
       };
     }, [dirty, navigation]),
