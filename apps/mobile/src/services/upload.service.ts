@@ -2,9 +2,9 @@ import { MAX_UPLOAD_BYTES } from '@makerspace/domain/projects/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { ApiError } from '@/lib/api-error';
-import { unlessStalled } from '@/lib/stall';
 
 import { api } from './api.service';
+import type { HttpRequest } from './device/ports';
 
 /** A file on this device. A browser has its content as a blob, and a phone reads it from `uri`. */
 export interface LocalFile {
@@ -15,18 +15,9 @@ export interface LocalFile {
   blob?: Blob;
 }
 
-export interface Upload {
-  method: 'POST' | 'PUT';
-  path: string;
-  params?: object;
+export interface Upload extends Omit<HttpRequest, 'token' | 'body' | 'headers'> {
   file: LocalFile;
-  signal?: AbortSignal;
-  /** From 0 to 1. At 1 the server is checking the file. */
-  onProgress?: (fraction: number) => void;
 }
-
-/** The last bytes count as sent while still in the network's buffers, and files queue for checks. */
-const ANSWER_MS = 120_000;
 
 /** Null if the user chose nothing. Rejects a file that the server would refuse for its size. */
 export async function pickFile(
@@ -43,30 +34,18 @@ export async function pickFile(
 }
 
 /** Times out when it stops moving, however long it takes in all. */
-export function uploadFile<Reply>(upload: Upload): Promise<Reply> {
-  const { method, path, params, file, signal, onProgress } = upload;
+export function uploadFile<Reply>({
+  file,
+  onProgress = () => {},
+  ...request
+}: Upload): Promise<Reply> {
   const body = new FormData();
   if (file.blob) body.append('file', file.blob, 'file');
   // React Native's FormData takes a description of a file, which the DOM's types do not know.
   else
     body.append('file', { uri: file.uri, name: 'file', type: 'application/octet-stream' } as never);
 
-  return unlessStalled(signal, (stop, moved) =>
-    api.request<Reply>({
-      method,
-      path,
-      params,
-      body,
-      // Left to itself, axios labels the body URL-encoded on a phone.
-      headers: { 'Content-Type': 'multipart/form-data' },
-      options: {
-        signal: stop,
-        timeout: 0,
-        onUploadProgress({ progress = 0 }) {
-          moved(progress < 1 ? undefined : ANSWER_MS);
-          onProgress?.(progress);
-        },
-      },
-    }),
-  );
+  // Left to itself, axios labels the body URL-encoded on a phone.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return api.request<Reply>({ ...request, body, headers, onProgress });
 }

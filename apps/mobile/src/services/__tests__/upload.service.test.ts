@@ -1,8 +1,10 @@
+import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { api } from '../api.service';
+import { useServerStore } from '@/store/server.store';
+
 import { pickPhotos } from '../photos.service';
 import { pickFile, uploadFile } from '../upload.service';
 
@@ -21,13 +23,14 @@ afterEach(() => {
 describe('an upload', () => {
   function begin() {
     jest.useFakeTimers();
+    useServerStore.setState({ url: 'https://hub.test' });
     const append = jest.spyOn(FormData.prototype, 'append').mockImplementation();
     let answer!: (reply: unknown) => void;
-    const request = jest.spyOn(api, 'request').mockImplementation(
-      ({ options }) =>
+    const request = jest.spyOn(axios, 'request').mockImplementation(
+      ({ signal }) =>
         new Promise<never>((resolve, reject) => {
           answer = resolve as never;
-          options?.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
+          signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
         }),
     );
     const user = new AbortController();
@@ -36,7 +39,7 @@ describe('an upload', () => {
       ({ code }) => code,
     );
     const move = (progress: number) =>
-      request.mock.calls[0]![0].options?.onUploadProgress?.({ progress } as never);
+      request.mock.calls[0]![0].onUploadProgress?.({ progress } as never);
     return { append, request, user, outcome, move, answer };
   }
 
@@ -47,9 +50,9 @@ describe('an upload', () => {
       move(tenth / 10);
     }
     await jest.advanceTimersByTimeAsync(60_000);
-    answer('stored');
-    expect(await outcome).toBe('stored');
-    expect(request.mock.calls[0]![0].options?.timeout).toBe(0);
+    answer({ status: 200, data: { id: 'stored' } });
+    expect(await outcome).toEqual({ id: 'stored' });
+    expect(request.mock.calls[0]![0].timeout).toBeUndefined();
     expect(append.mock.calls).toEqual([
       ['file', { uri: 'file:///cache/1.pdf', name: 'file', type: 'application/octet-stream' }],
     ]);

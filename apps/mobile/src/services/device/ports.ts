@@ -1,5 +1,3 @@
-import type { AxiosRequestConfig } from 'axios';
-
 export type StoredRecord = [key: string, value: string];
 
 /** A write has reached the disk when its promise resolves. */
@@ -19,7 +17,9 @@ export interface HttpRequest {
   params?: object;
   body?: unknown;
   headers?: Record<string, string>;
-  options?: Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>;
+  signal?: AbortSignal;
+  /** For an upload, from 0 to 1. At 1 the server is checking the file. */
+  onProgress?: (fraction: number) => void;
 }
 
 export interface HttpReply {

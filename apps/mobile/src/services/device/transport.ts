@@ -1,34 +1,43 @@
-import axios, { isAxiosError, isCancel } from 'axios';
+import axios from 'axios';
 
 import { ApiError } from '@/lib/api-error';
 import { isRecord } from '@/lib/json';
+import { unlessStalled } from '@/lib/stall';
 
 import type { HttpReply, Transport } from './ports';
 
-const TIMEOUT_MS = 15_000;
+/** An upload's last bytes count as sent while in the network's buffers, and files queue for checks. */
+const UPLOAD_ANSWER_MS = 120_000;
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
-export function createTransport(serverUrl: () => string, timeout = TIMEOUT_MS): Transport {
-  return async ({ method, path, token, params, body, headers, options }) => {
-    try {
-      const { status, data } = await axios.request<unknown>({
-        method,
-        url: `${serverUrl()}/api${path}`,
-        params,
-        data: body,
-        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-        timeout,
-        maxRedirects: 0,
-        validateStatus: null,
-        transitional: { clarifyTimeoutError: true },
-        ...options,
-      });
+/**
+ * The time is kept here, since React Native on Android reports its own time-out as a lost network.
+ * An upload times out only when it stops moving, however long it takes in all.
+ */
+export function createTransport(serverUrl: () => string, timeoutMs?: number): Transport {
+  return ({ method, path, token, params, body, headers, signal, onProgress }) =>
+    unlessStalled(signal, async (stop, moved) => {
+      moved(timeoutMs);
+      const { status, data } = await axios
+        .request<unknown>({
+          method,
+          url: `${serverUrl()}/api${path}`,
+          params,
+          data: body,
+          headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+          signal: stop,
+          maxRedirects: 0,
+          validateStatus: null,
+          onUploadProgress:
+            onProgress &&
+            (({ progress = 0 }) => {
+              moved(progress < 1 ? timeoutMs : UPLOAD_ANSWER_MS);
+              onProgress(progress);
+            }),
+        })
+        .catch(() => Promise.reject(new ApiError('offline')));
       return { status, body: data };
-    } catch (error) {
-      if (isCancel(error)) throw new ApiError('cancelled');
-      throw new ApiError(isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
-    }
-  };
+    });
 }
 
 /**
