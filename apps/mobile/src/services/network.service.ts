@@ -17,14 +17,18 @@ export function watchNetwork(): () => void {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/api/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ status }) => status === 204,
+    async reachabilityTest({ status }) {
+      onlineManager.setOnline(status === 204);
+      return status === 204;
+    },
     reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
     reachabilityShouldRun: () => serverUrl() !== '',
     useNativeReachability: false,
   });
   isWatching = true;
+  // Listeners get Android's verdict on the internet even so. The probe that follows it corrects it.
   const stop = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable !== null) onlineManager.setOnline(isInternetReachable);
+    if (isInternetReachable === false) onlineManager.setOnline(false);
   });
   return () => {
     isWatching = false;
