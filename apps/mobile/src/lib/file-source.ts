@@ -45,9 +45,15 @@ export type SavedPlace =
 /** At four bytes a character, this leaves room within the 255 that file systems allow. */
 const MAX_NAME_LENGTH = 60;
 
-/** A name that every file system takes. A later `copy` of it gets its number. */
+/**
+ * A name that every file system takes. A later `copy` of it gets its number. iOS lists a name with
+ * its Tamil and Sinhala vowel signs taken apart, so normalise one before comparing it with this.
+ */
 export function fileNameOf({ name, type }: Named, copy = 1): string {
-  const words = name.replace(/[^\p{L}\p{M}\p{N}\u200d()-]+/gu, ' ').trim();
+  const words = name
+    .normalize()
+    .replace(/[^\p{L}\p{M}\p{N}\u200d()-]+/gu, ' ')
+    .trim();
   const stem = [...words].slice(0, MAX_NAME_LENGTH).join('').trim() || 'Makerspace';
   return `${stem}${copy > 1 ? ` (${copy})` : ''}.${type}`;
 }

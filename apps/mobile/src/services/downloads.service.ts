@@ -75,7 +75,7 @@ export async function localCopy(source: FileSource, transfer: Transfer): Promise
   const name = fileNameOf(source);
   const address = 'path' in source ? source : { path: 'handed-over' };
   const kept = keptCopy(address);
-  if (kept && kept.name !== name) kept.moveSync(new File(kept.parentDirectory, name));
+  if (kept && kept.name.normalize() !== name) kept.moveSync(new File(kept.parentDirectory, name));
   if (kept) return kept;
 
   const folder = folderOf(address);

@@ -41,7 +41,7 @@ export async function openFile(source: FileSource, transfer: Transfer): Promise<
 
 /** Never replaces a file, never adds a second of the same, and leaves nothing behind on failure. */
 async function copyInto(folder: Directory, file: File, source: FileSource): Promise<void> {
-  const existing = new Map(folder.list().map((entry) => [entry.name, entry]));
+  const existing = new Map(folder.list().map((entry) => [entry.name.normalize(), entry]));
   let name = fileNameOf(source);
   for (let copy = 2; existing.has(name); copy += 1) {
     const namesake = existing.get(name);

@@ -157,6 +157,18 @@ test('saving the same file twice leaves one copy', async () => {
   expect(visibleFiles()).toEqual({ 'Robot.pdf': PDF });
 });
 
+test.each(['ரோபோ', 'රොබෝ'])('%s is known again when listed with its vowels apart', async (name) => {
+  const named = { ...source, name };
+  await saveFile(named, transfer());
+  jest.spyOn(File.prototype, 'name', 'get').mockReturnValue(`${name.normalize('NFD')}.pdf`);
+  jest.spyOn(File.prototype, 'md5', 'get').mockReturnValue('the same content');
+  // To iOS both spellings are one file, so it would refuse either of these.
+  const move = jest.spyOn(File.prototype, 'moveSync');
+  const create = jest.spyOn(Directory.prototype, 'createFile');
+  await saveFile(named, transfer());
+  expect([move.mock.calls, create.mock.calls]).toEqual([[], []]);
+});
+
 test('a save that fails midway leaves nothing in the folder', async () => {
   await openFile(source, transfer());
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
