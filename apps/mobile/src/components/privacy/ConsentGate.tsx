@@ -7,22 +7,24 @@ import { TakingPartSheet } from './TakingPartSheet';
 
 /**
  * Asks a guardian about each child in turn, over screens that load meanwhile. It never stands in
- * their way: offline it waits, and a question that is put off comes back at the next launch.
+ * their way: offline it waits, and questions that are put off come back at the next launch.
+ * One sheet serves all the children, since iOS cannot open a modal while another is closing.
  */
 export function ConsentGate({ children }: { children: ReactNode }): ReactElement {
   const online = useOnline();
-  const [asked, setAsked] = useState<string[]>([]);
+  const [isPutOff, setPutOff] = useState(false);
+  const [answered, setAnswered] = useState<string[]>([]);
   const child = useOwnConsents().data?.items.find(
-    ({ needsAnswer, student }) => needsAnswer && !asked.includes(student.id),
+    ({ needsAnswer, student }) => needsAnswer && !answered.includes(student.id),
   );
   return (
     <>
       {children}
-      {online && child && (
+      {online && !isPutOff && child && (
         <TakingPartSheet
-          key={child.student.id}
           child={child}
-          onClose={() => setAsked((earlier) => [...earlier, child.student.id])}
+          onAnswered={() => setAnswered((earlier) => [...earlier, child.student.id])}
+          onClose={() => setPutOff(true)}
         />
       )}
     </>

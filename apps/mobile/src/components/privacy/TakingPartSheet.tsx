@@ -19,10 +19,11 @@ import { NoticeText } from './NoticeText';
 
 interface Props {
   child: ChildConsents;
+  onAnswered: () => void;
   onClose: () => void;
 }
 
-export function TakingPartSheet({ child, onClose }: Props): ReactElement {
+export function TakingPartSheet({ child, onAnswered, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const cramped = useCramped();
@@ -31,8 +32,10 @@ export function TakingPartSheet({ child, onClose }: Props): ReactElement {
 
   async function send(granted: boolean): Promise<void> {
     await answer.mutateAsync({ granted, language });
-    onClose();
-    if (!granted) toast.info(t('privacy.consent.refusalSent'));
+    setReading(false);
+    onAnswered();
+    if (granted) toast.success(t('common.saved'));
+    else toast.info(t('privacy.consent.refusalSent'));
   }
 
   const choices = (

@@ -14,7 +14,7 @@ import { toast } from '@/store/toast.store';
 interface Props {
   project: Project;
   /** Called only if the page is now public. Another guardian may have said no. */
-  onGranted: () => void;
+  onGranted: () => Promise<void>;
   onClose: () => void;
 }
 
@@ -23,10 +23,11 @@ export function ConsentSheet({ project, onGranted, onClose }: Props): ReactEleme
   const answer = usePublicConsent(project.studentId);
   const agree = (): void =>
     answer.mutate(true, {
-      onSuccess({ consent }) {
-        onClose();
-        if (consent === 'granted') onGranted();
+      async onSuccess({ consent }) {
+        // iOS shows its share sheet from this one, which cannot close until that has.
+        if (consent === 'granted') await onGranted();
         else toast.info(t('projects.sharing.otherRefused'));
+        onClose();
       },
     });
 

@@ -57,7 +57,7 @@ export function ProjectDetail({ project }: { project: Project }): ReactElement {
   const isFamily = useSessionStore(({ activeRole }) => activeRole === 'parent');
   const [isAsking, setIsAsking] = useState(false);
   const shareLink = useShareLink();
-  const share = (): void => void shareLink(project.publicUrl, project.title);
+  const share = (): Promise<void> => shareLink(project.publicUrl, project.title);
   const { id, studentId } = project;
 
   const publicity = publicityOf(project);

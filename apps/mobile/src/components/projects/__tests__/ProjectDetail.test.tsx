@@ -139,6 +139,19 @@ test('with no consent yet, Share asks first and shares only once the answer is s
   expect(put).toHaveBeenLastCalledWith('/students/s1/consents/public-projects', { granted: true });
 });
 
+test("the question stays under the system's share sheet, and closes after it", async () => {
+  let closeShareSheet;
+  share.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+  jest.spyOn(api, 'put').mockResolvedValue({ consent: 'granted' });
+  await show({ consent: 'waiting' });
+  await press('Share');
+  await press('Agree and share');
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  expect(screen.getByText('Agree and share')).toBeOnTheScreen();
+  await act(async () => closeShareSheet({ action: 'sharedAction' }));
+  expect(screen.queryByText('Agree and share')).toBeNull();
+});
+
 test('no dead link is shared when another guardian has said no meanwhile', async () => {
   jest.spyOn(api, 'put').mockResolvedValue({ consent: 'refused' });
   await show({ consent: 'waiting' });
