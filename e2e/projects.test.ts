@@ -9,7 +9,7 @@ import { CANARY, everythingIn, fixture, makePdf } from '../apps/server/test/proj
 import { addProject, answerConsent, upload } from '../apps/server/test/projects/support';
 import { seedHub } from '../apps/server/test/support/hub';
 import { startServer } from '../apps/server/test/support/server';
-import { button, screenshot, shown, tab } from './support/actions';
+import { button, chooseFiles, screenshot, shown, tab } from './support/actions';
 import { axeViolations, clippedText, expectSoundScreen } from './support/checks';
 import { holdRequests } from './support/network';
 import { openPhone } from './support/phone';
@@ -24,14 +24,6 @@ const photoFile = async (svg) => ({
   mimeType: 'image/jpeg',
   buffer: await sharp(Buffer.from(svg), { density: 180 }).jpeg().toBuffer(),
 });
-
-async function choose(page, label, files) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, label).click(),
-  ]);
-  await chooser.setFiles(files);
-}
 
 async function openNewProject({ trainer, student }, title) {
   const page = await openPhone(server, { as: trainer, path: `/portfolio/${student.id}` });
@@ -54,9 +46,9 @@ test("a trainer's upload reaches a parent and a visitor, until consent is withdr
   const trainer = await openNewProject(world, 'Line follower');
   await trainer.getByLabel('Description').fill('It follows a black line.');
   await shown(trainer, 'No faces, no names').waitFor();
-  await choose(trainer, 'Add photos', await Promise.all([CIRCUIT, ROBOT].map(photoFile)));
+  await chooseFiles(trainer, 'Add photos', await Promise.all([CIRCUIT, ROBOT].map(photoFile)));
   await button(trainer, 'Make the cover: Photo 2').click();
-  await choose(trainer, 'Choose a PDF', pdfFile(fixture('photo-with-gps.pdf')));
+  await chooseFiles(trainer, 'Choose a PDF', pdfFile(fixture('photo-with-gps.pdf')));
   await trainer.getByRole('switch').click();
   await shown(trainer, 'Waiting for consent').waitFor();
   await screenshot(trainer, 'project-editor', { whole: true });
@@ -132,7 +124,7 @@ test("a trainer's upload reaches a parent and a visitor, until consent is withdr
 test('a dropped connection or a cancel loses neither the form nor the files already sent', async () => {
   const world = await seedHub(server);
   const page = await openNewProject(world, 'Test track');
-  await choose(page, 'Add photos', await Promise.all([ROBOT, TRACK, CIRCUIT].map(photoFile)));
+  await chooseFiles(page, 'Add photos', await Promise.all([ROBOT, TRACK, CIRCUIT].map(photoFile)));
   await shown(page, 'Photos (3 of 10)').waitFor();
 
   const nextUpload = await holdRequests(page, '**/images/*');
@@ -169,7 +161,7 @@ test('a dropped connection or a cancel loses neither the form nor the files alre
 test('an upload that takes 20 s on a slow link shows its progress and does not time out', async () => {
   const world = await seedHub(server);
   const page = await openNewProject(world, 'Slow link');
-  await choose(
+  await chooseFiles(
     page,
     'Choose a PDF',
     pdfFile(Buffer.concat([await makePdf(), Buffer.alloc(1_000_000, ' ')])),
@@ -201,15 +193,15 @@ test('a bad file is named and the earlier one stays, and a project can be edited
   await page.getByTestId('project').click();
   await button(page, 'Edit').click();
 
-  await choose(page, 'Add photos', {
+  await chooseFiles(page, 'Add photos', {
     name: 'a.jpg',
     mimeType: 'image/jpeg',
     buffer: Buffer.from('text'),
   });
   await shown(page, '1 file could not be read as a picture').waitFor();
-  await choose(page, 'Choose another PDF', pdfFile(Buffer.alloc(MAX_UPLOAD_BYTES + 1)));
+  await chooseFiles(page, 'Choose another PDF', pdfFile(Buffer.alloc(MAX_UPLOAD_BYTES + 1)));
   await shown(page, 'This file is larger than 20 MB').waitFor();
-  await choose(page, 'Choose another PDF', pdfFile(fixture('needs-password.pdf')));
+  await chooseFiles(page, 'Choose another PDF', pdfFile(fixture('needs-password.pdf')));
   await button(page, 'Remove: Photo 1').click();
   await page.getByLabel('Title').fill('Maze solver');
   await button(page, 'Save').click();
@@ -219,7 +211,7 @@ test('a bad file is named and the earlier one stays, and a project can be edited
     { title: 'Maze solver', pdf: project.pdf, images: [project.images[1]] },
   ]);
 
-  await choose(page, 'Choose another PDF', pdfFile(await makePdf(undefined, 3)));
+  await chooseFiles(page, 'Choose another PDF', pdfFile(await makePdf(undefined, 3)));
   await button(page, 'Save').click();
   await button(page, 'Delete project').waitFor({ timeout: 120_000 });
   await shown(page, /^3 pages/).waitFor();

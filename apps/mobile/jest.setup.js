@@ -9,10 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => {
-  const { randomFillSync, randomUUID } = require('node:crypto');
-  return { getRandomValues: randomFillSync, randomUUID };
-});
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

@@ -12,6 +12,15 @@ export const button = (page: Page, name: string | RegExp) =>
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 
+/** Presses a button that opens the file picker, and picks these. */
+export async function chooseFiles(page: Page, name: string | RegExp, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, name).click(),
+  ]);
+  await chooser.setFiles(files);
+}
+
 /** Signs in through the screens, in English. Give `role` for an account that has several. */
 export async function signIn(page: Page, server: TestServer, phone: string, role?: Role) {
   await page.getByLabel('Mobile number').fill(phone);

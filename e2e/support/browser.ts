@@ -4,6 +4,9 @@ import { type BrowserContextOptions, chromium } from 'playwright-core';
 
 import { findChromium } from '../../scripts/chromium.mjs';
 
+/** A name for this machine that the browser does not trust as it does localhost. */
+export const LAN_HOST = 'hub.test';
+
 const launchOptions = () => ({
   executablePath: findChromium(),
   env: { ...process.env, FONTCONFIG_FILE: fileURLToPath(new URL('fonts.conf', import.meta.url)) },
@@ -14,6 +17,7 @@ const launchOptions = () => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
   ],
 });
 

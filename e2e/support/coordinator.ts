@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { button } from './actions';
+import { button, chooseFiles } from './actions';
 
-/** Answers the file chooser that the named button opens. */
-export async function chooseFile(page: Page, buttonName: string, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
+/** Picks a file of no stated type, as a phone often does. */
+export const chooseFile = (page: Page, buttonName: string, name: string, buffer: Buffer) =>
+  chooseFiles(page, buttonName, { name, buffer, mimeType: 'application/octet-stream' });
 
 /** On the import screen, in English: previews a file, imports it, and returns the saved sheet. */
 export async function importRoster(page: Page, name: string, content: Buffer): Promise<Buffer> {

@@ -4,8 +4,9 @@ import {
   type ProjectForm,
   projectFormSchema,
 } from '@makerspace/domain/projects/schemas';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
+import { v4 } from 'uuid';
 
 import { ApiError } from '@/lib/api-error';
 import {
@@ -39,11 +40,12 @@ export interface ProjectEditor {
   cancel(): void;
 }
 
+/** Plain HTTP has no `randomUUID`. The clock's ids would put a date into a public photo's address. */
+const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+
 /** Leaving the screen cancels the upload. Whatever had been sent by then stays in the project. */
 export function useProjectEditor(studentId: string, project: Project | null): ProjectEditor {
-  const [rest, setDraft] = useState(() =>
-    startDraft(project?.id ?? randomUUID(), studentId, project),
-  );
+  const [rest, setDraft] = useState(() => startDraft(project?.id ?? newId(), studentId, project));
   const form = useForm(projectFormSchema, { title: rest.title, description: rest.description });
   const draft = { ...rest, ...form.values };
 
@@ -70,7 +72,7 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
 
     async addPhotos() {
       const picked = await pickPhotos(MAX_IMAGES - imagesOf(draft).length);
-      const added = picked.files.map((file) => ({ id: randomUUID(), file }));
+      const added = picked.files.map((file) => ({ id: newId(), file }));
       setDraft((current) => ({ ...current, newImages: [...current.newImages, ...added] }));
       return picked;
     },
@@ -78,7 +80,7 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
     async choosePdf() {
       const file = await pickFile('application/pdf');
       if (!file) return;
-      const newPdf = { id: randomUUID(), file };
+      const newPdf = { id: newId(), file };
       setDraft((current) => ({ ...current, newPdf }));
       form.set({});
     },
