@@ -13,8 +13,7 @@ export function textScale(): number {
 /** The page declares its fonts, and the browser fetches each when its script first appears. */
 export async function loadFonts(): Promise<void> {}
 
-const FAMILIES =
-  'app-sinhala, app-tamil, -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif';
+const FAMILIES = 'app-sinhala, app-tamil, system-ui, sans-serif';
 
 export function fontFor(_language: Language, fontWeight: TextStyle['fontWeight']): TextStyle {
   return { fontFamily: FAMILIES, fontWeight };
