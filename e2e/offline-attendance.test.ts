@@ -1,13 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { formatPhone } from '@makerspace/domain/phone';
 import { addDays, dayOf, weekdayOf } from '@makerspace/domain/time';
 import { weekdayNames } from '@makerspace/domain/format-date';
 import type { Page } from 'playwright-core';
 import { readSheet } from 'read-excel-file/node';
-import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createHub } from '../apps/server/src/hubs/queries';
 import { fixture } from '../apps/server/test/roster/files';
@@ -16,7 +12,7 @@ import { startServer, type TestServer } from '../apps/server/test/support/server
 import { button, shown, signIn, tab } from './support/actions';
 import { importRoster, pickDay } from './support/coordinator';
 import { readyForOffline } from './support/device';
-import { openPhone } from './support/phone';
+import { newProfile, openPhone } from './support/phone';
 import { expectBadge, expectMark, tapMark } from './support/register';
 
 const MARKS = ['Late', 'Absent', 'Present'];
@@ -93,8 +89,7 @@ test('from an empty database: a register is taken offline, survives a restart an
   const students = await setUpHub(coordinator, trainerPhone);
   expect(students).toHaveLength(5);
 
-  const profileDir = mkdtempSync(join(tmpdir(), 'makerspace-browser-'));
-  onTestFinished(() => rmSync(profileDir, { recursive: true, force: true }));
+  const profileDir = newProfile();
   const before = await openPhone(server, { profileDir });
   await signIn(before, server, trainerPhone);
   await before.getByTestId('session-row').waitFor();

@@ -1,17 +1,13 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { addDays, dayOf, instantOn, toIso } from '@makerspace/domain/time';
 import type { Page } from 'playwright-core';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { readyForOffline } from './support/device';
-import { openPhone } from './support/phone';
+import { newProfile, openPhone } from './support/phone';
 
 let server: TestServer;
 let hub: TestHub;
@@ -94,8 +90,7 @@ test("colleagues' sessions show on request, and far months come from the server"
 
 test('after a restart offline the timetable works, and does not call unknown days empty', async () => {
   await addTwoSessions(inDays(30));
-  const profileDir = mkdtempSync(join(tmpdir(), 'profile-'));
-  onTestFinished(() => rmSync(profileDir, { recursive: true, force: true }));
+  const profileDir = newProfile();
   const online = await openPhone(server, { as: hub.trainer, path: '/timetable', profileDir });
   await shown(online, 'Weaving').waitFor();
   await readyForOffline(online);

@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import type { Language, Role } from '@makerspace/domain/people';
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, onTestFinished } from 'vitest';
@@ -23,6 +27,13 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 let shared: Promise<Browser> | undefined;
 afterAll(async () => (await shared)?.close());
+
+/** A folder for `profileDir`, which is removed when the test ends. */
+export function newProfile() {
+  const profileDir = mkdtempSync(join(tmpdir(), 'profile-'));
+  onTestFinished(() => rmSync(profileDir, { recursive: true, force: true }));
+  return profileDir;
+}
 
 /** The built app on a phone-sized page with storage of its own. It closes when the test ends. */
 export async function openPhone(

@@ -1,13 +1,11 @@
-// A browser that has no page notifications rejects these calls, and is left with the inbox.
+// A phone's browser raises alerts only through the service worker, which also hears the taps.
 import type { Wording } from '@makerspace/domain/notifications/wording';
 
 import type { NotificationLink } from '@/lib/notification-link';
 
-const listeners = new Set<(link: NotificationLink) => void>();
-const shown: Notification[] = [];
-
 export async function prepareAlerts(): Promise<void> {}
 
+/** Rejects, like `mayAlert`, in a browser that has no notifications. It is left with the inbox. */
 export async function askToAlert(): Promise<void> {
   await Notification.requestPermission();
 }
@@ -17,21 +15,24 @@ export async function mayAlert(): Promise<boolean> {
 }
 
 export async function showAlert({ title, body }: Wording, link: NotificationLink): Promise<void> {
+  const worker = await navigator.serviceWorker.ready;
   // The tag makes several open tabs raise one alert between them.
-  const alert = new Notification(title, { body, tag: link.id });
-  alert.onclick = () => {
-    window.focus();
-    alert.close();
-    for (const listener of listeners) listener(link);
-  };
-  shown.push(alert);
+  await worker.showNotification(title, {
+    body,
+    tag: link.id,
+    data: link,
+    icon: '/icons/icon-192.png',
+  });
 }
 
 export function onAlertTap(listener: (link: NotificationLink) => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
+  const hear = ({ data }: MessageEvent<NotificationLink>): void => listener(data);
+  // Plain HTTP has no service workers.
+  navigator.serviceWorker?.addEventListener('message', hear);
+  return () => navigator.serviceWorker?.removeEventListener('message', hear);
 }
 
 export async function clearAlerts(): Promise<void> {
-  for (const alert of shown.splice(0)) alert.close();
+  const worker = await navigator.serviceWorker?.getRegistration();
+  for (const alert of (await worker?.getNotifications()) ?? []) alert.close();
 }
