@@ -1,8 +1,6 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
@@ -10,7 +8,7 @@ import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, shown } from './support/actions';
 import { readyForOffline } from './support/device';
-import { openPhone } from './support/phone';
+import { newProfile, openPhone } from './support/phone';
 
 let server: TestServer;
 let hub: TestHub;
@@ -20,12 +18,6 @@ beforeAll(async () => {
   hub = await seedHub(server);
 });
 afterAll(() => server.stop());
-
-function newProfile() {
-  const profileDir = mkdtempSync(join(tmpdir(), 'profile-'));
-  onTestFinished(() => rmSync(profileDir, { recursive: true, force: true }));
-  return profileDir;
-}
 
 /** Stands before the server. It can serve a new version of the app, and take the API down. */
 async function startFront() {
@@ -114,6 +106,13 @@ test('an update waits for the app to close, and keeps its queued marks', async (
 test('the first load is one script', async () => {
   const html = await (await fetch(server.url)).text();
   expect(html.match(/<script/g)).toHaveLength(1);
+});
+
+test("the router's list of routes for developers is left out", async () => {
+  const page = await openPhone(server, { as: hub.trainer, path: '/_sitemap' });
+  await button(page, 'Go to the start').click();
+  await shown(page, hub.course.title).waitFor();
+  expect(page.url()).toBe(`${server.url}/today`);
 });
 
 test('screens that fail to download offer a retry', async () => {

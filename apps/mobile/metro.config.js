@@ -39,4 +39,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The web build inlines app.json, and Metro's cache would not notice a change to it.
+config.cacheVersion += JSON.stringify(require('./app.json'));
+
 module.exports = config;
