@@ -169,6 +169,22 @@ test('a parent who refuses, puts it off or cannot reach the server is never trap
   await shown(office, children[0].publicCode).waitFor();
 });
 
+test('the question waits while the parent has another sheet open', async () => {
+  const { parent, children } = await newFamily();
+  const page = await openPhone(server, { as: parent });
+  await sheetAbout(page, children[0]).waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await button(page, /avatar/).click();
+
+  await page.context().setOffline(false);
+  await shown(page, 'You are offline').waitFor({ state: 'hidden' });
+  await page.waitForTimeout(1000);
+  expect(await shown(page, 'I agree').count()).toBe(0);
+  await button(page, 'Close').click();
+  await button(page, 'I agree').waitFor();
+});
+
 test('consent given on paper can be withdrawn in the app', async () => {
   const { parent, trainer, children } = await newFamily();
   const classroom = await openPhone(server, { as: trainer, path: `/student/${children[0].id}` });

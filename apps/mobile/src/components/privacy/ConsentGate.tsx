@@ -1,17 +1,36 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useOnline } from '@/hooks/useOnline';
 import { useOwnConsents } from '@/hooks/usePrivacy';
+import { useOverlayStore } from '@/store/overlay.store';
 
 import { TakingPartSheet } from './TakingPartSheet';
 
+/** Lets iOS finish closing a modal, and keeps a second tap on it from landing on an answer. */
+const PAUSE_MS = 600;
+
+/** Waits until no overlay is open. Its own child then opens one, so it does not look again. */
+function WhenClear({ children }: { children: ReactElement }): ReactElement | null {
+  const isClear = useOverlayStore(({ open }) => open === 0);
+  const [wasClear, setWasClear] = useState(isClear);
+  useEffect(() => {
+    if (!isClear) return;
+    const timer = setTimeout(() => setWasClear(true), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [isClear]);
+  return wasClear ? children : null;
+}
+
 /**
  * Asks a guardian about each child in turn, over screens that load meanwhile. It never stands in
- * their way: offline it waits, and questions that are put off come back at the next launch.
- * One sheet serves all the children, since iOS cannot open a modal while another is closing.
+ * their way: it waits while they are offline or busy elsewhere, and questions that are put off come
+ * back at the next launch. One sheet serves all the children, since iOS cannot open a modal while
+ * another is closing.
  */
 export function ConsentGate({ children }: { children: ReactNode }): ReactElement {
   const online = useOnline();
+  const isFocused = useIsFocused();
   const [isPutOff, setPutOff] = useState(false);
   const [answered, setAnswered] = useState<string[]>([]);
   const child = useOwnConsents().data?.items.find(
@@ -20,12 +39,14 @@ export function ConsentGate({ children }: { children: ReactNode }): ReactElement
   return (
     <>
       {children}
-      {online && !isPutOff && child && (
-        <TakingPartSheet
-          child={child}
-          onAnswered={() => setAnswered((earlier) => [...earlier, child.student.id])}
-          onClose={() => setPutOff(true)}
-        />
+      {online && isFocused && !isPutOff && child && (
+        <WhenClear>
+          <TakingPartSheet
+            child={child}
+            onAnswered={() => setAnswered((earlier) => [...earlier, child.student.id])}
+            onClose={() => setPutOff(true)}
+          />
+        </WhenClear>
       )}
     </>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, OnTeal } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
@@ -23,12 +24,7 @@ export function PhotoViewer({ onStep, onClose, ...picture }: Props): ReactElemen
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={t('projects.photos.title')}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t('projects.photos.title')} onDismiss={onClose}>
       <OnTeal value>
         <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
           <View style={styles.bar}>
@@ -54,7 +50,7 @@ export function PhotoViewer({ onStep, onClose, ...picture }: Props): ReactElemen
           )}
         </View>
       </OnTeal>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useConfirmStore } from '@/store/confirm.store';
 import { colors } from '@/theme/colors';
@@ -8,6 +8,7 @@ import { radius, space } from '@/theme/layout';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ export function ConfirmDialog(): ReactElement | null {
   if (!pending) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = pending;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Overlay label={title} onDismiss={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
         <Card style={styles.dialog}>
           <Text variant="heading" heading={2}>
@@ -40,7 +41,7 @@ export function ConfirmDialog(): ReactElement | null {
           </Inline>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

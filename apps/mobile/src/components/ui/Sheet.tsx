@@ -4,7 +4,6 @@ import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -21,6 +20,7 @@ import { driver } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
 import { Messages } from './Messages';
+import { Overlay } from './Overlay';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
 
@@ -66,7 +66,7 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Pro
 
   const opacity = offset.interpolate({ inputRange: [0, height], outputRange: [1, 0] });
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={dismiss}>
+    <Overlay label={title} onDismiss={dismiss}>
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View
           style={[styles.scrim, { opacity }]}
@@ -112,7 +112,7 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Pro
         </KeyboardAvoidingView>
         <Messages />
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
