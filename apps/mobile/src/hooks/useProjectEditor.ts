@@ -13,14 +13,16 @@ import {
   type Draft,
   hasChanges,
   imagesOf,
+  type NewFile,
   newFiles,
   startDraft,
   withoutFile,
 } from '@/lib/project-draft';
 import { refreshQueries } from '@/lib/query-client';
 import { type PickedPhotos, pickPhotos } from '@/services/photos.service';
+import { discardPickedCopy } from '@/services/picked-copy.service';
 import { sendDraft, type UploadProgress } from '@/services/projects.service';
-import { pickFile } from '@/services/upload.service';
+import { type LocalFile, pickFile } from '@/services/upload.service';
 
 import { useApiMutation } from './useApi';
 import { type Form, useForm } from './useForm';
@@ -53,6 +55,13 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
   const transfer = useRef<AbortController>(null);
   useEffect(() => () => transfer.current?.abort(), []);
 
+  const copies = useRef<LocalFile[]>([]);
+  useEffect(() => () => copies.current.forEach(discardPickedCopy), []);
+  function adopt(file: LocalFile): NewFile {
+    copies.current.push(file);
+    return { id: newId(), file };
+  }
+
   const sending = useApiMutation(
     (start: Draft) => {
       transfer.current = new AbortController();
@@ -72,7 +81,7 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
 
     async addPhotos() {
       const picked = await pickPhotos(MAX_IMAGES - imagesOf(draft).length);
-      const added = picked.files.map((file) => ({ id: newId(), file }));
+      const added = picked.files.map(adopt);
       setDraft((current) => ({ ...current, newImages: [...current.newImages, ...added] }));
       return picked;
     },
@@ -80,7 +89,7 @@ export function useProjectEditor(studentId: string, project: Project | null): Pr
     async choosePdf() {
       const file = await pickFile('application/pdf');
       if (!file) return;
-      const newPdf = { id: newId(), file };
+      const newPdf = adopt(file);
       setDraft((current) => ({ ...current, newPdf }));
       form.set({});
     },

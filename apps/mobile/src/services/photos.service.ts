@@ -1,5 +1,6 @@
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { discardPickedCopy } from './picked-copy.service';
 import { shrinkPhoto } from './shrink.service';
 import type { LocalFile } from './upload.service';
 
@@ -27,6 +28,8 @@ export async function pickPhotos(room: number): Promise<PickedPhotos> {
     const file = await shrinkPhoto(asset).catch(() => null);
     if (file) files.push(file);
   }
+  // These are full-sized, and still say where they were taken.
+  assets?.forEach(discardPickedCopy);
   return {
     files,
     unreadable: chosen.length - files.length,

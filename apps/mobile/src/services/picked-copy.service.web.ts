@@ -1,6 +1,4 @@
-import type { LocalFile } from './upload.service';
-
 /** A browser makes no copy, but holds on to a picked file for as long as its address is valid. */
-export function discardPickedCopy({ uri }: LocalFile): void {
+export function discardPickedCopy({ uri }: { uri: string }): void {
   URL.revokeObjectURL(uri);
 }

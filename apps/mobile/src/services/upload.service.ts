@@ -5,6 +5,7 @@ import { ApiError } from '@/lib/api-error';
 
 import { api } from './api.service';
 import type { HttpRequest } from './device/ports';
+import { discardPickedCopy } from './picked-copy.service';
 
 /** A file on this device. A browser has its content as a blob, and a phone reads it from `uri`. */
 export interface LocalFile {
@@ -27,10 +28,12 @@ export async function pickFile(
   const { assets } = await getDocumentAsync({ type, base64: false });
   const picked = assets?.[0];
   if (!picked) return null;
-  if (picked.size === 0) throw new ApiError('file_empty');
-  if ((picked.size ?? 0) > limit)
-    throw new ApiError({ code: 'file_too_large', message: '', limitMb: limit / 2 ** 20 });
-  return { uri: picked.uri, name: picked.name, bytes: picked.size, blob: picked.file };
+  const { uri, name, size, file } = picked;
+  if (size !== 0 && (size ?? 0) <= limit) return { uri, name, bytes: size, blob: file };
+
+  discardPickedCopy(picked);
+  if (size === 0) throw new ApiError('file_empty');
+  throw new ApiError({ code: 'file_too_large', message: '', limitMb: limit / 2 ** 20 });
 }
 
 /** Times out when it stops moving, however long it takes in all. */

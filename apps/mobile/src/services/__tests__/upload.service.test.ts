@@ -1,12 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { createElement } from 'react';
 
+import { useProjectEditor } from '@/hooks/useProjectEditor';
+import { queryClient } from '@/lib/query-client';
 import { useServerStore } from '@/store/server.store';
 
 import { pickPhotos } from '../photos.service';
 import { pickFile, uploadFile } from '../upload.service';
+import { CHOSEN_FOLDER, filesIn, preparePhoneFiles } from './phone-files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -118,6 +125,38 @@ test('photos are shrunk and encoded afresh, and one that cannot be read loses no
     surplus: 1,
   });
   expect(resize.mock.calls).toEqual([[{ height: 1600 }]]);
+});
+
+test('no copy of a picked file outlasts the editor, and no original is touched', async () => {
+  preparePhoneFiles();
+  const gallery = new Directory(CHOSEN_FOLDER);
+  function put(name: string, folder = Paths.cache) {
+    const file = new File(folder, name);
+    file.write(name);
+    return { uri: file.uri };
+  }
+  const assets = [put('located.jpg'), put('original.jpg', gallery)];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets } as never);
+  const image = { release() {}, saveAsync: async () => put('shrunk.jpg') };
+  jest
+    .mocked(ImageManipulator.manipulate)
+    .mockReturnValue({ release() {}, renderAsync: async () => image } as never);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ assets: [{ ...put('huge.pdf'), size: 2 ** 30 }] } as never)
+    .mockResolvedValueOnce({ assets: [put('report.pdf')] } as never);
+
+  const { result, unmount } = await renderHook(() => useProjectEditor('student', null), {
+    wrapper: (props) => createElement(QueryClientProvider, { ...props, client: queryClient }),
+  });
+  await act(result.current.addPhotos);
+  await expect(result.current.choosePdf()).rejects.toMatchObject({ code: 'file_too_large' });
+  await act(result.current.choosePdf);
+  expect(Object.keys(filesIn(Paths.cache)).sort()).toEqual(['report.pdf', 'shrunk.jpg']);
+
+  await unmount();
+  expect(filesIn(Paths.cache)).toEqual({});
+  expect(Object.keys(filesIn(gallery))).toEqual(['original.jpg']);
 });
 
 test('closing a picker adds nothing', async () => {
