@@ -12,7 +12,11 @@ const calls = new Map<number, AbortController>();
 
 // A request can outlive its test file, after which no module may be used.
 let isRunning = true;
-afterAll(() => void (isRunning = false));
+afterAll(() => {
+  for (const id of calls.keys())
+    DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, 'Socket closed']);
+  isRunning = false;
+});
 
 export const radio = { hasSignal: true };
 
