@@ -169,6 +169,16 @@ test('a parent who refuses, puts it off or cannot reach the server is never trap
   await shown(office, children[0].publicCode).waitFor();
 });
 
+test('each question starts with its child in view, however far the last was scrolled', async () => {
+  const { parent, children } = await newFamily(2);
+  const page = await openPhone(server, { as: parent, width: 320, textScale: 2 });
+  await button(page, 'I agree').click();
+  const sheet = sheetAbout(page, children[1]);
+  const id = await sheet.getByText(children[1].publicCode).boundingBox();
+  const head = await sheet.getByTestId('sheet-handle').boundingBox();
+  expect(id.y).toBeGreaterThanOrEqual(head.y + head.height);
+});
+
 test('the question waits while the parent has another sheet open', async () => {
   const { parent, children } = await newFamily();
   const page = await openPhone(server, { as: parent });

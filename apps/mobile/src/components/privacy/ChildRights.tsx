@@ -84,7 +84,7 @@ export function ChildRights({ child }: { child: ChildConsents }): ReactElement {
           />
         ))}
       </Inline>
-      {sheet === 'consent' && <TakingPartSheet child={child} onAnswered={close} onClose={close} />}
+      {sheet === 'consent' && <TakingPartSheet child={child} onClose={close} />}
       {sheet && sheet !== 'consent' && (
         <RequestSheet student={student} kind={sheet} onClose={close} />
       )}

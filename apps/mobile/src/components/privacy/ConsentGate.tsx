@@ -24,27 +24,24 @@ function WhenClear({ children }: { children: ReactElement }): ReactElement | nul
 
 /**
  * Asks a guardian about each child in turn, over screens that load meanwhile. It never stands in
- * their way: it waits while they are offline or busy elsewhere, and questions that are put off come
- * back at the next launch. One sheet serves all the children, since iOS cannot open a modal while
- * another is closing.
+ * their way: it waits while they are offline or busy elsewhere, and a question that is put off
+ * comes back at the next launch.
  */
 export function ConsentGate({ children }: { children: ReactNode }): ReactElement {
   const online = useOnline();
   const isFocused = useIsFocused();
-  const [isPutOff, setPutOff] = useState(false);
-  const [answered, setAnswered] = useState<string[]>([]);
+  const [asked, setAsked] = useState<string[]>([]);
   const child = useOwnConsents().data?.items.find(
-    ({ needsAnswer, student }) => needsAnswer && !answered.includes(student.id),
+    ({ needsAnswer, student }) => needsAnswer && !asked.includes(student.id),
   );
   return (
     <>
       {children}
-      {online && isFocused && !isPutOff && child && (
-        <WhenClear>
+      {online && isFocused && child && (
+        <WhenClear key={child.student.id}>
           <TakingPartSheet
             child={child}
-            onAnswered={() => setAnswered((earlier) => [...earlier, child.student.id])}
-            onClose={() => setPutOff(true)}
+            onClose={() => setAsked((earlier) => [...earlier, child.student.id])}
           />
         </WhenClear>
       )}

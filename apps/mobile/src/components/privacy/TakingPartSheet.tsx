@@ -19,11 +19,10 @@ import { NoticeText } from './NoticeText';
 
 interface Props {
   child: ChildConsents;
-  onAnswered: () => void;
   onClose: () => void;
 }
 
-export function TakingPartSheet({ child, onAnswered, onClose }: Props): ReactElement {
+export function TakingPartSheet({ child, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const cramped = useCramped();
@@ -32,10 +31,8 @@ export function TakingPartSheet({ child, onAnswered, onClose }: Props): ReactEle
 
   async function send(granted: boolean): Promise<void> {
     await answer.mutateAsync({ granted, language });
-    setReading(false);
-    onAnswered();
-    if (granted) toast.success(t('common.saved'));
-    else toast.info(t('privacy.consent.refusalSent'));
+    onClose();
+    if (!granted) toast.info(t('privacy.consent.refusalSent'));
   }
 
   const choices = (
