@@ -9,15 +9,16 @@ const STALL_MS = 15_000;
 export async function unlessStalled<Result>(
   cancellation: AbortSignal | undefined,
   transfer: (signal: AbortSignal, moved: (patienceMs?: number) => void) => Promise<Result>,
+  stallMs = STALL_MS,
 ): Promise<Result> {
   if (cancellation?.aborted) throw new ApiError('cancelled');
   const controller = new AbortController();
   const stop = (): void => controller.abort();
-  let timer = setTimeout(stop, STALL_MS);
+  let timer = setTimeout(stop, stallMs);
   let isOver = false;
   cancellation?.addEventListener('abort', stop);
   try {
-    return await transfer(controller.signal, (patienceMs = STALL_MS) => {
+    return await transfer(controller.signal, (patienceMs = stallMs) => {
       clearTimeout(timer);
       if (!isOver) timer = setTimeout(stop, patienceMs);
     });

@@ -36,7 +36,7 @@ export async function pickFile(
   throw new ApiError({ code: 'file_too_large', message: '', limitMb: limit / 2 ** 20 });
 }
 
-/** Times out when it stops moving, however long it takes in all. */
+/** Always listens for progress, which is what lets a slow upload outlast the time-out. */
 export function uploadFile<Reply>({
   file,
   onProgress = () => {},

@@ -15,11 +15,17 @@ const NETWORK_AUTHENTICATION_REQUIRED = 511;
  * An upload times out only when it stops moving, however long it takes in all.
  */
 export function createTransport(serverUrl: () => string, timeoutMs?: number): Transport {
-  return ({ method, path, token, params, body, headers, signal, onProgress }) =>
-    unlessStalled(signal, async (stop, moved) => {
-      moved(timeoutMs);
-      const { status, data } = await axios
-        .request<unknown>({
+  return ({ method, path, token, params, body, headers, signal, onProgress }) => {
+    async function send(
+      stop: AbortSignal,
+      moved: (patienceMs?: number) => void,
+    ): Promise<HttpReply> {
+      const report = ({ progress = 0 }): void => {
+        moved(progress < 1 ? undefined : UPLOAD_ANSWER_MS);
+        onProgress?.(progress);
+      };
+      try {
+        const { status, data } = await axios.request<unknown>({
           method,
           url: `${serverUrl()}/api${path}`,
           params,
@@ -28,16 +34,15 @@ export function createTransport(serverUrl: () => string, timeoutMs?: number): Tr
           signal: stop,
           maxRedirects: 0,
           validateStatus: null,
-          onUploadProgress:
-            onProgress &&
-            (({ progress = 0 }) => {
-              moved(progress < 1 ? timeoutMs : UPLOAD_ANSWER_MS);
-              onProgress(progress);
-            }),
-        })
-        .catch(() => Promise.reject(new ApiError('offline')));
-      return { status, body: data };
-    });
+          onUploadProgress: onProgress && report,
+        });
+        return { status, body: data };
+      } catch {
+        throw new ApiError('offline');
+      }
+    }
+    return unlessStalled(signal, send, timeoutMs);
+  };
 }
 
 /**
