@@ -1,20 +1,19 @@
 // On a hub's own network a browser withholds locks, the clipboard, service workers and much of crypto.
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { issuedCertificate, PUBLIC_URL } from '../apps/server/test/certificates/support';
 import { fixture } from '../apps/server/test/projects/files';
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
-import { type Account, startServer, type TestServer } from '../apps/server/test/support/server';
+import type { Account } from '../apps/server/test/support/server';
+import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, chooseFiles, shown } from './support/actions';
 import { LAN_HOST } from './support/browser';
 import { openPhone } from './support/phone';
 import { expectBadge, tapMark } from './support/register';
 
-let server: TestServer;
+const server = await serverForFile({ env: { PUBLIC_URL } });
 let world: TestHub;
-beforeAll(async () => void (server = await startServer({ env: { PUBLIC_URL } })));
 beforeEach(async () => void (world = await seedHub(server)));
-afterAll(() => server.stop());
 
 async function open(as: Account, path: string) {
   const page = await openPhone({ url: server.url.replace('127.0.0.1', LAN_HOST) }, { as, path });
