@@ -21,11 +21,8 @@ async function raiseAlert() {
   await page.addInitScript(`Notification = new Proxy(Notification, {
     construct() { throw new TypeError('Illegal constructor'); },
   })`);
-  // What the inbox holds when the socket first opens is not news.
-  const listening = page
-    .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived'))
-    .then(() => page.waitForResponse('**/api/notifications'));
+  // What the first read of the inbox finds is not news. The profile has no bell to read it too.
+  const listening = page.waitForResponse('**/api/notifications');
   await page.goto('/profile');
   await Promise.all([listening, readyForOffline(page)]);
 
