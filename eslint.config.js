@@ -1,10 +1,46 @@
+import { readdirSync } from 'node:fs';
+
 import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
 const TESTS = ['**/__tests__/**', '**/test/**', 'e2e/**', 'bench/**'];
+
+/** In both lists, a folder may import only those before it. */
+const APP_LAYERS = ['theme', 'locales', 'lib', 'services', 'store', 'hooks', 'components', 'app'];
+const FEATURES = [
+  'auth',
+  'realtime',
+  'inbox',
+  'consent',
+  'hubs',
+  'sessions',
+  'staff',
+  'covers',
+  'announcements',
+  'courses',
+  'invitations',
+  'feedback',
+  'students',
+  'attendance',
+  'certificates',
+  'projects',
+  'family',
+  'roster',
+  'account',
+  'privacy',
+  'backup',
+];
+for (const name of readdirSync(new URL(`${SERVER}/features`, import.meta.url))) {
+  if (!name.includes('.') && !FEATURES.includes(name)) throw new Error(`Add ${name} to FEATURES.`);
+}
+
+const PLATFORM_CODE = ['**/apps/**', '@/*', 'node:*', 'react*', 'expo*'];
+const CLIENT_CODE = ['**/mobile/**', '@/*', '@makerspace/sync/*'];
+const ABOVE_FEATURES = [...CLIENT_CODE, '**/cli', '**/demo', '../**/app', '../**/server'];
 
 const BARRELS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
   name,
@@ -13,16 +49,22 @@ const BARRELS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name)
 }));
 
 /** Keeps imports running one way, by naming what a layer may not reach. */
-const layer = (files, forbidden) => ({
+const layer = (files, forbidden, paths = []) => ({
   files,
   ignores: TESTS,
   rules: {
     'no-restricted-imports': [
       'error',
-      { paths: BARRELS, patterns: [{ group: forbidden, message: 'Imports run one way.' }] },
+      {
+        paths: [...BARRELS, ...paths],
+        patterns: [{ group: forbidden, message: 'Imports run one way.' }],
+      },
     ],
   },
 });
+
+const inOrder = (names, configure) =>
+  names.map((name, index) => configure(name, names.slice(index + 1)));
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios']),
@@ -73,11 +115,21 @@ export default defineConfig(
     },
   },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  layer([`${APP}/app/**`], ['**/server/**']),
-  layer([`${APP}/components/**`], ['@/app/*']),
-  layer([`${APP}/hooks/**`], ['@/app/*', '@/components/*']),
-  layer([`${APP}/{services,store,lib}/**`], ['@/app/*', '@/components/*', '@/hooks/*']),
-  layer(['packages/domain/src/**'], ['**/apps/**', '@/*', 'node:*', 'react*']),
-  layer(['apps/server/src/**'], ['**/mobile/**', '@/*']),
-  layer(['apps/server/src/{db/**,policy.ts}'], ['**/routes', '**/queries', '**/mobile/**']),
+  ...inOrder(APP_LAYERS, (name, later) =>
+    layer([`${APP}/${name}/**`], ['**/server/**', ...later.map((it) => `@/${it}/*`)]),
+  ),
+  layer(['packages/domain/src/**'], [...PLATFORM_CODE, '@makerspace/sync/*']),
+  layer(['packages/sync/src/**'], PLATFORM_CODE, [
+    { name: 'zustand', message: 'This needs React. Import zustand/vanilla.' },
+  ]),
+  layer([`${SERVER}/**`], CLIENT_CODE),
+  layer([`${SERVER}/demo/**`], [...CLIENT_CODE, '../cli']),
+  ...inOrder(FEATURES, (name, later) =>
+    layer(
+      [`${SERVER}/features/${name}/**`],
+      [...ABOVE_FEATURES, ...later.flatMap((it) => [`../${it}/*`, `../../${it}/*`])],
+    ),
+  ),
+  layer([`${SERVER}/policy.ts`], [...ABOVE_FEATURES, '**/features']),
+  layer([`${SERVER}/platform/**`], [...ABOVE_FEATURES, '**/features', '**/policy']),
 );

@@ -6,7 +6,7 @@ import { bundle as en } from '@/locales/en';
 import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
-import { DEMO_PHONES } from '../apps/server/src/demo/accounts';
+import { DEMO_PHONES } from '../apps/server/src/features/auth/demo-accounts';
 import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, screenshot } from './support/actions';
 import { smallTargets } from './support/checks';

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { typesetCertificate } from '../apps/server/src/certificates/typeset';
-import { FONT_NAMES, fontPath } from '../apps/server/src/typesetting/fonts';
+import { typesetCertificate } from '../apps/server/src/features/certificates/typeset';
+import { FONT_NAMES, fontPath } from '../apps/server/src/platform/typesetting/fonts';
 import { HARD_WORDS, readPdf, SAMPLE_JOB } from '../apps/server/test/certificates/support';
 import { launchBrowser } from './support/browser';
 

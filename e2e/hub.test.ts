@@ -8,7 +8,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { hub as en } from '../apps/mobile/src/locales/en/hub';
 import { hub as si } from '../apps/mobile/src/locales/si/hub';
 import { hub as ta } from '../apps/mobile/src/locales/ta/hub';
-import { createHub } from '../apps/server/src/hubs/queries';
+import { createHub } from '../apps/server/src/features/hubs/queries';
 import { fixture, workbook } from '../apps/server/test/roster/files';
 import { newPhone, seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';

@@ -2,7 +2,7 @@ import { addDays, DAY_MS, dayOf } from '@makerspace/domain/time';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { PAGE_SIZE } from '../apps/server/src/inbox/queries';
+import { PAGE_SIZE } from '../apps/server/src/features/inbox/queries';
 import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown } from './support/actions';

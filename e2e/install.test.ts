@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 import { addDays, dayOf, HOUR_MS, toIso } from '@makerspace/domain/time';
 import { describe, expect, test } from 'vitest';
 
-import { packagePath } from '../apps/server/src/paths';
+import { packagePath } from '../apps/server/src/platform/paths';
 import { createClient } from '../apps/server/test/support/client';
 import { markItem, sendItems } from '../apps/server/test/support/hub';
 import { freePort, spawnServer } from '../apps/server/test/support/process';

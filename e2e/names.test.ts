@@ -7,8 +7,8 @@ import type { Page } from 'playwright-core';
 import { readSheet } from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { packagePath } from '../apps/server/src/paths';
-import { recordConsent } from '../apps/server/src/privacy/consents';
+import { recordConsent } from '../apps/server/src/features/consent/record';
+import { packagePath } from '../apps/server/src/platform/paths';
 import { csv } from '../apps/server/test/roster/files';
 import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';

@@ -1,11 +1,11 @@
+import { weekdayNames } from '@makerspace/domain/format-date';
 import { formatPhone } from '@makerspace/domain/phone';
 import { addDays, dayOf, weekdayOf } from '@makerspace/domain/time';
-import { weekdayNames } from '@makerspace/domain/format-date';
 import type { Page } from 'playwright-core';
 import { readSheet } from 'read-excel-file/node';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { createHub } from '../apps/server/src/hubs/queries';
+import { createHub } from '../apps/server/src/features/hubs/queries';
 import { fixture } from '../apps/server/test/roster/files';
 import { newPhone, seedHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';

@@ -8,7 +8,7 @@ import { bundle as en } from '@/locales/en';
 import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
-import { DEMO_PHONES } from '../apps/server/src/demo/accounts';
+import { DEMO_PHONES } from '../apps/server/src/features/auth/demo-accounts';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, settled, shown } from './support/actions';
 import { brokenWords, screenFaults } from './support/checks';

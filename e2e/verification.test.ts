@@ -3,7 +3,7 @@ import { groupVerifyCode } from '@makerspace/domain/certificates/verify-code';
 import { LANGUAGES } from '@makerspace/domain/people';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { VERIFY_WORDS } from '../apps/server/src/certificates/page/words';
+import { VERIFY_WORDS } from '../apps/server/src/features/certificates/page/words';
 import { issuedCertificate, readPdf } from '../apps/server/test/certificates/support';
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';

@@ -5,9 +5,9 @@ import { LOGO_SVG } from '@makerspace/domain/brand';
 import sharp from 'sharp';
 import subsetFont from 'subset-font';
 
-import { previewSvg } from '../apps/server/src/certificates/artwork';
-import { packagePath } from '../apps/server/src/paths';
-import { fontPath } from '../apps/server/src/typesetting/fonts';
+import { previewSvg } from '../apps/server/src/features/certificates/artwork';
+import { packagePath } from '../apps/server/src/platform/paths';
+import { fontPath } from '../apps/server/src/platform/typesetting/fonts';
 
 const asset = (name: string): string => packagePath('apps/server/assets/pages', name);
 

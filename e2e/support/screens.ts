@@ -1,8 +1,8 @@
 import type { Role } from '@makerspace/domain/people';
 import { dayOf } from '@makerspace/domain/time';
 
-import { DEMO_PHONES } from '../../apps/server/src/demo/accounts';
 import { seedDemo } from '../../apps/server/src/demo/seed';
+import { DEMO_PHONES } from '../../apps/server/src/features/auth/demo-accounts';
 import type { TestServer } from '../../apps/server/test/support/server';
 
 export type Viewer = Role | 'nobody' | 'parentAndTrainer';

@@ -5,18 +5,18 @@ import websocket from '@fastify/websocket';
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
-import { authenticate } from './auth/authenticate';
-import type { OpenContext } from './context';
 import { API_ROUTES, PAGE_ROUTES } from './features';
-import type { Api } from './http/api';
-import { sendError } from './http/errors';
-import { API_HEADERS, protectPages } from './http/headers';
-import { acceptJsonBodies } from './http/json-bodies';
-import { describeApi } from './http/openapi';
-import { problems } from './http/problems';
-import { serveWebApp } from './http/web-app';
-import { routablePageUrl } from './pages/public';
-import { packagePath } from './paths';
+import { authenticate } from './features/auth/authenticate';
+import type { OpenContext } from './platform/context';
+import type { Api } from './platform/http/api';
+import { sendError } from './platform/http/errors';
+import { API_HEADERS, protectPages } from './platform/http/headers';
+import { acceptJsonBodies } from './platform/http/json-bodies';
+import { describeApi } from './platform/http/openapi';
+import { problems } from './platform/http/problems';
+import { serveWebApp } from './platform/http/web-app';
+import { routablePageUrl } from './platform/pages/public';
+import { packagePath } from './platform/paths';
 
 async function registerPlugins(app: Api): Promise<void> {
   await app.register(rateLimit, {

@@ -4,12 +4,12 @@
 import { GRACE_MS } from '@makerspace/domain/attendance/windows';
 import type { StaffRole } from '@makerspace/domain/people';
 
-import type { Context } from './context';
-import { anyOf } from './db/bulk';
-import type { HubRow, StudentRow } from './db/tables/people';
-import type { CourseRow, SessionRow } from './db/tables/timetable';
-import { topics } from './events/bus';
-import { problems } from './http/problems';
+import type { Context } from './platform/context';
+import { anyOf } from './platform/db/bulk';
+import type { HubRow, StudentRow } from './platform/db/tables/people';
+import type { CourseRow, SessionRow } from './platform/db/tables/timetable';
+import { topics } from './platform/events/bus';
+import { problems } from './platform/http/problems';
 
 export interface Actor {
   userId: string;
@@ -20,6 +20,13 @@ export interface Actor {
   /** Removed roles too. */
   staffRoles: { hubId: string; role: StaffRole; removedAt: number | null }[];
   children: { id: string; hubId: string }[];
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The caller, on every route under /api that is not `public`. */
+    actor: Actor;
+  }
 }
 
 /** `staff` is any trainer or coordinator of the row's hub. `read` is staff or a guardian. */
@@ -69,8 +76,8 @@ export function topicsFor(actor: Actor): string[] {
   return [
     topics.everyone,
     topics.user(actor.userId),
-    ...staffHubIds(actor).flatMap((hubId) => [topics.hub(hubId), topics.staff(hubId)]),
-    ...actor.children.flatMap((child) => [topics.hub(child.hubId), topics.student(child.id)]),
+    ...staffHubIds(actor).map(topics.staff),
+    ...childIds(actor).map(topics.student),
   ];
 }
 

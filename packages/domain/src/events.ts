@@ -1,3 +1,28 @@
+/** What a staff device keeps a copy of, apart from the registers' own marks and notes. */
+export const OFFLINE_KINDS = [
+  'hub',
+  'staff',
+  'students',
+  'courses',
+  'sessions',
+  'rosters',
+] as const;
+
+/** A kind of record that can change. `rosters` is who is in a course or a session. */
+export type ChangeKind =
+  | (typeof OFFLINE_KINDS)[number]
+  | 'announcements'
+  | 'certificates'
+  | 'consents'
+  | 'covers'
+  | 'data_requests'
+  | 'feedback'
+  | 'guardians'
+  | 'inbox'
+  | 'invitations'
+  | 'projects'
+  | 'registers';
+
 /**
  * What the server sends on `/api/socket`, after the client's first message, `{"token": "…"}`.
  * Events carry no records: a client reads those over HTTP, where the policies apply.
@@ -5,8 +30,8 @@
 export type ServerEvent =
   /** The token was accepted. Events may have been missed while the socket was down. */
   | { type: 'ready' }
-  /** Something that this user can read has changed. */
-  | { type: 'changed' }
+  /** Records of these kinds, which concern this user, have changed. */
+  | { type: 'changed'; kinds: ChangeKind[] }
   /** The user's account, roles or children have changed. */
   | { type: 'access_changed' }
   | { type: 'notification' }

@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { normalizePhone } from './phone';
 
 export const id = z.guid().toLowerCase();
-export const byId = z.object({ id });
 
 export const day = z.iso.date().refine((value) => value >= '2000' && value < '2100');
 

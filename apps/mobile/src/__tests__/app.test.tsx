@@ -1,6 +1,4 @@
 // The whole app as a phone runs it, against the real server.
-import { radio } from '@/services/__tests__/phone-network';
-
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -10,11 +8,12 @@ import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import NodeWebSocket from 'ws';
 
-import { queryClient } from '@/lib/query-client';
 import { bundle as en } from '@/locales/en';
+import { radio } from '@/services/__tests__/phone-network';
 import { api } from '@/services/api.service';
 import { device } from '@/services/device.service';
-import { useServerStore } from '@/store/server.store';
+import { queryClient } from '@/services/queries.service';
+import { useServerStore } from '@/services/server-url.service';
 
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({

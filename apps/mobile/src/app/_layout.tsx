@@ -11,7 +11,7 @@ import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useBackgroundServices } from '@/hooks/useBackgroundServices';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePushAlerts } from '@/hooks/usePushAlerts';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/services/queries.service';
 import { beginLaunch, finishLaunch } from '@/services/launch.service';
 import { useSessionStore } from '@/store/session.store';
 

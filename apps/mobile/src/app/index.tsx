@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { homeOf } from '@/lib/navigation';
+import { homeOf } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
 /** Every guard that refuses a screen sends the user here, to be sent on to their own start. */

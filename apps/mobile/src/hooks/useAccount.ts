@@ -1,9 +1,8 @@
 import type { PhoneCodeSent } from '@makerspace/domain/account/schemas';
-import type { User } from '@makerspace/domain/auth/schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 import { setUser } from '@/store/session.store';
 
@@ -13,7 +12,7 @@ import { type SignIn, useSignIn } from './useSignIn';
 /** Null removes the address. */
 export function useSaveEmail(): UseMutationResult<void, ApiError, string | null> {
   return useApiMutation(async (email: string | null) =>
-    setUser(await api.patch<User>('/me', { email })),
+    setUser(await api.call('PATCH /me', { body: { email } })),
   );
 }
 
@@ -22,10 +21,10 @@ export function usePhoneChange(onChanged: () => void): { steps: SignIn } & Phone
   const [sent, setSent] = useState<PhoneCodeSent>({});
   const steps = useSignIn({
     async send(phone) {
-      setSent(await api.post<PhoneCodeSent>('/me/phone/request-code', { phone }));
+      setSent(await api.call('POST /me/phone/request-code', { body: { phone } }));
     },
     async verify(phone, code) {
-      await setUser(await api.put<User>('/me/phone', { phone, code }));
+      await setUser(await api.call('PUT /me/phone', { body: { phone, code } }));
       onChanged();
     },
   });

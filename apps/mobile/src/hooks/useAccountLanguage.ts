@@ -1,6 +1,6 @@
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { useEffect } from 'react';
 
-import { bestEffort } from '@/lib/best-effort';
 import { saveLanguage } from '@/services/auth.service';
 import { setLanguage, useLanguageStore } from '@/store/language.store';
 import { useSessionStore } from '@/store/session.store';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useEffect } from 'react';
 
-import { hydrate, keepInStep } from '@/services/background.service';
+import { hydrate, startAutoSync } from '@/services/background.service';
 import { watchNetwork } from '@/services/network.service';
-import { useServerStore } from '@/store/server.store';
+import { useServerStore } from '@/services/server-url.service';
 import { useSessionStore } from '@/store/session.store';
 
 /** For the root layout: loads the session, then runs the sync, the socket and the device check. */
@@ -14,5 +14,5 @@ export function useBackgroundServices(): void {
 
   useEffect(() => void hydrate(), []);
   useEffect(() => (hydrated ? watchNetwork() : undefined), [hydrated, serverUrl]);
-  useEffect(() => (hydrated ? keepInStep() : undefined), [hydrated, userId]);
+  useEffect(() => (hydrated ? startAutoSync() : undefined), [hydrated, userId]);
 }

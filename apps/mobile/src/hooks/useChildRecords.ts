@@ -7,9 +7,15 @@ import { useApiQuery } from './useApi';
 
 /** Past and coming sessions, with their marks and notes, earliest first. */
 export function useChildSessions(studentId: string): UseQueryResult<List<ChildSession>> {
-  return useApiQuery(`/students/${studentId}/sessions`);
+  return useApiQuery('GET /students/:id/sessions', {
+    params: { id: studentId },
+    reads: ['courses', 'registers', 'rosters', 'sessions'],
+  });
 }
 
 export function useChildAttendance(studentId: string): UseQueryResult<StudentAttendance> {
-  return useApiQuery(`/students/${studentId}/attendance`);
+  return useApiQuery('GET /students/:id/attendance', {
+    params: { id: studentId },
+    reads: ['courses', 'registers', 'rosters', 'sessions'],
+  });
 }

@@ -1,28 +1,30 @@
 import type { CoverRequest } from '@makerspace/domain/covers/schemas';
 import type { List } from '@makerspace/domain/fields';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import type { ApiError } from '@/lib/api-error';
-import { refreshQueries } from '@/lib/query-client';
-import { showFailure } from '@/lib/show-failure';
 import { api } from '@/services/api.service';
+import { refreshQueries } from '@/services/queries.service';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 import { useApiMutation, useApiQuery } from './useApi';
 
 export function useOpenCovers(): UseQueryResult<List<CoverRequest>, ApiError> {
-  return useApiQuery('/cover-requests');
+  return useApiQuery('GET /cover-requests', { reads: ['covers', 'courses'] });
 }
 
 /** Each takes an id: a session's to ask, and otherwise a request's. */
 const STEPS = {
-  ask: (sessionId: string) => api.post('/cover-requests', { sessionId }),
-  accept: (id: string) => api.post(`/cover-requests/${id}/accept`),
-  withdraw: (id: string) => api.post(`/cover-requests/${id}/withdraw`),
+  ask: (sessionId: string) => api.call('POST /cover-requests', { body: { sessionId } }),
+  accept: (id: string) => api.call('POST /cover-requests/:id/accept', { params: { id } }),
+  withdraw: (id: string) => api.call('POST /cover-requests/:id/withdraw', { params: { id } }),
 };
 
-export function useCoverStep(step: keyof typeof STEPS): UseMutationResult<void, ApiError, string> {
+export function useCoverStep(
+  step: keyof typeof STEPS,
+): UseMutationResult<CoverRequest, ApiError, string> {
   return useApiMutation(STEPS[step], {
     onSuccess: () => toast.success(t(`staff.cover.done.${step}`)),
     onError(error) {

@@ -17,13 +17,13 @@ import { useApiMutation, useApiQuery } from './useApi';
 
 export function useRateSession(id: string): (rating: SessionRating) => Promise<SessionFeedback> {
   return useApiMutation((rating: SessionRating) =>
-    api.put<SessionFeedback>(`/sessions/${id}/feedback`, rating),
+    api.call('PUT /sessions/:id/feedback', { params: { id }, body: rating }),
   ).mutateAsync;
 }
 
 export function useRateCourse(id: string): (rating: CourseRating) => Promise<CourseFeedback> {
   return useApiMutation((rating: CourseRating) =>
-    api.put<CourseFeedback>(`/courses/${id}/feedback`, rating),
+    api.call('PUT /courses/:id/feedback', { params: { id }, body: rating }),
   ).mutateAsync;
 }
 
@@ -31,12 +31,20 @@ export function useFeedbackSummary(
   hubId: string,
   filter: ReviewFilter,
 ): UseQueryResult<FeedbackSummary> {
-  return useApiQuery(`/hubs/${hubId}/feedback`, filter);
+  return useApiQuery('GET /hubs/:id/feedback', {
+    params: { id: hubId },
+    query: filter,
+    reads: ['feedback', 'hub', 'students'],
+  });
 }
 
 export function useFeedbackNotes(
   hubId: string,
   page: NotesQuery,
 ): UseQueryResult<List<FeedbackNote>> {
-  return useApiQuery(`/hubs/${hubId}/feedback/notes`, page);
+  return useApiQuery('GET /hubs/:id/feedback/notes', {
+    params: { id: hubId },
+    query: page,
+    reads: ['feedback', 'hub', 'students'],
+  });
 }

@@ -1,6 +1,6 @@
+import { ApiError } from '@makerspace/sync/api-error';
 import { useEffect, useRef, useState } from 'react';
 
-import { ApiError } from '@/lib/api-error';
 import type { FileAddress, FileSource, SavedPlace } from '@/lib/file-source';
 import { hasCopy } from '@/services/downloads.service';
 import { openFile, saveFile } from '@/services/files.service';

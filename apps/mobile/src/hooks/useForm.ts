@@ -1,8 +1,8 @@
+import { ApiError } from '@makerspace/sync/api-error';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
 
-import { ApiError } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
 
 type Errors<Values> = Partial<Record<keyof Values, string>>;

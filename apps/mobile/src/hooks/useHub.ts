@@ -2,9 +2,9 @@ import type { HubDetails } from '@makerspace/domain/attendance/offline-schemas';
 import type { List } from '@makerspace/domain/fields';
 import type { Hub, HubSettings, NewStaff, StaffDuty } from '@makerspace/domain/hubs/schemas';
 import type { StaffRole } from '@makerspace/domain/people';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 import { useSyncStore } from '@/store/queue.store';
 
@@ -25,15 +25,22 @@ export function useHubDetails(hubId: string): HubDetailsQuery {
 }
 
 export function useChangeSettings(hubId: string): Mutation<HubSettings, Hub> {
-  return useApiMutation((settings) => api.patch<Hub>(`/hubs/${hubId}`, settings));
+  return useApiMutation((settings) =>
+    api.call('PATCH /hubs/:id', { params: { id: hubId }, body: settings }),
+  );
 }
 
 export function useStaffDuties(hubId: string): UseQueryResult<List<StaffDuty>, ApiError> {
-  return useApiQuery(`/hubs/${hubId}/staff`);
+  return useApiQuery('GET /hubs/:id/staff', {
+    params: { id: hubId },
+    reads: ['staff', 'sessions'],
+  });
 }
 
 export function useAddStaff(hubId: string): Mutation<NewStaff> {
-  return useApiMutation((staff) => api.post(`/hubs/${hubId}/staff`, staff));
+  return useApiMutation((staff) =>
+    api.call('POST /hubs/:id/staff', { params: { id: hubId }, body: staff }),
+  );
 }
 
 export function useRemoveStaff(
@@ -41,10 +48,9 @@ export function useRemoveStaff(
   userId: string,
 ): Mutation<{ role: StaffRole; successorId?: string }> {
   return useApiMutation(({ role, successorId }) =>
-    api.request({
-      method: 'DELETE',
-      path: `/hubs/${hubId}/staff/${userId}/${role}`,
-      params: { successorId },
+    api.call('DELETE /hubs/:id/staff/:userId/:role', {
+      params: { id: hubId, userId, role },
+      query: { successorId },
     }),
   );
 }

@@ -1,22 +1,23 @@
 import type { InboxPage, Reading } from '@makerspace/domain/notifications/schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import type { ApiError } from '@/lib/api-error';
-import { bestEffort } from '@/lib/best-effort';
-import { switchRole } from '@/lib/navigation';
 import { type NotificationLink, roleFor } from '@/lib/notification-link';
-import { refreshQueries } from '@/lib/query-client';
 import { api } from '@/services/api.service';
+import { refreshQueries } from '@/services/queries.service';
+import { switchRole } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
 import { useApiMutation, useApiQuery } from './useApi';
 
 export function useInboxPage(before?: string): UseQueryResult<InboxPage, ApiError> {
-  return useApiQuery('/notifications', before ? { before } : undefined);
+  return useApiQuery('GET /notifications', { query: { before }, reads: ['inbox'] });
 }
 
-const markRead = (reading: Reading): Promise<void> => api.post('/notifications/read', reading);
+const markRead = (reading: Reading): Promise<void> =>
+  api.call('POST /notifications/read', { body: reading });
 
 export function useMarkRead(): UseMutationResult<void, ApiError, Reading> {
   return useApiMutation(markRead);

@@ -1,8 +1,8 @@
 import type { GuestList, Invitation } from '@makerspace/domain/invitations/schemas';
 import type { Answer } from '@makerspace/domain/invitations/status';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
 import { useApiMutation, useApiQuery } from './useApi';
@@ -10,16 +10,19 @@ import { useApiMutation, useApiQuery } from './useApi';
 /** The reply holds whichever guardian's answer came first. */
 export function useRespond(invitationId: string): UseMutationResult<Invitation, ApiError, Answer> {
   return useApiMutation((status: Answer) =>
-    api.post<Invitation>(`/invitations/${invitationId}/response`, { status }),
+    api.call('POST /invitations/:id/response', { params: { id: invitationId }, body: { status } }),
   );
 }
 
 export function useGuestList(sessionId: string): UseQueryResult<GuestList> {
-  return useApiQuery(`/sessions/${sessionId}/invitations`);
+  return useApiQuery('GET /sessions/:id/invitations', {
+    params: { id: sessionId },
+    reads: ['invitations', 'rosters', 'sessions', 'students'],
+  });
 }
 
 export function useInvite(sessionId: string): UseMutationResult<unknown, ApiError, string[]> {
   return useApiMutation((studentIds: string[]) =>
-    api.post(`/sessions/${sessionId}/invitations`, { studentIds }),
+    api.call('POST /sessions/:id/invitations', { params: { id: sessionId }, body: { studentIds } }),
   );
 }

@@ -8,11 +8,13 @@ import { loadFonts } from '@/theme/fonts';
 /** True once the first screen can be drawn. A font or a language that fails never blocks it. */
 export function useLaunch(): boolean {
   const hydrated = useSessionStore((state) => state.hydrated);
-  const [dressed, setDressed] = useState(false);
-  const ready = hydrated && dressed;
+  const [hasFontsAndLanguage, setHasFontsAndLanguage] = useState(false);
+  const ready = hydrated && hasFontsAndLanguage;
 
   useEffect(() => {
-    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() => setDressed(true));
+    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() =>
+      setHasFontsAndLanguage(true),
+    );
   }, []);
   useEffect(() => (ready ? finishLaunch() : undefined), [ready]);
 

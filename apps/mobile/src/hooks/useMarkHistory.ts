@@ -8,5 +8,10 @@ export function useMarkHistory(
   sessionId: string,
   studentId: string,
 ): UseQueryResult<List<HistoryEntry>> {
-  return useApiQuery(`/sessions/${sessionId}/attendance/history`, { studentId }, { staleTime: 0 });
+  return useApiQuery('GET /sessions/:id/attendance/history', {
+    params: { id: sessionId },
+    query: { studentId },
+    reads: ['registers', 'staff'],
+    staleTime: 0,
+  });
 }

@@ -1,6 +1,6 @@
 import type { HubDetails, OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
 
-import type { ApiError } from '@/lib/api-error';
 import { device } from '@/services/device.service';
 import { useOfflineStore } from '@/store/offline.store';
 import { useSyncStore } from '@/store/queue.store';

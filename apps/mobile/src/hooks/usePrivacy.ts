@@ -9,12 +9,12 @@ import type {
   NoticeFacts,
   RequestAnswer,
 } from '@makerspace/domain/privacy/schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 import { signOut } from '@/services/auth.service';
-import { useServerStore } from '@/store/server.store';
+import { useServerStore } from '@/services/server-url.service';
 
 import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
@@ -22,48 +22,67 @@ type Read<Reply> = UseQueryResult<Reply, ApiError>;
 
 export function useNoticeFacts(): Read<NoticeFacts> {
   const hasServer = useServerStore(({ url }) => url !== '');
-  return useApiQuery(hasServer ? '/privacy-notice' : null);
+  return useApiQuery('GET /privacy-notice', { reads: [], enabled: hasServer });
 }
 
 export function useOwnConsents(): Read<List<ChildConsents>> {
-  return useApiQuery('/me/consents');
+  return useApiQuery('GET /me/consents', { reads: ['consents', 'guardians', 'hub', 'students'] });
 }
 
 export function useConsentSummary(studentId: string): Read<ConsentSummary> {
-  return useApiQuery(`/students/${studentId}/consents`);
+  return useApiQuery('GET /students/:id/consents', {
+    params: { id: studentId },
+    reads: ['consents', 'guardians', 'students'],
+  });
 }
 
 export function useAnswerConsent(
   studentId: string,
   how: 'taking-part' | 'paper',
 ): Mutation<ConsentChoice> {
-  return useApiMutation((choice) => api.put(`/students/${studentId}/consents/${how}`, choice));
+  return useApiMutation((choice) =>
+    api.call(`PUT /students/:id/consents/${how}`, { params: { id: studentId }, body: choice }),
+  );
 }
 
 export function useOwnRequests(): Read<List<DataRequest>> {
-  return useApiQuery('/me/data-requests');
+  return useApiQuery('GET /me/data-requests', { reads: ['data_requests'] });
 }
 
 export function useHubRequests(hubId: string): Read<List<DataRequest>> {
-  return useApiQuery(hubId ? `/hubs/${hubId}/data-requests` : null);
+  return useApiQuery('GET /hubs/:id/data-requests', {
+    params: { id: hubId },
+    reads: ['data_requests', 'guardians', 'students'],
+    enabled: hubId !== '',
+  });
 }
 
 export function useMakeRequest(studentId: string): Mutation<NewDataRequest> {
-  return useApiMutation((request) => api.post(`/students/${studentId}/data-requests`, request));
+  return useApiMutation((request) =>
+    api.call('POST /students/:id/data-requests', { params: { id: studentId }, body: request }),
+  );
 }
 
 export function useAnswerRequest(id: string): Mutation<RequestAnswer> {
-  return useApiMutation((answer) => api.post(`/data-requests/${id}/answer`, answer));
+  return useApiMutation((answer) =>
+    api.call('POST /data-requests/:id/answer', { params: { id }, body: answer }),
+  );
 }
 
 export function useEraseChild(studentId: string): Mutation {
-  return useApiMutation(() => api.delete(`/students/${studentId}`));
+  return useApiMutation(() => api.call('DELETE /students/:id', { params: { id: studentId } }));
 }
 
 export function useCloseAccount(): Mutation {
-  return useApiMutation(() => api.delete('/me').then(() => signOut()));
+  return useApiMutation(() => api.call('DELETE /me').then(() => signOut()));
 }
 
 export function useAuditPage(hubId: string, before?: string): Read<List<AuditLine>> {
-  return useApiQuery(hubId ? `/hubs/${hubId}/audit-log` : null, before ? { before } : undefined);
+  return useApiQuery('GET /hubs/:id/audit-log', {
+    params: { id: hubId },
+    query: { before },
+    reads: ['students'],
+    enabled: hubId !== '',
+    staleTime: 0,
+  });
 }

@@ -4,11 +4,12 @@ import {
   type ProjectForm,
   projectFormSchema,
 } from '@makerspace/domain/projects/schemas';
+import { ApiError } from '@makerspace/sync/api-error';
 import { getRandomValues } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { v4 } from 'uuid';
 
-import { ApiError } from '@/lib/api-error';
+import type { LocalFile } from '@/lib/local-file';
 import {
   type Draft,
   hasChanges,
@@ -18,11 +19,11 @@ import {
   startDraft,
   withoutFile,
 } from '@/lib/project-draft';
-import { refreshQueries } from '@/lib/query-client';
 import { type PickedPhotos, pickPhotos } from '@/services/photos.service';
 import { discardPickedCopy } from '@/services/picked-copy.service';
 import { sendDraft, type UploadProgress } from '@/services/projects.service';
-import { type LocalFile, pickFile } from '@/services/upload.service';
+import { refreshQueries } from '@/services/queries.service';
+import { pickFile } from '@/services/upload.service';
 
 import { useApiMutation } from './useApi';
 import { type Form, useForm } from './useForm';

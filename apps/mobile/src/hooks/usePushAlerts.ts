@@ -1,9 +1,9 @@
 import type { Notification } from '@makerspace/domain/notifications/schemas';
 import { wordingOf } from '@makerspace/domain/notifications/wording';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 
-import { bestEffort } from '@/lib/best-effort';
 import { linkOf } from '@/lib/notification-link';
 import {
   clearAlerts,

@@ -1,10 +1,11 @@
 import { subjectOf } from '@makerspace/domain/attendance/marks';
+import { OFFLINE_KINDS } from '@makerspace/domain/events';
+import type { ApiError } from '@makerspace/sync/api-error';
+import { findSession, type Register } from '@makerspace/sync/offline-data';
+import { needsAttention, type Outcome } from '@makerspace/sync/queue-items';
+import { entryOf, ofSession, type ShownEntry, standings } from '@makerspace/sync/register';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { ApiError } from '@/lib/api-error';
-import { findSession, type Register } from '@/services/device/offline-data';
-import { needsAttention, type Outcome } from '@/services/device/queue-items';
-import { entryOf, ofSession, type Standing, standings } from '@/services/device/register';
 import { device } from '@/services/device.service';
 import { useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
@@ -14,19 +15,19 @@ import { useApiQuery } from './useApi';
 /** Long enough for the frame that shows a tap to be painted first. */
 const LAG_MS = 100;
 
-export type Standings = Record<string, Standing>;
+export type ShownEntries = Record<string, ShownEntry>;
 export type SyncStatus = 'unsaved' | 'waiting' | 'attention' | Outcome['result']['status'];
 
 /** A student or a note, as it stands without the taps that are not saved yet. */
 export interface Subject {
   sessionId: string;
   subject: string;
-  saved: Standing | undefined;
+  saved: ShownEntry | undefined;
   savedStatus: SyncStatus | undefined;
 }
 
 interface Shown {
-  standing: Standing | undefined;
+  standing: ShownEntry | undefined;
   status: SyncStatus | undefined;
 }
 
@@ -45,15 +46,17 @@ export function useRegister(sessionId: string): RegisterQuery {
   );
   const visited = useOfflineStore((state) => state.visited[sessionId]);
   const held = useMemo(() => session && details && { session, details }, [session, details]);
-  const { data, error, fetchStatus, refetch } = useApiQuery<Register>(
-    held ? null : `/sessions/${encodeURIComponent(sessionId)}/register`,
-  );
+  const { data, error, fetchStatus, refetch } = useApiQuery('GET /sessions/:id/register', {
+    params: { id: sessionId },
+    reads: [...OFFLINE_KINDS, 'registers'],
+    enabled: !held,
+  });
   useEffect(() => data && device.offline.visit(data), [data]);
   return { data: held ?? visited, error, fetchStatus, refetch };
 }
 
 /** What the server holds for a session, under the user's saved changes. */
-export function useSavedStandings(sessionId: string): Standings {
+export function useSavedStandings(sessionId: string): ShownEntries {
   const entries = useOfflineStore((state) => findSession(state, sessionId)?.entries);
   const acknowledged = useOfflineStore((state) => state.acknowledged[sessionId]);
   const items = useQueueStore((state) => state.items);
@@ -79,7 +82,7 @@ export function useShown({ sessionId, subject, saved, savedStatus }: Subject): S
 }
 
 /** The whole register, a moment after each tap, for what sums it up. */
-export function useLaggingStandings(sessionId: string): Standings {
+export function useLaggingStandings(sessionId: string): ShownEntries {
   const saved = useSavedStandings(sessionId);
   const [unsaved, setUnsaved] = useState(useQueueStore.getState().unsaved);
   useEffect(() => {

@@ -1,13 +1,13 @@
 import type { Mark, NoteField } from '@makerspace/domain/attendance/marks';
-import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { formatDay } from '@makerspace/domain/format-date';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { dayOf } from '@makerspace/domain/time';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { onlineManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { bestEffort } from '@/lib/best-effort';
 import { device } from '@/services/device.service';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';

@@ -2,8 +2,9 @@ import { ROSTER_MAX_BYTES } from '@makerspace/domain/roster/limits';
 import type { RosterResult } from '@makerspace/domain/roster/schemas';
 import { useEffect, useState } from 'react';
 
+import type { LocalFile } from '@/lib/local-file';
 import { discardPickedCopy } from '@/services/picked-copy.service';
-import { type LocalFile, pickFile, uploadFile } from '@/services/upload.service';
+import { pickFile, uploadFile } from '@/services/upload.service';
 
 import { useApiMutation } from './useApi';
 
@@ -32,8 +33,8 @@ export interface RosterImport {
 export function useRosterImport(hubId: string): RosterImport {
   const [shown, setShown] = useState<Shown | null>(null);
   const [error, setError] = useState<unknown>(null);
-  const upload = useApiMutation(({ file, ...params }: Request & { dryRun: boolean }) =>
-    uploadFile<RosterResult>({ method: 'POST', path: `/hubs/${hubId}/roster`, params, file }),
+  const upload = useApiMutation(({ file, ...query }: Request & { dryRun: boolean }) =>
+    uploadFile('POST /hubs/:id/roster', { params: { id: hubId }, query, file }),
   );
 
   // The file holds children's names, so no copy of it outlives the screen or the next choice.

@@ -16,7 +16,18 @@ export interface SelectedChild {
 
 /** A link chooses with `?child=`. It is then dropped, so that the same link works a second time. */
 export function useSelectedChild(): SelectedChild {
-  const query = useApiQuery<List<Child>>('/family');
+  const query = useApiQuery('GET /family', {
+    reads: [
+      'courses',
+      'registers',
+      'rosters',
+      'sessions',
+      'feedback',
+      'hub',
+      'invitations',
+      'students',
+    ],
+  });
   const chosenId = useChildStore((state) => state.chosenId);
   const { child: linkedId } = useLocalSearchParams<{ child?: string }>();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();

@@ -1,8 +1,8 @@
 import { LOCK_MS, RESEND_AFTER_MS } from '@makerspace/domain/auth/limits';
 import type { Language } from '@makerspace/domain/people';
+import { ApiError } from '@makerspace/sync/api-error';
 import { useRef, useState } from 'react';
 
-import { ApiError } from '@/lib/api-error';
 import { requestCode, verifyCode } from '@/services/auth.service';
 import { useLanguageStore } from '@/store/language.store';
 

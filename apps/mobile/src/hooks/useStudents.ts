@@ -5,29 +5,39 @@ import type {
   Student,
   StudentRecord,
 } from '@makerspace/domain/students/schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api.service';
 
 import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiError> {
-  return useApiQuery(`/students/${id}`);
+  return useApiQuery('GET /students/:id', {
+    params: { id },
+    reads: ['students', 'guardians', 'rosters', 'courses'],
+  });
 }
 
 export function useAddStudent(): Mutation<NewStudent, Student> {
-  return useApiMutation((student) => api.post<Student>('/students', student));
+  return useApiMutation((student) => api.call('POST /students', { body: student }));
 }
 
 export function useGuardians(studentId: string): UseQueryResult<List<Guardian>, ApiError> {
-  return useApiQuery(`/students/${studentId}/guardians`);
+  return useApiQuery('GET /students/:id/guardians', {
+    params: { id: studentId },
+    reads: ['guardians', 'students'],
+  });
 }
 
 export function useLinkGuardian(studentId: string): Mutation<{ phone: string }> {
-  return useApiMutation((guardian) => api.post(`/students/${studentId}/guardians`, guardian));
+  return useApiMutation((guardian) =>
+    api.call('POST /students/:id/guardians', { params: { id: studentId }, body: guardian }),
+  );
 }
 
 export function useUnlinkGuardian(studentId: string): Mutation<string> {
-  return useApiMutation((userId) => api.delete(`/students/${studentId}/guardians/${userId}`));
+  return useApiMutation((userId) =>
+    api.call('DELETE /students/:id/guardians/:userId', { params: { id: studentId, userId } }),
+  );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showFailure } from '@/lib/show-failure';
 import { device } from '@/services/device.service';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 
 export interface SyncActions {
   /** Sends everything now, rejected items included. */
@@ -17,7 +17,7 @@ const { queue, sync } = device;
 export function useSyncActions(): SyncActions {
   const { t } = useTranslation();
   return {
-    retry: () => queue.forgive().then(sync.check, showFailure),
+    retry: () => queue.retryRejected().then(sync.check, showFailure),
     dismiss: (ids) => queue.dismiss(ids).catch(showFailure),
     async discard(ids, count) {
       const isSure = await confirm({

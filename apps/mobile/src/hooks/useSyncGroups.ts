@@ -1,8 +1,8 @@
 import type { BatchItem } from '@makerspace/domain/attendance/schemas';
+import { needsAttention } from '@makerspace/sync/queue-items';
+import type { QueueContents } from '@makerspace/sync/queue-records';
 import { useMemo } from 'react';
 
-import { needsAttention } from '@/services/device/queue-items';
-import type { QueueContents } from '@/services/device/queue-records';
 import { useQueueStore } from '@/store/queue.store';
 
 /** The items of one session that are in the same state for the same reason. */

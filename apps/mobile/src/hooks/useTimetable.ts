@@ -1,9 +1,8 @@
 import { OFFLINE_DAYS } from '@makerspace/domain/attendance/windows';
-import type { List } from '@makerspace/domain/fields';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { addDays, type Day, dayOf } from '@makerspace/domain/time';
+import type { ApiError } from '@makerspace/sync/api-error';
 
-import type { ApiError } from '@/lib/api-error';
 import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { useOfflineStore } from '@/store/offline.store';
 
@@ -29,10 +28,11 @@ export function useMonthSessions(month: Day): MonthSessions {
   const from = firstOfMonth(month);
   const to = addDays(firstOfNextMonth(month), -1);
   const needsServer = Boolean(heldAround) && !(isHeld(from) && isHeld(to));
-  const { data, error, refetch } = useApiQuery<List<SessionSummary>>(
-    needsServer ? '/sessions' : null,
-    { from, to },
-  );
+  const { data, error, refetch } = useApiQuery('GET /sessions', {
+    query: { from, to },
+    reads: ['sessions', 'courses', 'registers'],
+    enabled: needsServer,
+  });
   return {
     on: (day) => (isHeld(day) ? held : data?.items)?.filter((it) => dayOf(it.startsAt) === day),
     error: data ? null : error,

@@ -1,7 +1,7 @@
 import type { OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
+import { ofSession, standings } from '@makerspace/sync/register';
 
 import { marksOf } from '@/lib/marks';
-import { ofSession, standings } from '@/services/device/register';
 import { useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
 

@@ -1,6 +1,6 @@
+import { countUnsynced, needsAttention } from '@makerspace/sync/queue-items';
 import { useMemo } from 'react';
 
-import { countUnsynced, needsAttention } from '@/services/device/queue-items';
 import { useQueueStore } from '@/store/queue.store';
 
 export interface Unsynced {

@@ -1,6 +1,7 @@
+import { ApiError, errorCode } from '@makerspace/sync/api-error';
+
 import { bundle as en } from '@/locales/en';
 
-import { ApiError, errorCode } from './api-error';
 import { i18next } from './i18n';
 
 /** Any feature's bundle may explain a code under `errors`. The shared wording comes first. */

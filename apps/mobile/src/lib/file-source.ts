@@ -1,4 +1,5 @@
-import { ApiError } from './api-error';
+import type { ApiPath } from '@makerspace/domain/api/address';
+import { ApiError } from '@makerspace/sync/api-error';
 
 // `start` opens every file of the format, and `end` is its trailer, up to the very last byte.
 // `%%EOF` alone would not do, since each font's character map inside a PDF ends with it too.
@@ -23,8 +24,7 @@ interface Named {
 }
 
 export interface FileAddress {
-  /** Under `/api`, with any query. */
-  path: string;
+  path: ApiPath;
   /** Changes whenever the content does. A file without one is fetched afresh each time. */
   version?: string;
 }

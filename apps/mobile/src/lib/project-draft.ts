@@ -1,8 +1,7 @@
 import type { Project, ProjectForm } from '@makerspace/domain/projects/schemas';
+import type { ApiError } from '@makerspace/sync/api-error';
 
-import type { LocalFile } from '@/services/upload.service';
-
-import type { ApiError } from './api-error';
+import type { LocalFile } from './local-file';
 
 /** A file that is still only on this device. An image keeps its id on the server. */
 export interface NewFile {

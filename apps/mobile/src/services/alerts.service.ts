@@ -1,8 +1,8 @@
 // The system's own alerts, raised by the running app. No push token is ever asked for.
 import type { Wording } from '@makerspace/domain/notifications/wording';
+import { parseJson } from '@makerspace/sync/json';
 import * as Notifications from 'expo-notifications';
 
-import { parseJson } from '@/lib/json';
 import type { NotificationLink } from '@/lib/notification-link';
 
 const CHANNEL = 'inbox';

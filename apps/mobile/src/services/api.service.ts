@@ -1,27 +1,14 @@
-import type { ApiError } from '@/lib/api-error';
-import { serverUrl } from '@/store/server.store';
+import type { ApiPath } from '@makerspace/domain/api/address';
+import type { ApiError } from '@makerspace/sync/api-error';
+import type { HttpReply } from '@makerspace/sync/ports';
+import { failureOf } from '@makerspace/sync/transport';
 
-import type { HttpReply, HttpRequest } from './device/ports';
-import { failureOf } from './device/transport';
+import { serverUrl } from '@/services/server-url.service';
+
 import { device } from './device.service';
 
-const { request } = device.client;
-
-const withBody =
-  (method: HttpRequest['method']) =>
-  <Reply = void>(path: string, body: unknown = {}): Promise<Reply> =>
-    request({ method, path, body });
-
-/** Paths are below `/api`. Each call resolves with the reply's JSON, or rejects with an ApiError. */
-export const api = {
-  request,
-  get: <Reply>(path: string, params?: object): Promise<Reply> =>
-    request({ method: 'GET', path, params }),
-  post: withBody('POST'),
-  put: withBody('PUT'),
-  patch: withBody('PATCH'),
-  delete: <Reply = void>(path: string): Promise<Reply> => request({ method: 'DELETE', path }),
-};
+/** The server's routes, as the signed-in user. */
+export const api = { call: device.client.call };
 
 interface PreparedTransfer {
   url: string;
@@ -31,14 +18,14 @@ interface PreparedTransfer {
 }
 
 /** For a download that the platform makes itself, outside axios. */
-export function prepareTransfer(path: string): PreparedTransfer {
+export function prepareTransfer(path: ApiPath): PreparedTransfer {
   const credentials = device.account.credentials();
   return {
     url: `${serverUrl()}/api${path}`,
     headers: credentials ? { Authorization: `Bearer ${credentials.token}` } : {},
     failureOf(reply) {
       const failure = failureOf(reply);
-      if (failure) void device.client.heed(failure, credentials);
+      if (failure) void device.client.signOutIfRefused(failure, credentials);
       return failure;
     },
   };

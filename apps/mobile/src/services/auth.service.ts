@@ -1,4 +1,3 @@
-import type { User } from '@makerspace/domain/auth/schemas';
 import type { Language } from '@makerspace/domain/people';
 import { Platform } from 'react-native';
 
@@ -6,7 +5,7 @@ import { api } from './api.service';
 import { device } from './device.service';
 
 export function requestCode(phone: string, language?: Language): Promise<void> {
-  return api.post('/auth/request-code', { phone, language });
+  return api.call('POST /auth/request-code', { body: { phone, language } });
 }
 
 export function verifyCode(phone: string, code: string, language?: Language): Promise<void> {
@@ -15,7 +14,7 @@ export function verifyCode(phone: string, code: string, language?: Language): Pr
 }
 
 export async function saveLanguage(language: Language): Promise<void> {
-  await device.account.setUser(await api.patch<User>('/me', { language }));
+  await device.account.setUser(await api.call('PATCH /me', { body: { language } }));
 }
 
 export const { signOut } = device;

@@ -1,15 +1,16 @@
-import type { ServerEvent } from '@makerspace/domain/events';
+import { type ChangeKind, OFFLINE_KINDS, type ServerEvent } from '@makerspace/domain/events';
 import { MINUTE_MS } from '@makerspace/domain/time';
+import type { SessionState } from '@makerspace/sync/account';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { bestEffort } from '@/lib/best-effort';
-import { refreshQueries } from '@/lib/query-client';
+import { refreshQueries } from '@/services/queries.service';
 
-import type { SessionState } from './device/account';
 import { device } from './device.service';
 import { forgetDownloads } from './downloads.service';
 import { forgetPictures } from './pictures.service';
+import { refreshQueriesOf } from './queries.service';
 import { connect, subscribe } from './realtime.service';
 import { loadServerUrl } from './server-address.service';
 import { protectStorage } from './storage.service';
@@ -40,15 +41,22 @@ export function hydrate(): Promise<void> {
   return started;
 }
 
-function onServerEvent({ type }: ServerEvent): void {
+function onChange(kinds: ChangeKind[]): void {
+  refreshQueriesOf(kinds);
+  if (kinds.includes('registers') || OFFLINE_KINDS.some((kind) => kinds.includes(kind)))
+    void sync.sync();
+}
+
+function onServerEvent(event: ServerEvent): void {
+  if (event.type === 'changed') return onChange(event.kinds);
+  if (event.type === 'notification') return onChange(['inbox']);
   // Even `device_changed` leads to the check, which pushes the queue before it signs out.
-  if (type === 'changed') void sync.sync();
-  else if (type !== 'notification') void sync.check();
-  if (type !== 'device_changed' && type !== 'signed_out') refreshQueries();
+  void sync.check();
+  if (event.type === 'ready' || event.type === 'access_changed') refreshQueries();
 }
 
 /** Keeps the device in step for as long as one user, or nobody, is signed in. */
-export function keepInStep(): () => void {
+export function startAutoSync(): () => void {
   const token = account.credentials()?.token;
   const connection = token ? connect(token) : null;
   if (account.store.getState().user?.hubIds.length) void bestEffort(protectStorage());

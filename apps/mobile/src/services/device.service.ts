@@ -1,6 +1,6 @@
+import { createDevice } from '@makerspace/sync/create-device';
 import { getRandomValues } from 'expo-crypto';
 
-import { createDevice } from './device/create-device';
 import { transport } from './network.service';
 import { secrets } from './secrets.service';
 import { storage } from './storage.service';

@@ -1,6 +1,7 @@
+import { ApiError } from '@makerspace/sync/api-error';
+import { unlessStalled } from '@makerspace/sync/stall';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { ApiError } from '@/lib/api-error';
 import {
   assertWhole,
   EDGE_BYTES,
@@ -10,10 +11,11 @@ import {
   type RemoteFile,
   type Transfer,
 } from '@/lib/file-source';
-import { unlessStalled } from '@/lib/stall';
-import { useSessionStore } from '@/store/session.store';
 
 import { api, prepareTransfer } from './api.service';
+import { device } from './device.service';
+
+type CacheAddress = Omit<FileAddress, 'path'> & { path: string };
 
 // The layout is <cache>/downloads/<user>/<path>/<version>/<file name>. It is never the documents
 // folder, which iOS shows in Files.
@@ -21,12 +23,12 @@ const root = (): Directory => new Directory(Paths.cache, 'downloads');
 const asFolderName = (text: string): string => text.replace(/[^\w-]/g, '_').slice(-200);
 let partsMade = 0;
 
-function folderOf({ path, version = 'latest' }: FileAddress): Directory {
-  const userId = useSessionStore.getState().user?.id ?? 'nobody';
+function folderOf({ path, version = 'latest' }: CacheAddress): Directory {
+  const userId = device.account.store.getState().user?.id ?? 'nobody';
   return new Directory(root(), userId, asFolderName(path), asFolderName(version));
 }
 
-function keptCopy(address: FileAddress): File | undefined {
+function keptCopy(address: CacheAddress): File | undefined {
   const folder = folderOf(address);
   if (!address.version || !folder.exists) return undefined;
   return folder.list().find((entry) => entry instanceof File);
@@ -49,7 +51,7 @@ async function explain(error: unknown): Promise<ApiError> {
   const status = /has status:? (\d+)/.exec(String(error))?.[1];
   if (!status) return new ApiError(/space/i.test(String(error)) ? 'file_not_saved' : 'offline');
   // Only our server's own reply may end a session, so ask it.
-  if (status === '401') await api.get('/me');
+  if (status === '401') await api.call('GET /me');
   const codes: Record<string, string> = { 403: 'forbidden', 404: 'not_found', 429: 'rate_limited' };
   return new ApiError(codes[status] ?? 'server_error');
 }

@@ -1,8 +1,9 @@
+import { ApiError } from '@makerspace/sync/api-error';
+import { bestEffort } from '@makerspace/sync/best-effort';
+import { unlessStalled } from '@makerspace/sync/stall';
 import axios, { isAxiosError } from 'axios';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
-import { ApiError } from '@/lib/api-error';
-import { bestEffort } from '@/lib/best-effort';
 import {
   assertWhole,
   EDGE_BYTES,
@@ -13,17 +14,17 @@ import {
   type RemoteFile,
   type Transfer,
 } from '@/lib/file-source';
-import { unlessStalled } from '@/lib/stall';
-import { useSessionStore } from '@/store/session.store';
 
 import { prepareTransfer } from './api.service';
+import { device } from './device.service';
 
 /** Apart from the queue's database, so that a large file never delays a mark. */
 const downloads = createStore('makerspace-downloads', 'files');
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
-const keyOf = ({ path }: FileAddress): string => `${useSessionStore.getState().user?.id}${path}`;
+const keyOf = ({ path }: FileAddress): string =>
+  `${device.account.store.getState().user?.id}${path}`;
 
 async function keptCopy(source: FileAddress): Promise<Bytes | undefined> {
   const reading = get<{ version: string; bytes: Bytes }>(keyOf(source), downloads);

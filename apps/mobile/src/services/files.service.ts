@@ -1,10 +1,10 @@
+import { ApiError } from '@makerspace/sync/api-error';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { ApiError } from '@/lib/api-error';
-import { bestEffort } from '@/lib/best-effort';
 import {
   FILE_TYPES,
   fileNameOf,

@@ -1,6 +1,6 @@
+import { ApiError } from '@makerspace/sync/api-error';
 import { setStringAsync } from 'expo-clipboard';
 
-import { ApiError } from '@/lib/api-error';
 import type { FileSource, SavedPlace, Transfer } from '@/lib/file-source';
 
 import { localCopy } from './downloads.service.web';

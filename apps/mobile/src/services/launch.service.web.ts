@@ -1,5 +1,6 @@
-import { bestEffort } from '@/lib/best-effort';
-import { loadRoutes } from '@/store/routes.store';
+import { bestEffort } from '@makerspace/sync/best-effort';
+
+import { loadRoutes } from '@/services/routes.service';
 
 import { hydrate } from './background.service';
 

@@ -1,11 +1,10 @@
+import { ApiError, isNetworkFailure } from '@makerspace/sync/api-error';
+import type { Transport } from '@makerspace/sync/ports';
+import { createTransport, failureOf } from '@makerspace/sync/transport';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 
-import { ApiError, isNetworkFailure } from '@/lib/api-error';
-import { serverUrl } from '@/store/server.store';
-
-import type { Transport } from './device/ports';
-import { createTransport, failureOf } from './device/transport';
+import { serverUrl } from '@/services/server-url.service';
 
 const PROBE_TIMEOUT_MS = 8000;
 

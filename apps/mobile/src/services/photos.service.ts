@@ -1,8 +1,9 @@
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
+import type { LocalFile } from '@/lib/local-file';
+
 import { discardPickedCopy } from './picked-copy.service';
 import { shrinkPhoto } from './shrink.service';
-import type { LocalFile } from './upload.service';
 
 export interface PickedPhotos {
   files: LocalFile[];

@@ -1,6 +1,5 @@
-import type { Project } from '@makerspace/domain/projects/schemas';
+import { ApiError } from '@makerspace/sync/api-error';
 
-import { ApiError } from '@/lib/api-error';
 import {
   type Draft,
   hasNewContent,
@@ -38,23 +37,26 @@ const REFUSALS = [409, 413, 415, 422];
 export async function sendDraft(start: Draft, watchers: Watchers): Promise<Draft> {
   const { signal, onDraft, onProgress } = watchers;
   const { id, studentId, title, description } = start;
-  const path = `/projects/${id}`;
+  const params = { id };
   let draft = start;
   const advance = (next: Draft): void => onDraft((draft = next));
 
   const staysPublic = start.isPublic && !hasNewContent(start);
   const saved = await (start.saved
     ? // What is unchanged is left out, so that it cannot undo a colleague's edit.
-      api.patch<Project>(path, {
-        ...(title !== start.saved.title && { title }),
-        ...(description !== start.saved.description && { description }),
-        ...(!staysPublic && { isPublic: false }),
+      api.call('PATCH /projects/:id', {
+        params,
+        body: {
+          ...(title !== start.saved.title && { title }),
+          ...(description !== start.saved.description && { description }),
+          ...(!staysPublic && { isPublic: false }),
+        },
       })
-    : api.post<Project>('/projects', { id, studentId, title, description, isPublic: false }));
+    : api.call('POST /projects', { body: { id, studentId, title, description, isPublic: false } }));
   advance({ ...draft, saved });
 
   for (const fileId of start.removedIds) {
-    const saved = await api.delete<Project>(`${path}/files/${fileId}`);
+    const saved = await api.call('DELETE /projects/:id/files/:fileId', { params: { id, fileId } });
     advance({ ...draft, saved, removedIds: draft.removedIds.slice(1) });
   }
 
@@ -64,13 +66,10 @@ export async function sendDraft(start: Draft, watchers: Watchers): Promise<Draft
       onProgress({ fileId, number: index + 1, count: files.length, fraction });
     report(0);
     try {
-      const saved = await uploadFile<Project>({
-        method: 'PUT',
-        path: fileId === start.newPdf?.id ? `${path}/pdf` : `${path}/images/${fileId}`,
-        file,
-        signal,
-        onProgress: report,
-      });
+      const route =
+        fileId === start.newPdf?.id ? 'PUT /projects/:id/pdf' : 'PUT /projects/:id/images/:fileId';
+      const upload = { params: { id, fileId }, file, signal, onProgress: report };
+      const saved = await uploadFile(route, upload);
       advance({ ...withoutNewFile(draft, fileId), saved });
     } catch (error) {
       if (!(error instanceof ApiError && REFUSALS.includes(error.status))) throw error;
@@ -79,7 +78,11 @@ export async function sendDraft(start: Draft, watchers: Watchers): Promise<Draft
   }
 
   const { coverId } = draft;
-  if (draft.saved?.images.some((image) => image.id === coverId))
-    advance({ ...draft, saved: await api.patch<Project>(path, { coverId }), coverId: null });
+  if (coverId && draft.saved?.images.some((image) => image.id === coverId))
+    advance({
+      ...draft,
+      saved: await api.call('PATCH /projects/:id', { params, body: { coverId } }),
+      coverId: null,
+    });
   return draft;
 }

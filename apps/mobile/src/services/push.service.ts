@@ -1,6 +1,5 @@
-import type { InboxPage, Notification } from '@makerspace/domain/notifications/schemas';
-
-import { bestEffort } from '@/lib/best-effort';
+import type { Notification } from '@makerspace/domain/notifications/schemas';
+import { bestEffort } from '@makerspace/sync/best-effort';
 
 import { askToAlert, mayAlert } from './alerts.service';
 import { api } from './api.service';
@@ -37,7 +36,7 @@ export const pushGateway: PushGateway = {
     // The first look only learns what is there already, which the bell counts.
     async function deliver(): Promise<void> {
       if (!listening) return;
-      const { items } = await api.get<InboxPage>('/notifications');
+      const { items } = await api.call('GET /notifications');
       const fresh = items.filter(({ id, readAt }) => known && !known.has(id) && readAt === null);
       known = new Set([...(known ?? []), ...items.map(({ id }) => id)]);
       if (listening) for (const notification of fresh.reverse()) listener(notification);

@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@makerspace/domain/events';
+import { parseJson } from '@makerspace/sync/json';
 
-import { parseJson } from '@/lib/json';
-import { serverUrl } from '@/store/server.store';
+import { serverUrl } from '@/services/server-url.service';
 
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 30_000;

@@ -1,6 +1,5 @@
+import type { Ports } from '@makerspace/sync/ports';
 import * as SecureStore from 'expo-secure-store';
-
-import type { Ports } from './device/ports';
 
 /** A token stays out of backups, so restoring one cannot make a second copy of this phone. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

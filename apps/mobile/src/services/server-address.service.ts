@@ -1,7 +1,9 @@
-import { ApiError } from '@/lib/api-error';
-import { CAN_CHOOSE_SERVER, serverUrl, useServerStore } from '@/store/server.store';
+import { ApiError } from '@makerspace/sync/api-error';
+import { requestTo } from '@makerspace/sync/client';
+import { createTransport } from '@makerspace/sync/transport';
 
-import { createTransport } from './device/transport';
+import { CAN_CHOOSE_SERVER, serverUrl, useServerStore } from '@/services/server-url.service';
+
 import { device } from './device.service';
 import { storage } from './storage.service';
 
@@ -16,9 +18,7 @@ export async function loadServerUrl(): Promise<void> {
 export async function chooseServer(typed: string): Promise<void> {
   const address = typed.trim().replace(/\/+$/, '');
   const url = /^https?:\/\//i.test(address) ? address : `https://${address}`;
-  const reply = await createTransport(() => url)({ method: 'GET', path: '/health' }).catch(
-    () => null,
-  );
+  const reply = await createTransport(() => url)(requestTo('GET /health')).catch(() => null);
   if (reply?.status !== 204) throw new ApiError('no_server');
   // One server's tokens must never be sent to another.
   if (url !== serverUrl()) {

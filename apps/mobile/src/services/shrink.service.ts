@@ -2,7 +2,7 @@ import { FULL_IMAGE_SIDE } from '@makerspace/domain/projects/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { LocalFile } from './upload.service';
+import type { LocalFile } from '@/lib/local-file';
 
 /** Encodes a photo afresh, which also turns HEIC into JPEG and leaves its location behind. */
 export async function shrinkPhoto(photo: ImagePickerAsset): Promise<LocalFile> {

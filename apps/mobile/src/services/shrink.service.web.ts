@@ -1,7 +1,7 @@
 import { FULL_IMAGE_SIDE } from '@makerspace/domain/projects/limits';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { LocalFile } from './upload.service';
+import type { LocalFile } from '@/lib/local-file';
 
 /** A canvas does this in milliseconds, where expo-image-manipulator resamples in JavaScript. */
 export async function shrinkPhoto({ file }: ImagePickerAsset): Promise<LocalFile> {

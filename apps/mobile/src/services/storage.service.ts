@@ -1,6 +1,5 @@
+import type { Storage } from '@makerspace/sync/ports';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { Storage } from './device/ports';
 
 export const storage: Storage = {
   keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),

@@ -1,3 +1,4 @@
+import type { Storage } from '@makerspace/sync/ports';
 import {
   createStore,
   delMany,
@@ -6,8 +7,6 @@ import {
   setMany,
   type UseStore,
 } from 'idb-keyval';
-
-import type { Storage } from './device/ports';
 
 const NAME = 'records';
 const database = createStore('makerspace', NAME);

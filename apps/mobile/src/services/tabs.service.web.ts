@@ -1,5 +1,5 @@
-import { createLocalLock } from './device/local-lock';
-import type { Lock } from './device/ports';
+import { createLocalLock } from '@makerspace/sync/local-lock';
+import type { Lock } from '@makerspace/sync/ports';
 
 const channel = new BroadcastChannel('makerspace');
 

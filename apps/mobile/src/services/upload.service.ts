@@ -1,24 +1,13 @@
+import type { AddressOf, JsonRoute, ReplyOf, UploadRoute } from '@makerspace/domain/api/types';
 import { MAX_UPLOAD_BYTES } from '@makerspace/domain/projects/limits';
+import { ApiError } from '@makerspace/sync/api-error';
+import type { CallOptions } from '@makerspace/sync/client';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { ApiError } from '@/lib/api-error';
+import type { LocalFile } from '@/lib/local-file';
 
 import { api } from './api.service';
-import type { HttpRequest } from './device/ports';
 import { discardPickedCopy } from './picked-copy.service';
-
-/** A file on this device. A browser has its content as a blob, and a phone reads it from `uri`. */
-export interface LocalFile {
-  uri: string;
-  /** For the screen only. It may hold a child's name, so it is never sent. */
-  name: string;
-  bytes?: number;
-  blob?: Blob;
-}
-
-export interface Upload extends Omit<HttpRequest, 'token' | 'body' | 'headers'> {
-  file: LocalFile;
-}
 
 /** Null if the user chose nothing. Rejects a file that the server would refuse for its size. */
 export async function pickFile(
@@ -37,11 +26,14 @@ export async function pickFile(
 }
 
 /** Always listens for progress, which is what lets a slow upload outlast the time-out. */
-export function uploadFile<Reply>({
-  file,
-  onProgress = () => {},
-  ...request
-}: Upload): Promise<Reply> {
+export function uploadFile<Name extends UploadRoute & JsonRoute>(
+  route: Name,
+  {
+    file,
+    onProgress = () => {},
+    ...request
+  }: NoInfer<AddressOf<Name>> & Omit<CallOptions, 'headers'> & { file: LocalFile },
+): Promise<ReplyOf<Name>> {
   const body = new FormData();
   if (file.blob) body.append('file', file.blob, 'file');
   // React Native's FormData takes a description of a file, which the DOM's types do not know.
@@ -50,5 +42,5 @@ export function uploadFile<Reply>({
 
   // Left to itself, axios labels the body URL-encoded on a phone.
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return api.request<Reply>({ ...request, body, headers, onProgress });
+  return api.call<Name>(route, ...([{ ...request, body, headers, onProgress }] as never));
 }

@@ -1,11 +1,11 @@
 import { type Language, LANGUAGES } from '@makerspace/domain/people';
+import { bestEffort } from '@makerspace/sync/best-effort';
+import { parseJson } from '@makerspace/sync/json';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { bestEffort } from '@/lib/best-effort';
 import { i18next, loadLanguage } from '@/lib/i18n';
-import { parseJson } from '@/lib/json';
 import { storage } from '@/services/storage.service';
 
 const KEY = 'language';

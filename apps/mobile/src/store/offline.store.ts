@@ -1,4 +1,6 @@
 import { device } from '@/services/device.service';
 
-export const useOfflineStore = device.offline.store;
-export const useClockStore = device.clock.store;
+import { asHook } from './store-hook';
+
+export const useOfflineStore = asHook(device.offline.store);
+export const useClockStore = asHook(device.clock.store);

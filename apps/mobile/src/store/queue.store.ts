@@ -1,4 +1,6 @@
 import { device } from '@/services/device.service';
 
-export const useQueueStore = device.queue.store;
-export const useSyncStore = device.sync.store;
+import { asHook } from './store-hook';
+
+export const useQueueStore = asHook(device.queue.store);
+export const useSyncStore = asHook(device.sync.store);

@@ -1,3 +1,6 @@
 import { device } from '@/services/device.service';
 
-export const { store: useSessionStore, setUser, setActiveRole } = device.account;
+import { asHook } from './store-hook';
+
+export const useSessionStore = asHook(device.account.store);
+export const { setUser, setActiveRole } = device.account;

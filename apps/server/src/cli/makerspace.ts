@@ -3,13 +3,13 @@ import { phone } from '@makerspace/domain/fields';
 import { newHubSchema } from '@makerspace/domain/hubs/schemas';
 import { Command } from 'commander';
 
-import { issueOperatorCode } from '../auth/sign-in';
-import { sendTestMessages } from '../auth/sms';
-import { backup } from '../backup/backup';
-import { restore } from '../backup/restore';
-import { readConfig } from '../config';
-import { openContext } from '../context';
-import { createHub } from '../hubs/queries';
+import { issueOperatorCode } from '../features/auth/sign-in';
+import { sendTestMessages } from '../features/auth/sms';
+import { backup } from '../features/backup/backup';
+import { restore } from '../features/backup/restore';
+import { createHub } from '../features/hubs/queries';
+import { readConfig } from '../platform/config';
+import { openContext } from '../platform/context';
 import { runDemo } from './demo';
 import { describeFailure, serveUntilStopped, withContext } from './run';
 

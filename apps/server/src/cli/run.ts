@@ -1,7 +1,7 @@
 import { ZodError } from 'zod';
 
-import { readConfig } from '../config';
-import { type OpenContext, openContext } from '../context';
+import { readConfig } from '../platform/config';
+import { type OpenContext, openContext } from '../platform/context';
 import { serve } from '../server';
 
 /** Runs one command on the installation's data. Its output is the command's, so nothing is logged. */

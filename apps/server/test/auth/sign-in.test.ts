@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
 import { expect, test, vi } from 'vitest';
 
-import { purgeSpentCredentials } from '../../src/auth/purge';
-import { CODE_MESSAGES } from '../../src/auth/sms';
+import { purgeSpentCredentials } from '../../src/features/auth/purge';
+import { CODE_MESSAGES } from '../../src/features/auth/sms';
 import { createClient } from '../support/client';
 import { newPhone, seedHub } from '../support/hub';
 import { textingServerForFile } from '../support/use-server';

@@ -16,14 +16,14 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { backup } from '../../src/backup/backup';
-import { allTables } from '../../src/backup/catalog';
-import { withDatabase } from '../../src/backup/database';
-import { restore } from '../../src/backup/restore';
-import { FileCopies } from '../../src/backup/stored-files';
-import { type Config, readConfig } from '../../src/config';
-import { MIGRATIONS } from '../../src/db/migrate';
 import { seedDemo } from '../../src/demo/seed';
+import { backup } from '../../src/features/backup/backup';
+import { allTables } from '../../src/features/backup/catalog';
+import { withDatabase } from '../../src/features/backup/database';
+import { restore } from '../../src/features/backup/restore';
+import { FileCopies } from '../../src/features/backup/stored-files';
+import { type Config, readConfig } from '../../src/platform/config';
+import { MIGRATIONS } from '../../src/platform/db/migrate';
 import { PUBLIC_URL } from '../certificates/support';
 import { everyFile, everyRow, fillRecord } from '../privacy/support';
 import { makePdf } from '../projects/files';

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { DEMO_PHONES } from '../../src/demo/accounts';
 import { seedCertificates } from '../../src/demo/certificates';
 import { seedNetwork } from '../../src/demo/network';
+import { DEMO_PHONES } from '../../src/features/auth/demo-accounts';
 import { startServer } from '../support/server';
 
 test('each sample child has a specimen, and the coordinator has more to issue', async () => {

@@ -5,7 +5,7 @@ import { standingOf } from '@makerspace/domain/certificates/standing';
 import { dayOf, toIso } from '@makerspace/domain/time';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
-import { certificatePrinter } from '../../src/certificates/render';
+import { certificatePrinter } from '../../src/features/certificates/render';
 import { markItem, seedHub, sendItems, type TestHub } from '../support/hub';
 import { startServer, type TestServer } from '../support/server';
 import { endedCourse, issuedCertificate, PUBLIC_URL, readPdf } from './support';

@@ -3,7 +3,7 @@ import { line } from '@makerspace/domain/fields';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { typesetCertificate } from '../../src/certificates/typeset';
+import { typesetCertificate } from '../../src/features/certificates/typeset';
 import { HARD_WORDS, readPdf, SAMPLE_JOB, scanQrCode } from './support';
 
 const typeset = (fields = {}) => typesetCertificate({ ...SAMPLE_JOB, ...fields });

@@ -6,8 +6,8 @@ import { LANGUAGES } from '@makerspace/domain/people';
 import { dayOf } from '@makerspace/domain/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import { VERIFY_WORDS } from '../../src/certificates/page/words';
-import { PUBLIC_REQUESTS_A_MINUTE } from '../../src/pages/public';
+import { VERIFY_WORDS } from '../../src/features/certificates/page/words';
+import { PUBLIC_REQUESTS_A_MINUTE } from '../../src/platform/pages/public';
 import { seedHub, type TestHub } from '../support/hub';
 import { startServer, type TestServer } from '../support/server';
 import { issuedCertificate, PUBLIC_URL, scanQrCode } from './support';

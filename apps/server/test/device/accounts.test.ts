@@ -79,7 +79,7 @@ describe('a session that ends', () => {
     await addSession();
     phone.network = async (request, deliver) => {
       const reply = await deliver(request);
-      if (request.path === '/offline') await phone.app.signOut();
+      if (request.path.startsWith('/offline')) await phone.app.signOut();
       return reply;
     };
     await phone.app.sync.sync();
@@ -98,7 +98,7 @@ describe('a session that ends', () => {
       });
       return deliver(request);
     };
-    await expect(phone.app.client.request({ method: 'GET', path: '/me' })).rejects.toMatchObject({
+    await expect(phone.app.client.call('GET /me')).rejects.toMatchObject({
       status: 401,
     });
     expect(phone.session().user.id).toBe(trainer.id);
@@ -133,7 +133,7 @@ describe('a replaced phone', () => {
     expect(phone.requests.map(({ path }) => path)).toEqual([
       '/attendance/batch',
       '/me',
-      '/offline',
+      expect.stringMatching(/^\/offline\?/),
     ]);
     expect(await world.marks()).toEqual(['present', 'present', 'present']);
     expect(phone.session()).toMatchObject({

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@makerspace/domain/time';
+import { clockFault } from '@makerspace/sync/clock';
 import { expect, test } from 'vitest';
 
 import { planDay } from '@/lib/day-plan';
-import { clockFault } from '@/services/device/clock';
 
 import { markItem, sendItems } from '../support/hub';
 import { createPhone } from './phone';

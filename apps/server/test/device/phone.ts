@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
-import { ApiError } from '@/lib/api-error';
-import { createDevice } from '@/services/device/create-device';
-import { createLocalLock } from '@/services/device/local-lock';
-import { storedEntries } from '@/services/device/offline-data';
-import type { HttpRequest, Storage, Transport } from '@/services/device/ports';
-import { countUnsynced } from '@/services/device/queue-items';
-import { ofSession, standings } from '@/services/device/register';
-import { createTransport } from '@/services/device/transport';
+import { ApiError } from '@makerspace/sync/api-error';
+import { createDevice } from '@makerspace/sync/create-device';
+import { createLocalLock } from '@makerspace/sync/local-lock';
+import { storedEntries } from '@makerspace/sync/offline-data';
+import type { HttpRequest, Storage, Transport } from '@makerspace/sync/ports';
+import { countUnsynced } from '@makerspace/sync/queue-items';
+import { ofSession, standings } from '@makerspace/sync/register';
+import { createTransport } from '@makerspace/sync/transport';
 
 import type { TestServer } from '../support/server';
 

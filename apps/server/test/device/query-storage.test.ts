@@ -1,8 +1,8 @@
+import { QUERY_CACHE } from '@makerspace/sync/caches';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createQueryStorage, QUERY_BUDGET } from '@/lib/query-storage';
-import { QUERY_CACHE } from '@/services/device/caches';
+import { createQueryStorage, QUERY_BUDGET } from '@/services/query-storage';
 
 import { memoryStorage } from './phone';
 

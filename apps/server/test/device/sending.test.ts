@@ -4,11 +4,10 @@ import { createServer } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 
 import { DAY_MS } from '@makerspace/domain/time';
+import { ApiError } from '@makerspace/sync/api-error';
+import { needsAttention } from '@makerspace/sync/queue-items';
+import { createTransport } from '@makerspace/sync/transport';
 import { describe, expect, onTestFinished, test } from 'vitest';
-
-import { ApiError } from '@/lib/api-error';
-import { needsAttention } from '@/services/device/queue-items';
-import { createTransport } from '@/services/device/transport';
 
 import { offline, online } from './phone';
 import { useWorld } from './world';
@@ -34,7 +33,7 @@ describe('sending', () => {
     await phone.app.sync.catchUp();
     expect(phone.requests).toEqual([]);
 
-    await phone.app.queue.forgive();
+    await phone.app.queue.retryRejected();
     await phone.app.sync.send();
     expect(phone.requests.flatMap(itemsIn)).toEqual([refused]);
     await phone.app.queue.discard([refused.id]);

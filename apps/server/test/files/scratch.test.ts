@@ -3,7 +3,7 @@ import { utimes } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
-import { removeAbandonedScratch, withScratchFolder } from '../../src/files/scratch';
+import { removeAbandonedScratch, withScratchFolder } from '../../src/platform/files/scratch';
 
 test('a scratch folder goes when its work fails', async () => {
   const folder = await withScratchFolder((path) => Promise.reject(path)).catch((path) => path);

@@ -5,7 +5,7 @@ import { Readable } from 'node:stream';
 
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { FileStore } from '../../src/files/store';
+import { FileStore } from '../../src/platform/files/store';
 
 let dataDir, store;
 beforeEach(async () => {

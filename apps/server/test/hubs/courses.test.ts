@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { rostersOf } from '../../src/attendance/rosters';
+import { rostersOf } from '../../src/features/sessions/rosters';
 import { markItem, seedHub, sendItems, type TestHub } from '../support/hub';
 import { serverForFile } from '../support/use-server';
 

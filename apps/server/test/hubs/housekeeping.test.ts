@@ -1,7 +1,7 @@
 import { DAY_MS } from '@makerspace/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { notify } from '../../src/notify';
+import { notify } from '../../src/platform/notify';
 import { markItem, newPhone, seedHub, sendItems, type TestHub } from '../support/hub';
 import { openSocket } from '../support/socket';
 import { serverForFile } from '../support/use-server';

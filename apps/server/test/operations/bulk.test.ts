@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { insertAll } from '../../src/db/bulk';
+import { insertAll } from '../../src/platform/db/bulk';
 import { startServer } from '../support/server';
 
 test('rows that give different columns, in any order, are each stored as given', async () => {

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 import { afterAll, expect, test, vi } from 'vitest';
 
-import { packagePath } from '../../src/paths';
+import { packagePath } from '../../src/platform/paths';
 import { createClient } from '../support/client';
 import { createDatabase } from '../support/database';
 import { freePort, runCommand, spawnServer } from '../support/process';

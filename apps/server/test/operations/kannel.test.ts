@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { CODE_MESSAGES } from '../../src/auth/sms';
+import { CODE_MESSAGES } from '../../src/features/auth/sms';
 import { seedHub } from '../support/hub';
 import { freePort, runCommand } from '../support/process';
 import { startServer } from '../support/server';

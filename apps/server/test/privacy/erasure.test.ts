@@ -4,8 +4,8 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { SQLITE_FILE } from '../../src/context';
-import { finishErasures } from '../../src/privacy/traces';
+import { finishErasures } from '../../src/features/privacy/traces';
+import { SQLITE_FILE } from '../../src/platform/context';
 import { PUBLIC_URL } from '../certificates/support';
 import { filesOnDisk } from '../projects/support';
 import { POSTGRES_URL } from '../support/database';

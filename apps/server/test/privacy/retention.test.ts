@@ -1,8 +1,8 @@
 import { addDays, DAY_MS, dayOf } from '@makerspace/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { removeStaff } from '../../src/hubs/staff';
-import { purgeExpiredRecords } from '../../src/privacy/retention';
+import { purgeExpiredRecords } from '../../src/features/privacy/retention';
+import { removeStaff } from '../../src/features/staff/queries';
 import { PUBLIC_URL } from '../certificates/support';
 import { filesOnDisk } from '../projects/support';
 import { markItem, newPhone, seedHub, sendItems } from '../support/hub';

@@ -4,7 +4,7 @@ import { join, relative } from 'node:path';
 import { DAY_MS } from '@makerspace/domain/time';
 import { sql } from 'kysely';
 
-import type { Database } from '../../src/db/open';
+import type { Database } from '../../src/platform/db/open';
 import { endedCourse } from '../certificates/support';
 import { addProject, answerConsent } from '../projects/support';
 import { markItem, newPhone, sendItems, type TestHub } from '../support/hub';

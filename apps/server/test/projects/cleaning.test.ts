@@ -8,9 +8,9 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { withScratchFolder } from '../../src/files/scratch';
-import { cleanUpload } from '../../src/projects/cleaning/clean';
-import { blankJpeg2000 } from '../../src/projects/cleaning/photo-metadata';
+import { cleanUpload } from '../../src/features/projects/cleaning/clean';
+import { blankJpeg2000 } from '../../src/features/projects/cleaning/photo-metadata';
+import { withScratchFolder } from '../../src/platform/files/scratch';
 import { CANARY, everythingIn, fixture, lookOf, makePdf, makePhoto } from './files';
 
 const clean = (kind, upload) =>

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { writeWorkbook } from '../../src/files/spreadsheet';
+import { writeWorkbook } from '../../src/platform/files/spreadsheet';
 
 export const fixture = (name: string) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 

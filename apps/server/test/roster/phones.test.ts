@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { readPhones } from '../../src/roster/read/phones';
+import { readPhones } from '../../src/features/roster/read/phones';
 
 const FIRST = '+94770000101';
 const SECOND = '+94710000102';

@@ -2,8 +2,8 @@ import { ROSTER_MAX_ROWS } from '@makerspace/domain/roster/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
-import { kindOf } from '../../src/roster/read/headings';
-import { readRoster } from '../../src/roster/read/roster';
+import { kindOf } from '../../src/features/roster/read/headings';
+import { readRoster } from '../../src/features/roster/read/roster';
 import { csv, fixture, workbook } from './files';
 
 const CLEAN = fixture('clean.csv').toString().replaceAll('\r', '');

@@ -1,6 +1,6 @@
-import { createDevice, type Device } from '@/services/device/create-device';
-import { createLocalLock } from '@/services/device/local-lock';
-import type { Storage } from '@/services/device/ports';
+import { createDevice, type Device } from '@makerspace/sync/create-device';
+import { createLocalLock } from '@makerspace/sync/local-lock';
+import type { Storage } from '@makerspace/sync/ports';
 
 import { memoryStorage } from '../device/phone';
 import type { TestServer } from '../support/server';

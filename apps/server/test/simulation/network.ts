@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { gunzipSync } from 'node:zlib';
 
-import { ApiError } from '@/lib/api-error';
-import type { HttpReply, HttpRequest } from '@/services/device/ports';
-import { createTransport } from '@/services/device/transport';
+import { ApiError } from '@makerspace/sync/api-error';
+import type { HttpReply, HttpRequest } from '@makerspace/sync/ports';
+import { createTransport } from '@makerspace/sync/transport';
 
 import type { TestServer } from '../support/server';
 import type { Random } from './random';

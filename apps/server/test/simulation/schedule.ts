@@ -3,9 +3,8 @@ import { setImmediate as settle } from 'node:timers/promises';
 
 import { MARKS } from '@makerspace/domain/attendance/marks';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@makerspace/domain/time';
-
-import type { Device } from '@/services/device/create-device';
-import { findSession } from '@/services/device/offline-data';
+import type { Device } from '@makerspace/sync/create-device';
+import { findSession } from '@makerspace/sync/offline-data';
 
 import { seedHub } from '../support/hub';
 import type { TestServer } from '../support/server';

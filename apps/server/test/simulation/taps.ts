@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import type { Device } from '@/services/device/create-device';
-import { storedEntries } from '@/services/device/offline-data';
-import { ofSession, standings } from '@/services/device/register';
+import type { Device } from '@makerspace/sync/create-device';
+import { storedEntries } from '@makerspace/sync/offline-data';
+import { ofSession, standings } from '@makerspace/sync/register';
 
 import type { Handset } from './handset';
 import { targetOf } from './rules';

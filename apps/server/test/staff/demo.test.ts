@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { DEMO_PHONES } from '../../src/demo/accounts';
 import { seedNetwork } from '../../src/demo/network';
 import { seedArrangements } from '../../src/demo/staff';
+import { DEMO_PHONES } from '../../src/features/auth/demo-accounts';
 import { startServer } from '../support/server';
 import { inboxOf } from './support';
 

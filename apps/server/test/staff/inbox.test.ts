@@ -1,7 +1,7 @@
 import { DAY_MS } from '@makerspace/domain/time';
 import { beforeEach, expect, test } from 'vitest';
 
-import { PAGE_SIZE } from '../../src/inbox/queries';
+import { PAGE_SIZE } from '../../src/features/inbox/queries';
 import { seedHub, type TestHub } from '../support/hub';
 import { openSocket } from '../support/socket';
 import { serverForFile } from '../support/use-server';

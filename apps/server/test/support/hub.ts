@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays, dayOf, HOUR_MS, toIso } from '@makerspace/domain/time';
 
-import { createHub } from '../../src/hubs/queries';
-import { recordConsent } from '../../src/privacy/consents';
+import { recordConsent } from '../../src/features/consent/record';
+import { createHub } from '../../src/features/hubs/queries';
 import type { Account, TestServer } from './server';
 
 let phonesUsed = 0;

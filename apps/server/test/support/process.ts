@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 
-import { packagePath } from '../../src/paths';
+import { packagePath } from '../../src/platform/paths';
 import { startServer } from './server';
 
 type Settings = Record<string, string | undefined>;

@@ -3,10 +3,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { issueOperatorCode, signIn } from '../../src/auth/sign-in';
-import { readConfig } from '../../src/config';
-import { openContext } from '../../src/context';
-import { createLog } from '../../src/log';
+import { issueOperatorCode, signIn } from '../../src/features/auth/sign-in';
+import { readConfig } from '../../src/platform/config';
+import { openContext } from '../../src/platform/context';
+import { createLog } from '../../src/platform/log';
 import { serve } from '../../src/server';
 import { createClient } from './client';
 import { createDatabase } from './database';
@@ -67,6 +67,7 @@ export async function startServer({ env, now, demo = false, onDisk }: Options = 
   return {
     url: server.url,
     ctx,
+    runDueJobs: server.runDueJobs,
     clock,
     settings,
     logLines,

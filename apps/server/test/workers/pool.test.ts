@@ -3,8 +3,8 @@ import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { beforeAll, expect, test, vi } from 'vitest';
 
-import { packagePath } from '../../src/paths';
-import { createWorkerPool } from '../../src/workers/pool';
+import { packagePath } from '../../src/platform/paths';
+import { createWorkerPool } from '../../src/platform/workers/pool';
 
 const pool = (options = {}) =>
   createWorkerPool<string, { pid: number; priority: number; settings: string[] }>({

@@ -1,6 +1,6 @@
 import { getPriority } from 'node:os';
 
-import { serveJobs } from '../../src/workers/serve';
+import { serveJobs } from '../../src/platform/workers/serve';
 
 serveJobs(async (job: string) => {
   if (job === 'spin') for (;;);

@@ -23,7 +23,7 @@ export interface Candidate extends Omit<Ranked, 'doubtful'> {
   offRoster: boolean;
 }
 
-export interface Standing extends Ranked {
+export interface CurrentEntry extends Ranked {
   value: string | null;
   device: string;
 }
@@ -54,7 +54,7 @@ function hasClockMoved({ clockOffsetMs }: Candidate, { now, deviceTime }: Arriva
 export function judge(
   item: Candidate,
   session: SessionTimes,
-  current: Standing | undefined,
+  current: CurrentEntry | undefined,
   arrival: Arrival,
 ): Verdict {
   const impossible = isImpossible(item.stamp, session, arrival.now);

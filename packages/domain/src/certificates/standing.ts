@@ -2,7 +2,7 @@ import type { Shortfall } from './eligibility';
 
 /** In the order that they need a coordinator's attention. */
 export const STANDINGS = ['review', 'ready', 'check', 'ineligible', 'issued'] as const;
-export type Standing = (typeof STANDINGS)[number];
+export type CandidateStatus = (typeof STANDINGS)[number];
 
 interface Facts {
   certificate: { status: 'valid' | 'revoked'; source: 'attendance' | 'manual' } | null;
@@ -16,7 +16,7 @@ interface Facts {
  * - `ready`: eligible on a complete register.
  * - `check`: eligible, but with unmarked sessions, a withdrawal or a revoked certificate.
  */
-export function standingOf(facts: Facts): Standing {
+export function standingOf(facts: Facts): CandidateStatus {
   const { certificate, shortfall, unmarkedSessions, isWithdrawn } = facts;
   if (certificate?.status === 'valid') {
     return certificate.source === 'attendance' && shortfall ? 'review' : 'issued';

@@ -28,8 +28,6 @@ export type StaffMember = z.infer<typeof staffMemberSchema>;
 export const staffDutySchema = staffMemberSchema.extend({ upcomingSessions: z.int() });
 export type StaffDuty = z.infer<typeof staffDutySchema>;
 
-export const staffRoleParamsSchema = z.object({ id, userId: id, role: z.enum(STAFF_ROLES) });
-
 /** `successorId` takes over the upcoming sessions of someone who is leaving the hub. */
 export const staffRemovalSchema = z.object({ successorId: id.optional() });
 

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { combineConsents } from '../projects/publicity';
 import { type Day, dayOf } from '../time';
 import { NOTICE_VERSION } from './notice';
-import type { Standing } from './schemas';
+import type { ConsentStatus } from './schemas';
 
 export const MAX_REQUEST_TEXT = 1000;
 export const MAX_OPEN_REQUESTS = 10;
@@ -42,7 +42,10 @@ function standingAnswers(answers: readonly Answer[]): Answer[] {
  * Whether a child takes part with consent, given every answer, oldest first. A guardian's refusal
  * in the app stands until that guardian changes it. One on paper stands until anyone next agrees.
  */
-export function takingPartStanding(answers: readonly Answer[], guardianIds: string[]): Standing {
+export function takingPartStanding(
+  answers: readonly Answer[],
+  guardianIds: string[],
+): ConsentStatus {
   const standing = standingAnswers(answers).map(({ granted, method, recordedBy }) => ({
     granted,
     isGuardian: method === 'paper' ? granted : guardianIds.includes(recordedBy),

@@ -15,7 +15,7 @@ export const noticeFactsSchema = z.object({
 });
 export type NoticeFacts = z.infer<typeof noticeFactsSchema>;
 
-export type Standing = z.infer<typeof publicConsentSchema>;
+export type ConsentStatus = z.infer<typeof publicConsentSchema>;
 
 /** `language` is that of the notice that the guardian read. By default it is the caller's. */
 export const consentChoiceSchema = z.object({

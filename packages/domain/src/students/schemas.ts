@@ -21,7 +21,6 @@ export const guardianSchema = z.object({ id, phone: z.string().nullable() });
 export type Guardian = z.infer<typeof guardianSchema>;
 
 export const newGuardianSchema = z.object({ phone });
-export const guardianParamsSchema = z.object({ id, userId: id });
 
 export const studentRecordSchema = studentSchema.extend({
   enrollments: z.array(enrollmentSchema.extend({ courseTitle: z.string() })),

@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { switchRole } from '@/lib/navigation';
+import { switchRole } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
 export default function ChooseRoleScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { InboxPages } from '@/components/inbox/InboxPages';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useInboxPage, useMarkRead } from '@/hooks/useInbox';
-import { showFailure } from '@/lib/show-failure';
+import { showFailure } from '@/store/show-failure';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();

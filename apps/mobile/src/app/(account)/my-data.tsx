@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import { dayOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -46,7 +47,7 @@ export default function MyDataScreen(): ReactElement {
             {t('privacy.download.hint')}
           </Text>
           <FileButtons
-            source={{ type: 'zip', name, path: '/me/export' }}
+            source={{ type: 'zip', name, path: pathOf('GET /me/export') }}
             actions={['save']}
             labels={{ save: t('privacy.download.action') }}
           />

@@ -16,7 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Stack';
 import { useSignIn } from '@/hooks/useSignIn';
-import { CAN_CHOOSE_SERVER, serverUrl } from '@/store/server.store';
+import { CAN_CHOOSE_SERVER, serverUrl } from '@/services/server-url.service';
 import { radius, shadow, space } from '@/theme/layout';
 
 export default function SignInScreen(): ReactElement {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Button } from '@/components/ui/Button';
 import { useSaveEmail } from '@/hooks/useAccount';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 
 import { EmailSheet } from './EmailSheet';
 

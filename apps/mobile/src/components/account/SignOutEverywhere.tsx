@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Button } from '@/components/ui/Button';
 import { useSignOut } from '@/hooks/useSignOut';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 
 export function SignOutEverywhere(): ReactElement {
   const { t } = useTranslation();

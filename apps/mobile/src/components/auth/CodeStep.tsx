@@ -1,3 +1,4 @@
+import { isNetworkFailure } from '@makerspace/sync/api-error';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Stack } from '@/components/ui/Stack';
 import type { SignIn } from '@/hooks/useSignIn';
-import { isNetworkFailure } from '@/lib/api-error';
 
 import { DemoCode } from './DemoCode';
 import { SignInProblem } from './SignInProblem';

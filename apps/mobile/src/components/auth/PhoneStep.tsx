@@ -1,11 +1,11 @@
 import { normalizePhone } from '@makerspace/domain/phone';
+import { isNetworkFailure } from '@makerspace/sync/api-error';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import type { SignIn } from '@/hooks/useSignIn';
-import { isNetworkFailure } from '@/lib/api-error';
 
 import { SignInProblem } from './SignInProblem';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { errorText } from '@/lib/error-text';
 import { chooseServer } from '@/services/server-address.service';
-import { serverUrl } from '@/store/server.store';
+import { serverUrl } from '@/services/server-url.service';
 
 import { StepHeading } from './StepHeading';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useSignOut } from '@/hooks/useSignOut';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { Candidate, Candidates } from '@makerspace/domain/certificates/schemas';
-import { type Standing, standingOf } from '@makerspace/domain/certificates/standing';
+import { type CandidateStatus, standingOf } from '@makerspace/domain/certificates/standing';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Pr
   const cramped = useCramped();
   const [exception, setException] = useState<Candidate['student']>();
   const manualIssue = useManualIssue(course.id, exception?.id ?? '');
-  const having = (...standings: Standing[]): Candidate[] =>
+  const having = (...standings: CandidateStatus[]): Candidate[] =>
     items.filter((candidate) => standings.includes(standingOf(candidate)));
 
   const avatarOf = ({ student }: Candidate): ReactNode =>

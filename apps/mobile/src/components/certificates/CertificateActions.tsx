@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import type { Certificate } from '@makerspace/domain/certificates/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,12 @@ export function CertificateActions({ certificate }: { certificate: Certificate }
   const name = `${t('certificates.one')} ${publicCode} ${courseTitle}`;
   return (
     <FileButtons
-      source={{ type: 'pdf', name, path: `/certificates/${id}/pdf`, version: pdfSha256 }}
+      source={{
+        type: 'pdf',
+        name,
+        path: pathOf('GET /certificates/:id/pdf', { params: { id } }),
+        version: pdfSha256,
+      }}
     >
       <Button
         grow

@@ -1,11 +1,11 @@
 import type { Course, CourseChange } from '@makerspace/domain/courses/schemas';
+import { errorCode } from '@makerspace/sync/api-error';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useChangeCourse } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
-import { errorCode } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 

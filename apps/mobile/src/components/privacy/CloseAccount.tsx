@@ -1,3 +1,4 @@
+import { bestEffort } from '@makerspace/sync/best-effort';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCloseAccount } from '@/hooks/usePrivacy';
 import { useSignOut } from '@/hooks/useSignOut';
-import { bestEffort } from '@/lib/best-effort';
 import { confirm } from '@/store/confirm.store';
 import { toast } from '@/store/toast.store';
 

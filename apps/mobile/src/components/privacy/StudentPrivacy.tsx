@@ -1,4 +1,4 @@
-import type { Standing } from '@makerspace/domain/privacy/schemas';
+import type { ConsentStatus } from '@makerspace/domain/privacy/schemas';
 import { dayOf } from '@makerspace/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ import type { Tone } from '@/theme/colors';
 import { EraseSheet } from './EraseSheet';
 import { PaperConsentSheet } from './PaperConsentSheet';
 
-const LOOKS: Record<Standing, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<ConsentStatus, { icon: IconName; tone: Tone }> = {
   granted: { icon: 'checkmark-circle', tone: 'success' },
   waiting: { icon: 'time-outline', tone: 'warning' },
   refused: { icon: 'alert-circle', tone: 'danger' },

@@ -1,4 +1,5 @@
 import type { ChildConsents } from '@makerspace/domain/privacy/schemas';
+import { bestEffort } from '@makerspace/sync/best-effort';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAnswerConsent } from '@/hooks/usePrivacy';
-import { bestEffort } from '@/lib/best-effort';
 import { toast } from '@/store/toast.store';
 
 import { ChildLine } from './ChildLine';

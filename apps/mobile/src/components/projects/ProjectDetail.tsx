@@ -10,9 +10,9 @@ import { Inline } from '@/components/ui/Stack';
 import { goBack } from '@/hooks/useGoBack';
 import { useDeleteProject } from '@/hooks/useProjects';
 import { useShareLink } from '@/hooks/useShareLink';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
 import { useSessionStore } from '@/store/session.store';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 import { ConsentSheet } from './ConsentSheet';

@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import type { PictureSize } from '@makerspace/domain/projects/limits';
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -26,7 +27,9 @@ export function ProjectPicture({
   style,
   ...fit
 }: Props): ReactElement {
-  const path = `/projects/${projectId}/files/${fileId}/${size}`;
+  const path = pathOf('GET /projects/:id/files/:fileId/:size', {
+    params: { id: projectId, fileId, size },
+  });
   const attempt = `${path} ${useOnline()}`;
   const [failed, setFailed] = useState<string>();
   // On the web, expo-image fetches again whenever it is given a new object.

@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import { avatarName } from '@makerspace/domain/avatars/names';
 import { formatFileSize } from '@makerspace/domain/projects/file-size';
 import type { Project, ProjectPdf } from '@makerspace/domain/projects/schemas';
@@ -51,7 +52,12 @@ function PdfCard({ project: { id, title, pdf } }: { project: Project }): ReactEl
         </View>
       </View>
       <FileButtons
-        source={{ path: `/projects/${id}/pdf`, version: pdf.id, name: title, type: 'pdf' }}
+        source={{
+          path: pathOf('GET /projects/:id/pdf', { params: { id } }),
+          version: pdf.id,
+          name: title,
+          type: 'pdf',
+        }}
         labels={{ save: t('projects.pdf.download') }}
       />
     </Card>

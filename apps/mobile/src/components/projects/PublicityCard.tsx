@@ -10,8 +10,8 @@ import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePublicConsent } from '@/hooks/useProjects';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 import { PublicityBadge } from './PublicityBadge';

@@ -1,4 +1,5 @@
 import { isLocked } from '@makerspace/domain/attendance/windows';
+import type { Register } from '@makerspace/sync/offline-data';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -15,7 +16,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
 import { useRegisterActions } from '@/hooks/useRegisterActions';
-import type { Register } from '@/services/device/offline-data';
 
 import { FillButton, SaveButton } from './RegisterButtons';
 import { RegisterTally } from './RegisterTally';

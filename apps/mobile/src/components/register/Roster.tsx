@@ -1,5 +1,6 @@
 import { searchByCode } from '@makerspace/domain/students/public-code';
 import type { StudentBadge } from '@makerspace/domain/students/schemas';
+import type { Register } from '@makerspace/sync/offline-data';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useSubjects } from '@/hooks/useRegister';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
-import type { Register } from '@/services/device/offline-data';
 
 import { MarkHistorySheet } from './MarkHistorySheet';
 import { RosterRow } from './RosterRow';

@@ -8,8 +8,8 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDecideHeld } from '@/hooks/useAttendanceReports';
 import { useFormat } from '@/hooks/useFormat';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 import { HeldItem } from './HeldItem';

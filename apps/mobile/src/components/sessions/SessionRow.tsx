@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { dayOf } from '@makerspace/domain/time';
+import { findSession } from '@makerspace/sync/offline-data';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useSavedStandings } from '@/hooks/useRegister';
 import { marksOf } from '@/lib/marks';
-import { findSession } from '@/services/device/offline-data';
 import { useOfflineStore } from '@/store/offline.store';
 import { space } from '@/theme/layout';
 

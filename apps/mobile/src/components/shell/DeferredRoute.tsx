@@ -2,7 +2,7 @@ import { useRouteNode } from 'expo-router/build/Route';
 import { createElement, type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { loadRoutes, useRoutesStore } from '@/store/routes.store';
+import { loadRoutes, useRoutesStore } from '@/services/routes.service';
 import { colors } from '@/theme/colors';
 
 import { Crash } from './Crash';

@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import type { IdCardsQuery } from '@makerspace/domain/students/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,7 @@ interface Props {
 
 export function IdCardButtons({ hubId, name, only }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = Object.entries(only).flatMap(([key, id]) => (id ? `?${key}=${id}` : []));
-  const path = `/hubs/${hubId}/id-cards${query[0] ?? ''}`;
+  const path = pathOf('GET /hubs/:id/id-cards', { params: { id: hubId }, query: only });
   return (
     <FileButtons
       source={{ type: 'pdf', name: `${t('hub.menu.idCards')} ${name}`, path }}

@@ -1,4 +1,7 @@
 import { HOLD_REASONS, REJECT_REASONS } from '@makerspace/domain/attendance/marks';
+import { ApiError } from '@makerspace/sync/api-error';
+import { findSession } from '@makerspace/sync/offline-data';
+import { latestOnly } from '@makerspace/sync/queue-items';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import type { SyncGroup } from '@/hooks/useSyncGroups';
-import { ApiError } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
-import { findSession } from '@/services/device/offline-data';
-import { latestOnly } from '@/services/device/queue-items';
 import { useOfflineStore } from '@/store/offline.store';
 
 import { QueuedItemLine } from './QueuedItemLine';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useChangeSession } from '@/hooks/useSessions';
-import { showFailure } from '@/lib/show-failure';
 import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 /** Cancels a session, or reinstates one that is cancelled. */

@@ -4,7 +4,7 @@ import { line, phone } from '@makerspace/domain/fields';
 import { act, renderHook } from '@testing-library/react-native';
 import * as z from 'zod';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@makerspace/sync/api-error';
 
 import { useForm } from '../useForm';
 

@@ -27,7 +27,7 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn(), canDismiss: () => false },
 }));
-jest.mock('@/services/api.service', () => ({ api: { get: jest.fn(), post: jest.fn() } }));
+jest.mock('@/services/api.service', () => ({ api: { call: jest.fn() } }));
 
 const system = jest.mocked(Notifications);
 let inbox: object[];
@@ -62,8 +62,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
   inbox = [];
-  jest.mocked(api.get).mockImplementation(async () => ({ items: inbox }));
-  jest.mocked(api.post).mockResolvedValue(undefined);
+  jest.mocked(api.call).mockImplementation(async () => ({ items: inbox }));
   allow(true);
   useLanguageStore.setState({ language: 'en' });
   useSessionStore.setState({ user: null, activeRole: null });
@@ -95,7 +94,7 @@ test('the inbox is first read once the socket is ready, and what it holds raises
   connection.reconnect();
   arrive('old');
   await signInAs('a');
-  expect(api.get).not.toHaveBeenCalled();
+  expect(api.call).not.toHaveBeenCalled();
   await hear('ready');
   arrive('new');
   await hear('notification');
@@ -105,7 +104,7 @@ test('the inbox is first read once the socket is ready, and what it holds raises
 test('what a failed read or a dropped socket missed is raised on reconnection', async () => {
   await signInAs('a');
   arrive('1');
-  jest.mocked(api.get).mockRejectedValueOnce(new Error('offline'));
+  jest.mocked(api.call).mockRejectedValueOnce(new Error('offline'));
   await hear('notification');
   arrive('2');
   await hear('ready');
@@ -140,7 +139,7 @@ test('a tap on an alert opens its item in the role that it is for, and marks it 
 
   expect(useSessionStore.getState().activeRole).toBe('parent');
   expect(router.push).toHaveBeenCalledWith('/certificate/ref-1');
-  expect(api.post).toHaveBeenCalledWith('/notifications/read', { id: '1' });
+  expect(api.call).toHaveBeenCalledWith('POST /notifications/read', { body: { id: '1' } });
 });
 
 test('the tap that started the app is followed, but only for its own user', async () => {

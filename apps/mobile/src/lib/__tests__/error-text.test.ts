@@ -1,4 +1,5 @@
-import { ApiError } from '../api-error';
+import { ApiError } from '@makerspace/sync/api-error';
+
 import { errorText } from '../error-text';
 import { i18next, loadLanguage } from '../i18n';
 

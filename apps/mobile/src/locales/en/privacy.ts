@@ -1,3 +1,5 @@
+import type { AuditAction } from '@makerspace/domain/audit';
+
 export const privacy = {
   closedAccount: 'a closed account',
   purpose: { taking_part: 'Taking part', public_projects: 'Public project pages' },
@@ -177,7 +179,7 @@ export const privacy = {
       staff_removed: 'Staff role removed',
       student_erased: 'Child’s data erased',
       student_purged: 'Old records erased, certificates kept',
-    },
+    } satisfies Record<AuditAction, string>,
   },
   errors: {
     too_many_data_requests: 'Wait for an answer to your earlier requests about this child.',

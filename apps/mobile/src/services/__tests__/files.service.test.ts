@@ -1,10 +1,10 @@
+import { ApiError } from '@makerspace/sync/api-error';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { ApiError } from '@/lib/api-error';
 import type { RemoteFile } from '@/lib/file-source';
 
 import { api } from '../api.service';
@@ -100,10 +100,10 @@ test.each([
 });
 
 test('a 401 is put to the server, whose own answer decides on the session', async () => {
-  const ask = jest.spyOn(api, 'get').mockRejectedValue(new ApiError('device_changed', 401));
+  const ask = jest.spyOn(api, 'call').mockRejectedValue(new ApiError('device_changed', 401));
   phone.download.mockImplementationOnce(answerWith('', 'response has status: 401'));
   await expect(openFile(source, transfer())).rejects.toMatchObject({ code: 'device_changed' });
-  expect(ask).toHaveBeenCalledWith('/me');
+  expect(ask).toHaveBeenCalledWith('GET /me');
 });
 
 test('a download reports its progress, and a cancelled one leaves no file', async () => {

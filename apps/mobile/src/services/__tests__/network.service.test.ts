@@ -6,9 +6,9 @@ import { createServer } from 'node:http';
 import { onlineManager } from '@tanstack/react-query';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { useServerStore } from '@/store/server.store';
+import { useServerStore } from '@/services/server-url.service';
 
-import { createTransport } from '../device/transport';
+import { createTransport } from '@makerspace/sync/transport';
 import { watchNetwork } from '../network.service';
 
 jest.unmock('@react-native-community/netinfo');

@@ -8,8 +8,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createElement } from 'react';
 
 import { useProjectEditor } from '@/hooks/useProjectEditor';
-import { queryClient } from '@/lib/query-client';
-import { useServerStore } from '@/store/server.store';
+import { queryClient } from '@/services/queries.service';
+import { useServerStore } from '@/services/server-url.service';
 
 import { pickPhotos } from '../photos.service';
 import { pickFile, uploadFile } from '../upload.service';
@@ -42,9 +42,11 @@ describe('an upload', () => {
     );
     const user = new AbortController();
     const file = { uri: 'file:///cache/1.pdf', name: 'Nimal.pdf' };
-    const outcome = uploadFile({ method: 'PUT', path: '/pdf', file, signal: user.signal }).catch(
-      ({ code }) => code,
-    );
+    const outcome = uploadFile('PUT /projects/:id/pdf', {
+      params: { id: '1' },
+      file,
+      signal: user.signal,
+    }).catch(({ code }) => code);
     const move = (progress: number) =>
       request.mock.calls[0]![0].onUploadProgress?.({ progress } as never);
     return { append, request, user, outcome, move, answer };

@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useCertificate } from '@/hooks/useCertificates';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
-import { showFailure } from '@/lib/show-failure';
 import { useSessionStore } from '@/store/session.store';
+import { showFailure } from '@/store/show-failure';
 
 export default function CertificateScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import { MARKS } from '@makerspace/domain/attendance/marks';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -36,7 +37,10 @@ export default function CourseRegisterScreen(): ReactElement {
               source={{
                 type: 'xlsx',
                 name: register.course.title,
-                path: `/courses/${id}/register.xlsx?language=${language}`,
+                path: pathOf('GET /courses/:id/register.xlsx', {
+                  params: { id },
+                  query: { language },
+                }),
               }}
               actions={['save']}
               labels={{ save: t('reports.grid.export') }}

@@ -1,4 +1,4 @@
-import { type Standing, standingOf } from '@makerspace/domain/certificates/standing';
+import { type CandidateStatus, standingOf } from '@makerspace/domain/certificates/standing';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export default function IssueCertificatesScreen(): ReactElement {
   // Only the coordinator's own taps are kept, so the other ticks follow marks that arrive meanwhile.
   const [taps, setTaps] = useState<Record<string, boolean>>({});
 
-  const idsOf = (standing: Standing): string[] =>
+  const idsOf = (standing: CandidateStatus): string[] =>
     (query.data?.items ?? [])
       .filter((it) => standingOf(it) === standing)
       .map((it) => it.student.id);

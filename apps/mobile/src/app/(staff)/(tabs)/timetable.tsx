@@ -10,7 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
-import { refreshQueries } from '@/lib/query-client';
+import { refreshQueries } from '@/services/queries.service';
 import { useSessionStore } from '@/store/session.store';
 
 const SCOPES = ['mine', 'all'] as const;

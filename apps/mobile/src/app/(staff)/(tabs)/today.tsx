@@ -1,4 +1,5 @@
 import { dayOf } from '@makerspace/domain/time';
+import { clockFault } from '@makerspace/sync/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
-import { refreshQueries } from '@/lib/query-client';
-import { clockFault } from '@/services/device/clock';
+import { refreshQueries } from '@/services/queries.service';
 import { useClockStore } from '@/store/offline.store';
 import { useSessionStore } from '@/store/session.store';
 

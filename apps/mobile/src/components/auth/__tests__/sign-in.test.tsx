@@ -5,8 +5,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 
 import SignInScreen from '@/app/(auth)/sign-in';
-import { queryClient } from '@/lib/query-client';
-import { useServerStore } from '@/store/server.store';
+import { queryClient } from '@/services/queries.service';
+import { useServerStore } from '@/services/server-url.service';
 import { useSessionStore } from '@/store/session.store';
 
 const HUB = 'https://hub.test';

@@ -9,7 +9,7 @@ import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testi
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@makerspace/sync/api-error';
 import {
   answerWith,
   CHOSEN_FOLDER,
@@ -125,7 +125,7 @@ test("Share sends the link through the system's sheet, and says so if it cannot"
 
 test('with no consent yet, Share asks first and shares only once the answer is stored', async () => {
   const put = jest
-    .spyOn(api, 'put')
+    .spyOn(api, 'call')
     .mockRejectedValueOnce(new ApiError('timeout'))
     .mockResolvedValue({ consent: 'granted' });
   await show({ consent: 'waiting' });
@@ -136,13 +136,16 @@ test('with no consent yet, Share asks first and shares only once the answer is s
 
   await press('Agree and share');
   await waitFor(() => expect(share).toHaveBeenCalledWith(LINK));
-  expect(put).toHaveBeenLastCalledWith('/students/s1/consents/public-projects', { granted: true });
+  expect(put).toHaveBeenLastCalledWith('PUT /students/:id/consents/public-projects', {
+    params: { id: 's1' },
+    body: { granted: true },
+  });
 });
 
 test("the question stays under the system's share sheet, and closes after it", async () => {
   let closeShareSheet;
   share.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
-  jest.spyOn(api, 'put').mockResolvedValue({ consent: 'granted' });
+  jest.spyOn(api, 'call').mockResolvedValue({ consent: 'granted' });
   await show({ consent: 'waiting' });
   await press('Share');
   await press('Agree and share');
@@ -153,7 +156,7 @@ test("the question stays under the system's share sheet, and closes after it", a
 });
 
 test('no dead link is shared when another guardian has said no meanwhile', async () => {
-  jest.spyOn(api, 'put').mockResolvedValue({ consent: 'refused' });
+  jest.spyOn(api, 'call').mockResolvedValue({ consent: 'refused' });
   await show({ consent: 'waiting' });
   await press('Share');
   await press('Agree and share');

@@ -6,7 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import ImportRosterScreen from '@/app/(coordinator)/import-roster';
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@makerspace/sync/api-error';
 import { preparePhoneFiles } from '@/services/__tests__/phone-files';
 import { api } from '@/services/api.service';
 import { device } from '@/services/device.service';
@@ -32,7 +32,7 @@ beforeEach(async () => {
   copy.write('names');
   const assets = [{ uri: copy.uri, name: 'roster.xlsx', size: 5, lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-  request = jest.spyOn(api, 'request').mockReset().mockResolvedValue(PREVIEW);
+  request = jest.spyOn(api, 'call').mockReset().mockResolvedValue(PREVIEW);
 
   const staffRoles = [{ hubId: 'kandy', hubName: 'Kandy', role: 'coordinator' }];
   device.account.store.setState({ user: { staffRoles } as never, activeRole: 'coordinator' });
@@ -56,7 +56,7 @@ test('Import sends the sheet that was previewed, and a failure leaves it to try 
   request.mockResolvedValue({ ...PREVIEW, sheet: 'UEs=' });
   await press('button', 'Import');
   await screen.findByRole('button', { name: 'Save the sheet' });
-  expect(request.mock.calls.map(([{ params }]) => params)).toEqual([
+  expect(request.mock.calls.map(([, { query }]) => query)).toEqual([
     { sheet: 0, dryRun: true },
     { sheet: 1, dryRun: true },
     { sheet: 1, dryRun: false },

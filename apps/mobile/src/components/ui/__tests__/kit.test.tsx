@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@makerspace/sync/api-error';
 import { toast } from '@/store/toast.store';
 
 import { Messages } from '../Messages';

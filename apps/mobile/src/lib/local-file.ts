@@ -1,0 +1,8 @@
+/** A file on this device. A browser has its content as a blob, and a phone reads it from `uri`. */
+export interface LocalFile {
+  uri: string;
+  /** For the screen only. It may hold a child's name, so it is never sent. */
+  name: string;
+  bytes?: number;
+  blob?: Blob;
+}

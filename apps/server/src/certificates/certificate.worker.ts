@@ -1,4 +1,0 @@
-import { serveJobs } from '../workers/serve';
-import { typesetCertificate } from './typeset';
-
-serveJobs(typesetCertificate);

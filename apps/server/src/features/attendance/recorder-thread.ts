@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import type { ItemResult } from '@makerspace/domain/attendance/schemas';
+
+import type { Context } from '../../platform/context';
+import { packagePath } from '../../platform/paths';
+import type { Submission } from './batches';
+import type { Recorder, Reply } from './recorder';
+
+export interface Start {
+  sqliteFile: string;
+  secret: Uint8Array;
+}
+
+export interface Job {
+  id: number;
+  submission: Submission;
+}
+
+export type Report =
+  { id: number; results: ItemResult[] } | { event: Parameters<Context['publish']> };
+
+/**
+ * SQLite blocks the thread that calls it, so batches are stored through a second connection on a
+ * thread of their own, while this one reads the next requests. Any failure ends that thread, which
+ * closes its connection and so rolls back, and the next batch starts another.
+ */
+export function createRecorderThread(ctx: Context, sqliteFile: string): Recorder {
+  const workerData: Start = { sqliteFile, secret: ctx.secret };
+  const replies = new Map<number, Reply>();
+  let lastId = 0;
+  let worker: Worker | undefined = start();
+
+  function hear(report: Report): void {
+    if ('event' in report) return ctx.publish(...report.event);
+    replies.get(report.id)?.resolve(report.results);
+    replies.delete(report.id);
+  }
+
+  function fail(error: unknown): void {
+    worker = undefined;
+    replies.forEach((reply) => reply.reject(error));
+    replies.clear();
+  }
+
+  function start(): Worker {
+    return new Worker(packagePath('dist', 'recorder.worker.js'), { workerData, execArgv: [] })
+      .on('message', hear)
+      .on('error', fail);
+  }
+
+  return {
+    record: (submission) =>
+      new Promise((resolve, reject) => {
+        replies.set(++lastId, { resolve, reject });
+        worker ??= start();
+        worker.postMessage({ id: lastId, submission } satisfies Job);
+      }),
+    async stop() {
+      worker?.postMessage(null);
+      if (worker) await once(worker, 'exit');
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
+import { batchItemSchema, batchSchema } from '@makerspace/domain/attendance/schemas';
+
+import type { OpenContext } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { route } from '../../platform/http/route';
+import { found, hubFor, isCoordinator, sessionFor, staffHubIds, studentFor } from '../../policy';
+import { listStaff } from '../hubs/queries';
+import { listHistory } from './history';
+import { createIntake } from './intake';
+import { listRegisters, readHubDetails, readOfflineData } from './offline';
+import { readStudentAttendance } from './student-attendance';
+
+/** Room for a full batch of the longest notes in a three-byte script, once unzipped. */
+const BATCH_BODY_LIMIT = 16 * 2 ** 20;
+
+export function attendanceRoutes(api: Api, ctx: OpenContext): void {
+  const intake = createIntake(ctx);
+  api.addHook('onClose', intake.stop);
+
+  route(api, 'POST /attendance/batch', ({ actor, body }) => intake.take(actor, body), {
+    bodyLimit: BATCH_BODY_LIMIT,
+    config: {
+      replacedPhone: true,
+      describedBody: batchSchema.extend({ items: batchItemSchema.array().max(MAX_BATCH_ITEMS) }),
+    },
+  });
+
+  route(api, 'GET /offline', ({ actor, query }) =>
+    readOfflineData(ctx, staffHubIds(actor), query.cursors.split(',')),
+  );
+
+  route(api, 'GET /sessions/:id/register', async ({ actor, params }) => {
+    const { id, hubId } = await sessionFor(ctx, actor, params.id, 'staff');
+    const [session] = await listRegisters(ctx, (eb) => eb('sessions.id', '=', id));
+    const hub = await hubFor(ctx, actor, hubId, 'staff');
+    return { session: found(session), details: await readHubDetails(ctx, hub) };
+  });
+
+  route(api, 'GET /sessions/:id/attendance/history', async ({ actor, params, query }) => {
+    const session = await sessionFor(ctx, actor, params.id, 'staff');
+    const about = { sessionId: session.id, subject: query.studentId };
+    const items = await listHistory(ctx, (eb) => eb.and(about));
+    if (isCoordinator(actor, session.hubId)) return { items };
+    // Someone who has left the staff may still be a guardian, whose number trainers may not see.
+    const colleagues = new Set((await listStaff(ctx, session.hubId)).map(({ id }) => id));
+    return {
+      items: items.map((it) => (colleagues.has(it.markedBy) ? it : { ...it, markedByPhone: null })),
+    };
+  });
+
+  route(api, 'GET /students/:id/attendance', async ({ actor, params, query }) => {
+    const student = await studentFor(ctx, actor, params.id, 'read');
+    return readStudentAttendance(ctx, student.id, query);
+  });
+}

@@ -1,0 +1,4 @@
+import { serveJobs } from '../../platform/workers/serve';
+import { typesetCertificate } from './typeset';
+
+serveJobs(typesetCertificate);

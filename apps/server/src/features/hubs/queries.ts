@@ -1,0 +1,86 @@
+import type {
+  Hub,
+  HubSettings,
+  NewHub,
+  NewStaff,
+  StaffMember,
+} from '@makerspace/domain/hubs/schemas';
+import { v4 as uuid } from 'uuid';
+
+import { audit } from '../../platform/audit';
+import type { Context } from '../../platform/context';
+import type { HubRow } from '../../platform/db/tables/people';
+import { announceAccessChange } from '../../platform/notify';
+import { write, writeInHub } from '../../platform/write';
+import { ensureUser } from '../auth/users';
+
+export function toHub({ id, name, district, trainersSeeFeedback }: HubRow): Hub {
+  return { id, name, district, trainersSeeFeedback: Boolean(trainersSeeFeedback) };
+}
+
+export function createHub(ctx: Context, { coordinator, ...fields }: NewHub): Promise<Hub> {
+  return write(ctx, async (tx) => {
+    const hub = { ...fields, id: uuid(), trainersSeeFeedback: 0, version: 0, detailsVersion: 0 };
+    await tx.db.insertInto('hubs').values(hub).execute();
+    await addStaff(tx, null, hub.id, { phone: coordinator, role: 'coordinator' });
+    return toHub(hub);
+  });
+}
+
+export function changeSettings(
+  ctx: Context,
+  actorId: string,
+  hub: HubRow,
+  settings: HubSettings,
+): Promise<Hub> {
+  return writeInHub(ctx, hub.id, ['hub'], async (tx) => {
+    const change = { trainersSeeFeedback: Number(settings.trainersSeeFeedback) };
+    await tx.db.updateTable('hubs').set(change).where('id', '=', hub.id).execute();
+    await audit(tx, { action: 'hub_settings_changed', actorId, hubId: hub.id, details: settings });
+    return toHub({ ...hub, ...change });
+  });
+}
+
+/** Gives a role to a number, and returns its account's id. */
+export function addStaff(
+  ctx: Context,
+  actorId: string | null,
+  hubId: string,
+  { phone, role }: NewStaff,
+): Promise<string> {
+  return writeInHub(ctx, hubId, ['staff'], async (tx) => {
+    const userId = await ensureUser(tx, phone);
+    await tx.db
+      .insertInto('staffRoles')
+      .values({ userId, hubId, role })
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'hubId', 'role']).doUpdateSet({ removedAt: null }),
+      )
+      .execute();
+    await audit(tx, {
+      action: 'staff_added',
+      actorId,
+      hubId,
+      subjectId: userId,
+      details: { role },
+    });
+    announceAccessChange(tx, [userId]);
+    return userId;
+  });
+}
+
+export async function listStaff({ db }: Context, hubId: string): Promise<StaffMember[]> {
+  const rows = await db
+    .selectFrom('staffRoles')
+    .innerJoin('users', 'users.id', 'staffRoles.userId')
+    .select(['users.id', 'phone', 'role'])
+    .where('hubId', '=', hubId)
+    .where('removedAt', 'is', null)
+    .orderBy('phone')
+    .execute();
+  const members = new Map<string, StaffMember>();
+  for (const { id, phone, role } of rows) {
+    members.set(id, { id, phone, roles: [...(members.get(id)?.roles ?? []), role] });
+  }
+  return [...members.values()];
+}

@@ -1,0 +1,7 @@
+import { defineProblems } from '../../platform/http/problem';
+
+export const privacyProblems = defineProblems({
+  too_many_data_requests: [409, 'Wait for an answer to your earlier requests about this child.'],
+  request_answered: [409, 'This request has been answered already.'],
+  erasure_not_done: [409, 'An erasure request is met by erasing the child.'],
+});

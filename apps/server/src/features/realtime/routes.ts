@@ -1,0 +1,64 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { ServerEvent } from '@makerspace/domain/events';
+import * as z from 'zod';
+
+import type { OpenContext } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { topicsFor } from '../../policy';
+import { findActor } from '../auth/tokens';
+
+const HELLO_WITHIN_MS = 15_000;
+const PING_EVERY_MS = 30_000;
+const helloSchema = z.object({ token: z.string() });
+
+/** Passes events to one socket for as long as its token and its user's access allow. */
+async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promise<void> {
+  const { token } = helloSchema.parse(JSON.parse(hello));
+  const send = (event: ServerEvent): void => socket.send(JSON.stringify(event));
+  let unsubscribe = (): void => {};
+  let checking = Promise.resolve();
+
+  async function check(event: ServerEvent): Promise<void> {
+    const actor = await findActor(ctx, token);
+    unsubscribe();
+    if (socket.readyState !== socket.OPEN) return;
+    if (!actor || actor.replacedAt !== null) {
+      send({ type: actor ? 'device_changed' : 'signed_out' });
+      return socket.close();
+    }
+    unsubscribe = ctx.bus.subscribe(topicsFor(actor), (next) => {
+      if (next.type !== 'access_changed') return send(next);
+      checking = checking.then(() => check(next)).catch(() => socket.close());
+    });
+    send(event);
+  }
+
+  socket.once('close', () => unsubscribe());
+  await check({ type: 'ready' });
+}
+
+export function socketRoutes(api: Api, ctx: OpenContext): void {
+  const unanswered = new WeakSet<WebSocket>();
+  const pinger = setInterval(() => {
+    for (const socket of api.websocketServer.clients) {
+      if (unanswered.has(socket)) socket.terminate();
+      unanswered.add(socket);
+      socket.ping();
+    }
+  }, PING_EVERY_MS).unref();
+  api.addHook('onClose', async () => clearInterval(pinger));
+
+  // The token comes as the first message: browsers cannot set headers, and URLs get logged.
+  api.get(
+    '/socket',
+    { websocket: true, config: { public: true }, schema: { hide: true } },
+    (socket) => {
+      const timeout = setTimeout(() => socket.close(), HELLO_WITHIN_MS).unref();
+      socket.on('pong', () => unanswered.delete(socket));
+      socket.once('message', (hello) => {
+        clearTimeout(timeout);
+        follow(ctx, socket, hello.toString()).catch(() => socket.close());
+      });
+    },
+  );
+}

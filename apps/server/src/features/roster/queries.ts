@@ -1,0 +1,75 @@
+import type { Course } from '@makerspace/domain/courses/schemas';
+import { v4 as uuid } from 'uuid';
+
+import type { Context } from '../../platform/context';
+import { groupBy } from '../../platform/db/bulk';
+import { enrollAll } from '../courses/enrollments';
+import { linkGuardians } from '../students/guardians';
+import { insertStudents } from '../students/queries';
+import type { Child, Known } from './directory';
+
+export async function knownStudents({ db }: Context, hubId: string): Promise<Known[]> {
+  const inHub = db.selectFrom('students').where('students.hubId', '=', hubId);
+  const students = await inHub.select(['id', 'publicCode', 'rosterKey']).execute();
+  const guardians = await inHub
+    .innerJoin('guardianships', 'guardianships.studentId', 'students.id')
+    .innerJoin('users', 'users.id', 'guardianships.userId')
+    .select(['studentId', 'phone'])
+    .execute();
+  const enrollments = await inHub
+    .innerJoin('enrollments', 'enrollments.studentId', 'students.id')
+    .select(['studentId', 'courseId'])
+    .execute();
+
+  const guardiansOf = groupBy(guardians, (row) => row.studentId);
+  const enrollmentsOf = groupBy(enrollments, (row) => row.studentId);
+  return students.map(({ id, publicCode, rosterKey }) => ({
+    id,
+    publicCode,
+    keys: rosterKey?.split(' ') ?? [],
+    phones: guardiansOf.get(id)?.flatMap(({ phone }) => phone ?? []) ?? [],
+    courseIds: enrollmentsOf.get(id)?.map(({ courseId }) => courseId) ?? [],
+  }));
+}
+
+/** Carries out a plan inside the hub's write, and returns the student ID of each row. */
+export async function saveChildren(
+  tx: Context,
+  actorId: string,
+  hubId: string,
+  planned: Child[],
+  courses: Course[],
+): Promise<Map<number, string>> {
+  const children = planned.map((child) => ({
+    ...child,
+    id: child.known?.id ?? uuid(),
+    rosterKey: [...child.keys].join(' ') || null,
+  }));
+
+  const newcomers = children.filter(({ known }) => !known);
+  const inserted = await insertStudents(
+    tx,
+    hubId,
+    newcomers.map(({ id, rosterKey }) => ({ id, rosterKey })),
+  );
+  for (const { id, known, keys, rosterKey } of children) {
+    if (!known || keys.size === known.keys.length) continue;
+    await tx.db.updateTable('students').set({ rosterKey }).where('id', '=', id).execute();
+  }
+
+  const links = children.flatMap(({ id, newPhones }) =>
+    newPhones.map((phone) => ({ studentId: id, phone })),
+  );
+  await linkGuardians(tx, actorId, hubId, links);
+  for (const course of courses) {
+    const ids = children.filter((child) => child.newCourseIds.has(course.id)).map(({ id }) => id);
+    if (ids.length > 0) await enrollAll(tx, course, ids);
+  }
+
+  const newCodes = new Map(inserted.map(({ id, publicCode }) => [id, publicCode]));
+  return new Map(
+    children.flatMap(({ id, known, entries }) =>
+      entries.map(({ row }) => [row, known?.publicCode ?? newCodes.get(id) ?? ''] as const),
+    ),
+  );
+}

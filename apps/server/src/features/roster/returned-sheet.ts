@@ -1,0 +1,24 @@
+import type { Language } from '@makerspace/domain/people';
+
+import { writeWorkbook } from '../../platform/files/spreadsheet';
+import { STUDENT_ID_LABEL } from '../students/id-label';
+import type { Table } from './read/roster';
+
+/** The uploaded rows, each where it was, with the student IDs given by row number. */
+export function returnedSheet(
+  { rows, headingRow, idColumn }: Table,
+  codes: Map<number, string>,
+  language: Language,
+): Promise<Buffer> {
+  const column =
+    idColumn ?? rows.reduce((width, cells) => Math.max(width, cells.findLastIndex(Boolean) + 1), 0);
+
+  const withIds = rows.map((cells, index) => {
+    const isHeading = index + 1 === headingRow;
+    const value = isHeading ? cells[column] || STUDENT_ID_LABEL[language] : codes.get(index + 1);
+    if (!value) return cells;
+    const length = Math.max(cells.length, column + 1);
+    return Array.from({ length }, (_, at) => (at === column ? value : (cells[at] ?? null)));
+  });
+  return writeWorkbook([{ name: 'Roster', rows: withIds, headingRow }]);
+}

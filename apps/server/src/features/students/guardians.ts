@@ -1,0 +1,96 @@
+import { MAX_GUARDIANS } from '@makerspace/domain/students/limits';
+import type { Guardian } from '@makerspace/domain/students/schemas';
+
+import { audit, auditAll } from '../../platform/audit';
+import type { Context } from '../../platform/context';
+import { insertAll } from '../../platform/db/bulk';
+import type { StudentRow } from '../../platform/db/tables/people';
+import { announceAccessChange } from '../../platform/notify';
+import { writeInHub } from '../../platform/write';
+import { found } from '../../policy';
+import { ensureUsers } from '../auth/users';
+import { studentProblems } from './problems';
+
+type Child = Pick<StudentRow, 'id' | 'hubId'>;
+
+/** Makes links that do not exist yet, and returns each one's account. Call it in the hub's write. */
+export async function linkGuardians(
+  tx: Context,
+  actorId: string | null,
+  hubId: string,
+  links: { studentId: string; phone: string }[],
+): Promise<string[]> {
+  const ids = await ensureUsers(
+    tx,
+    links.map(({ phone }) => phone),
+  );
+  const rows = links.map(({ studentId, phone }) => ({ studentId, userId: found(ids.get(phone)) }));
+  await insertAll(tx.db, 'guardianships', rows);
+  const entry = { action: 'guardian_linked', actorId, hubId } as const;
+  await auditAll(
+    tx,
+    rows.map(({ studentId, userId }) => ({ ...entry, subjectId: studentId, details: { userId } })),
+  );
+  announceAccessChange(tx, [...ids.values()]);
+  return rows.map(({ userId }) => userId);
+}
+
+export function listGuardians({ db }: Context, studentId: string): Promise<Guardian[]> {
+  return db
+    .selectFrom('guardianships')
+    .innerJoin('users', 'users.id', 'guardianships.userId')
+    .select(['users.id', 'phone'])
+    .where('studentId', '=', studentId)
+    .orderBy('phone')
+    .execute();
+}
+
+/** Linking a number that is linked already changes nothing. */
+export function linkGuardian(
+  ctx: Context,
+  actorId: string,
+  student: Child,
+  phone: string,
+): Promise<Guardian> {
+  return writeInHub(ctx, student.hubId, ['guardians'], async (tx) => {
+    const guardians = await listGuardians(tx, student.id);
+    const linked = guardians.find((guardian) => guardian.phone === phone);
+    if (linked) return linked;
+    if (guardians.length >= MAX_GUARDIANS)
+      throw studentProblems.too_many_guardians({ limit: MAX_GUARDIANS });
+    const [id] = await linkGuardians(tx, actorId, student.hubId, [
+      { studentId: student.id, phone },
+    ]);
+    return { id: found(id), phone };
+  });
+}
+
+export function unlinkGuardian(
+  ctx: Context,
+  actorId: string | null,
+  { id: studentId, hubId }: Child,
+  userId: string,
+): Promise<void> {
+  return writeInHub(ctx, hubId, ['guardians'], async (tx) => {
+    const link = { studentId, userId };
+    found(
+      await tx.db
+        .deleteFrom('guardianships')
+        .where((eb) => eb.and(link))
+        .returning('userId')
+        .executeTakeFirst(),
+    );
+    // The inbox would otherwise go on showing where the child is invited, and when.
+    await tx.db
+      .deleteFrom('notifications')
+      .where((eb) => eb.and(link))
+      .execute();
+    const entry = {
+      action: 'guardian_unlinked',
+      subjectId: studentId,
+      details: { userId },
+    } as const;
+    await audit(tx, { ...entry, actorId, hubId });
+    announceAccessChange(tx, [userId]);
+  });
+}

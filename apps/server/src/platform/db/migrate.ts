@@ -1,0 +1,31 @@
+import { Migrator } from 'kysely';
+
+import * as people from './migrations/001-people';
+import * as timetable from './migrations/002-timetable';
+import * as attendance from './migrations/003-attendance';
+import * as certificates from './migrations/004-certificates';
+import * as projects from './migrations/005-projects';
+import * as family from './migrations/006-family';
+import * as staff from './migrations/007-staff';
+import * as privacy from './migrations/008-privacy';
+import * as jobs from './migrations/009-jobs';
+import type { Database } from './open';
+
+/** A released migration never changes: add another. */
+export const MIGRATIONS = {
+  '001-people': people,
+  '002-timetable': timetable,
+  '003-attendance': attendance,
+  '004-certificates': certificates,
+  '005-projects': projects,
+  '006-family': family,
+  '007-staff': staff,
+  '008-privacy': privacy,
+  '009-jobs': jobs,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,21 @@
+import type { AttendanceTables } from './tables/attendance';
+import type { CertificateTables } from './tables/certificates';
+import type { FamilyTables } from './tables/family';
+import type { JobTables } from './tables/jobs';
+import type { PeopleTables } from './tables/people';
+import type { PrivacyTables } from './tables/privacy';
+import type { ProjectTables } from './tables/projects';
+import type { StaffTables } from './tables/staff';
+import type { TimetableTables } from './tables/timetable';
+
+export interface Tables
+  extends
+    PeopleTables,
+    TimetableTables,
+    AttendanceTables,
+    CertificateTables,
+    ProjectTables,
+    FamilyTables,
+    StaffTables,
+    PrivacyTables,
+    JobTables {}

@@ -1,0 +1,107 @@
+import type { AuditAction } from '@makerspace/domain/audit';
+import type { Language, StaffRole } from '@makerspace/domain/people';
+
+export interface UserRow {
+  id: string;
+  /** Null once the account is closed. */
+  phone: string | null;
+  email: string | null;
+  language: Language;
+  activeDeviceId: string | null;
+  createdAt: number;
+}
+
+export interface SignInLimitRow {
+  /** A keyed hash, so that numbers with no account are not stored. */
+  phoneKey: string;
+  sentAt: number;
+  wrongCount: number;
+  lockedUntil: number;
+  updatedAt: number;
+}
+
+export interface SignInCodeRow {
+  phoneKey: string;
+  purpose: 'sign_in' | 'operator' | 'change_phone';
+  hash: string;
+  expiresAt: number;
+}
+
+export interface TokenRow {
+  hash: string;
+  userId: string;
+  deviceId: string;
+  platform: 'phone' | 'web';
+  lastUsedAt: number;
+  /** When the account signed in on another phone. */
+  replacedAt: number | null;
+}
+
+export interface HubRow {
+  id: string;
+  name: string;
+  district: string;
+  trainersSeeFeedback: number;
+  /** Rises with every change to the hub, in commit order. */
+  version: number;
+  /** The version of the last change to anything but a register. */
+  detailsVersion: number;
+}
+
+export interface StaffRoleRow {
+  userId: string;
+  hubId: string;
+  role: StaffRole;
+  /** A removed role is kept, since marks from a former trainer's queue can still arrive. */
+  removedAt: number | null;
+}
+
+export interface StudentRow {
+  id: string;
+  hubId: string;
+  publicCode: string;
+  avatarKey: string;
+  /** A keyed hash that lets an import recognise a child again. Names are never stored. */
+  rosterKey: string | null;
+  createdAt: number;
+}
+
+export interface GuardianshipRow {
+  studentId: string;
+  userId: string;
+}
+
+export interface AuditRow {
+  id: string;
+  at: number;
+  hubId: string | null;
+  actorId: string | null;
+  action: AuditAction;
+  subjectId: string | null;
+  /** JSON. */
+  details: string;
+}
+
+export interface NotificationRow {
+  id: string;
+  userId: string;
+  studentId: string | null;
+  refId: string;
+  /** A `NotificationContent`, as JSON. */
+  content: string;
+  createdAt: number;
+  readAt: number | null;
+}
+
+export interface PeopleTables {
+  users: UserRow;
+  signInLimits: SignInLimitRow;
+  signInCodes: SignInCodeRow;
+  tokens: TokenRow;
+  hubs: HubRow;
+  staffRoles: StaffRoleRow;
+  students: StudentRow;
+  guardianships: GuardianshipRow;
+  auditLog: AuditRow;
+  notifications: NotificationRow;
+}

@@ -1,0 +1,44 @@
+import type { ServerEvent } from '@makerspace/domain/events';
+
+export const topics = {
+  everyone: 'everyone',
+  user: (id: string): string => `user:${id}`,
+  /** A child's guardians. */
+  student: (id: string): string => `student:${id}`,
+  /** A hub's staff. */
+  staff: (hubId: string): string => `staff:${hubId}`,
+  /** Each process's job runner. */
+  jobs: 'jobs',
+};
+
+type Listener = (event: ServerEvent) => void;
+
+export interface EventBus {
+  /** A listener hears an event once, however many of the topics it follows. */
+  publish(topics: string[], event: ServerEvent): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(topics: string[], listener: Listener): () => void;
+  close(): Promise<void>;
+}
+
+export function createLocalBus(): EventBus {
+  const listeners = new Map<string, Set<Listener>>();
+  return {
+    publish(names, event) {
+      const audience = new Set<Listener>();
+      for (const name of names) listeners.get(name)?.forEach((listener) => audience.add(listener));
+      for (const listener of audience) listener(event);
+    },
+    subscribe(names, listener) {
+      for (const name of names)
+        listeners.set(name, (listeners.get(name) ?? new Set()).add(listener));
+      return () => {
+        for (const name of names) {
+          listeners.get(name)?.delete(listener);
+          if (listeners.get(name)?.size === 0) listeners.delete(name);
+        }
+      };
+    },
+    close: async () => listeners.clear(),
+  };
+}

@@ -1,0 +1,34 @@
+import { v7 as uuid } from 'uuid';
+import type { ZodType } from 'zod';
+
+import type { Context, DataContext } from '../context';
+import { insertAll } from '../db/bulk';
+import { topics } from '../events/bus';
+
+/** Work for later. A crash can make it run twice, so running it again must be harmless. */
+export interface Job<Input = unknown> {
+  /** Stored in its rows, so it never changes. */
+  kind: string;
+  /** Ids only: a row may outlive an erasure, and is copied into backups. */
+  input: ZodType<Input>;
+  /** Throws to be tried again later. */
+  run(ctx: Context, input: Input): Promise<void>;
+  /** Without this it is retried for ever. */
+  giveUp?: { afterAttempts: number; record(tx: Context, input: Input): Promise<void> };
+}
+
+/** Call it inside the write that causes the work, so that both are kept or neither is. */
+export async function enqueue<Input>(
+  tx: DataContext,
+  { kind }: Pick<Job<Input>, 'kind' | 'input'>,
+  inputs: Input[],
+  runAt = tx.now(),
+): Promise<void> {
+  if (inputs.length === 0) return;
+  await insertAll(
+    tx.db,
+    'jobs',
+    inputs.map((input) => ({ id: uuid(), kind, input: JSON.stringify(input), runAt, attempts: 0 })),
+  );
+  tx.publish([topics.jobs], { type: 'changed', kinds: [] });
+}

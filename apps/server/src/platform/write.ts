@@ -1,0 +1,46 @@
+import { type ChangeKind, OFFLINE_KINDS } from '@makerspace/domain/events';
+
+import type { Context, DataContext } from './context';
+import { announceChange } from './events/changes';
+
+/**
+ * Runs `work` in one transaction, or in the caller's if there is one. Use only the context that
+ * `work` is given: SQLite has one connection, so a query on the outer one would wait for ever.
+ * For the same reason, do slow things (files, workers, the network) before or after.
+ */
+export async function write<Ctx extends DataContext, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  if (ctx.db.isTransaction) return work(ctx);
+  const events: Parameters<Context['publish']>[] = [];
+  const result = await ctx.db
+    .transaction()
+    .execute((db) => work({ ...ctx, db, publish: (...event) => events.push(event) }));
+  for (const event of events) ctx.publish(...event);
+  return result;
+}
+
+/**
+ * A write that takes its turn among a hub's writers: it starts by bumping the hub's version, which
+ * on both databases makes the others wait. The hub's staff are told of `kinds`. Families are not,
+ * so `work` announces its change to those whom it concerns.
+ */
+export function writeInHub<Ctx extends DataContext, Result>(
+  ctx: Ctx,
+  hubId: string,
+  kinds: ChangeKind[],
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  const isKeptOffline = OFFLINE_KINDS.some((kind) => kinds.includes(kind));
+  return write(ctx, async (tx) => {
+    await tx.db
+      .updateTable('hubs')
+      .set((eb) => ({ version: eb('version', '+', 1) }))
+      .$if(isKeptOffline, (hub) => hub.set((eb) => ({ detailsVersion: eb('version', '+', 1) })))
+      .where('id', '=', hubId)
+      .execute();
+    announceChange(tx, kinds, { hubId });
+    return work(tx);
+  });
+}

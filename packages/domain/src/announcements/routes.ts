@@ -1,0 +1,8 @@
+import type { RouteTable } from '../api/declare';
+import { listOf } from '../fields';
+import { announcementSchema, newAnnouncementSchema } from './schemas';
+
+export const ANNOUNCEMENT_ROUTES = {
+  'GET /announcements': { reply: listOf(announcementSchema) },
+  'POST /announcements': { body: newAnnouncementSchema, reply: announcementSchema, creates: true },
+} as const satisfies RouteTable;

@@ -1,0 +1,42 @@
+import { ACCOUNT_ROUTES } from '../account/routes';
+import { ANNOUNCEMENT_ROUTES } from '../announcements/routes';
+import { ATTENDANCE_REPORT_ROUTES } from '../attendance/report-routes';
+import { ATTENDANCE_ROUTES } from '../attendance/routes';
+import { AUTH_ROUTES } from '../auth/routes';
+import { CERTIFICATE_ROUTES } from '../certificates/routes';
+import { COURSE_ROUTES } from '../courses/routes';
+import { COVER_ROUTES } from '../covers/routes';
+import { FAMILY_ROUTES } from '../family/routes';
+import { FEEDBACK_ROUTES } from '../feedback/routes';
+import { HUB_ROUTES } from '../hubs/routes';
+import { INVITATION_ROUTES } from '../invitations/routes';
+import { NOTIFICATION_ROUTES } from '../notifications/routes';
+import { PRIVACY_ROUTES } from '../privacy/routes';
+import { PROJECT_ROUTES } from '../projects/routes';
+import { ROSTER_ROUTES } from '../roster/routes';
+import { SESSION_ROUTES } from '../sessions/routes';
+import { STUDENT_ROUTES } from '../students/routes';
+
+/** Every route of the API. The app imports only its types, since the schemas would slow its start. */
+export const ROUTES = {
+  ...ACCOUNT_ROUTES,
+  ...ANNOUNCEMENT_ROUTES,
+  ...ATTENDANCE_REPORT_ROUTES,
+  ...ATTENDANCE_ROUTES,
+  ...AUTH_ROUTES,
+  ...CERTIFICATE_ROUTES,
+  ...COURSE_ROUTES,
+  ...COVER_ROUTES,
+  ...FAMILY_ROUTES,
+  ...FEEDBACK_ROUTES,
+  ...HUB_ROUTES,
+  ...INVITATION_ROUTES,
+  ...NOTIFICATION_ROUTES,
+  ...PRIVACY_ROUTES,
+  ...PROJECT_ROUTES,
+  ...ROSTER_ROUTES,
+  ...SESSION_ROUTES,
+  ...STUDENT_ROUTES,
+};
+
+export type Routes = typeof ROUTES;

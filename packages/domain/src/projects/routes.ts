@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import type { RouteTable } from '../api/declare';
+import { studentBadgeSchema } from '../students/schemas';
+import { PICTURE_SIZES } from './limits';
+import {
+  avatarChoiceSchema,
+  newProjectSchema,
+  portfolioSchema,
+  projectChangeSchema,
+  projectSchema,
+  publicConsentChoiceSchema,
+  publicConsentStateSchema,
+} from './schemas';
+
+export const PROJECT_ROUTES = {
+  'POST /projects': { body: newProjectSchema, reply: projectSchema, creates: true },
+  'GET /projects/:id': { reply: projectSchema },
+  'PATCH /projects/:id': { body: projectChangeSchema, reply: projectSchema },
+  'DELETE /projects/:id': {},
+  'PUT /projects/:id/pdf': { body: 'file', reply: projectSchema },
+  'PUT /projects/:id/images/:fileId': { body: 'file', reply: projectSchema },
+  'DELETE /projects/:id/files/:fileId': { reply: projectSchema },
+  'GET /projects/:id/pdf': { reply: 'file' },
+  'GET /projects/:id/files/:fileId/:size': {
+    params: { size: z.enum(PICTURE_SIZES) },
+    reply: 'file',
+  },
+  'GET /students/:id/projects': { reply: portfolioSchema },
+  'PUT /students/:id/consents/public-projects': {
+    body: publicConsentChoiceSchema,
+    reply: publicConsentStateSchema,
+  },
+  'PUT /students/:id/avatar': { body: avatarChoiceSchema, reply: studentBadgeSchema },
+} as const satisfies RouteTable;

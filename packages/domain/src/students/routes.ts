@@ -1,0 +1,20 @@
+import type { RouteTable } from '../api/declare';
+import { listOf } from '../fields';
+import {
+  guardianSchema,
+  idCardsQuerySchema,
+  newGuardianSchema,
+  newStudentSchema,
+  studentRecordSchema,
+  studentSchema,
+} from './schemas';
+
+export const STUDENT_ROUTES = {
+  'GET /students': { reply: listOf(studentSchema) },
+  'POST /students': { body: newStudentSchema, reply: studentSchema, creates: true },
+  'GET /students/:id': { reply: studentRecordSchema },
+  'GET /students/:id/guardians': { reply: listOf(guardianSchema) },
+  'POST /students/:id/guardians': { body: newGuardianSchema, reply: guardianSchema, creates: true },
+  'DELETE /students/:id/guardians/:userId': {},
+  'GET /hubs/:id/id-cards': { query: idCardsQuerySchema, reply: 'file' },
+} as const satisfies RouteTable;

@@ -1,0 +1,189 @@
+import type {
+  HubDetails,
+  HubUpdate,
+  OfflineSession,
+  RegisterEntry,
+} from '@makerspace/domain/attendance/offline-schemas';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { bestEffort } from './best-effort';
+import { OFFLINE_CACHE } from './caches';
+import { parseJson } from './json';
+import type { Ports, StoredRecord } from './ports';
+
+/** By subject: a student's id, or a note's field. */
+export type Entries = Record<string, RegisterEntry>;
+
+/** A session with the details of its hub. */
+export interface Register {
+  details: HubDetails;
+  session: OfflineSession;
+}
+
+/** The small record that ties the others together. It is written last. */
+interface Index {
+  cursors: Record<string, string>;
+  /**
+   * By session: what the server has acknowledged since the last refresh. It is kept apart from
+   * the sessions, so those hold only the server's own words and every device converges on them.
+   */
+  acknowledged: Record<string, Entries>;
+  /** The server's time at the last refresh, or null before the first. */
+  refreshedAt: number | null;
+}
+
+export interface OfflineState extends Index {
+  hubs: HubDetails[];
+  /** Earliest first. */
+  sessions: OfflineSession[];
+  /** By session: registers outside the window, which were opened online and are not stored. */
+  visited: Record<string, Register>;
+}
+
+export interface OfflineData {
+  store: StoreApi<OfflineState>;
+  setOwner(owner: string | null): void;
+  reload(): Promise<void>;
+  apply(updates: HubUpdate[], serverTime: number): Promise<void>;
+  acknowledge(bySession: Record<string, Entries>): Promise<void>;
+  visit(register: Register): void;
+}
+
+const EMPTY: OfflineState = {
+  cursors: {},
+  acknowledged: {},
+  refreshedAt: null,
+  hubs: [],
+  sessions: [],
+  visited: {},
+};
+
+function byStart(a: OfflineSession, b: OfflineSession): number {
+  return a.startsAt + a.id < b.startsAt + b.id ? -1 : 1;
+}
+
+export function findSession(state: OfflineState, id: string): OfflineSession | undefined {
+  return state.sessions.find((session) => session.id === id) ?? state.visited[id]?.session;
+}
+
+/** What the server is known to hold for a session. */
+export function storedEntries(state: OfflineState, sessionId: string): Entries {
+  return { ...findSession(state, sessionId)?.entries, ...state.acknowledged[sessionId] };
+}
+
+function updated(
+  state: OfflineState,
+  updates: HubUpdate[],
+): Pick<OfflineState, 'hubs' | 'sessions'> {
+  const isQuiet = updates.every((update) => !update.details && !update.sessions.length);
+  if (isQuiet && updates.length === state.hubs.length) return state;
+  const hubs = updates.flatMap(
+    ({ hubId, details }) => details ?? state.hubs.filter(({ hub }) => hub.id === hubId),
+  );
+  const sessions = updates.flatMap(({ hubId, details, sessions: changed }) => [
+    ...(details ? [] : state.sessions.filter((session) => session.hubId === hubId)),
+    ...changed,
+  ]);
+  const latest = new Map(sessions.map((session) => [session.id, session]));
+  return { hubs, sessions: [...latest.values()].sort(byStart) };
+}
+
+/** The hubs, rosters and registers that let staff work with no network. */
+export function createOfflineData({ storage, lock, announce }: Ports): OfflineData {
+  const store = createStore<OfflineState>(() => EMPTY);
+  let prefix: string | null = null;
+  /** The index as it was last read or written, and the objects that the disk then held. */
+  let disk: { index: string | null; values: Set<object> } = { index: null, values: new Set() };
+
+  /** Skips work whose owner has gone, so nothing is shown or stored after a sign-out. */
+  function inTurn(work: (at: string) => Promise<void>): Promise<void> {
+    const at = prefix;
+    return lock('offline-data', async () => (at && at === prefix ? work(at) : undefined));
+  }
+
+  function recordsOf(at: string, { hubs, sessions }: OfflineState): Map<string, object> {
+    return new Map<string, object>([
+      ...hubs.map((details): [string, object] => [`${at}hub/${details.hub.id}`, details]),
+      ...sessions.map((session): [string, object] => [`${at}session/${session.id}`, session]),
+    ]);
+  }
+
+  async function persist(at: string): Promise<void> {
+    const state = store.getState();
+    const { cursors, acknowledged, refreshedAt } = state;
+    const wanted = recordsOf(at, state);
+    const index = JSON.stringify({ cursors, acknowledged, refreshedAt, keys: [...wanted.keys()] });
+    const present = new Set(await storage.keys(at));
+    const changed = [...wanted]
+      .filter(([key, value]) => !present.has(key) || !disk.values.has(value))
+      .map(([key, value]): StoredRecord => [key, JSON.stringify(value)]);
+    const stale = [...present].filter((key) => key !== `${at}index` && !wanted.has(key));
+    if (at !== prefix) return;
+    if (stale.length) await storage.remove(stale);
+    await storage.write([...changed, [`${at}index`, index]]);
+    if (at === prefix) disk = { index, values: new Set(wanted.values()) };
+    else await storage.remove(await storage.keys(at));
+    announce?.();
+  }
+
+  return {
+    store,
+
+    setOwner(owner) {
+      prefix = owner && `${OFFLINE_CACHE}${owner}/`;
+      disk = { index: null, values: new Set() };
+      store.setState(EMPTY);
+    },
+
+    reload: () =>
+      inTurn(async (at) => {
+        const [text = null] = await storage.read([`${at}index`]);
+        const saved = text === disk.index ? null : parseJson<Index & { keys: string[] }>(text);
+        if (!saved?.keys) return;
+        const { keys, ...index } = saved;
+        const texts = await storage.read(keys);
+        if (at !== prefix) return;
+        const values = texts.flatMap((each) => parseJson<HubDetails | OfflineSession>(each) ?? []);
+        disk = { index: text, values: new Set(values) };
+        store.setState({
+          ...index,
+          // Without cursors the next refresh is a whole one, which mends a damaged record.
+          cursors: values.length === keys.length ? index.cursors : {},
+          hubs: values.filter((value) => 'hub' in value),
+          sessions: values.filter((value) => 'roster' in value).sort(byStart),
+        });
+      }),
+
+    apply: (updates, serverTime) =>
+      inTurn(async (at) => {
+        const { hubs, sessions } = updated(store.getState(), updates);
+        const cursors = Object.fromEntries(updates.map(({ hubId, cursor }) => [hubId, cursor]));
+        store.setState({ hubs, sessions, cursors, acknowledged: {}, refreshedAt: serverTime });
+        await bestEffort(persist(at));
+      }),
+
+    acknowledge: (bySession) =>
+      inTurn(async (at) => {
+        const acknowledged = { ...store.getState().acknowledged };
+        const visited = { ...store.getState().visited };
+        for (const [id, entries] of Object.entries(bySession)) {
+          acknowledged[id] = { ...acknowledged[id], ...entries };
+          const register = visited[id];
+          if (!register) continue;
+          const session = {
+            ...register.session,
+            entries: { ...register.session.entries, ...entries },
+          };
+          visited[id] = { ...register, session };
+        }
+        store.setState({ acknowledged, visited });
+        await bestEffort(persist(at));
+      }),
+
+    visit(register) {
+      store.setState(({ visited }) => ({
+        visited: { ...visited, [register.session.id]: register },
+      }));
+    },
+  };
+}

@@ -1,0 +1,181 @@
+import { subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Account, Credentials } from './account';
+import { ApiError, isNetworkFailure } from './api-error';
+import { bestEffort } from './best-effort';
+import type { Client } from './client';
+import type { Clock } from './clock';
+import { type OfflineData, storedEntries } from './offline-data';
+import type { Ports } from './ports';
+import { createQueue, type Queue } from './queue';
+import { latestOnly } from './queue-items';
+import { createSender, sendable } from './sender';
+
+export interface SyncState {
+  isRunning: boolean;
+  /** Why the last run fell short, or null if it did not. */
+  error: ApiError | null;
+}
+
+/** One run happens at a time. None of these rejects: a failure is left in the store. */
+export interface Sync {
+  store: StoreApi<SyncState>;
+  /** Sends the queue. */
+  send(): Promise<void>;
+  /** Sends the queue, then refreshes the offline data. */
+  sync(): Promise<void>;
+  /** As `sync`, and beside the refresh it checks the account and its phone. */
+  check(): Promise<void>;
+  /** Does whatever an earlier run left undone, and makes no request if there is nothing. */
+  catchUp(): Promise<void>;
+}
+
+interface Parts {
+  account: Account;
+  client: Client;
+  clock: Clock;
+  queue: Queue;
+  offline: OfflineData;
+}
+
+export function createSync(ports: Ports, { account, client, clock, queue, offline }: Parts): Sync {
+  const store = createStore<SyncState>(() => ({ isRunning: false, error: null }));
+  const send = createSender(ports, clock);
+  const due = { check: false, refresh: false };
+  let waiting: Promise<void> | null = null;
+
+  const isCurrent = ({ token }: Credentials): boolean => account.credentials()?.token === token;
+
+  const hubIds = (): string[] => account.store.getState().user?.hubIds ?? [];
+
+  async function sendOwn(credentials: Credentials): Promise<void> {
+    await bestEffort(offline.reload());
+    await queue.reload();
+    await send({
+      queue,
+      token: credentials.token,
+      isWanted: () => isCurrent(credentials),
+      onStored: offline.acknowledge,
+    }).catch(async (error: unknown) => {
+      if (error instanceof ApiError) await client.signOutIfRefused(error, credentials);
+      throw error;
+    });
+  }
+
+  /** A replaced phone keeps its token for as long as it has something to send with it. */
+  async function sendReplaced(credentials: Credentials): Promise<void> {
+    const left = createQueue(ports);
+    left.setOwner(credentials.userId);
+    await left.reload();
+    await left.save();
+    const isRefused = await send({
+      queue: left,
+      token: credentials.token,
+      isWanted: () => true,
+    }).then(
+      () => false,
+      (error: unknown) => error instanceof ApiError && error.status === 401,
+    );
+    if (isRefused || !sendable(left).length) await account.forgetToken(credentials);
+    await account.setUnsynced(credentials.userId, latestOnly(left.store.getState().items).length);
+  }
+
+  async function checkAccount(credentials: Credentials): Promise<void> {
+    const user = await client.call('GET /me');
+    if (user.id !== credentials.userId) throw new ApiError('offline');
+    if (isCurrent(credentials)) await account.setUser(user);
+  }
+
+  /** It shares the send's lock, so its reply is never older than an acknowledgement. */
+  async function refresh(credentials: Credentials): Promise<void> {
+    const { cursors, hubs } = offline.store.getState();
+    if (!hubIds().length) return hubs.length ? offline.apply([], clock.now()) : undefined;
+    const sentAt = ports.deviceTime();
+    const reply = await client.call('GET /offline', {
+      query: { cursors: Object.values(cursors).join(',') },
+    });
+    const serverTime = Date.parse(reply.serverTime);
+    if (!Array.isArray(reply.hubs) || isNaN(serverTime)) throw new ApiError('offline');
+    await clock.hear(serverTime, sentAt);
+    if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
+    if (isCurrent(credentials)) await dismissSettled();
+  }
+
+  /** Once the user's value stands, as when a coordinator accepts it, there is nothing to report. */
+  async function dismissSettled(): Promise<void> {
+    const held = offline.store.getState();
+    const settled = queue.store.getState().outcomes.filter(({ item }) => {
+      const entry = storedEntries(held, item.sessionId)[subjectOf(item)];
+      return entry?.value === valueOf(item);
+    });
+    if (settled.length) await queue.dismiss(settled.map(({ item }) => item.id));
+  }
+
+  /** A step that fails stays due. */
+  async function attempt(
+    step: keyof typeof due,
+    credentials: Credentials,
+    work: (credentials: Credentials) => Promise<void>,
+  ): Promise<void> {
+    if (!due[step] || !isCurrent(credentials)) return;
+    due[step] = false;
+    await work(credentials).catch((error: unknown) => {
+      due[step] = true;
+      throw error;
+    });
+  }
+
+  async function syncOwn(credentials: Credentials): Promise<void> {
+    let sendFailure: unknown;
+    await sendOwn(credentials).catch((error: unknown) => {
+      // More requests on a dead link would only delay the next try, unless there are no rosters.
+      const hasRosters = offline.store.getState().refreshedAt !== null;
+      if (isNetworkFailure(error) && hasRosters) throw error;
+      sendFailure = error;
+    });
+    const hubsBefore = hubIds().join();
+    const steps = [
+      attempt('check', credentials, checkAccount),
+      attempt('refresh', credentials, refresh),
+    ];
+    // Both must end inside the lock, even if one fails first.
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
+    due.refresh ||= hubIds().join() !== hubsBefore;
+    await attempt('refresh', credentials, refresh);
+    if (sendFailure) throw sendFailure;
+  }
+
+  async function runOnce(): Promise<void> {
+    waiting = null;
+    store.setState({ isRunning: true });
+    const credentials = account.credentials();
+    let error: ApiError | null = null;
+    try {
+      if (credentials) await syncOwn(credentials);
+    } catch (failure) {
+      error = failure instanceof ApiError ? failure : new ApiError('unknown');
+    }
+    for (const replaced of await account.replacedCredentials().catch(() => []))
+      await bestEffort(sendReplaced(replaced));
+    store.setState({
+      isRunning: false,
+      error: credentials && isCurrent(credentials) ? error : null,
+    });
+  }
+
+  /** Calls that come while a run is waiting for its turn share that run. */
+  function run(steps: Partial<typeof due>): Promise<void> {
+    Object.assign(due, steps);
+    return (waiting ??= ports.lock('sync', runOnce));
+  }
+
+  return {
+    store,
+    send: () => run({}),
+    sync: () => run({ refresh: true }),
+    check: () => run({ check: true, refresh: true }),
+    catchUp: () => run(sendable(queue).length ? { refresh: true } : {}),
+  };
+}
