@@ -86,7 +86,7 @@ describe('taps and Save', () => {
     for (const { store } of [phone.app.queue, phone.app.offline])
       store.subscribe(() => seen.add(phone.shown(session, student.id)));
     phone.network = (request, deliver) =>
-      (request.path === '/offline' ? offline : online)(request, deliver);
+      (request.path.startsWith('/offline') ? offline : online)(request, deliver);
     await phone.app.sync.sync();
     await phone.restart();
     expect([...seen, phone.shown(session, student.id), phone.badge()]).toEqual(['late', 'late', 0]);
