@@ -12,7 +12,6 @@ import {
   prepareAlerts,
   showAlert,
 } from '@/services/alerts.service';
-import { device } from '@/services/device.service';
 import { pushGateway } from '@/services/push.service';
 import { useLanguageStore } from '@/store/language.store';
 import { useSessionStore } from '@/store/session.store';
@@ -23,7 +22,7 @@ async function raise(notification: Notification): Promise<void> {
   // Read each time, since the user can change it in the system's settings.
   if (!(await mayAlert())) return;
   const wording = wordingOf(notification, useLanguageStore.getState().language);
-  await showAlert(wording, linkOf(notification, device.clock.now()));
+  await showAlert(wording, linkOf(notification));
 }
 
 /** For the root layout: turns the signed-in user's new notifications into the system's alerts. */

@@ -1,8 +1,8 @@
-import type { NotificationContent } from '@makerspace/domain/notifications/schemas';
+import type { NotificationContent } from '@makerspace/domain/notifications/kinds';
 import { v7 as uuid } from 'uuid';
 
-import type { Context } from './context';
-import { anyOf, insertAll } from './db/bulk';
+import type { Context, DataContext } from './context';
+import { anyOf, groupBy, insertAll } from './db/bulk';
 import { topics } from './events/bus';
 
 export type NewNotification = NotificationContent & {
@@ -12,17 +12,63 @@ export type NewNotification = NotificationContent & {
   studentId?: string;
 };
 
-/** Puts one notification in each user's inbox, and tells their open apps. */
-export async function notify(
-  tx: Context,
-  userIds: Iterable<string>,
-  { refId, studentId, ...content }: NewNotification,
-): Promise<void> {
-  const audience = [...new Set(userIds)];
-  const common = { refId, studentId, content: JSON.stringify(content), createdAt: tx.now() };
-  const rows = audience.map((userId) => ({ ...common, id: uuid(), userId }));
+/** What one act tells people, by user id, so that nobody can get two notifications from it. */
+export type Notices = Map<string, NewNotification>;
+
+/** Puts each notice in its reader's inbox, and tells their open apps. Of two for a user, the last wins. */
+export async function notifyEach(tx: DataContext, ...groups: Notices[]): Promise<void> {
+  const notices = new Map(groups.flatMap((group) => [...group]));
+  const rows = Array.from(notices, ([userId, { refId, studentId, ...content }]) => ({
+    id: uuid(),
+    userId,
+    refId,
+    studentId: studentId ?? null,
+    content: JSON.stringify(content),
+    createdAt: tx.now(),
+  }));
+  if (rows.length === 0) return;
   await insertAll(tx.db, 'notifications', rows);
-  tx.publish(audience.map(topics.user), { type: 'notification' });
+  tx.publish(Array.from(notices.keys(), topics.user), { type: 'notification' });
+}
+
+export function sameNotice(userIds: Iterable<string>, notice: NewNotification): Notices {
+  return new Map(Array.from(userIds, (userId) => [userId, notice]));
+}
+
+export function notify(
+  tx: DataContext,
+  userIds: Iterable<string>,
+  notice: NewNotification,
+): Promise<void> {
+  return notifyEach(tx, sameNotice(userIds, notice));
+}
+
+/**
+ * One notice for each guardian of the children in `items`, composed from their own children's items
+ * in the given order. It is filed under the first of those children and erased with that child, so
+ * `publicCode` is given only when no other child is concerned.
+ */
+export async function familyNotices<Item extends { studentId: string }>(
+  { db }: DataContext,
+  items: Item[],
+  compose: (own: [Item, ...Item[]], publicCode: string | undefined) => NewNotification,
+): Promise<Notices> {
+  const links = await db
+    .selectFrom('guardianships')
+    .innerJoin('students', 'students.id', 'guardianships.studentId')
+    .select(['studentId', 'userId', 'publicCode'])
+    .where('studentId', 'in', anyOf(db, new Set(items.map((item) => item.studentId))))
+    .execute();
+  const notices: Notices = new Map();
+  for (const [userId, children] of groupBy(links, (link) => link.userId)) {
+    const [first, ...rest] = items.filter((item) =>
+      children.some((child) => child.studentId === item.studentId),
+    );
+    if (!first) continue;
+    const publicCode = children.length === 1 ? children[0]?.publicCode : undefined;
+    notices.set(userId, { ...compose([first, ...rest], publicCode), studentId: first.studentId });
+  }
+  return notices;
 }
 
 export async function guardianIdsOf(

@@ -1,41 +1,15 @@
 import * as z from 'zod';
 
-import { id, instant, listOf } from '../fields';
+import * as fields from '../fields';
+import { KINDS, type NotificationContent } from './kinds';
 
-const aboutSession = { courseTitle: z.string(), startsAt: instant };
+const { id, instant, listOf } = fields;
 
-/** A notification is stored as its kind and values, so that it reads in any language later. */
-export const notificationContentSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('session_change'),
-    values: z.object({
-      ...aboutSession,
-      change: z.enum(['added', 'moved', 'reassigned', 'cancelled', 'reinstated']),
-      endsAt: instant,
-      /** The reader's child, when the reader is a guardian. */
-      publicCode: z.string().optional(),
-      /** Whether the reader teaches it now, when the reader is a trainer. */
-      yours: z.boolean().optional(),
-    }),
-  }),
-  z.object({
-    kind: z.literal('cover_request'),
-    values: z.object({ ...aboutSession, sessionId: id, filled: z.boolean() }),
-  }),
-  z.object({
-    kind: z.literal('announcement'),
-    values: z.object({ hubId: id, title: z.string(), body: z.string() }),
-  }),
-  z.object({
-    kind: z.literal('invitation'),
-    values: z.object({ ...aboutSession, publicCode: z.string() }),
-  }),
-  z.object({
-    kind: z.literal('certificate'),
-    values: z.object({ courseTitle: z.string(), publicCode: z.string() }),
-  }),
-]);
-export type NotificationContent = z.infer<typeof notificationContentSchema>;
+export const notificationContentSchema = z.union(
+  Object.entries(KINDS).map(([name, kind]) =>
+    z.object({ kind: z.literal(name), values: kind.values({ ...fields, z }) }),
+  ),
+) as z.ZodType<NotificationContent, NotificationContent>;
 
 export const notificationSchema = z
   .object({

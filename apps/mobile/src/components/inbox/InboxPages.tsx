@@ -1,11 +1,10 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EmptyProps } from '@/components/ui/Empty';
 import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { useInboxPage } from '@/hooks/useInbox';
-import { useNow } from '@/hooks/useNow';
 
 import { NotificationRow } from './NotificationRow';
 
@@ -13,7 +12,6 @@ import { NotificationRow } from './NotificationRow';
 export function InboxPages({ before }: { before?: string }): ReactElement {
   const { t } = useTranslation();
   const page = useInboxPage(before);
-  const now = useNow();
   const empty: EmptyProps = {
     icon: 'notifications-outline',
     title: t('staff.inbox.none'),
@@ -24,7 +22,7 @@ export function InboxPages({ before }: { before?: string }): ReactElement {
       {({ items, next }) => (
         <>
           {items.map((notification) => (
-            <NotificationRow key={notification.id} notification={notification} now={now} />
+            <NotificationRow key={notification.id} notification={notification} />
           ))}
           {next && (
             <NextPage>

@@ -1,33 +1,24 @@
+import { KINDS } from '@makerspace/domain/notifications/kinds';
 import type { Notification } from '@makerspace/domain/notifications/schemas';
 import { wordingOf } from '@makerspace/domain/notifications/wording';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { followLink } from '@/hooks/useInbox';
 import { useLanguage } from '@/hooks/useLanguage';
 import { linkOf } from '@/lib/notification-link';
-import { colors, type Tone } from '@/theme/colors';
+import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
-
-const LOOKS: Record<Notification['kind'], { icon: IconName; tone: Tone }> = {
-  session_change: { icon: 'calendar-outline', tone: 'info' },
-  cover_request: { icon: 'swap-horizontal', tone: 'warning' },
-  announcement: { icon: 'megaphone-outline', tone: 'brand' },
-  invitation: { icon: 'mail-open-outline', tone: 'amber' },
-  certificate: { icon: 'ribbon-outline', tone: 'success' },
-};
 
 interface Props {
   notification: Notification;
-  now: number;
 }
 
-export function NotificationRow({ notification, now }: Props): ReactElement {
+export function NotificationRow({ notification }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, body } = wordingOf(notification, useLanguage());
@@ -36,12 +27,12 @@ export function NotificationRow({ notification, now }: Props): ReactElement {
   const spoken = [unread && t('staff.inbox.unread'), title, body, sent];
   return (
     <Row
-      {...LOOKS[notification.kind]}
+      {...KINDS[notification.kind].look}
       testID={unread ? 'notification-unread' : 'notification-read'}
       title={title}
       accessibilityLabel={spoken.filter(Boolean).join('. ')}
       style={[styles.row, unread && styles.unread]}
-      onPress={() => followLink(linkOf(notification, now), { unread })}
+      onPress={() => followLink(linkOf(notification), { unread })}
     >
       <Text variant="small">{body}</Text>
       <View style={styles.foot}>

@@ -1,4 +1,5 @@
 import type { NewSession, Session, SessionChange } from '@makerspace/domain/sessions/schemas';
+import { dayOf } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import type { SessionRow } from '../../platform/db/tables/timetable';
@@ -68,6 +69,7 @@ export function changeSession(
     await tx.db
       .updateTable('sessions')
       .set({ ...next, updatedAt: tx.now() })
+      .$if(dayOf(old.startsAt) !== dayOf(next.startsAt), (row) => row.set({ movedAt: tx.now() }))
       .where('id', '=', id)
       .execute();
     await settleCover(tx, id, old, next);

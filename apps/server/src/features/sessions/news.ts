@@ -1,4 +1,4 @@
-import type { NotificationContent } from '@makerspace/domain/notifications/schemas';
+import type { NotificationContent } from '@makerspace/domain/notifications/kinds';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 
 import type { Context } from '../../platform/context';

@@ -9,6 +9,7 @@ import * as family from './migrations/006-family';
 import * as staff from './migrations/007-staff';
 import * as privacy from './migrations/008-privacy';
 import * as jobs from './migrations/009-jobs';
+import * as movedSessions from './migrations/011-moved-sessions';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -22,6 +23,7 @@ export const MIGRATIONS = {
   '007-staff': staff,
   '008-privacy': privacy,
   '009-jobs': jobs,
+  '011-moved-sessions': movedSessions,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -28,6 +28,8 @@ export interface SessionRow {
   isSpecial: number;
   createdAt: number;
   updatedAt: number;
+  /** When it was last moved to another day. */
+  movedAt: number | null;
   /** The hub's version at the last change to this register. */
   version: number;
 }
