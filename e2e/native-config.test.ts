@@ -26,20 +26,24 @@ test('acceptance check 8: iOS shows the documents folder in Files', () => {
   expect(infoPlist()).toMatch(/<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<true\/>/);
 });
 
-test('iOS asks only for the photo library, and has no push entitlement', () => {
-  expect(infoPlist().match(/NS\w+UsageDescription/g)).toEqual(['NSPhotoLibraryUsageDescription']);
+test('iOS asks only for the camera and the photo library, and has no push entitlement', () => {
+  expect(
+    infoPlist()
+      .match(/NS\w+UsageDescription/g)
+      ?.sort(),
+  ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(read('ios/Makerspace/Makerspace.entitlements')).not.toContain('aps-environment');
 });
 
-test('Android asks for no storage, camera, microphone or overlay permission', () => {
+test('Android asks for no storage, microphone or overlay permission', () => {
   const permissions = (removed: boolean) =>
     [...manifest().matchAll(/<uses-permission android:name="android\.permission\.(\w+)"[^>]*>/g)]
       .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
       .map(([, name]) => name);
-  expect(permissions(false).sort()).toEqual(['INTERNET', 'VIBRATE']);
+  expect(permissions(false).sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
   // Libraries add these when their own manifests are merged, unless they are struck out.
   expect(permissions(true)).toEqual(
-    expect.arrayContaining(['CAMERA', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+    expect.arrayContaining(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
   );
 });
 

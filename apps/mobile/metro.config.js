@@ -34,6 +34,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// The QR decoder for browsers.
+config.resolver.assetExts.push('wasm');
+
 // A module runs when it is first used, so opening one screen does not run them all.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -37,6 +37,6 @@ await writeServiceWorker(OUT_DIR);
 
 if (!quick) {
   const paths = await readdir(OUT_DIR, { recursive: true });
-  const texts = paths.filter((path) => /\.(html|js|css|webmanifest)$/.test(path));
+  const texts = paths.filter((path) => /\.(html|js|css|wasm|webmanifest)$/.test(path));
   await Promise.all(texts.map((path) => precompress(join(OUT_DIR, path))));
 }

@@ -12,6 +12,8 @@ export async function protectPages(site: Api, publicUrl: string): Promise<void> 
       directives: {
         // Upgrading would break a hub that serves plain HTTP on its own network.
         upgradeInsecureRequests: null,
+        // The ID card scanner's decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
