@@ -41,11 +41,15 @@ export function text(maxLength: number): z.ZodString {
     .max(maxLength);
 }
 
+export function lineOrEmpty(maxLength: number): z.ZodString {
+  return text(maxLength).overwrite((value) =>
+    INVISIBLE.test(value) ? '' : value.replace(/\s+/g, ' '),
+  );
+}
+
 /** A name or title: one line, and not empty. */
 export function line(maxLength: number): z.ZodString {
-  return text(maxLength)
-    .overwrite((value) => (INVISIBLE.test(value) ? '' : value.replace(/\s+/g, ' ')))
-    .min(1);
+  return lineOrEmpty(maxLength).min(1);
 }
 
 export interface List<Item> {

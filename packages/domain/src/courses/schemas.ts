@@ -1,12 +1,16 @@
 import * as z from 'zod';
 
-import { day, id, line } from '../fields';
+import { day, id, line, lineOrEmpty } from '../fields';
 import { clockTime, sessionSummarySchema } from '../sessions/schemas';
+
+export const MAX_SUMMARY = 240;
 
 export const courseSchema = z.object({
   id,
   hubId: id,
   title: line(160),
+  /** What is learnt. Certificates print it. */
+  summary: lineOrEmpty(MAX_SUMMARY),
   startDate: day,
   endDate: day,
   certThresholdPct: z.int().min(0).max(100),
@@ -36,6 +40,7 @@ const courseFields = courseSchema.omit({ id: true, hubId: true });
 export const newCourseSchema = courseFields
   .extend({
     hubId: id,
+    summary: courseSchema.shape.summary.optional(),
     certThresholdPct: courseSchema.shape.certThresholdPct.default(75),
     weekly: weeklySchema.optional(),
     studentIds: studentIds.optional(),

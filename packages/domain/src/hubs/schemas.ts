@@ -1,12 +1,14 @@
 import * as z from 'zod';
 
-import { id, line, phone } from '../fields';
+import { id, line, lineOrEmpty, phone } from '../fields';
 import { STAFF_ROLES } from '../people';
 
 export const hubSchema = z.object({
   id,
   name: z.string(),
   district: z.string(),
+  /** How the public reaches the hub. It may be empty. */
+  contact: z.string(),
   trainersSeeFeedback: z.boolean(),
 });
 export type Hub = z.infer<typeof hubSchema>;
@@ -31,5 +33,8 @@ export type StaffDuty = z.infer<typeof staffDutySchema>;
 /** `successorId` takes over the upcoming sessions of someone who is leaving the hub. */
 export const staffRemovalSchema = z.object({ successorId: id.optional() });
 
-export const hubSettingsSchema = hubSchema.pick({ trainersSeeFeedback: true });
+export const hubSettingsSchema = newHubSchema
+  .pick({ name: true, district: true })
+  .extend({ contact: lineOrEmpty(160), trainersSeeFeedback: z.boolean() })
+  .partial();
 export type HubSettings = z.infer<typeof hubSettingsSchema>;

@@ -1,4 +1,4 @@
-import { newCourseSchema } from '@makerspace/domain/courses/schemas';
+import { MAX_SUMMARY, newCourseSchema } from '@makerspace/domain/courses/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -7,7 +7,10 @@ import { DateField } from '@/components/ui/DateField';
 import { Input } from '@/components/ui/Input';
 import type { Form } from '@/hooks/useForm';
 
-export type CourseValues = Record<'title' | 'startDate' | 'endDate' | 'certThresholdPct', string>;
+export type CourseValues = Record<
+  'title' | 'summary' | 'startDate' | 'endDate' | 'certThresholdPct',
+  string
+>;
 
 /** The server's rules, for a form whose percentage is typed. An empty one is not 0. */
 export const typedCourseSchema = z.preprocess(
@@ -29,6 +32,13 @@ export function CourseFields({ field }: Pick<Form<CourseValues, unknown>, 'field
         label={t('hub.courses.threshold')}
         inputMode="numeric"
         {...field('certThresholdPct')}
+      />
+      <Input
+        multiline
+        label={t('certificates.summary.label')}
+        hint={t('certificates.summary.hint')}
+        limit={MAX_SUMMARY}
+        {...field('summary')}
       />
     </>
   );

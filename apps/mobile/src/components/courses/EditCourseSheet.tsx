@@ -19,10 +19,17 @@ interface Props {
 export function EditCourseSheet({ course, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const change = useChangeCourse(course.id);
-  const { hubId, title, startDate, endDate } = course;
+  const { hubId, title, summary, startDate, endDate } = course;
   const form = useForm(
     typedCourseSchema,
-    { hubId, title, startDate, endDate, certThresholdPct: String(course.certThresholdPct) },
+    {
+      hubId,
+      title,
+      summary,
+      startDate,
+      endDate,
+      certThresholdPct: String(course.certThresholdPct),
+    },
     { endDate: t('hub.errors.last_day_before_first') },
   );
 

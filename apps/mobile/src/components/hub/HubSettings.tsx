@@ -11,7 +11,7 @@ import { useChangeSettings } from '@/hooks/useHub';
 export function HubSettings({ hub }: { hub: Hub }): ReactElement {
   const { t } = useTranslation();
   const change = useChangeSettings(hub.id);
-  const { trainersSeeFeedback } = (!change.error && change.variables) || hub;
+  const { trainersSeeFeedback } = { ...hub, ...(!change.error && change.variables) };
   return (
     <Card>
       <Toggle

@@ -12,6 +12,10 @@ export const certificates = {
   pageHint: 'Anyone with the link or the code can check this certificate.',
   reason: 'Reason',
   reasonHint: 'Only coordinators see this. Do not write any names.',
+  summary: {
+    label: 'What is learnt (optional)',
+    hint: 'A sentence or two, printed on the certificate. Do not write any names.',
+  },
   facts: {
     code: 'Verification code',
     issued: 'Issued on',
@@ -79,6 +83,7 @@ export const certificates = {
     done: 'Certificate revoked',
   },
   errors: {
+    unprintable: 'A certificate cannot print these characters: {{characters}}',
     public_url_missing:
       'Certificates print this server’s address. Ask its operator to set PUBLIC_URL before you issue any.',
     certificate_exists: 'This student’s certificate for this course already exists.',

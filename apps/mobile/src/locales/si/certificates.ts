@@ -14,6 +14,10 @@ export const certificates: typeof english = {
   pageHint: 'සබැඳිය හෝ කේතය ඇති ඕනෑම අයෙකුට මෙම සහතිකය තහවුරු කර ගත හැක.',
   reason: 'හේතුව',
   reasonHint: 'මෙය දකින්නේ සම්බන්ධීකාරකවරු පමණි. නම් ලියන්න එපා.',
+  summary: {
+    label: 'ඉගෙන ගන්නා දේ (අනිවාර්ය නැත)',
+    hint: 'සහතිකයේ මුද්‍රණය වන වාක්‍ය එකක් හෝ දෙකක්. නම් ලියන්න එපා.',
+  },
   facts: {
     code: 'තහවුරු කිරීමේ කේතය',
     issued: 'නිකුත් කළ දිනය',
@@ -80,6 +84,7 @@ export const certificates: typeof english = {
     done: 'සහතිකය අවලංගු කළා',
   },
   errors: {
+    unprintable: 'සහතිකයක මෙම අක්ෂර මුද්‍රණය කළ නොහැක: {{characters}}',
     public_url_missing:
       'සහතිකවල මෙම සේවාදායකයේ ලිපිනය මුද්‍රණය වේ. නිකුත් කිරීමට පෙර PUBLIC_URL සකසන ලෙස එහි පරිපාලකට කියන්න.',
     certificate_exists: 'මෙම සිසුවාට මෙම පාඨමාලාවේ සහතිකය දැනටමත් ඇත.',

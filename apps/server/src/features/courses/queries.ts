@@ -11,6 +11,7 @@ import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
 import { announceChange } from '../../platform/events/changes';
+import { requirePrintable } from '../../platform/typesetting/printable';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { changeSession } from '../sessions/changes';
@@ -23,8 +24,10 @@ export function createCourse(
   ctx: Context,
   { weekly, studentIds, ...fields }: NewCourse,
 ): Promise<Course> {
+  const { title, summary = '' } = fields;
+  requirePrintable({ title, summary });
   return writeInHub(ctx, fields.hubId, ['courses'], async (tx) => {
-    const course = { ...fields, id: uuid() };
+    const course = { ...fields, summary, id: uuid() };
     await tx.db.insertInto('courses').values(course).execute();
     if (weekly) await addWeeklySessions(tx, course, weekly);
     if (studentIds) await enrollAll(tx, course, studentIds);
@@ -95,10 +98,11 @@ export function changeCourse(
     }
     await cancelStranded(tx, before, after, cancelOutside);
 
-    const { title, startDate, endDate, certThresholdPct } = after;
+    const { title, summary, startDate, endDate, certThresholdPct } = after;
+    requirePrintable({ title, summary }, before);
     await tx.db
       .updateTable('courses')
-      .set({ title, startDate, endDate, certThresholdPct })
+      .set({ title, summary, startDate, endDate, certThresholdPct })
       .where('id', '=', id)
       .execute();
     // Whoever was enrolled from the first day still is, when that day moves earlier.

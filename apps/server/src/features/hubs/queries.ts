@@ -10,17 +10,27 @@ import { v4 as uuid } from 'uuid';
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import type { HubRow } from '../../platform/db/tables/people';
+import { announceChange } from '../../platform/events/changes';
 import { announceAccessChange } from '../../platform/notify';
+import { requirePrintable } from '../../platform/typesetting/printable';
 import { write, writeInHub } from '../../platform/write';
 import { ensureUser } from '../auth/users';
 
-export function toHub({ id, name, district, trainersSeeFeedback }: HubRow): Hub {
-  return { id, name, district, trainersSeeFeedback: Boolean(trainersSeeFeedback) };
+export function toHub({ id, name, district, contact, trainersSeeFeedback }: HubRow): Hub {
+  return { id, name, district, contact, trainersSeeFeedback: Boolean(trainersSeeFeedback) };
 }
 
 export function createHub(ctx: Context, { coordinator, ...fields }: NewHub): Promise<Hub> {
+  requirePrintable(fields);
   return write(ctx, async (tx) => {
-    const hub = { ...fields, id: uuid(), trainersSeeFeedback: 0, version: 0, detailsVersion: 0 };
+    const hub = {
+      ...fields,
+      id: uuid(),
+      contact: '',
+      trainersSeeFeedback: 0,
+      version: 0,
+      detailsVersion: 0,
+    };
     await tx.db.insertInto('hubs').values(hub).execute();
     await addStaff(tx, null, hub.id, { phone: coordinator, role: 'coordinator' });
     return toHub(hub);
@@ -34,10 +44,25 @@ export function changeSettings(
   settings: HubSettings,
 ): Promise<Hub> {
   return writeInHub(ctx, hub.id, ['hub'], async (tx) => {
-    const change = { trainersSeeFeedback: Number(settings.trainersSeeFeedback) };
+    const before = await tx.db
+      .selectFrom('hubs')
+      .selectAll()
+      .where('id', '=', hub.id)
+      .executeTakeFirstOrThrow();
+    const { name, district, contact, trainersSeeFeedback } = { ...before, ...settings };
+    requirePrintable({ name, district }, before);
+    const change = { name, district, contact, trainersSeeFeedback: Number(trainersSeeFeedback) };
     await tx.db.updateTable('hubs').set(change).where('id', '=', hub.id).execute();
+    if (name !== before.name || district !== before.district || contact !== before.contact) {
+      const students = await tx.db
+        .selectFrom('students')
+        .select('id')
+        .where('hubId', '=', hub.id)
+        .execute();
+      announceChange(tx, ['hub'], { studentIds: students.map(({ id }) => id) });
+    }
     await audit(tx, { action: 'hub_settings_changed', actorId, hubId: hub.id, details: settings });
-    return toHub({ ...hub, ...change });
+    return toHub({ ...before, ...change });
   });
 }
 

@@ -9,6 +9,7 @@ import * as family from './migrations/006-family';
 import * as staff from './migrations/007-staff';
 import * as privacy from './migrations/008-privacy';
 import * as jobs from './migrations/009-jobs';
+import * as publicDetails from './migrations/010-public-details';
 import * as movedSessions from './migrations/011-moved-sessions';
 import type { Database } from './open';
 
@@ -23,6 +24,7 @@ export const MIGRATIONS = {
   '007-staff': staff,
   '008-privacy': privacy,
   '009-jobs': jobs,
+  '010-public-details': publicDetails,
   '011-moved-sessions': movedSessions,
 };
 

@@ -32,7 +32,13 @@ export default function NewCourseScreen(): ReactElement {
   const details = useHubDetails(hubId);
   const add = useAddCourse();
   const [isWeekly, setIsWeekly] = useState(true);
-  const blank = { title: '', startDate: dayOf(useNow()), endDate: '', certThresholdPct: '75' };
+  const blank = {
+    title: '',
+    summary: '',
+    startDate: dayOf(useNow()),
+    endDate: '',
+    certThresholdPct: '75',
+  };
   const form = useForm(
     isWeekly ? withWeekly : typedCourseSchema,
     { hubId, ...blank, ...BLANK_WEEKLY, studentIds: NOBODY },

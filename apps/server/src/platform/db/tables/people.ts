@@ -41,6 +41,7 @@ export interface HubRow {
   id: string;
   name: string;
   district: string;
+  contact: string;
   trainersSeeFeedback: number;
   /** Rises with every change to the hub, in commit order. */
   version: number;

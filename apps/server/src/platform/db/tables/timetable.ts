@@ -2,6 +2,7 @@ export interface CourseRow {
   id: string;
   hubId: string;
   title: string;
+  summary: string;
   startDate: string;
   endDate: string;
   certThresholdPct: number;
