@@ -3,7 +3,7 @@ import type { Language } from '@makerspace/domain/people';
 import type { ComponentChildren, VNode } from 'preact';
 
 import { ASSETS_PATH } from './assets';
-import { OWN_NAMES } from './language';
+import { LanguageSwitch } from './LanguageSwitch';
 import { BASE_STYLES } from './styles';
 import { PAGE_WORDS } from './words';
 
@@ -16,26 +16,12 @@ export interface Page {
   /** The page's own style sheet and script: constants, never built from anyone's input. */
   styles?: string;
   script?: string;
+  /** The id of the page's form, which a switch of language posts to the page's own address. */
+  form?: string;
   content: ComponentChildren;
 }
 
 const LOGO = `${ASSETS_PATH}/logo.svg`;
-
-function LanguageSwitch({ current }: { current: Language }): VNode {
-  return (
-    <nav aria-label={PAGE_WORDS[current].language}>
-      {Object.entries(OWN_NAMES).map(([language, name]) => (
-        <a
-          href={`?lang=${language}`}
-          lang={language}
-          aria-current={language === current || undefined}
-        >
-          {name}
-        </a>
-      ))}
-    </nav>
-  );
-}
 
 export function Layout(page: Page): VNode {
   const { language, title, description, preview, styles, script } = page;
@@ -72,7 +58,7 @@ export function Layout(page: Page): VNode {
               <img src={LOGO} alt="" width="36" height="36" />
               {words.product}
             </p>
-            <LanguageSwitch current={language} />
+            <LanguageSwitch current={language} form={page.form} />
           </div>
         </header>
         <main>{page.content}</main>

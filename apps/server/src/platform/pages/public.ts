@@ -7,14 +7,16 @@ import { PAGE_WORDS } from './words';
 /** For each address, a minute. A school behind one address fits, with a page's pictures counted. */
 export const PUBLIC_REQUESTS_A_MINUTE = 600;
 
-const PUBLIC_PATH = /^\/(p|verify)\/[^?#]*/;
+const PUBLIC_PATH = /^\/(p|verify)(?=[/?#]|$)([^?#]*)/i;
 
 /**
  * The router refuses a path with broken percent-encoding before any page sees it. Taken literally,
- * such a path is one more unknown code or slug, with the same page, headers and rate limit.
+ * such a path is one more unknown code or slug, with the same page, headers and rate limit. The
+ * router also minds case, and a phone's keyboard makes `/Verify` of a typed address.
  */
 export function routablePageUrl(url: string): string {
-  return url.replace(PUBLIC_PATH, (path) => {
+  return url.replace(PUBLIC_PATH, (_, page: string, rest: string) => {
+    const path = `/${page.toLowerCase()}${rest}`;
     try {
       decodeURIComponent(path);
       return path;

@@ -44,12 +44,14 @@ export const BASE_STYLES = compactCss(`
   .brand { gap: .6rem; min-height: 3rem; font-weight: 700; line-height: 1.4; color: var(--deep) }
   .brand img { flex: none }
   nav { flex-wrap: wrap; gap: .25rem }
-  nav a {
+  nav > * {
     display: grid; place-items: center; min-height: 3rem; padding: 0 .8rem; border-radius: 12px;
-    font-size: .9rem; text-decoration: none; color: var(--soft);
+    border: 0; background: none; font: inherit; font-size: .9rem; text-decoration: none;
+    color: var(--soft); cursor: pointer;
   }
-  nav a:hover, nav a[aria-current] { background: var(--mist); color: var(--deep) }
-  nav a[aria-current] { box-shadow: inset 0 0 0 1.5px var(--teal) }
+  nav :hover, nav [aria-current] { background: var(--mist); color: var(--deep) }
+  nav :empty { position: absolute; visibility: hidden }
+  nav [aria-current] { box-shadow: inset 0 0 0 1.5px var(--teal) }
   main { display: grid; grid-template-columns: minmax(0,1fr); gap: 1rem; padding-top: 1.25rem }
   body > footer { padding-bottom: 2rem; font-size: .85rem; text-align: center; color: var(--soft) }
   .card { padding: 1.25rem; border-radius: 16px; background: #fff; box-shadow: 0 1px 4px #0000001f }
