@@ -11,6 +11,7 @@ import * as privacy from './migrations/008-privacy';
 import * as jobs from './migrations/009-jobs';
 import * as publicDetails from './migrations/010-public-details';
 import * as movedSessions from './migrations/011-moved-sessions';
+import * as certificateDetails from './migrations/013-certificate-details';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -26,6 +27,7 @@ export const MIGRATIONS = {
   '009-jobs': jobs,
   '010-public-details': publicDetails,
   '011-moved-sessions': movedSessions,
+  '013-certificate-details': certificateDetails,
 };
 
 export async function migrate(db: Database): Promise<void> {
