@@ -3,20 +3,50 @@ export interface Ranked {
   id: string;
   /** Its `clientMarkedAt`, in epoch milliseconds. */
   stamp: number;
-  /** It came from "mark all present" and not from a tap. */
+  /** It came from "Mark all present" or "Rest absent", or undoes one, and not from a tap. */
   fill: boolean;
   /** The server distrusted its stamp on arrival. */
   doubtful: boolean;
 }
 
-/**
- * A total order on the items of one session and subject, so the winner does not depend on the
- * order of arrival: a tap beats a fill, then a sound stamp beats a doubtful one, then the later
- * stamp wins, then the greater id.
- */
-export function outranks(item: Ranked, other: Ranked): boolean {
-  if (item.fill !== other.fill) return other.fill;
+export interface Contender extends Ranked {
+  /** Null clears a mark or, in a fill, undoes one. */
+  value: string | null;
+  /** A device, which undoes only the fills that it shows, leaves it out. */
+  markedBy?: string;
+}
+
+/** A sound stamp counts as later than a doubtful one, and ties go to the greater id. */
+export function isLater(item: Ranked, other: Ranked): boolean {
   if (item.doubtful !== other.doubtful) return other.doubtful;
   if (item.stamp !== other.stamp) return item.stamp > other.stamp;
   return item.id > other.id;
+}
+
+/** A total order: a tap beats a fill, then the later one wins. `winnerOf` adds what clears do. */
+export function outranks(item: Ranked, other: Ranked): boolean {
+  return item.fill === other.fill ? isLater(item, other) : other.fill;
+}
+
+function isWipe({ value, fill, doubtful }: Contender): boolean {
+  return value === null && (fill || !doubtful);
+}
+
+/** A sound clear wipes all that came before it, and an undo only its author's fills. */
+function wipes(wipe: Contender, item: Contender): boolean {
+  return isLater(wipe, item) && (!wipe.fill || (item.fill && item.markedBy === wipe.markedBy));
+}
+
+/**
+ * The item that stands, of those about one subject of one session, in whatever order they are
+ * given: the highest-ranked that nothing wiped. A wipe stands only when nothing else is left.
+ */
+export function winnerOf<Item extends Contender>(items: Item[]): Item | undefined {
+  const allWipes = items.filter(isWipe);
+  const left = items.filter((item) => !isWipe(item) && !allWipes.some((it) => wipes(it, item)));
+  let best: Item | undefined;
+  for (const item of left.length > 0 ? left : allWipes) {
+    if (!best || outranks(item, best)) best = item;
+  }
+  return best;
 }

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type { RouteTable } from '../api/declare';
 import { listOf } from '../fields';
 import {
@@ -12,6 +14,7 @@ import {
 export const STUDENT_ROUTES = {
   'GET /students': { reply: listOf(studentSchema) },
   'POST /students': { body: newStudentSchema, reply: studentSchema, creates: true },
+  'POST /spare-student-ids': { reply: listOf(z.string()) },
   'GET /students/:id': { reply: studentRecordSchema },
   'GET /students/:id/guardians': { reply: listOf(guardianSchema) },
   'POST /students/:id/guardians': { body: newGuardianSchema, reply: guardianSchema, creates: true },

@@ -8,10 +8,20 @@ import { MAX_GUARDIANS } from './limits';
 export const studentBadgeSchema = z.object({ id, publicCode: z.string(), avatarKey: z.string() });
 export type StudentBadge = z.infer<typeof studentBadgeSchema>;
 
-export const studentSchema = studentBadgeSchema.extend({ hubId: id, guardianIds: z.array(id) });
+/** A child as the hub's staff know them. */
+export const hubStudentSchema = studentBadgeSchema.extend({
+  /** Added in a register, and not yet reviewed by a coordinator. */
+  isNewcomer: z.literal(true).optional(),
+  /** The children who were merged into this one. */
+  formerly: z.array(z.object({ id, publicCode: z.string() })).optional(),
+});
+export type HubStudent = z.infer<typeof hubStudentSchema>;
+
+export const studentSchema = hubStudentSchema.extend({ hubId: id, guardianIds: z.array(id) });
 export type Student = z.infer<typeof studentSchema>;
 
 export const newStudentSchema = z.object({
+  id: id.optional(),
   hubId: id,
   guardianPhones: z.array(phone).max(MAX_GUARDIANS),
 });
