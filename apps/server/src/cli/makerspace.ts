@@ -51,8 +51,8 @@ program
   .command('sms-test <phone>')
   .description('send a sample sign-in message in each language through SMS_URL')
   .action(async (typed: string) => {
-    await sendTestMessages(readConfig(process.env), phone.parse(typed));
-    console.log('The gateway took the three messages.');
+    const lines = sendTestMessages(readConfig(process.env), phone.parse(typed));
+    for await (const line of lines) console.log(line);
   });
 
 program

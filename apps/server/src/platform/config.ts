@@ -4,6 +4,15 @@ import * as z from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
+const regularExpression = z.string().transform((source, check) => {
+  try {
+    return new RegExp(source);
+  } catch {
+    check.addIssue({ code: 'custom', message: 'must be a regular expression' });
+    return z.NEVER;
+  }
+});
+
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8080),
@@ -17,12 +26,18 @@ const settingsSchema = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   SMS_URL: httpUrl
-    .refine((url) => url.includes('{to}') && url.includes('{text}'), 'must hold {to} and {text}')
+    .refine(
+      (url) => /\{to(_digits|_local)?\}/.test(url) && url.includes('{text}'),
+      'must hold {text}, and {to}, {to_digits} or {to_local}',
+    )
     .refine(
       (url) => !/^[^/]*\/\/[^/?]*@/.test(url),
       'must have its password in the query, not before the host',
     )
     .optional(),
+  SMS_OK: regularExpression.optional(),
+  /** For each hub, and apart from sign-in codes. */
+  SMS_DAILY_CAP: z.coerce.number('must be a number of texts').int().min(0).default(500),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))

@@ -2,8 +2,7 @@ import type { Language } from '@makerspace/domain/people';
 
 import type { Config } from '../../platform/config';
 import type { Context } from '../../platform/context';
-
-const GATEWAY_TIMEOUT_MS = 15_000;
+import { sendSms, SmsRefusal } from '../../platform/sms';
 
 /** Each fits one SMS, which holds 70 UTF-16 units in Sinhala or Tamil. */
 export const CODE_MESSAGES: Record<Language, (code: string) => string> = {
@@ -12,30 +11,24 @@ export const CODE_MESSAGES: Record<Language, (code: string) => string> = {
   ta: (code) => `உங்கள் Makerspace குறியீடு ${code}. யாருடனும் பகிர வேண்டாம்.`,
 };
 
-async function callGateway(template: string, to: string, text: string): Promise<void> {
-  const url = template
-    .replaceAll('{to}', encodeURIComponent(to))
-    .replaceAll('{text}', encodeURIComponent(text));
-  // The address holds the code and the gateway's password, so errors that quote it are not kept.
-  const response = await fetch(url, { signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS) }).catch(
-    (error: Error & { cause?: { code?: string } }) => {
-      throw new Error(`The SMS gateway could not be reached (${error.cause?.code ?? error.name})`);
-    },
-  );
-  await response.body?.cancel();
-  if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
-}
-
 /** Sends in the background, so that a reply's timing does not show whether a number is known. */
 export function sendCode(ctx: Context, phone: string, code: string, language: Language): void {
   if (!ctx.config.SMS_URL) return;
-  callGateway(ctx.config.SMS_URL, phone, CODE_MESSAGES[language](code)).catch((err: unknown) =>
+  sendSms(ctx.config, phone, CODE_MESSAGES[language](code)).catch((err: unknown) =>
     ctx.log.error({ err }, 'The SMS gateway did not take a sign-in code'),
   );
 }
 
-export async function sendTestMessages({ SMS_URL }: Config, phone: string): Promise<void> {
-  if (!SMS_URL) throw new Error('SMS_URL is not set');
-  for (const write of Object.values(CODE_MESSAGES))
-    await callGateway(SMS_URL, phone, write('000000'));
+const quoted = (reply: string): string => JSON.stringify(reply.slice(0, 500));
+
+/** Sends a sample in each language, and yields a line with the gateway's reply to each. */
+export async function* sendTestMessages(config: Config, phone: string): AsyncGenerator<string> {
+  for (const [language, write] of Object.entries(CODE_MESSAGES)) {
+    const reply = await sendSms(config, phone, write('000000')).catch((error: unknown) => {
+      if (!(error instanceof SmsRefusal)) throw error;
+      throw new Error(`${error.message}: ${quoted(error.reply())}`);
+    });
+    yield `${language}: the gateway replied ${quoted(reply)}`;
+  }
+  if (!config.SMS_OK) yield 'SMS_OK is not set, so any reply with a 2xx status counts as sent.';
 }
