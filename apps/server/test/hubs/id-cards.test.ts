@@ -1,13 +1,14 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { scanQrCode } from '../certificates/support';
 import { seedHub, type TestHub } from '../support/hub';
 import { startServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 let world: TestHub;
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer({ env: { PUBLIC_URL: 'https://hub.example.org' } });
   world = await seedHub(server, { studentCount: 11 });
 });
 afterAll(() => server.stop());
@@ -39,6 +40,12 @@ test("cards can be printed for one course or one child, but never another hub's"
   for (const query of [`?studentId=${other.student.id}`, `?courseId=${other.course.id}`]) {
     expect((await print(query)).body.code).toBe('no_id_cards');
   }
+});
+
+test("a card has the app's address, and a QR code of the student ID", async () => {
+  const query = `?studentId=${world.student.id}`;
+  expect(await scanQrCode((await print(query)).bytes)).toBe(world.student.publicCode);
+  expect((await pages(query))[0]).toContain('hub.example.org');
 });
 
 test("a hub's name is printed as text, whatever it holds", async () => {

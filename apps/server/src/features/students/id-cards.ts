@@ -40,5 +40,7 @@ export async function printIdCards(
 
   if (students.length === 0) throw studentProblems.no_id_cards();
   if (students.length > MAX_ID_CARDS) throw studentProblems.too_many_id_cards();
-  return printer.run({ hubName: hub.name, students, now: ctx.now() });
+  // The listening address would lead a family nowhere.
+  const address = ctx.config.PUBLIC_URL;
+  return printer.run({ hubName: hub.name, address, students, now: ctx.now() });
 }
