@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '@/store/toast.store';
 import { tones } from '@/theme/colors';
-import { column, radius, shadow, space } from '@/theme/layout';
+import { column, radius, shadow, space, TARGET } from '@/theme/layout';
 
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
@@ -26,7 +26,7 @@ export function Toast(): ReactElement | null {
   if (!message) return null;
   const { fill, text, main } = tones[message.tone];
   return (
-    <View style={[styles.layer, { top: top + space.md }]}>
+    <View style={[styles.layer, { top: top + space.sm }]}>
       <View role="alert" style={[styles.toast, { backgroundColor: fill, borderColor: main }]}>
         <Icon name={TONE_ICONS[message.tone]} size={28} color={text} />
         <Text variant="strong" color={text}>
@@ -38,9 +38,15 @@ export function Toast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
-  toast: {
+  layer: {
     ...column,
+    position: 'absolute',
+    // Leaves the header's back button in sight.
+    paddingLeft: space.md + TARGET + space.xs,
+    paddingRight: space.md,
+    pointerEvents: 'none',
+  },
+  toast: {
     ...shadow.hero,
     flexDirection: 'row',
     alignItems: 'center',
