@@ -6,13 +6,19 @@ export const id = z.guid().toLowerCase();
 
 export const day = z.iso.date().refine((value) => value >= '2000' && value < '2100');
 
-/** An offset can carry a time past the years that four digits write, so those two are left out. */
+const EARLIEST = Date.parse('0001-01-01T00:00:00Z');
+const TOO_LATE = Date.parse('9999-01-01T00:00:00Z');
+
+/** The moment is judged, and not its text, so that it is still valid once written in UTC. */
 export const instant = z
   .union(
     [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
     'Not an ISO 8601 time',
   )
-  .refine((value) => value >= '0001' && value < '9999', 'Not a plausible time');
+  .refine((value) => Date.parse(value) >= EARLIEST && Date.parse(value) < TOO_LATE, {
+    error: 'Not a plausible time',
+    abort: true,
+  });
 
 export const phone = z
   .string()

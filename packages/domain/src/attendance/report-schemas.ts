@@ -32,6 +32,8 @@ export const studentAttendanceSchema = tallySchema.extend({
       endsAt: instant,
       isSpecial: z.boolean(),
       isCancelled: z.boolean(),
+      /** Whether it is part of the course's percentage. */
+      isCounted: z.boolean(),
     }),
   ),
   /** One tally for each course with a mark, the latest course first. */
@@ -46,10 +48,12 @@ export const courseRegisterSchema = z.object({
   rows: z.array(
     tallySchema.extend({
       student: studentBadgeSchema,
-      /** One cell for each session. Null where the child was not on the roster. */
+      /** One cell for each session. Null where the child was not enrolled, or had declined. */
       cells: z.array(z.enum([...MARKS, 'unmarked']).nullable()),
     }),
   ),
+  /** Marks on days that no enrolment covers, such as a walk-in's. They count towards nothing. */
+  visitors: z.array(z.object({ student: studentBadgeSchema, cells: z.array(mark.nullable()) })),
 });
 export type CourseRegister = z.infer<typeof courseRegisterSchema>;
 

@@ -1,4 +1,7 @@
+import { dayOf } from '../time';
+import type { ExtraState } from './extra-classes';
 import type { Mark } from './marks';
+import { type EnrolledDays, isCovered } from './roster';
 
 export type MarkCounts = Record<Mark, number>;
 
@@ -12,16 +15,30 @@ export function isAttended(mark: Mark | null): boolean {
   return mark === 'present' || mark === 'late';
 }
 
-/** Cancelled, special and future sessions are left out of every percentage. */
-export function isCounted(
-  session: { status: string; isSpecial: boolean | number; startsAt: number | string },
-  now: number,
-): boolean {
+export interface CountedSession {
+  status: string;
+  isSpecial: boolean | number;
+  startsAt: number | string;
+  extra: ExtraState | null | undefined;
+}
+
+/** Every percentage leaves out cancelled, special and future sessions, and uncounted extra ones. */
+export function isCounted(session: CountedSession, now: number): boolean {
   return (
     session.status !== 'cancelled' &&
     !session.isSpecial &&
+    (!session.extra || session.extra === 'counted') &&
     new Date(session.startsAt).getTime() <= now
   );
+}
+
+/** Whether a child's mark at a session counts, given the child's enrolments in its course. */
+export function countsTowardsCourse(
+  session: CountedSession,
+  enrollments: EnrolledDays[],
+  now: number,
+): boolean {
+  return isCounted(session, now) && isCovered(enrollments, dayOf(session.startsAt));
 }
 
 /** (present + late) / (marked − excused) × 100, rounded half up. Null stands for no mark. */

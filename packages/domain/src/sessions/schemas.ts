@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
+import { EXTRA_STATES } from '../attendance/extra-classes';
 import { day, id, instant } from '../fields';
-import { DAY_MS, instantOn, toIso } from '../time';
+import { DAY_MS, dayOf, instantOn, toIso } from '../time';
 
 export const sessionSchema = z.object({
   id,
@@ -13,6 +14,8 @@ export const sessionSchema = z.object({
   endsAt: instant,
   status: z.enum(['scheduled', 'changed', 'cancelled', 'completed']),
   isSpecial: z.boolean(),
+  /** Set on an extra class, which counts towards percentages only once it is `counted`. */
+  extra: z.enum(EXTRA_STATES).nullish(),
   classwork: z.string(),
   outcomes: z.string(),
   homework: z.string(),
@@ -27,7 +30,7 @@ export const sessionSummarySchema = sessionSchema.omit({
 });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
-const plausibleInstant = instant.refine((value) => day.safeParse(value.slice(0, 10)).success);
+const plausibleInstant = instant.refine((value) => day.safeParse(dayOf(value)).success);
 
 export const newSessionSchema = z.object({
   courseId: id,

@@ -93,6 +93,10 @@ function store(register: Register, item: BatchItem, markedBy: string, arrival: A
     syncedAt: arrival.now,
     heldReason,
     decision: null,
+    act: null,
+    walkIn: 0,
+    lost: 0,
+    outcomeVersion: null,
   };
   add(register, row);
   return row;

@@ -1,20 +1,22 @@
 import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
+import { isCovered } from '@makerspace/domain/attendance/roster';
 import { isCounted, tally } from '@makerspace/domain/attendance/tally';
 import type { Course } from '@makerspace/domain/courses/schemas';
-import { toIso } from '@makerspace/domain/time';
+import { dayOf, toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
 import { rostersOf } from '../sessions/rosters';
 
-/** One row for each child who was ever enrolled in the course or has a mark that counts in it. */
+/** One row for each child who was ever enrolled in the course. */
 export async function readCourseRegister(ctx: Context, course: Course): Promise<CourseRegister> {
   const { db } = ctx;
   const all = await db
     .selectFrom('sessions')
-    .select(['id', 'courseId', 'startsAt', 'status', 'isSpecial'])
+    .select(['id', 'courseId', 'startsAt', 'status', 'isSpecial', 'extra'])
     .where('courseId', '=', course.id)
     .orderBy('startsAt')
+    .orderBy('id')
     .execute();
   const sessions = all.filter((session) => isCounted(session, ctx.now()));
   const rosters = await rostersOf(ctx, sessions);
@@ -24,29 +26,35 @@ export async function readCourseRegister(ctx: Context, course: Course): Promise<
     .where('sessionId', 'in', anyOf(db, rosters.keys()))
     .execute();
   const marksOf = groupBy(marks, (mark) => mark.studentId);
-  const enrolled = db
+  const enrollments = await db
     .selectFrom('enrollments')
-    .select('studentId')
-    .where('courseId', '=', course.id);
+    .select(['studentId', 'startDate', 'endDate'])
+    .where('courseId', '=', course.id)
+    .execute();
+  const enrollmentsOf = groupBy(enrollments, (enrollment) => enrollment.studentId);
   const students = await db
     .selectFrom('students')
     .select(['id', 'publicCode', 'avatarKey'])
-    .where((eb) => eb('id', 'in', enrolled).or('id', 'in', anyOf(db, marksOf.keys())))
+    .where('id', 'in', anyOf(db, new Set([...enrollmentsOf.keys(), ...marksOf.keys()])))
     .orderBy('publicCode')
     .execute();
 
-  return {
-    course,
-    sessions: sessions.map(({ id, startsAt }) => ({ id, startsAt: toIso(startsAt) })),
-    rows: students.map((student) => {
-      const own = new Map(marksOf.get(student.id)?.map((it) => [it.sessionId, it.mark]));
-      return {
-        student,
-        ...tally(own.values()),
-        cells: sessions.map(
-          ({ id }) => own.get(id) ?? (rosters.get(id)?.has(student.id) ? 'unmarked' : null),
-        ),
-      };
-    }),
-  };
+  const days = sessions.map(({ id, startsAt }) => ({ id, day: dayOf(startsAt) }));
+  const rows: CourseRegister['rows'] = [];
+  const visitors: CourseRegister['visitors'] = [];
+  for (const student of students) {
+    const own = enrollmentsOf.get(student.id) ?? [];
+    const markAt = new Map(marksOf.get(student.id)?.map((it) => [it.sessionId, it.mark]));
+    const cells = days.map(({ id, day }) =>
+      rosters.get(id)?.has(student.id) && isCovered(own, day)
+        ? (markAt.get(id) ?? 'unmarked')
+        : null,
+    );
+    const visits = days.map(({ id }, index) => (cells[index] ? null : (markAt.get(id) ?? null)));
+    const counted = cells.filter((cell) => cell !== 'unmarked');
+    if (own.length > 0) rows.push({ student, ...tally(counted), cells });
+    if (visits.some(Boolean)) visitors.push({ student, cells: visits });
+  }
+  const columns = sessions.map(({ id, startsAt }) => ({ id, startsAt: toIso(startsAt) }));
+  return { course, sessions: columns, rows, visitors };
 }

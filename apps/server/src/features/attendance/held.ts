@@ -104,6 +104,10 @@ export function decideHeld(
         syncedAt: tx.now(),
         heldReason: null,
         decision: null,
+        act: null,
+        walkIn: 0,
+        lost: 0,
+        outcomeVersion: null,
       });
     }
     await saveRegisters(tx, registers.values());

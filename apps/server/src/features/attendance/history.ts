@@ -40,7 +40,7 @@ export async function listHistory(
     doubtful: Boolean(row.doubtful),
     status: row.heldReason ? 'held' : row.stands ? 'applied' : 'superseded',
     reason: row.heldReason,
-    decision: row.decision,
+    decision: row.heldReason && row.decision,
     markedBy: row.markedBy,
     markedByPhone: row.phone,
     clientMarkedAt: toIso(row.stamp),

@@ -3,7 +3,7 @@ import type {
   AttendanceQuery,
   StudentAttendance,
 } from '@makerspace/domain/attendance/report-schemas';
-import { isCounted, tally } from '@makerspace/domain/attendance/tally';
+import { countsTowardsCourse, tally } from '@makerspace/domain/attendance/tally';
 import { dayOf, toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
@@ -14,19 +14,28 @@ export async function readStudentAttendance(
   studentId: string,
   { courseId, from, to }: AttendanceQuery = {},
 ): Promise<StudentAttendance> {
-  const rows = await ctx.db
+  const marks = await ctx.db
     .selectFrom('marks')
     .innerJoin('sessions', 'sessions.id', 'marks.sessionId')
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(['sessionId', 'mark', 'courseId', 'title as courseTitle'])
-    .select(['startsAt', 'endsAt', 'isSpecial', 'status'])
+    .select(['startsAt', 'endsAt', 'isSpecial', 'extra', 'status'])
     .where((eb) => eb.and({ studentId, courseId }))
     .orderBy('startsAt')
     .execute();
+  const enrollments = await ctx.db
+    .selectFrom('enrollments')
+    .select(['courseId', 'startDate', 'endDate'])
+    .where((eb) => eb.and({ studentId, courseId }))
+    .execute();
 
-  const now = ctx.now();
+  const enrollmentsOf = groupBy(enrollments, (enrollment) => enrollment.courseId);
+  const rows = marks.map((row) => ({
+    ...row,
+    isCounted: countsTowardsCourse(row, enrollmentsOf.get(row.courseId) ?? [], ctx.now()),
+  }));
   const countedMarks = (some: typeof rows): Mark[] =>
-    some.filter((row) => isCounted(row, now)).map((row) => row.mark);
+    some.filter((row) => row.isCounted).map((row) => row.mark);
   const terms = groupBy(rows.toReversed(), (row) => row.courseId);
   return {
     ...tally(countedMarks(rows)),
@@ -37,7 +46,7 @@ export async function readStudentAttendance(
     })),
     items: rows
       .filter((row) => (!from || dayOf(row.startsAt) >= from) && (!to || dayOf(row.startsAt) <= to))
-      .map(({ status, ...row }) => ({
+      .map(({ status, extra, ...row }) => ({
         ...row,
         startsAt: toIso(row.startsAt),
         endsAt: toIso(row.endsAt),

@@ -27,7 +27,7 @@ export async function listSessionSummaries(
     .where(filter)
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(['sessions.id', 'courseId', 'title as courseTitle', 'sessions.hubId', 'trainerId'])
-    .select(['startsAt', 'endsAt', 'status', 'isSpecial', 'updatedAt'])
+    .select(['startsAt', 'endsAt', 'status', 'isSpecial', 'extra', 'updatedAt'])
     .select((eb) =>
       eb
         .exists(eb.selectFrom('marks').select('mark').whereRef('sessionId', '=', 'sessions.id'))

@@ -1,7 +1,9 @@
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
+import { problems } from '../../platform/http/problems';
 import { route } from '../../platform/http/route';
-import { hubFor, studentFor } from '../../policy';
+import { hubFor, staffHubIds, studentFor } from '../../policy';
+import { reserveSpareCodes } from './codes';
 import { linkGuardian, listGuardians, unlinkGuardian } from './guardians';
 import { printIdCards } from './id-cards';
 import { createStudent, listStudents, readStudentRecord } from './queries';
@@ -12,6 +14,11 @@ export function studentRoutes(api: Api, ctx: Context): void {
   route(api, 'POST /students', async ({ actor, body }) => {
     await hubFor(ctx, actor, body.hubId, 'coordinator');
     return createStudent(ctx, actor.userId, body);
+  });
+
+  route(api, 'POST /spare-student-ids', async ({ actor }) => {
+    if (staffHubIds(actor).length === 0) throw problems.forbidden();
+    return { items: await reserveSpareCodes(ctx, actor.userId) };
   });
 
   route(api, 'GET /students/:id', async ({ actor, params }) =>

@@ -12,6 +12,7 @@ import * as jobs from './migrations/009-jobs';
 import * as publicDetails from './migrations/010-public-details';
 import * as movedSessions from './migrations/011-moved-sessions';
 import * as certificateDetails from './migrations/013-certificate-details';
+import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -28,6 +29,7 @@ export const MIGRATIONS = {
   '010-public-details': publicDetails,
   '011-moved-sessions': movedSessions,
   '013-certificate-details': certificateDetails,
+  '014-whoever-turns-up': whoeverTurnsUp,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,10 +1,10 @@
-import type { HoldReason, Mark } from '@makerspace/domain/attendance/marks';
+import type { Decision, HoldReason, Mark } from '@makerspace/domain/attendance/marks';
 
 export interface EntryRow {
   /** The item's id, chosen by the device. */
   id: string;
   sessionId: string;
-  /** A student's id, or a note's field. */
+  /** A student's id, a note's field, or `session` for the item that started an extra class. */
   subject: string;
   /** A mark, a note's text, or null for a cleared mark. */
   value: string | null;
@@ -22,7 +22,15 @@ export interface HistoryRow extends EntryRow {
   markedBy: string;
   syncedAt: number;
   heldReason: HoldReason | null;
-  decision: 'accepted' | 'declined' | null;
+  /** An item with a decision takes no further part. */
+  decision: Decision | null;
+  /** The kind of an item that is neither a mark nor a note, and so never stands. */
+  act: 'session' | 'newcomer' | 'withdrawal' | null;
+  walkIn: number;
+  /** 1 while this is its author's last word, and a different value stands. */
+  lost: number;
+  /** The hub's version when there was last something to tell its author. */
+  outcomeVersion: number | null;
 }
 
 export interface AttendanceTables {
@@ -33,4 +41,14 @@ export interface AttendanceTables {
   markedCourses: { courseId: string; studentId: string };
   /** A view of `registerEntries`: the marks that stand, without notes and cleared marks. */
   marks: { sessionId: string; studentId: string; mark: Mark };
+  /** The ids that devices chose for an extra class which a colleague had already started. */
+  sessionAliases: { id: string; sessionId: string };
+  /** The children who were merged into another. */
+  studentAliases: { id: string; publicCode: string; rosterKey: string | null; studentId: string };
+  /** The children who were added in a register, until a coordinator has reviewed them. */
+  newcomers: { studentId: string };
+  /** A keyed hash of each newcomer's id. It outlives an erasure, so no upload can undo one. */
+  admissions: { key: string };
+  /** Student IDs that a user's devices hold ready for newcomers. */
+  spareCodes: { publicCode: string; userId: string; reservedAt: number };
 }

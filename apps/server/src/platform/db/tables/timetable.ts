@@ -1,3 +1,5 @@
+import type { ExtraState } from '@makerspace/domain/attendance/extra-classes';
+
 export interface CourseRow {
   id: string;
   hubId: string;
@@ -27,6 +29,8 @@ export interface SessionRow {
   /** `completed` is worked out when a session is read. */
   status: 'scheduled' | 'changed' | 'cancelled';
   isSpecial: number;
+  /** Null unless a trainer started it as an extra class. */
+  extra: ExtraState | null;
   createdAt: number;
   updatedAt: number;
   /** When it was last moved to another day. */
