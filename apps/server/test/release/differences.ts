@@ -3,6 +3,10 @@
  * edits the old answer in place, and has a comment that says why. Added fields need no entry.
  */
 export const DIFFERENCES = {
+  // A refusal of taking part refuses public pages too.
+  '/api/students/:id/consents': ({ body }) => {
+    if (body.takingPart === 'refused') body.publicProjects = 'refused';
+  },
   // Notifications are worded afresh from their values.
   '/api/notifications': ({ body }) => {
     for (const item of body.items) {

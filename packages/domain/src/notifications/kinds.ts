@@ -2,6 +2,8 @@ import type { Kind, Place, Subject } from './kind';
 import { announcement } from './kinds/announcement';
 import { certificate } from './kinds/certificate';
 import { coverRequest } from './kinds/cover-request';
+import { dataRequest } from './kinds/data-request';
+import { guardianAct } from './kinds/guardian-act';
 import { invitation } from './kinds/invitation';
 import { sessionChange } from './kinds/session-change';
 
@@ -10,6 +12,8 @@ export const KINDS = {
   announcement,
   certificate,
   cover_request: coverRequest,
+  data_request: dataRequest,
+  guardian_act: guardianAct,
   invitation,
   session_change: sessionChange,
 };

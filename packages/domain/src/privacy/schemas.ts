@@ -28,6 +28,8 @@ export type ConsentChoice = z.infer<typeof consentChoiceSchema>;
 export const childConsentsSchema = z.object({
   student: studentBadgeSchema,
   hubName: z.string(),
+  /** The courses that the child is in, or is about to start. */
+  courseTitles: z.array(z.string()),
   needsAnswer: z.boolean(),
   takingPart: publicConsentStateSchema,
   publicProjects: publicConsentStateSchema,

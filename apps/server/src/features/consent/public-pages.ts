@@ -1,31 +1,13 @@
-import { combineConsents } from '@makerspace/domain/projects/publicity';
-import type { PublicConsentState } from '@makerspace/domain/projects/schemas';
+import type { ConsentState } from '@makerspace/domain/privacy/consent';
 
 import type { Context } from '../../platform/context';
+import { readConsents } from './standing';
 
-/** What a child's guardians have said about public pages, and what `userId` has said. */
+/** Whether one child may have public pages, and what `userId` has said about them. */
 export async function publicConsentOf(
-  { db }: Context,
+  ctx: Context,
   studentId: string,
   userId?: string,
-): Promise<PublicConsentState> {
-  const rows = await db
-    .selectFrom('consents')
-    .leftJoin('guardianships', (join) =>
-      join
-        .onRef('guardianships.studentId', '=', 'consents.studentId')
-        .onRef('guardianships.userId', '=', 'consents.recordedBy'),
-    )
-    .select(['recordedBy', 'granted', 'guardianships.userId as guardianId'])
-    .where('consents.studentId', '=', studentId)
-    .where('purpose', '=', 'public_projects')
-    .orderBy('consents.id')
-    .execute();
-  const answers = rows
-    .filter((row) => row === rows.findLast(({ recordedBy }) => recordedBy === row.recordedBy))
-    .map((row) => ({ ...row, granted: row.granted === 1, isGuardian: row.guardianId !== null }));
-  return {
-    consent: combineConsents(answers),
-    ownConsent: answers.find(({ guardianId }) => guardianId === userId)?.granted ?? null,
-  };
+): Promise<ConsentState> {
+  return (await readConsents(ctx, [studentId], userId))(studentId).publicProjects;
 }

@@ -1,14 +1,18 @@
+import { answersEndedBy } from '@makerspace/domain/privacy/consent';
 import { NOTICE_VERSION } from '@makerspace/domain/privacy/notice';
 import type { ConsentChoice } from '@makerspace/domain/privacy/schemas';
 import { v7 as uuid } from 'uuid';
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/db/bulk';
 import type { StudentRow } from '../../platform/db/tables/people';
 import type { ConsentRow } from '../../platform/db/tables/privacy';
 import { announceChange } from '../../platform/events/changes';
 import { write } from '../../platform/write';
 import { found } from '../../policy';
+import { tellOtherGuardians } from './other-guardians';
+import { readConsentRecords, type StoredAnswer } from './standing';
 
 export type Child = Pick<StudentRow, 'id' | 'hubId'>;
 
@@ -26,34 +30,72 @@ export function writeAboutChild<Result>(
   });
 }
 
-/** Consents are only ever added. Ids rise with time, so a user's greatest is the one that stands. */
+/** Answers are kept after they end. One that would change nothing is not stored: that returns false. */
 export function recordConsent(
   ctx: Context,
   userId: string,
   student: Child,
   { purpose, method, granted, language }: Pick<ConsentRow, 'purpose' | 'method'> & ConsentChoice,
-): Promise<void> {
+): Promise<boolean> {
+  const { id: studentId, hubId } = student;
+  const answer = { purpose, method, granted, recordedBy: userId, noticeVersion: NOTICE_VERSION };
+  const saysTheSame = (earlier: StoredAnswer): boolean =>
+    earlier.granted === granted &&
+    earlier.noticeVersion === NOTICE_VERSION &&
+    earlier.language === (language ?? earlier.language);
+
   return writeAboutChild(ctx, student, async (tx) => {
-    await tx.db
+    const { db } = tx;
+    const ended = answersEndedBy((await readConsentRecords(tx, [studentId]))(studentId), answer);
+    if (ended.length > 0 && ended.every(saysTheSame)) return false;
+
+    const id = uuid();
+    const endedIds = ended.map((earlier) => earlier.id);
+    await db
+      .updateTable('consents')
+      .set({ endedBy: id })
+      .where('id', 'in', anyOf(db, endedIds))
+      .execute();
+    await db
       .insertInto('consents')
       .values({
-        id: uuid(),
-        studentId: student.id,
-        purpose,
-        method,
+        ...answer,
+        id,
+        studentId,
         granted: Number(granted),
-        recordedBy: userId,
-        noticeVersion: NOTICE_VERSION,
-        language: language ?? tx.db.selectFrom('users').select('language').where('id', '=', userId),
+        language: language ?? db.selectFrom('users').select('language').where('id', '=', userId),
         at: tx.now(),
       })
       .execute();
     await audit(tx, {
       action: granted ? 'consent_given' : 'consent_withdrawn',
       actorId: userId,
-      hubId: student.hubId,
-      subjectId: student.id,
+      hubId,
+      subjectId: studentId,
       details: { purpose, method },
     });
+    if (granted && purpose === 'public_projects')
+      await tellOtherGuardians(tx, userId, [studentId], 'allowed_pages');
+    return true;
   });
+}
+
+/** Undoes the answers of someone who was never the child's guardian. What they ended stands again. */
+export async function undoConsents(
+  { db }: Context,
+  studentId: string,
+  userId: string,
+): Promise<void> {
+  const undone = await db
+    .deleteFrom('consents')
+    .where((eb) => eb.and({ studentId, recordedBy: userId, method: 'app' }))
+    .returning('id')
+    .execute();
+  const undoneIds = undone.map(({ id }) => id);
+  await db
+    .updateTable('consents')
+    .set({ endedBy: null })
+    .where('studentId', '=', studentId)
+    .where('endedBy', 'in', anyOf(db, undoneIds))
+    .execute();
 }

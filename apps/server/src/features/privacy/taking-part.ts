@@ -1,36 +1,33 @@
-import {
-  type Answer,
-  needsAnswer,
-  ownAnswer,
-  takingPartStanding,
-} from '@makerspace/domain/privacy/rules';
+import { type ConsentAnswer, judgeConsents } from '@makerspace/domain/privacy/consent';
 import type {
   ChildConsents,
   ConsentChoice,
-  ConsentStatus,
   ConsentSummary,
 } from '@makerspace/domain/privacy/schemas';
-import { toIso } from '@makerspace/domain/time';
+import { dayOf, toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/db/bulk';
 import type { StudentRow } from '../../platform/db/tables/people';
-import { guardianIdsOf } from '../../platform/notify';
-import { publicConsentOf } from '../consent/public-pages';
 import { type Child, recordConsent, writeAboutChild } from '../consent/record';
+import { readConsentRecords, readConsents } from '../consent/standing';
 import { openRequest } from './requests';
 
-async function readTakingPart(
-  ctx: Context,
-  studentId: string,
-): Promise<{ answers: (Answer & { at: number })[]; standing: ConsentStatus }> {
-  const rows = await ctx.db
-    .selectFrom('consents')
-    .selectAll()
-    .where((eb) => eb.and({ studentId, purpose: 'taking_part' }))
-    .orderBy('id')
+/** A family may not know their child's ID yet, but they know what the child is learning. */
+async function currentCourses(
+  { db, now }: Context,
+  studentIds: string[],
+): Promise<(studentId: string) => string[]> {
+  const rows = await db
+    .selectFrom('enrollments')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .select(['studentId', 'title'])
+    .distinct()
+    .where('studentId', 'in', anyOf(db, studentIds))
+    .where((eb) => eb(eb.fn.coalesce('enrollments.endDate', 'courses.endDate'), '>=', dayOf(now())))
+    .orderBy('title')
     .execute();
-  const answers = rows.map((row) => ({ ...row, granted: row.granted === 1 }));
-  return { answers, standing: takingPartStanding(answers, await guardianIdsOf(ctx, [studentId])) };
+  return (studentId) => rows.filter((row) => row.studentId === studentId).map(({ title }) => title);
 }
 
 export async function listChildConsents(ctx: Context, userId: string): Promise<ChildConsents[]> {
@@ -42,58 +39,53 @@ export async function listChildConsents(ctx: Context, userId: string): Promise<C
     .where('userId', '=', userId)
     .orderBy('publicCode')
     .execute();
-  return Promise.all(
-    children.map(async ({ hubName, ...student }) => {
-      const { answers, standing } = await readTakingPart(ctx, student.id);
-      return {
-        student,
-        hubName,
-        needsAnswer: needsAnswer(answers, userId),
-        takingPart: { consent: standing, ownConsent: ownAnswer(answers, userId)?.granted ?? null },
-        publicProjects: await publicConsentOf(ctx, student.id, userId),
-      };
-    }),
-  );
+  const ids = children.map(({ id }) => id);
+  const consentsOf = await readConsents(ctx, ids, userId);
+  const coursesOf = await currentCourses(ctx, ids);
+  return children.map(({ hubName, ...student }) => ({
+    student,
+    hubName,
+    courseTitles: coursesOf(student.id),
+    ...consentsOf(student.id),
+  }));
 }
 
 export async function summarizeConsents(
   ctx: Context,
   student: StudentRow,
 ): Promise<ConsentSummary> {
-  const { answers, standing } = await readTakingPart(ctx, student.id);
-  const paper = answers.findLast(({ method }) => method === 'paper');
+  const record = (await readConsentRecords(ctx, [student.id]))(student.id);
+  const { takingPart, publicProjects } = judgeConsents(record);
+  const paper = record.standing.findLast(({ method }) => method === 'paper');
   return {
     student,
-    takingPart: standing,
-    publicProjects: (await publicConsentOf(ctx, student.id)).consent,
+    takingPart: takingPart.consent,
+    publicProjects: publicProjects.consent,
     paper: paper ? { granted: paper.granted, at: toIso(paper.at) } : null,
   };
 }
 
 /**
- * A refusal blocks no register, since a mark that was made must not be lost. It takes the child's
- * public pages down, and goes to the coordinator, who settles the rest with the family.
+ * A refusal stops public pages and new certificates. It blocks no register, since a mark that was
+ * made must not be lost, and goes to the coordinator, who settles the rest with the family.
  */
 export function answerTakingPart(
   ctx: Context,
   userId: string,
   student: Child,
-  choice: ConsentChoice & Pick<Answer, 'method'>,
+  choice: ConsentChoice & Pick<ConsentAnswer, 'method'>,
 ): Promise<void> {
   return writeAboutChild(ctx, student, async (tx) => {
-    await recordConsent(tx, userId, student, { ...choice, purpose: 'taking_part' });
-    if (choice.granted) {
-      const { standing } = await readTakingPart(tx, student.id);
-      await tx.db
-        .deleteFrom('dataRequests')
-        .where((eb) => eb.and({ studentId: student.id, kind: 'withdrawal', status: 'open' }))
-        .$if(standing !== 'granted', (others) => others.where('userId', '=', userId))
-        .execute();
+    if (!(await recordConsent(tx, userId, student, { ...choice, purpose: 'taking_part' }))) return;
+    if (!choice.granted) {
+      await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
       return;
     }
-    if ((await publicConsentOf(tx, student.id)).consent === 'granted') {
-      await recordConsent(tx, userId, student, { ...choice, purpose: 'public_projects' });
-    }
-    await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
+    const { takingPart } = (await readConsents(tx, [student.id]))(student.id);
+    await tx.db
+      .deleteFrom('dataRequests')
+      .where((eb) => eb.and({ studentId: student.id, kind: 'withdrawal', status: 'open' }))
+      .$if(takingPart.consent !== 'granted', (others) => others.where('userId', '=', userId))
+      .execute();
   });
 }

@@ -13,6 +13,7 @@ import * as publicDetails from './migrations/010-public-details';
 import * as movedSessions from './migrations/011-moved-sessions';
 import * as certificateDetails from './migrations/013-certificate-details';
 import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
+import * as standingConsents from './migrations/015-standing-consents';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -30,6 +31,7 @@ export const MIGRATIONS = {
   '011-moved-sessions': movedSessions,
   '013-certificate-details': certificateDetails,
   '014-whoever-turns-up': whoeverTurnsUp,
+  '015-standing-consents': standingConsents,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,16 +1,19 @@
 import type { Language } from '@makerspace/domain/people';
+import type { Purpose } from '@makerspace/domain/privacy/consent';
 import type { DataRequest } from '@makerspace/domain/privacy/schemas';
 
 export interface ConsentRow {
   id: string;
   studentId: string;
-  purpose: 'taking_part' | 'public_projects';
+  purpose: Purpose;
   granted: number;
   method: 'app' | 'paper';
   recordedBy: string;
   noticeVersion: number;
   language: Language;
   at: number;
+  /** The later answer that ended this one. Null while it stands. */
+  endedBy: string | null;
 }
 
 export interface DataRequestRow {
