@@ -1,10 +1,11 @@
 import { CLOCK_TOLERANCE_MS, OFFLINE_DAYS } from '@makerspace/domain/attendance/windows';
-import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
+import { DAY_MS, MINUTE_MS, toIso } from '@makerspace/domain/time';
 import { v7 } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { bestEffort } from './best-effort';
 import { parseJson } from './json';
+import type { Envelope } from './kinds/handler';
 import type { Ports } from './ports';
 
 const KEY = 'clock';
@@ -30,6 +31,8 @@ export interface Clock {
   hear(serverTime: number, sentAt: number): Promise<void>;
   /** A UUID that sorts by time, which keeps the server's index compact. */
   newId(): string;
+  /** The id and time of a new item. Each time is later than the last, so items keep their order. */
+  stamp(): Pick<Envelope, 'id' | 'clientMarkedAt'>;
 }
 
 export function clockFault({ offsetMs, heardAt }: ClockState, now: number): ClockFault | null {
@@ -41,11 +44,20 @@ export function clockFault({ offsetMs, heardAt }: ClockState, now: number): Cloc
 export function createClock({ storage, deviceTime, randomBytes }: Ports): Clock {
   const store = createStore<ClockState>(() => ({ offsetMs: 0, heardAt: null }));
   const now = (): number => deviceTime() + store.getState().offsetMs;
+  const newId = (): string => v7({ msecs: Math.max(0, now()), random: randomBytes(16) });
+  let lastStamp = -Infinity;
 
   return {
     store,
     now,
-    newId: () => v7({ msecs: Math.max(0, now()), random: randomBytes(16) }),
+    newId,
+
+    stamp() {
+      // A clock that has been put right starts afresh.
+      const isAhead = lastStamp >= now() && lastStamp < now() + CLOCK_TOLERANCE_MS;
+      lastStamp = isAhead ? lastStamp + 1 : now();
+      return { id: newId(), clientMarkedAt: toIso(lastStamp) };
+    },
 
     async load() {
       const [text] = await storage.read([KEY]);

@@ -11,6 +11,7 @@ import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
 import { createRegister, type RegisterActions } from './register';
 import { createSync, type Sync } from './sync';
+import { createTransfers, type Transfers } from './transfers';
 
 const DEVICE_ID = 'device-id';
 
@@ -26,6 +27,7 @@ export interface Device {
   offline: OfflineData;
   register: RegisterActions;
   sync: Sync;
+  transfers: Transfers;
   /** Reads the disk, with no network, and queues the taps that an earlier run left unsaved. */
   start(): Promise<void>;
   /** Catches up with what another tab has written. */
@@ -42,7 +44,8 @@ export function createDevice(ports: Ports): Device {
   const queue = createQueue(ports);
   const offline = createOfflineData(ports);
   const client = createClient(ports, account, queue);
-  const sync = createSync(ports, { account, client, clock, queue, offline });
+  const transfers = createTransfers(ports, { account, client, queue });
+  const sync = createSync(ports, { account, client, clock, queue, offline, transfers });
 
   // The first listener, so no screen can see one user beside another's data.
   account.store.subscribe(({ user }, previous) => {
@@ -79,6 +82,7 @@ export function createDevice(ports: Ports): Device {
     offline,
     register: createRegister(queue, offline, clock),
     sync,
+    transfers,
     reload,
 
     async start() {

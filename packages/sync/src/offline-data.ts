@@ -10,6 +10,7 @@ import { bestEffort } from './best-effort';
 import { OFFLINE_CACHE } from './caches';
 import { parseJson } from './json';
 import type { Ports, StoredRecord } from './ports';
+import type { Answer } from './queue-items';
 
 /** By subject: a student's id, or a note's field. */
 export type Entries = Record<string, RegisterEntry>;
@@ -28,6 +29,8 @@ interface Index {
    * the sessions, so those hold only the server's own words and every device converges on them.
    */
   acknowledged: Record<string, Entries>;
+  /** Likewise the acknowledged items that set no entry, such as an extra class. */
+  delivered: Answer[];
   /** The server's time at the last refresh, or null before the first. */
   refreshedAt: number | null;
 }
@@ -45,13 +48,14 @@ export interface OfflineData {
   setOwner(owner: string | null): void;
   reload(): Promise<void>;
   apply(updates: HubUpdate[], serverTime: number): Promise<void>;
-  acknowledge(bySession: Record<string, Entries>): Promise<void>;
+  acknowledge(bySession: Record<string, Entries>, others: Answer[]): Promise<void>;
   visit(register: Register): void;
 }
 
 const EMPTY: OfflineState = {
   cursors: {},
   acknowledged: {},
+  delivered: [],
   refreshedAt: null,
   hubs: [],
   sessions: [],
@@ -110,9 +114,15 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
 
   async function persist(at: string): Promise<void> {
     const state = store.getState();
-    const { cursors, acknowledged, refreshedAt } = state;
+    const { cursors, acknowledged, delivered, refreshedAt } = state;
     const wanted = recordsOf(at, state);
-    const index = JSON.stringify({ cursors, acknowledged, refreshedAt, keys: [...wanted.keys()] });
+    const index = JSON.stringify({
+      cursors,
+      acknowledged,
+      delivered,
+      refreshedAt,
+      keys: [...wanted.keys()],
+    });
     const present = new Set(await storage.keys(at));
     const changed = [...wanted]
       .filter(([key, value]) => !present.has(key) || !disk.values.has(value))
@@ -158,11 +168,18 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
       inTurn(async (at) => {
         const { hubs, sessions } = updated(store.getState(), updates);
         const cursors = Object.fromEntries(updates.map(({ hubId, cursor }) => [hubId, cursor]));
-        store.setState({ hubs, sessions, cursors, acknowledged: {}, refreshedAt: serverTime });
+        store.setState({
+          hubs,
+          sessions,
+          cursors,
+          acknowledged: EMPTY.acknowledged,
+          delivered: EMPTY.delivered,
+          refreshedAt: serverTime,
+        });
         await bestEffort(persist(at));
       }),
 
-    acknowledge: (bySession) =>
+    acknowledge: (bySession, others) =>
       inTurn(async (at) => {
         const acknowledged = { ...store.getState().acknowledged };
         const visited = { ...store.getState().visited };
@@ -176,7 +193,12 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
           };
           visited[id] = { ...register, session };
         }
-        store.setState({ acknowledged, visited });
+        const { delivered } = store.getState();
+        store.setState({
+          acknowledged,
+          visited,
+          delivered: others.length ? [...delivered, ...others] : delivered,
+        });
         await bestEffort(persist(at));
       }),
 

@@ -12,6 +12,27 @@ export interface Storage {
   remove(keys: string[]): Promise<void>;
 }
 
+/** A browser has a file's content as a blob, and a phone reads it from `uri`. */
+export interface FileContent {
+  uri?: string;
+  blob?: Blob;
+}
+
+export interface KeptFile extends FileContent {
+  bytes: number;
+  /** The part from `start` up to but not including `end`, as a request's body. */
+  slice(start: number, end: number): Promise<Blob | Uint8Array>;
+}
+
+/** The files that queued items carry. The system never evicts them, and no other app sees them. */
+export interface Files {
+  names(prefix: string): Promise<string[]>;
+  /** Makes a copy of its own, so the source may then be deleted. */
+  keep(name: string, source: FileContent): Promise<void>;
+  open(name: string): Promise<KeptFile | null>;
+  remove(names: string[]): Promise<void>;
+}
+
 export interface HttpRequest {
   method: Method;
   path: ApiPath;
@@ -40,6 +61,7 @@ export interface Ports {
   storage: Storage;
   /** Where tokens are kept. A keychain cannot list its keys. */
   secrets: Omit<Storage, 'keys'>;
+  files: Files;
   transport: Transport;
   lock: Lock;
   /** The device's own clock, which may be wrong, in epoch milliseconds. */

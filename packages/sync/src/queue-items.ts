@@ -1,22 +1,36 @@
-import { MARKS, NOTE_FIELDS, subjectOf } from '@makerspace/domain/attendance/marks';
-import type { BatchItem, ItemResult } from '@makerspace/domain/attendance/schemas';
+import type { ItemResult } from '@makerspace/domain/attendance/schemas';
+import type { ProblemBody } from '@makerspace/domain/fields';
 
 import { isRecord } from './json';
+import type { Envelope, Tally } from './kinds/handler';
+import { handlerOf, isKind, type OutboxItem } from './kinds/index';
 
 const ATTEMPTS_BEFORE_ATTENTION = 5;
+/** None of these says anything about the items that were being sent. */
+const NOT_ATTEMPTS = ['offline', 'cancelled', 'unauthorized', 'device_changed'];
 
 export interface Failure {
   attempts: number;
   /** An error's code, or the reason for a rejection. */
   lastError: string;
+  /** The whole reply to a transfer that was refused, whose details go into the message. */
+  problem?: ProblemBody;
   /** The server refused this very item, so it waits for its owner to retry or discard it. */
   rejected?: true;
 }
 
+export interface Answer {
+  item: OutboxItem;
+  result: ItemResult;
+}
+
 /** An item that the server stored but did not apply, kept until its owner has seen that. */
-export interface Outcome {
-  item: BatchItem;
+export interface Outcome extends Answer {
   result: Extract<ItemResult, { status: 'held' | 'superseded' }>;
+}
+
+export function isAttempt(errorCode: string): boolean {
+  return !NOT_ATTEMPTS.includes(errorCode);
 }
 
 export function needsAttention(failure: Failure | undefined): boolean {
@@ -25,50 +39,61 @@ export function needsAttention(failure: Failure | undefined): boolean {
 
 /** Leaves out the failures of items that have since left the queue. */
 export function failuresOf(
-  items: BatchItem[],
+  items: OutboxItem[],
   failures: Record<string, Failure>,
 ): Record<string, Failure> {
   return Object.fromEntries(items.flatMap(({ id }) => (failures[id] ? [[id, failures[id]]] : [])));
 }
 
-/** The same for all the items that are about one student, or one note, of one session. */
-export function targetOf(item: BatchItem): string {
-  return `${item.sessionId}/${subjectOf(item)}`;
+export function targetOf(item: OutboxItem): string {
+  return handlerOf(item).target?.(item) ?? item.id;
 }
 
-export function stampOf(item: BatchItem): number {
-  return Date.parse(item.clientMarkedAt);
+export function groupOf(item: OutboxItem): string {
+  return handlerOf(item).group(item);
 }
 
-export function oldestFirst(a: BatchItem, b: BatchItem): number {
+export function idsOf(items: Envelope[]): string[] {
+  return items.map(({ id }) => id);
+}
+
+export function without(items: OutboxItem[], ids: string[]): OutboxItem[] {
+  const gone = new Set(ids);
+  return items.filter((item) => !gone.has(item.id));
+}
+
+export function oldestFirst(a: Envelope, b: Envelope): number {
   return a.clientMarkedAt + a.id < b.clientMarkedAt + b.id ? -1 : 1;
 }
 
 /** Of items that are oldest first, the last word on each target. */
-export function latestOnly(items: BatchItem[]): BatchItem[] {
+export function latestOnly<Item extends OutboxItem>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [targetOf(item), item])).values()];
 }
 
-/** One for each student and session, and one for each note, however often they were changed. */
-export function countUnsynced(items: BatchItem[]): { marks: number; notes: number } {
-  const latest = latestOnly(items);
-  const marks = latest.filter((item) => item.kind === 'mark').length;
-  return { marks, notes: latest.length - marks };
+/** One for each target, however often it was changed. */
+export function countUnsynced(items: OutboxItem[]): Record<Tally, number> {
+  const counts = { marks: 0, notes: 0, changes: 0, uploads: 0 };
+  for (const item of latestOnly(items)) counts[handlerOf(item).countsAs] += 1;
+  return counts;
 }
 
-/** The wire schema's check in brief, since zod is too large to load at start-up. */
-export function isItem(value: unknown): value is BatchItem {
-  if (!isRecord(value) || typeof value.id !== 'string' || typeof value.sessionId !== 'string')
-    return false;
-  if (typeof value.clientMarkedAt !== 'string' || isNaN(Date.parse(value.clientMarkedAt)))
-    return false;
-  if (value.kind === 'note')
-    return NOTE_FIELDS.some((field) => field === value.field) && typeof value.text === 'string';
+function isEnvelope(value: unknown): value is Record<string, unknown> & { kind: string } {
   return (
-    value.kind === 'mark' &&
-    typeof value.studentId === 'string' &&
-    [...MARKS, null].some((mark) => mark === value.mark)
+    isRecord(value) &&
+    typeof value.id === 'string' &&
+    typeof value.kind === 'string' &&
+    typeof value.clientMarkedAt === 'string' &&
+    !isNaN(Date.parse(value.clientMarkedAt))
   );
+}
+
+export function isItem(value: unknown): value is OutboxItem {
+  return isEnvelope(value) && isKind(value.kind) && handlerOf({ kind: value.kind }).isWhole(value);
+}
+
+export function isOfUnknownKind(value: unknown): boolean {
+  return isEnvelope(value) && !isKind(value.kind);
 }
 
 export function isOutcome(value: unknown): value is Outcome {

@@ -1,24 +1,32 @@
-import type { BatchItem } from '@makerspace/domain/attendance/schemas';
-import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
-import { writeOverCaches } from './caches';
-import type { Ports, StoredRecord } from './ports';
-import { type Failure, failuresOf, oldestFirst, type Outcome, targetOf } from './queue-items';
+import type { OutboxItem } from './kinds/index';
+import type { KeptFile, Ports } from './ports';
+import { applyEdit, drop, type Edit, keep, settle, sweepAfter, type Turn } from './queue-changes';
+import {
+  type Failure,
+  failuresOf,
+  groupOf,
+  idsOf,
+  oldestFirst,
+  type Outcome,
+  without,
+} from './queue-items';
+import { withDependents } from './queue-order';
 import { type QueueContents, queueRecords, type QueueRecords } from './queue-records';
 
-const EMPTY: QueueContents = { items: [], unsaved: [], failures: {}, outcomes: [], unreadable: [] };
+const EMPTY: QueueContents = {
+  items: [],
+  unsaved: [],
+  failures: {},
+  outcomes: [],
+  unreadable: [],
+  unknown: [],
+};
 
-/** What a tap does to the unsaved items, decided once it is that tap's turn. */
-export interface Edit {
-  add: BatchItem[];
-  /** Unsaved items that `add` makes needless. */
-  replaces: BatchItem[];
-  /** The tap only undoes `replaces`, so if those were never sent, `add` is needless too. */
-  isUndo: boolean;
-}
+export type { Edit };
 
 /** One owner's queue. The store shows only what is on disk, and changes after the disk does. */
 export interface Queue {
@@ -26,31 +34,29 @@ export interface Queue {
   /** Empties the store at once, and turns to another owner's records. */
   setOwner(owner: string | null): void;
   reload(): Promise<void>;
-  edit(decide: (contents: QueueContents) => Edit): Promise<BatchItem[]>;
-  /** Releases the unsaved items of one session, or of all, for sending. */
-  save(sessionId?: string): Promise<void>;
+  /** Puts items and their files on the disk, unsaved, and resolves with those that it added. */
+  edit<Item extends OutboxItem>(decide: (contents: QueueContents) => Edit<Item>): Promise<Item[]>;
+  /** Lets the unsaved items of one group, or of all, be sent. Drafts stay. */
+  save(group?: string): Promise<void>;
+  /** As `save`, and the group's drafts go too. */
+  release(group: string): Promise<void>;
+  /** Makes a group's released drafts unsaved again, with their files, and stops their transfer. */
+  takeBack(group: string): Promise<void>;
   /** Removes what the server has stored, noting the outcomes that the owner should see. */
-  acknowledge(stored: BatchItem[], outcomes: Outcome[]): Promise<void>;
-  fail(failed: { id: string; lastError: string; rejected?: true }[]): Promise<void>;
+  acknowledge(stored: OutboxItem[], outcomes: Outcome[]): Promise<void>;
+  fail(failed: ({ id: string } & Omit<Failure, 'attempts'>)[]): Promise<void>;
   /** Lets rejected items be sent again. */
   retryRejected(): Promise<void>;
-  /** Removes items, or unreadable records, that never reached the server. */
+  /** Removes items, saved or not, with those that depend on them, or records that are unreadable. */
   discard(ids: string[]): Promise<void>;
   dismiss(outcomeIds: string[]): Promise<void>;
+  /** A file that an item carries. Rejects with `file_missing`. */
+  openFile(id: string): Promise<KeptFile>;
+  /** Deletes any file that a killed app left without its item. */
+  sweepFiles(): Promise<void>;
 }
 
-interface Turn {
-  records: QueueRecords;
-  contents: QueueContents;
-  show(changes: Partial<QueueContents>): void;
-}
-
-function without(items: BatchItem[], ids: string[]): BatchItem[] {
-  const gone = new Set(ids);
-  return items.filter((item) => !gone.has(item.id));
-}
-
-export function createQueue({ storage, lock, announce }: Ports): Queue {
+export function createQueue(ports: Ports): Queue {
   const store = createStore<QueueContents>(() => EMPTY);
   let current: QueueRecords | null = null;
 
@@ -58,64 +64,54 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
   async function inTurn<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
     const records = current;
     if (!records) throw new ApiError('unauthorized');
-    return lock('queue', () =>
-      work({
-        records,
-        contents: records === current ? store.getState() : EMPTY,
-        show: (changes) => records === current && store.setState(changes),
-      }),
-    ).catch((error: unknown) => {
-      throw error instanceof ApiError ? error : new ApiError('storage_failed');
-    });
+    return ports
+      .lock('queue', () =>
+        work({
+          records,
+          contents: records === current ? store.getState() : EMPTY,
+          show: (changes) => records === current && store.setState(changes),
+        }),
+      )
+      .catch((error: unknown) => {
+        throw error instanceof ApiError ? error : new ApiError('storage_failed');
+      });
   }
 
   function change<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
-    return inTurn(work).finally(announce);
+    return inTurn(work).finally(ports.announce);
   }
 
-  function removeItems({ records }: Turn, ids: string[]): Promise<void> {
-    return storage.remove(
-      ids.flatMap((id) => [records.key('item', id), records.key('unsaved', id)]),
-    );
+  function saveWhere(isWanted: (item: OutboxItem) => boolean): Promise<void> {
+    return change(async ({ records, contents: { items, unsaved }, show }) => {
+      const saved = unsaved.filter(isWanted);
+      if (!saved.length) return;
+      const ids = idsOf(saved);
+      const removal = records.remove(['unsaved'], ids);
+      // If this fails, the next launch saves a tap again, but would hold a draft back.
+      await (saved.some((item) => item.isDraft) ? removal : bestEffort(removal));
+      show({ items: [...items, ...saved].sort(oldestFirst), unsaved: without(unsaved, ids) });
+    });
   }
 
-  async function setFailures(turn: Turn, failures: Record<string, Failure>): Promise<void> {
-    turn.show({ failures });
-    const { failuresKey } = turn.records;
-    const isWritten =
-      Object.keys(failures).length > 0 &&
-      (await bestEffort(storage.write([[failuresKey, JSON.stringify(failures)]])));
-    if (!isWritten) await bestEffort(storage.remove([failuresKey]));
-  }
-
-  async function drop(turn: Turn, ids: string[]): Promise<void> {
-    const { items, unreadable, failures } = turn.contents;
-    await removeItems(turn, ids);
-    const left = without(items, ids);
-    turn.show({ items: left, unreadable: unreadable.filter((id) => !ids.includes(id)) });
-    if (ids.some((id) => id in failures)) await setFailures(turn, failuresOf(left, failures));
-  }
-
-  /** Another tab may have saved, and so sent, an item that this tab still takes for unsaved. */
-  async function stillUnsaved({ records }: Turn, items: BatchItem[]): Promise<string[]> {
-    if (!items.length) return [];
-    const flags = await storage.read(items.map((item) => records.key('unsaved', item.id)));
-    return items.filter((_, index) => flags[index] !== null).map((item) => item.id);
+  function changeFailures(next: (held: QueueContents) => Record<string, Failure>): Promise<void> {
+    return change(({ records, contents, show }) => {
+      const failures = failuresOf(contents.items, next(contents));
+      show({ failures });
+      return records.setFailures(failures);
+    });
   }
 
   return {
     store,
 
     setOwner(owner) {
-      current = owner === null ? null : queueRecords(storage, owner);
+      current = owner === null ? null : queueRecords(ports, owner);
       store.setState(EMPTY);
     },
 
     reload: () =>
       inTurn(async ({ records, contents, show }) => {
         const next = await records.read(contents);
-        const keep = <Value>(held: Value, read: Value): Value =>
-          shallow(held, read) ? held : read;
         show({
           ...next,
           items: keep(contents.items, next.items),
@@ -125,90 +121,54 @@ export function createQueue({ storage, lock, announce }: Ports): Queue {
         });
       }),
 
-    edit: (decide) =>
-      change(async (turn) => {
-        const { records, contents, show } = turn;
-        const { add, replaces, isUndo } = decide(contents);
-        if (isUndo) {
-          const ids = await stillUnsaved(turn, replaces);
-          if (ids.length === replaces.length) {
-            if (ids.length) await removeItems(turn, ids);
-            show({ unsaved: without(contents.unsaved, ids) });
-            return [];
-          }
-        }
-        await writeOverCaches(
-          storage,
-          add.flatMap((item): StoredRecord[] => [
-            [records.key('item', item.id), JSON.stringify(item)],
-            [records.key('unsaved', item.id), '1'],
-          ]),
-        );
-        const replacedIds = replaces.map((item) => item.id);
-        show({ unsaved: [...without(contents.unsaved, replacedIds), ...add] });
-        // The new items outrank the old, so a failure here only lengthens the history.
-        if (replaces.length)
-          await bestEffort(stillUnsaved(turn, replaces).then((ids) => removeItems(turn, ids)));
-        return add;
+    edit: (decide) => change((turn) => applyEdit(turn, decide(turn.contents))),
+    save: (group) => saveWhere((item) => !item.isDraft && (!group || groupOf(item) === group)),
+    release: (group) => saveWhere((item) => groupOf(item) === group),
+
+    takeBack: (group) =>
+      change(async ({ records, contents, show }) => {
+        // Read afresh, so that nothing comes back that another tab has sent.
+        const { items } = await records.read(contents);
+        await records.addUnsaved(items.filter((item) => item.isDraft && groupOf(item) === group));
+        const next = await records.read(contents);
+        show(next);
+        await records.setFailures(next.failures);
       }),
 
-    save: (sessionId) =>
-      change(async ({ records, contents: { items, unsaved }, show }) => {
-        const saved = unsaved.filter((item) => !sessionId || item.sessionId === sessionId);
-        if (!saved.length) return;
-        const ids = saved.map((item) => item.id);
-        await bestEffort(storage.remove(ids.map((id) => records.key('unsaved', id))));
-        show({ items: [...items, ...saved].sort(oldestFirst), unsaved: without(unsaved, ids) });
-      }),
-
-    acknowledge: (stored, outcomes) =>
-      change(async (turn) => {
-        const { records, contents, show } = turn;
-        const notes = outcomes.map((outcome): StoredRecord => [
-          records.key('outcome', outcome.item.id),
-          JSON.stringify(outcome),
-        ]);
-        const noted = outcomes.map(({ item }) => item.id);
-        const isNoted = !notes.length || (await bestEffort(writeOverCaches(storage, notes)));
-        // An item whose outcome cannot be noted stays, and sending it again repeats the outcome.
-        const done = isNoted ? stored : without(stored, noted);
-        const targets = new Set(done.map(targetOf));
-        const earlier = contents.outcomes.filter(({ item }) => targets.has(targetOf(item)));
-        const outdated = without(
-          earlier.map(({ item }) => item),
-          noted,
-        );
-        if (outdated.length)
-          await storage.remove(outdated.map(({ id }) => records.key('outcome', id)));
-        const kept = contents.outcomes.filter((outcome) => !earlier.includes(outcome));
-        show({ outcomes: isNoted ? [...kept, ...outcomes] : kept });
-        await drop(
-          turn,
-          done.map(({ id }) => id),
-        );
-        if (!isNoted) throw new ApiError('storage_failed');
-      }),
+    acknowledge: (stored, outcomes) => change((turn) => settle(turn, stored, outcomes)),
 
     fail: (failed) =>
-      change((turn) => {
-        const failures = { ...turn.contents.failures };
+      changeFailures((held) => {
+        const failures = { ...held.failures };
         for (const { id, ...failure } of failed)
           failures[id] = { ...failure, attempts: (failures[id]?.attempts ?? 0) + 1 };
-        return setFailures(turn, failuresOf(turn.contents.items, failures));
+        return failures;
       }),
 
     retryRejected: () =>
-      change((turn) => {
-        const failures = Object.entries(turn.contents.failures);
-        return setFailures(turn, Object.fromEntries(failures.filter(([, it]) => !it.rejected)));
-      }),
+      changeFailures(({ failures }) =>
+        Object.fromEntries(Object.entries(failures).filter(([, it]) => !it.rejected)),
+      ),
 
-    discard: (ids) => change((turn) => drop(turn, ids)),
+    discard: (ids) =>
+      change(async (turn) => {
+        const lost = withDependents([...turn.contents.items, ...turn.contents.unsaved], ids);
+        await drop(turn, [...new Set([...idsOf(lost), ...ids])]);
+        await sweepAfter(turn, lost);
+      }),
 
     dismiss: (ids) =>
       change(async ({ records, contents, show }) => {
-        await storage.remove(ids.map((id) => records.key('outcome', id)));
+        await records.remove(['outcome'], ids);
         show({ outcomes: contents.outcomes.filter(({ item }) => !ids.includes(item.id)) });
       }),
+
+    async openFile(id) {
+      const file = await current?.openFile(id);
+      if (!file) throw new ApiError('file_missing');
+      return file;
+    },
+
+    sweepFiles: () => inTurn(({ records, contents }) => records.sweepFiles(contents)),
   };
 }

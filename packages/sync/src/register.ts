@@ -5,9 +5,10 @@ import type { BatchItem } from '@makerspace/domain/attendance/schemas';
 import { toIso } from '@makerspace/domain/time';
 
 import type { Clock } from './clock';
+import type { OutboxItem } from './kinds/index';
+import { entryOf, isRegisterItem, type RegisterItem } from './kinds/register-item';
 import { type Entries, findSession, type OfflineData, storedEntries } from './offline-data';
 import type { Edit, Queue } from './queue';
-import { stampOf } from './queue-items';
 import type { QueueContents } from './queue-records';
 
 /** What a register shows for one subject. `item` is set while that is the user's unsynced word. */
@@ -27,11 +28,6 @@ type Content =
   | { kind: 'mark'; studentId: string; mark: Mark | null; fill?: true }
   | { kind: 'note'; field: NoteField; text: string };
 
-export function entryOf(item: BatchItem): RegisterEntry {
-  const entry = { value: valueOf(item), stamp: stampOf(item) };
-  return item.kind === 'mark' && item.fill ? { ...entry, fill: true } : entry;
-}
-
 function rankOf({ item, stamp, fill, doubtful }: ShownEntry): Ranked {
   return { id: item?.id ?? '', stamp, fill: !!fill, doubtful: !!doubtful };
 }
@@ -47,8 +43,8 @@ export function standings(entries: Entries, items: BatchItem[]): Record<string, 
   return result;
 }
 
-export function ofSession(items: BatchItem[], sessionId: string): BatchItem[] {
-  return items.filter((item) => item.sessionId === sessionId);
+export function ofSession(items: OutboxItem[], sessionId: string): RegisterItem[] {
+  return items.filter(isRegisterItem).filter((item) => item.sessionId === sessionId);
 }
 
 export function createRegister(queue: Queue, offline: OfflineData, clock: Clock): RegisterActions {
@@ -75,7 +71,7 @@ export function createRegister(queue: Queue, offline: OfflineData, clock: Clock)
 
   function set(sessionId: string, content: Content): Promise<BatchItem[]> {
     const subject = subjectOf(content);
-    return queue.edit((contents): Edit => {
+    return queue.edit((contents): Edit<RegisterItem> => {
       const { saved, shown } = view(contents, sessionId);
       return {
         add: [newItem(sessionId, content, shown[subject])],
@@ -93,7 +89,7 @@ export function createRegister(queue: Queue, offline: OfflineData, clock: Clock)
       set(sessionId, { kind: 'note', field, text: text.trim() }),
 
     markAllPresent: (sessionId) =>
-      queue.edit((contents): Edit => {
+      queue.edit((contents): Edit<RegisterItem> => {
         const { shown } = view(contents, sessionId);
         const roster = findSession(offline.store.getState(), sessionId)?.roster ?? [];
         const unmarked = roster.filter((studentId) => !shown[studentId]?.value);

@@ -1,25 +1,23 @@
 import { pathOf } from '@makerspace/domain/api/address';
-import { MAX_BATCH_ITEMS, subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
-import type { BatchItem, BatchReply, ItemResult } from '@makerspace/domain/attendance/schemas';
-import { CLOCK_TOLERANCE_MS } from '@makerspace/domain/attendance/windows';
+import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
+import type { BatchReply } from '@makerspace/domain/attendance/schemas';
 import { toIso } from '@makerspace/domain/time';
 
 import { ApiError, errorCode } from './api-error';
 import type { Clock } from './clock';
 import { gzipBody } from './gzip-body';
 import { isRecord } from './json';
-import type { Entries } from './offline-data';
+import { handlerOf, type OutboxItem } from './kinds/index';
+import type { Entries, OfflineData } from './offline-data';
 import type { Ports } from './ports';
 import type { Queue } from './queue';
-import { latestOnly, type Outcome, stampOf } from './queue-items';
-import { entryOf } from './register';
+import { type Answer, idsOf, isAttempt, latestOnly, type Outcome } from './queue-items';
+import { readyForBatch } from './queue-order';
 import { failureOf } from './transport';
 
-/** Keeps a batch of long notes, at three bytes a letter, under the server's limit on a body. */
-const MAX_BATCH_TEXT = 100_000;
+/** Room for a full batch of marks. Long notes, at three bytes a letter, stay under a megabyte. */
+const MAX_BATCH_TEXT = 300_000;
 const STATUSES: unknown[] = ['applied', 'superseded', 'held', 'rejected'];
-/** None of these says anything about the items that were being sent. */
-const NOT_ATTEMPTS = ['offline', 'unauthorized', 'device_changed'];
 
 export interface Delivery {
   queue: Queue;
@@ -27,13 +25,11 @@ export interface Delivery {
   /** False once the queue has passed to another user, whose items this token must not carry. */
   isWanted(): boolean;
   /** Called before acknowledged items leave the queue, so that no older value shows between. */
-  onStored?(bySession: Record<string, Entries>): Promise<void>;
+  onStored?: OfflineData['acknowledge'];
 }
 
-/** Sends a queue until it holds only rejected items, and throws if a batch fails. */
+/** Sends batches until nothing more can go in one, and throws if a batch fails. */
 export type Sender = (delivery: Delivery) => Promise<void>;
-
-type Answer = [item: BatchItem, result: ItemResult];
 
 /** The echoed id proves that a reply is ours, and for this batch. */
 function isReplyTo(batchId: string, size: number, body: unknown): body is BatchReply {
@@ -47,50 +43,46 @@ function isReplyTo(batchId: string, size: number, body: unknown): body is BatchR
   );
 }
 
-export function sendable(queue: Queue): BatchItem[] {
-  const { items, failures } = queue.store.getState();
-  return items.filter((item) => !failures[item.id]?.rejected);
-}
-
-function nextBatch(queue: Queue, limit: number): BatchItem[] {
+function nextBatch(queue: Queue, limit: number): OutboxItem[] {
   let text = 0;
-  return sendable(queue)
+  return readyForBatch(queue.store.getState())
     .slice(0, limit)
-    .filter((item, index) => (text += valueOf(item)?.length ?? 0) <= MAX_BATCH_TEXT || index === 0);
+    .filter((item, index) => (text += JSON.stringify(item).length) <= MAX_BATCH_TEXT || !index);
 }
 
-function storedValues(answers: Answer[], serverTime: number): Record<string, Entries> {
+/** The entries that the answers prove, by session, and the answers of the kinds that set none. */
+function proofOf(answers: Answer[], serverTime: number): Parameters<OfflineData['acknowledge']> {
   const bySession: Record<string, Entries> = {};
-  for (const [item, result] of answers) {
-    const winner = result.status === 'superseded' ? result.current : undefined;
-    if (result.status !== 'applied' && winner === undefined) continue;
-    (bySession[item.sessionId] ??= {})[subjectOf(item)] = {
-      ...(winner === undefined ? entryOf(item) : { value: winner, stamp: stampOf(item) }),
-      ...(stampOf(item) > serverTime + CLOCK_TOLERANCE_MS && { doubtful: true }),
-    };
+  const others: Answer[] = [];
+  for (const { item, result } of answers) {
+    const handler = handlerOf(item);
+    if (handler.send) continue;
+    if (!handler.entry) others.push({ item, result });
+    const placed = handler.entry?.(item, result, serverTime);
+    if (placed) (bySession[placed.sessionId] ??= {})[placed.subject] = placed.entry;
   }
-  return bySession;
+  return [bySession, others];
 }
 
-/** Losing to an equal value, or to one's own later change, is not worth a word. */
-function outcomesOf(answers: Answer[], queued: BatchItem[]): Outcome[] {
-  const doubted = answers.flatMap(([item, result]) =>
-    result.status === 'held' ||
-    (result.status === 'superseded' &&
-      result.current !== undefined &&
-      result.current !== valueOf(item))
-      ? [{ item, result }]
-      : [],
-  );
-  if (!doubted.length) return [];
-  const lastWords = new Set(latestOnly(queued).map((item) => item.id));
-  return doubted.filter(({ item }) => lastWords.has(item.id));
+function isNews(answer: Answer): answer is Outcome {
+  const { item, result } = answer;
+  const handler = handlerOf(item);
+  if (handler.send || result.status === 'applied') return false;
+  return handler.isNews?.(item, result) ?? result.status === 'held';
+}
+
+/** Losing to one's own later change is not worth a word. */
+function outcomesOf(answers: Answer[], queued: OutboxItem[]): Outcome[] {
+  const news = answers.filter(isNews);
+  if (!news.length) return [];
+  const lastWords = new Set(idsOf(latestOnly(queued)));
+  return news.filter(({ item }) => lastWords.has(item.id));
 }
 
 export function createSender({ transport, deviceTime }: Ports, clock: Clock): Sender {
   let limit = MAX_BATCH_ITEMS;
 
-  async function post(items: BatchItem[], token: string): Promise<BatchReply> {
+  async function post(items: OutboxItem[], token: string): Promise<BatchReply> {
     const batchId = clock.newId();
     const sentAt = deviceTime();
     const json = JSON.stringify({ batchId, deviceTime: toIso(sentAt), items });
@@ -107,23 +99,23 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
     return reply.body;
   }
 
-  async function settle(delivery: Delivery, items: BatchItem[], reply: BatchReply): Promise<void> {
+  async function settle(delivery: Delivery, items: OutboxItem[], reply: BatchReply): Promise<void> {
     const { queue, isWanted, onStored } = delivery;
     const answers = items.flatMap((item, index): Answer[] => {
       const result = reply.results[index];
-      return result ? [[item, result]] : [];
+      return result ? [{ item, result }] : [];
     });
-    const stored = answers.filter(([, result]) => result.status !== 'rejected');
-    const rejected = answers.flatMap(([{ id }, result]) =>
+    const stored = answers.filter(({ result }) => result.status !== 'rejected');
+    const rejected = answers.flatMap(({ item: { id }, result }) =>
       result.status === 'rejected'
         ? [{ id, lastError: result.reason, rejected: true as const }]
         : [],
     );
     if (rejected.length && isWanted()) await queue.fail(rejected);
-    if (isWanted()) await onStored?.(storedValues(stored, Date.parse(reply.serverTime)));
+    if (isWanted()) await onStored?.(...proofOf(stored, Date.parse(reply.serverTime)));
     if (!isWanted()) return;
     await queue.acknowledge(
-      stored.map(([item]) => item),
+      stored.map(({ item }) => item),
       outcomesOf(stored, queue.store.getState().items),
     );
   }
@@ -136,8 +128,10 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
       const reply = await post(items, token).catch(async (error: unknown) => {
         const lastError = errorCode(error);
         if (['timeout', 'too_large'].includes(lastError)) limit = Math.ceil(items.length / 2);
-        if (!NOT_ATTEMPTS.includes(lastError) && isWanted())
-          await queue.fail(sendable(queue).map(({ id }) => ({ id, lastError })));
+        if (isAttempt(lastError) && isWanted())
+          await queue.fail(
+            readyForBatch(queue.store.getState()).map(({ id }) => ({ id, lastError })),
+          );
         throw error;
       });
       limit = Math.min(limit * 2, MAX_BATCH_ITEMS);

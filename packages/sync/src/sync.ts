@@ -1,4 +1,3 @@
-import { subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account, Credentials } from './account';
@@ -6,11 +5,14 @@ import { ApiError, isNetworkFailure } from './api-error';
 import { bestEffort } from './best-effort';
 import type { Client } from './client';
 import type { Clock } from './clock';
-import { type OfflineData, storedEntries } from './offline-data';
+import { handlerOf } from './kinds/index';
+import type { OfflineData } from './offline-data';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
 import { latestOnly } from './queue-items';
-import { createSender, sendable } from './sender';
+import { readyForBatch } from './queue-order';
+import { createSender } from './sender';
+import type { Transfers } from './transfers';
 
 export interface SyncState {
   isRunning: boolean;
@@ -18,7 +20,10 @@ export interface SyncState {
   error: ApiError | null;
 }
 
-/** One run happens at a time. None of these rejects: a failure is left in the store. */
+/**
+ * One run happens at a time. None of these rejects: a failure is left in the store. Each ends by
+ * starting the transfers, and does not wait for them.
+ */
 export interface Sync {
   store: StoreApi<SyncState>;
   /** Sends the queue. */
@@ -37,9 +42,11 @@ interface Parts {
   clock: Clock;
   queue: Queue;
   offline: OfflineData;
+  transfers: Transfers;
 }
 
-export function createSync(ports: Ports, { account, client, clock, queue, offline }: Parts): Sync {
+export function createSync(ports: Ports, parts: Parts): Sync {
+  const { account, client, clock, queue, offline, transfers } = parts;
   const store = createStore<SyncState>(() => ({ isRunning: false, error: null }));
   const send = createSender(ports, clock);
   const due = { check: false, refresh: false };
@@ -77,7 +84,8 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
       () => false,
       (error: unknown) => error instanceof ApiError && error.status === 401,
     );
-    if (isRefused || !sendable(left).length) await account.forgetToken(credentials);
+    if (isRefused || !readyForBatch(left.store.getState()).length)
+      await account.forgetToken(credentials);
     await account.setUnsynced(credentials.userId, latestOnly(left.store.getState().items).length);
   }
 
@@ -106,8 +114,8 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
   async function dismissSettled(): Promise<void> {
     const held = offline.store.getState();
     const settled = queue.store.getState().outcomes.filter(({ item }) => {
-      const entry = storedEntries(held, item.sessionId)[subjectOf(item)];
-      return entry?.value === valueOf(item);
+      const handler = handlerOf(item);
+      return !handler.send && handler.isSettled?.(item, held);
     });
     if (settled.length) await queue.dismiss(settled.map(({ item }) => item.id));
   }
@@ -163,6 +171,7 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
       isRunning: false,
       error: credentials && isCurrent(credentials) ? error : null,
     });
+    void transfers.run();
   }
 
   /** Calls that come while a run is waiting for its turn share that run. */
@@ -176,6 +185,6 @@ export function createSync(ports: Ports, { account, client, clock, queue, offlin
     send: () => run({}),
     sync: () => run({ refresh: true }),
     check: () => run({ check: true, refresh: true }),
-    catchUp: () => run(sendable(queue).length ? { refresh: true } : {}),
+    catchUp: () => run(readyForBatch(queue.store.getState()).length ? { refresh: true } : {}),
   };
 }

@@ -1,9 +1,10 @@
 import { subjectOf } from '@makerspace/domain/attendance/marks';
 import { OFFLINE_KINDS } from '@makerspace/domain/events';
 import type { ApiError } from '@makerspace/sync/api-error';
+import { entryOf, isRegisterItem } from '@makerspace/sync/kinds/register-item';
 import { findSession, type Register } from '@makerspace/sync/offline-data';
 import { needsAttention, type Outcome } from '@makerspace/sync/queue-items';
-import { entryOf, ofSession, type ShownEntry, standings } from '@makerspace/sync/register';
+import { ofSession, type ShownEntry, standings } from '@makerspace/sync/register';
 import { useEffect, useMemo, useState } from 'react';
 
 import { device } from '@/services/device.service';
@@ -73,8 +74,8 @@ export function useHasUnsaved(sessionId: string): boolean {
 /** What the register shows for one subject. A tap on another subject does not redraw it. */
 export function useShown({ sessionId, subject, saved, savedStatus }: Subject): Shown {
   const item = useQueueStore(({ unsaved }) => {
-    const taps = unsaved.filter((each) => subjectOf(each) === subject);
-    return standings(saved ? { [subject]: saved } : {}, ofSession(taps, sessionId))[subject]?.item;
+    const taps = ofSession(unsaved, sessionId).filter((each) => subjectOf(each) === subject);
+    return standings(saved ? { [subject]: saved } : {}, taps)[subject]?.item;
   });
   return item && item !== saved?.item
     ? { standing: { ...entryOf(item), item }, status: 'unsaved' }
@@ -112,7 +113,8 @@ function useSyncStatuses(sessionId: string): Record<string, SyncStatus> {
   return useMemo(() => {
     const statuses: Record<string, SyncStatus> = {};
     for (const { item, result } of outcomes)
-      if (item.sessionId === sessionId) statuses[subjectOf(item)] = result.status;
+      if (isRegisterItem(item) && item.sessionId === sessionId)
+        statuses[subjectOf(item)] = result.status;
     for (const item of ofSession(items, sessionId))
       statuses[subjectOf(item)] = needsAttention(failures[item.id]) ? 'attention' : 'waiting';
     return statuses;

@@ -9,6 +9,6 @@ export interface SignOut {
 }
 
 export function useSignOut(): SignOut {
-  const { marks, notes } = useUnsynced();
-  return { unsynced: marks + notes, signOut };
+  const { waiting } = useUnsynced();
+  return { unsynced: waiting.reduce((sum, { count }) => sum + count, 0), signOut };
 }

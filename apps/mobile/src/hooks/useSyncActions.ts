@@ -1,3 +1,5 @@
+import { latestOnly } from '@makerspace/sync/queue-items';
+import { withDependents } from '@makerspace/sync/queue-order';
 import { useTranslation } from 'react-i18next';
 
 import { device } from '@/services/device.service';
@@ -7,8 +9,8 @@ import { showFailure } from '@/store/show-failure';
 export interface SyncActions {
   /** Sends everything now, rejected items included. */
   retry(): Promise<void>;
-  /** Warns first. `count` is the number of marks and notes that the user would lose. */
-  discard(ids: string[], count: number): Promise<void>;
+  /** Warns first, counting whatever depends on these items too. */
+  discard(ids: string[]): Promise<void>;
   dismiss(outcomeIds: string[]): Promise<void>;
 }
 
@@ -19,11 +21,14 @@ export function useSyncActions(): SyncActions {
   return {
     retry: () => queue.retryRejected().then(sync.check, showFailure),
     dismiss: (ids) => queue.dismiss(ids).catch(showFailure),
-    async discard(ids, count) {
+    async discard(ids) {
+      const { items, unsaved } = queue.store.getState();
+      // Unreadable records are not among the items.
+      const count = latestOnly(withDependents([...items, ...unsaved], ids)).length || ids.length;
       const isSure = await confirm({
-        title: t('attendance.sync.discardTitle'),
-        message: t('attendance.sync.discardMessage', { count }),
-        confirmLabel: t('attendance.sync.discard'),
+        title: t('sync.discardTitle'),
+        message: t('sync.discardMessage', { count }),
+        confirmLabel: t('sync.discard'),
         destructive: true,
       });
       if (isSure) await queue.discard(ids).catch(showFailure);

@@ -1,48 +1,46 @@
-import type { BatchItem } from '@makerspace/domain/attendance/schemas';
-import { needsAttention } from '@makerspace/sync/queue-items';
+import type { OutboxItem } from '@makerspace/sync/kinds/index';
+import { type Failure, groupOf, needsAttention, type Outcome } from '@makerspace/sync/queue-items';
+import { withDependents } from '@makerspace/sync/queue-order';
 import type { QueueContents } from '@makerspace/sync/queue-records';
 import { useMemo } from 'react';
 
 import { useQueueStore } from '@/store/queue.store';
 
-/** The items of one session that are in the same state for the same reason. */
+/** The items of one session or project that are in the same state for the same reason. */
 export interface SyncGroup {
   key: string;
   status: 'attention' | 'held' | 'superseded' | 'waiting';
-  sessionId: string;
-  /** An error's code, or the server's reason for holding or rejecting them. */
+  /** An error's code, the server's reason for holding or rejecting them, or `blocked`. */
   reason?: string;
-  /** How often sending has failed, while it is still being tried. */
-  attempts?: number;
-  items: BatchItem[];
-  /** By item id: the value that won. */
-  winners: Record<string, string | null | undefined>;
+  failure?: Failure;
+  items: [OutboxItem, ...OutboxItem[]];
+  /** By item id. */
+  results: Record<string, Outcome['result'] | undefined>;
 }
 
-type Facts = Pick<SyncGroup, 'status' | 'reason' | 'attempts'>;
+type Facts = Pick<SyncGroup, 'status' | 'reason' | 'failure'>;
 
 function groupsOf({ items, failures, outcomes }: QueueContents): SyncGroup[] {
   const groups = new Map<string, SyncGroup>();
-  function add(item: BatchItem, facts: Facts, winner?: string | null): void {
-    const { sessionId } = item;
-    const key = [facts.status, sessionId, facts.reason].join();
-    const group = groups.get(key) ?? { key, sessionId, ...facts, items: [], winners: {} };
-    group.items.push(item);
-    group.winners[item.id] = winner;
+  function add(item: OutboxItem, facts: Facts, result?: Outcome['result']): void {
+    const key = [facts.status, groupOf(item), facts.reason].join();
+    groups.get(key)?.items.push(item);
+    const group: SyncGroup = groups.get(key) ?? { key, ...facts, items: [item], results: {} };
+    group.results[item.id] = result;
     groups.set(key, group);
   }
 
+  const refused = Object.keys(failures).filter((id) => failures[id]?.rejected);
+  const blocked = new Set(withDependents(items, refused));
   for (const item of items) {
     const failure = failures[item.id];
-    if (!failure || !needsAttention(failure)) add(item, { status: 'waiting' });
-    else {
-      const attempts = failure.rejected ? undefined : failure.attempts;
-      add(item, { status: 'attention', reason: failure.lastError, attempts });
-    }
+    if (needsAttention(failure))
+      add(item, { status: 'attention', reason: failure?.lastError, failure });
+    else add(item, { status: 'waiting', reason: blocked.has(item) ? 'blocked' : undefined });
   }
   for (const { item, result } of outcomes) {
-    if (result.status === 'held') add(item, { status: 'held', reason: result.reason });
-    else add(item, { status: 'superseded' }, result.current);
+    const reason = result.status === 'held' ? result.reason : undefined;
+    add(item, { status: result.status, reason }, result);
   }
   return [...groups.values()];
 }

@@ -1,27 +1,30 @@
+import { TALLIES, type Tally } from '@makerspace/sync/kinds/handler';
 import { countUnsynced, needsAttention } from '@makerspace/sync/queue-items';
 import { useMemo } from 'react';
 
 import { useQueueStore } from '@/store/queue.store';
 
 export interface Unsynced {
-  /** One for each student and session. */
-  marks: number;
-  notes: number;
+  /** The tallies that are above zero. A mark counts once for each student and session. */
+  waiting: { tally: Tally; count: number }[];
   needsAttention: boolean;
-  /** There are taps on disk that Save has not queued yet. */
+  /** There are taps or drafts on disk that Save has not queued yet. */
   hasUnsaved: boolean;
-  /** Marks and notes that were held, or that lost to someone else's. */
+  /** Items that were held, or that lost to someone else's. */
   outcomes: number;
 }
 
 export function useUnsynced(): Unsynced {
   const items = useQueueStore((state) => state.items);
   const isTroubled = useQueueStore(
-    ({ failures, unreadable }) =>
-      unreadable.length > 0 || Object.values(failures).some(needsAttention),
+    ({ failures, unreadable, unknown }) =>
+      unreadable.length + unknown.length > 0 || Object.values(failures).some(needsAttention),
   );
   const outcomes = useQueueStore((state) => state.outcomes.length);
   const hasUnsaved = useQueueStore((state) => state.unsaved.length > 0);
-  const counts = useMemo(() => countUnsynced(items), [items]);
-  return { ...counts, needsAttention: isTroubled, hasUnsaved, outcomes };
+  const waiting = useMemo(() => {
+    const counts = countUnsynced(items);
+    return TALLIES.map((tally) => ({ tally, count: counts[tally] })).filter(({ count }) => count);
+  }, [items]);
+  return { waiting, needsAttention: isTroubled, hasUnsaved, outcomes };
 }

@@ -2,6 +2,7 @@ import { createDevice } from '@makerspace/sync/create-device';
 import { getRandomValues } from 'expo-crypto';
 
 import { transport } from './network.service';
+import { outboxFiles } from './outbox-files.service';
 import { secrets } from './secrets.service';
 import { storage } from './storage.service';
 import { announce, lock } from './tabs.service';
@@ -10,6 +11,7 @@ import { announce, lock } from './tabs.service';
 export const device = createDevice({
   storage,
   secrets,
+  files: outboxFiles,
   transport,
   lock,
   announce,

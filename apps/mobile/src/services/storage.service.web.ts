@@ -9,7 +9,7 @@ import {
 } from 'idb-keyval';
 
 const NAME = 'records';
-const database = createStore('makerspace', NAME);
+export const database = createStore('makerspace', NAME);
 
 let connection: IDBDatabase | undefined;
 
@@ -22,7 +22,7 @@ function connect(): Promise<IDBDatabase> {
 }
 
 /** By default a browser reports a write before flushing it, and a dead battery would lose it. */
-const durable: UseStore = async (mode, work) => {
+export const durable: UseStore = async (mode, work) => {
   const db = connection ?? (await connect());
   const transaction = db.transaction(NAME, mode, { durability: 'strict' });
   const done = work(transaction.objectStore(NAME));

@@ -4,7 +4,7 @@ import { ApiError } from '@makerspace/sync/api-error';
 import { createDevice } from '@makerspace/sync/create-device';
 import { createLocalLock } from '@makerspace/sync/local-lock';
 import { storedEntries } from '@makerspace/sync/offline-data';
-import type { HttpRequest, Storage, Transport } from '@makerspace/sync/ports';
+import type { Files, HttpRequest, Storage, Transport } from '@makerspace/sync/ports';
 import { countUnsynced } from '@makerspace/sync/queue-items';
 import { ofSession, standings } from '@makerspace/sync/register';
 import { createTransport } from '@makerspace/sync/transport';
@@ -29,6 +29,20 @@ export function memoryStorage() {
   return Object.assign(disk, storage);
 }
 
+export function memoryFiles() {
+  const blobs = new Map<string, Blob>();
+  const files: Files = {
+    names: async (prefix) => [...blobs.keys()].filter((name) => name.startsWith(prefix)),
+    keep: async (name, { blob }) => void blobs.set(name, blob),
+    async open(name) {
+      const blob = blobs.get(name);
+      return blob ? { blob, bytes: blob.size, slice: async (...at) => blob.slice(...at) } : null;
+    },
+    remove: async (names) => names.forEach((name) => blobs.delete(name)),
+  };
+  return { ...files, blobs };
+}
+
 type Network = (request: HttpRequest, deliver: Transport) => ReturnType<Transport>;
 
 export const online: Network = (request, deliver) => deliver(request);
@@ -40,6 +54,7 @@ export async function createPhone(server: TestServer, { clockError = 0, platform
   const controls = { network: online, clockError, requests: [] as HttpRequest[] };
   const disk = memoryStorage();
   const keychain = memoryStorage();
+  const files = memoryFiles();
   const lock = createLocalLock();
 
   /** Another copy of the app on the same disk: the next launch, or a second tab. */
@@ -47,6 +62,7 @@ export async function createPhone(server: TestServer, { clockError = 0, platform
     const app = createDevice({
       storage: disk,
       secrets: keychain,
+      files,
       lock,
       randomBytes,
       deviceTime: () => server.clock.now() + controls.clockError,
@@ -62,6 +78,7 @@ export async function createPhone(server: TestServer, { clockError = 0, platform
   const phone = Object.assign(controls, {
     disk,
     keychain,
+    files,
     launch,
     app: await launch(),
     restart: async () => void (phone.app = await launch()),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SyncGroupCard } from '@/components/sync/SyncGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
+import { UnknownNotice } from '@/components/sync/UnknownNotice';
 import { UnreadableNotice } from '@/components/sync/UnreadableNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -16,9 +17,10 @@ export default function SyncScreen(): ReactElement {
   const groups = useSyncGroups();
   const { retry } = useSyncActions();
   return (
-    <Screen title={t('attendance.sync.title')} onRefresh={retry}>
+    <Screen title={t('sync.title')} onRefresh={retry}>
       <SyncSummary />
       <UnreadableNotice />
+      <UnknownNotice />
       {MOST_URGENT_FIRST.map((status) => {
         const shown = groups.filter((group) => group.status === status);
         return (

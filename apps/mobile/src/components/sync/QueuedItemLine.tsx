@@ -1,54 +1,45 @@
-import type { BatchItem } from '@makerspace/domain/attendance/schemas';
+import type { OutboxItem } from '@makerspace/sync/kinds/index';
+import type { Outcome } from '@makerspace/sync/queue-items';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { MarkBadge } from '@/components/ui/MarkBadge';
-import { Inline, Stack } from '@/components/ui/Stack';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { asMark } from '@/lib/marks';
-import { useOfflineStore } from '@/store/offline.store';
+import { useQueueStore, useTransferStore } from '@/store/queue.store';
+
+import { viewOf } from './item-views';
 
 interface Props {
-  item: BatchItem;
-  /** The value that stands in place of the item's. */
-  winner?: string | null;
+  item: OutboxItem;
+  result?: Outcome['result'];
 }
 
-export function QueuedItemLine({ item, winner }: Props): ReactElement {
+/** How far an item's own transfer has got. Nothing is drawn before it starts, or once refused. */
+export function TransferProgress({ itemId }: { itemId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const code = useOfflineStore(({ hubs }) =>
-    item.kind === 'mark'
-      ? hubs.flatMap(({ students }) => students).find(({ id }) => id === item.studentId)?.publicCode
-      : undefined,
+  const fraction = useTransferStore((state) => state.progress[itemId] ?? 0);
+  const isSending = useTransferStore((state) => state.sending === itemId);
+  const isRefused = useQueueStore((state) => state.failures[itemId]?.rejected);
+  if (!fraction || isRefused) return null;
+  const percent = Math.floor(fraction * 100);
+  const label = t(isSending ? 'sync.sending' : 'sync.paused', { percent });
+  return (
+    <>
+      <ProgressBar value={fraction} label={label} />
+      <Text variant="caption" muted aria-hidden>
+        {label}
+      </Text>
+    </>
   );
-  const standing =
-    item.kind === 'mark'
-      ? t(`common.marks.${asMark(winner) ?? 'none'}`)
-      : winner || t('attendance.notes.blank');
+}
 
+export function QueuedItemLine({ item, result }: Props): ReactElement {
+  const { Line } = viewOf(item);
   return (
     <Stack gap="xs">
-      {item.kind === 'mark' ? (
-        <Inline style={styles.mark}>
-          <Text variant="label">{code ?? t('attendance.sync.student')}</Text>
-          <MarkBadge mark={item.mark} />
-        </Inline>
-      ) : (
-        <>
-          <Text variant="label">{t(`attendance.notes.${item.field}`)}</Text>
-          <Text variant="small" selectable>
-            {item.text || t('attendance.notes.blank')}
-          </Text>
-        </>
-      )}
-      {winner !== undefined && (
-        <Text variant="small" muted>
-          {t('attendance.sync.stands', { value: standing })}
-        </Text>
-      )}
+      <Line item={item} result={result} />
+      <TransferProgress itemId={item.id} />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ mark: { justifyContent: 'space-between' } });

@@ -20,14 +20,11 @@ import { STATUS_LOOK } from './status-look';
 export function SyncSummary(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { marks, notes } = useUnsynced();
+  const unsynced = useUnsynced();
   const { isRunning, error } = useSyncStore();
   const refreshedAt = useOfflineStore((state) => state.refreshedAt);
   const { retry } = useSyncActions();
-  const waiting = [
-    marks > 0 && t('attendance.sync.marks', { count: marks }),
-    notes > 0 && t('attendance.sync.notes', { count: notes }),
-  ].filter(Boolean);
+  const waiting = unsynced.waiting.map(({ tally, count }) => t(`sync.${tally}`, { count }));
 
   return (
     <Card>
@@ -38,21 +35,21 @@ export function SyncSummary(): ReactElement {
           <IconTile round size={64} tone="success" icon="cloud-done-outline" />
         )}
         <Text variant="heading" center aria-live="polite">
-          {waiting.join('\n') || t('attendance.sync.done')}
+          {waiting.join('\n') || t('sync.done')}
         </Text>
         <Text variant="small" muted center>
           {refreshedAt === null
-            ? t('attendance.sync.never')
-            : t('attendance.sync.last', { time: format.dateTime(refreshedAt) })}
+            ? t('sync.never')
+            : t('sync.last', { time: format.dateTime(refreshedAt) })}
         </Text>
         {waiting.length > 0 && (
           <Text variant="small" muted center>
-            {t('attendance.sync.safe')}
+            {t('sync.safe')}
           </Text>
         )}
       </Stack>
       <Notice tone="warning" message={error && errorText(error)} />
-      <Button icon="sync" label={t('attendance.sync.now')} loading={isRunning} onPress={retry} />
+      <Button icon="sync" label={t('sync.now')} loading={isRunning} onPress={retry} />
     </Card>
   );
 }

@@ -14,14 +14,10 @@ export function UnreadableNotice(): ReactElement | null {
   return (
     <Notice
       tone="danger"
-      title={t('attendance.sync.unreadable', { count: ids.length })}
-      message={t('attendance.sync.unreadableHint')}
+      title={t('sync.unreadable', { count: ids.length })}
+      message={t('sync.unreadableHint')}
     >
-      <Button
-        variant="outline"
-        label={t('attendance.sync.discard')}
-        onPress={() => discard(ids, ids.length)}
-      />
+      <Button variant="outline" label={t('sync.discard')} onPress={() => discard(ids)} />
     </Notice>
   );
 }

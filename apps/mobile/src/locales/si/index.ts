@@ -9,6 +9,7 @@ import { privacy } from './privacy';
 import { projects } from './projects';
 import { reports } from './reports';
 import { staff } from './staff';
+import { sync } from './sync';
 
 export const bundle = {
   account,
@@ -22,4 +23,5 @@ export const bundle = {
   projects,
   reports,
   staff,
+  sync,
 };

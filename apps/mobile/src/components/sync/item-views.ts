@@ -1,0 +1,22 @@
+import type { ItemOf, Kind, OutboxItem } from '@makerspace/sync/kinds/index';
+import type { Outcome } from '@makerspace/sync/queue-items';
+import type { ComponentType } from 'react';
+
+import { MarkLine, NoteLine, OpenRegister, SessionHeading } from './RegisterItemViews';
+
+/** How the sync screen shows one kind. A card takes its heading and link from its first item. */
+interface ItemView<Item> {
+  Heading: ComponentType<{ item: Item }>;
+  Line: ComponentType<{ item: Item; result?: Outcome['result'] }>;
+  /** A button that leads to where the item was made. */
+  Open?: ComponentType<{ item: Item }>;
+}
+
+const VIEWS: { [Name in Kind]: ItemView<ItemOf<Name>> } = {
+  mark: { Heading: SessionHeading, Line: MarkLine, Open: OpenRegister },
+  note: { Heading: SessionHeading, Line: NoteLine, Open: OpenRegister },
+};
+
+export function viewOf({ kind }: OutboxItem): ItemView<OutboxItem> {
+  return VIEWS[kind] as ItemView<OutboxItem>;
+}

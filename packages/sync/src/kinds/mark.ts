@@ -1,0 +1,14 @@
+import { MARKS } from '@makerspace/domain/attendance/marks';
+
+import type { BatchHandler } from './handler';
+import { type MarkItem, registerItem } from './register-item';
+
+export const mark: BatchHandler<MarkItem> = {
+  ...registerItem,
+  countsAs: 'marks',
+  needs: (item) => [item.sessionId, item.studentId],
+  isWhole: (record) =>
+    typeof record.sessionId === 'string' &&
+    typeof record.studentId === 'string' &&
+    [...MARKS, null].some((value) => value === record.mark),
+};
