@@ -104,16 +104,22 @@ export async function hubFor(ctx: Context, actor: Actor, id: string, need: Need)
   return ctx.db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
+/** The id of a child who was merged finds the child who was kept, so use the row's own. */
 export async function studentFor(
   ctx: Context,
   actor: Actor,
   id: string,
   need: Need,
 ): Promise<StudentRow> {
+  const keptId = ctx.db.selectFrom('studentAliases').select('studentId').where('id', '=', id);
   const student = found(
-    await ctx.db.selectFrom('students').selectAll().where('id', '=', id).executeTakeFirst(),
+    await ctx.db
+      .selectFrom('students')
+      .selectAll()
+      .where('id', '=', (eb) => eb.fn.coalesce(keptId, eb.val(id)))
+      .executeTakeFirst(),
   );
-  authorize(actor, need, student.hubId, isGuardian(actor, id));
+  authorize(actor, need, student.hubId, isGuardian(actor, student.id));
   return student;
 }
 
@@ -152,15 +158,21 @@ export async function courseFor(
   return course;
 }
 
+/** An extra class that two people started has both their ids, so use the row's own. */
 export async function sessionFor(
   ctx: Context,
   actor: Actor,
   id: string,
   need: Need,
 ): Promise<SessionRow> {
+  const firstId = ctx.db.selectFrom('sessionAliases').select('sessionId').where('id', '=', id);
   const session = found(
-    await ctx.db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst(),
+    await ctx.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('id', '=', (eb) => eb.fn.coalesce(firstId, eb.val(id)))
+      .executeTakeFirst(),
   );
-  authorize(actor, need, session.hubId, await hasChildIn(ctx, actor, session.courseId, id));
+  authorize(actor, need, session.hubId, await hasChildIn(ctx, actor, session.courseId, session.id));
   return session;
 }

@@ -79,6 +79,10 @@ describe('a batch', () => {
     ['2027-01-06T09:30+05:30', 'applied'],
     ['1970-01-01T00:00:00Z', 'applied'],
     ['9999-12-31T23:59:59-05:00', 'rejected'],
+    ['0001-01-01T00:00:00Z', 'applied'],
+    ['9998-12-31T23:59:59.999Z', 'applied'],
+    ['0001-01-01T00:00:00+05:30', 'rejected'],
+    ['9998-12-31T23:59:59-05:00', 'rejected'],
     ['0000-01-01T00:00:00+05:30', 'rejected'],
   ])('with a stamp of %s is %s, and its history stays readable', async (clientMarkedAt, status) => {
     expect((await send(tap('late', 0, { clientMarkedAt }))).status).toBe(status);

@@ -42,7 +42,8 @@ function wipes(wipe: Contender, item: Contender): boolean {
  * given: the highest-ranked that nothing wiped. A wipe stands only when nothing else is left.
  */
 export function winnerOf<Item extends Contender>(items: Item[]): Item | undefined {
-  const allWipes = items.filter(isWipe);
+  // The latest wipes the most, so it is tried first.
+  const allWipes = items.filter(isWipe).sort((a, b) => (isLater(a, b) ? -1 : 1));
   const left = items.filter((item) => !isWipe(item) && !allWipes.some((it) => wipes(it, item)));
   let best: Item | undefined;
   for (const item of left.length > 0 ? left : allWipes) {

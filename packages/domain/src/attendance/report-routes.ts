@@ -3,18 +3,26 @@ import * as z from 'zod';
 import type { RouteTable } from '../api/declare';
 import { listOf } from '../fields';
 import { LANGUAGES } from '../people';
+import { sessionSchema } from '../sessions/schemas';
 import {
   courseRegisterSchema,
+  extraClassSchema,
+  heldDecisionReplySchema,
   heldDecisionSchema,
-  heldSessionSchema,
+  heldPageSchema,
+  heldQuerySchema,
   missingRegisterSchema,
+  reviewCountsSchema,
 } from './report-schemas';
 
 export const ATTENDANCE_REPORT_ROUTES = {
-  'GET /hubs/:id/held-marks': { reply: listOf(heldSessionSchema) },
+  'GET /hubs/:id/reviews': { reply: reviewCountsSchema },
+  'GET /hubs/:id/extra-classes': { reply: listOf(extraClassSchema) },
+  'PUT /sessions/:id/counted': { body: z.object({ counted: z.boolean() }), reply: sessionSchema },
+  'GET /hubs/:id/held-marks': { query: heldQuerySchema, reply: heldPageSchema },
   'POST /hubs/:id/held-marks/decision': {
     body: heldDecisionSchema,
-    reply: z.object({ decided: z.int() }),
+    reply: heldDecisionReplySchema,
   },
   'GET /hubs/:id/missing-registers': { reply: listOf(missingRegisterSchema) },
   'GET /courses/:id/register': { reply: courseRegisterSchema },

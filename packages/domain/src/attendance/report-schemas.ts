@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { courseSchema } from '../courses/schemas';
-import { day, id, instant } from '../fields';
+import { day, id, instant, listOf } from '../fields';
 import { sessionSummarySchema } from '../sessions/schemas';
 import { studentBadgeSchema } from '../students/schemas';
-import { MARKS, MAX_BATCH_ITEMS } from './marks';
+import { DECISIONS, MARKS, MAX_BATCH_ITEMS } from './marks';
 import { historyEntrySchema } from './schemas';
 
 const mark = z.enum(MARKS);
@@ -77,8 +77,37 @@ export const heldSessionSchema = z.object({
 });
 export type HeldSession = z.infer<typeof heldSessionSchema>;
 
+export const heldQuerySchema = z.object({ before: id.optional() });
+
+/** The latest session first. `next` is the `before` of the next page, and `total` counts every page. */
+export const heldPageSchema = listOf(heldSessionSchema).extend({ total: z.int() });
+export type HeldPage = z.infer<typeof heldPageSchema>;
+
 export const heldDecisionSchema = z.object({
   itemIds: z.array(id).min(1).max(MAX_BATCH_ITEMS),
   decision: z.enum(['accepted', 'declined']),
 });
 export type HeldDecision = z.infer<typeof heldDecisionSchema>;
+
+export const heldDecisionReplySchema = z.object({
+  /** How many this call decided. The others had been decided, replaced or withdrawn before. */
+  decided: z.int(),
+  /** What stands for each item now. */
+  results: z.array(z.object({ id, decision: z.enum(DECISIONS) })),
+});
+export type HeldDecisionReply = z.infer<typeof heldDecisionReplySchema>;
+
+/** How many of each wait for a coordinator. */
+export const reviewCountsSchema = z.object({
+  held: z.int(),
+  newcomers: z.int(),
+  extraClasses: z.int(),
+});
+export type ReviewCounts = z.infer<typeof reviewCountsSchema>;
+
+export const extraClassSchema = z.object({
+  session: sessionSummarySchema,
+  trainerPhone: z.string().nullable(),
+  counts: tallySchema.shape.counts,
+});
+export type ExtraClass = z.infer<typeof extraClassSchema>;

@@ -1,148 +1,118 @@
+import { competes, isSaidAfter } from '@makerspace/domain/attendance/fates';
 import { type Arrival, judge } from '@makerspace/domain/attendance/judge';
-import { subjectOf, valueOf } from '@makerspace/domain/attendance/marks';
-import type { BatchItem, ItemResult } from '@makerspace/domain/attendance/schemas';
+import { valueOf } from '@makerspace/domain/attendance/marks';
+import type { AttendanceItem, ItemResult } from '@makerspace/domain/attendance/schemas';
 
 import type { DataContext } from '../../platform/context';
-import { anyOf } from '../../platform/db/bulk';
-import type { HistoryRow } from '../../platform/db/tables/attendance';
 import { write } from '../../platform/write';
-import { type Actor, standingAt } from '../../policy';
-import { add, deviceKey, openRegisters, type Register, saveRegisters } from './registers';
+import { type Actor, isCoordinator } from '../../policy';
+import { type Ledger, openLedger } from './ledger';
+import { add, type Item, itemsAbout, type Register, standingFor } from './registers';
+import { saveRegisters } from './saving';
+import { type Sender, type Submission, toSender } from './senders';
 
-export interface Submission {
+/** Where an item belongs, and how it came. */
+interface Place {
+  register: Register;
+  subject: string;
   actor: Actor;
-  receivedAt: number;
-  deviceTime?: number;
-  /** Undefined stands for a malformed item. */
-  items: (BatchItem | undefined)[];
+  arrival: Arrival;
 }
 
-type Stored = Pick<HistoryRow, 'id' | 'sessionId' | 'subject' | 'heldReason'>;
-
-/** What the transaction knows. Each item that is judged adds to it, for the items that follow. */
-interface Ledger {
-  registers: Map<string, Register>;
-  stored: Map<string, Stored>;
-  /** The hubs of the students who were marked and are not on the roster. */
-  outsiderHubs: Map<string, string>;
+/** Undefined for a child whom the session's hub does not have. */
+function subjectIn(ledger: Ledger, register: Register, item: AttendanceItem): string | undefined {
+  if (item.kind === 'note') return item.field;
+  if (item.kind === 'session') return 'session';
+  if (register.expected.has(item.studentId)) return item.studentId;
+  const outsider = ledger.outsiders.get(item.studentId);
+  return outsider?.hubId === register.session.hubId ? outsider.id : undefined;
 }
 
-async function openLedger(tx: DataContext, submissions: Submission[]): Promise<Ledger> {
-  const { db } = tx;
-  const items = submissions.flatMap((it) => it.items).filter((item) => item !== undefined);
-  const hubIds = submissions.flatMap(({ actor }) => actor.staffRoles.map((role) => role.hubId));
-  const sessionIds = new Set(items.map((item) => item.sessionId));
-  const registers = await openRegisters(tx, sessionIds, new Set(hubIds));
-  const stored = await db
-    .selectFrom('attendanceHistory')
-    .select(['id', 'sessionId', 'subject', 'heldReason'])
-    .where(
-      'id',
-      'in',
-      anyOf(
-        db,
-        items.map((item) => item.id),
-      ),
-    )
-    .execute();
-  const outsiderIds = items
-    .filter((item) => isOffRoster(item, registers.get(item.sessionId)))
-    .map(subjectOf);
-  const outsiders = await db
-    .selectFrom('students')
-    .select(['id', 'hubId'])
-    .where('id', 'in', anyOf(db, outsiderIds))
-    .execute();
-  return {
-    registers,
-    stored: new Map(stored.map((row) => [row.id, row])),
-    outsiderHubs: new Map(outsiders.map((student) => [student.id, student.hubId])),
-  };
+function actOf({ kind }: AttendanceItem): Item['act'] {
+  return kind === 'mark' || kind === 'note' ? null : kind;
 }
 
-function isOffRoster(item: BatchItem, register: Register | undefined): boolean {
-  return item.kind === 'mark' && !register?.roster.has(item.studentId);
-}
-
-function store(register: Register, item: BatchItem, markedBy: string, arrival: Arrival): Stored {
-  const { id, kind, sessionId, clockOffsetMs } = item;
-  const subject = subjectOf(item);
-  const value = valueOf(item);
+function store(item: AttendanceItem, { register, subject, actor, arrival }: Place): Item {
+  const { id, kind, clockOffsetMs } = item;
+  const { session } = register;
+  const mark = item.kind === 'mark' ? item : undefined;
+  const value = item.kind === 'mark' || item.kind === 'note' ? valueOf(item) : null;
   const stamp = Date.parse(item.clientMarkedAt);
-  const fill = item.kind === 'mark' && item.fill === true;
-  const offRoster = isOffRoster(item, register);
-  const current = register.entries.get(subject);
-  const { doubtful, heldReason, wins } = judge(
-    { id, kind, value, stamp, fill, clockOffsetMs, offRoster },
-    register.session,
-    current,
+  const fill = mark?.fill === true;
+  const walkIn = mark?.walkIn === true;
+  const markedBy = actor.userId;
+  const earlier = itemsAbout(register, subject);
+  const offRoster =
+    !register.expected.has(subject) &&
+    !walkIn &&
+    !earlier.some((it) => it.walkIn && !it.heldReason);
+  const approved = mark?.approved === true && isCoordinator(actor, session.hubId);
+  const { doubtful, heldReason } = judge(
+    { id, kind, value, stamp, fill, markedBy, clockOffsetMs, offRoster, approved },
+    session,
+    earlier.filter(competes),
     arrival,
   );
-  const row: HistoryRow = {
+  // A replaced phone that repeats another device's value does not make it its own to change.
+  const current = arrival.replacedAt === null ? undefined : standingFor(register, subject);
+  const device = current?.value === value ? current.device : arrival.device;
+  return add(register, {
     id,
-    sessionId,
     subject,
     value,
     stamp,
-    fill: Number(fill),
-    doubtful: Number(doubtful),
-    // A replaced phone that repeats another device's value does not make it its own to change.
-    device: (arrival.replacedAt !== null && current?.device) || arrival.device,
-    stands: Number(wins),
+    fill,
+    doubtful,
+    walkIn,
+    device,
     markedBy,
     syncedAt: arrival.now,
     heldReason,
-    decision: null,
-    act: null,
-    walkIn: 0,
-    lost: 0,
-    outcomeVersion: null,
-  };
-  add(register, row);
-  return row;
+    act: actOf(item),
+  });
+}
+
+/** Whether a coordinator had already decided the request that a withdrawal came after. */
+function isTooLate(withdrawal: Item, all: Item[]): boolean {
+  const asked = all.filter((item) => item.heldReason && isSaidAfter(withdrawal, item));
+  const last = asked.find((item) => !asked.some((other) => isSaidAfter(other, item)));
+  return last?.decision === 'accepted' || last?.decision === 'declined';
 }
 
 /** A repeated item is answered as things stand now, so the device learns if it has since lost. */
-function resultOf(row: Stored, register: Register, arrival: Arrival): ItemResult {
-  if (row.heldReason) return { status: 'held', reason: row.heldReason };
-  const current = register.entries.get(row.subject);
-  if (current?.id === row.id) return { status: 'applied' };
+function resultOf(
+  item: AttendanceItem,
+  stored: Item,
+  { register, subject, arrival }: Place,
+): ItemResult {
+  const { heldReason, decision, act, sessionId } = stored;
+  if (heldReason) return { status: 'held', reason: heldReason, decision: decision ?? undefined };
+  if (act === 'session' && sessionId !== item.sessionId) return { status: 'applied', sessionId };
+  const isApplied =
+    act === 'withdrawal' ? !isTooLate(stored, itemsAbout(register, subject)) : act || stored.stands;
+  if (isApplied) return { status: 'applied' };
   const mayRead = arrival.replacedAt === null && !arrival.fromFormerStaff;
-  return { status: 'superseded', current: mayRead ? current?.value : undefined };
+  const current = standingFor(register, subject)?.value ?? null;
+  return { status: 'superseded', current: mayRead ? current : undefined };
 }
 
-function judgeAll(tx: DataContext, ledger: Ledger, submission: Submission): ItemResult[] {
-  const { actor, receivedAt: now, deviceTime } = submission;
-  const device = deviceKey(tx, actor);
-  const arrivals = new Map<string, Arrival>();
-  for (const { hubId } of actor.staffRoles) {
-    const standing = standingAt(actor, hubId, now);
-    const fromFormerStaff = standing === 'former';
-    const { replacedAt } = actor;
-    if (standing) arrivals.set(hubId, { now, deviceTime, device, replacedAt, fromFormerStaff });
-  }
+function take(ledger: Ledger, { actor, arrivals }: Sender, item?: AttendanceItem): ItemResult {
+  if (!item) return { status: 'rejected', reason: 'malformed' };
+  const refusal = ledger.refusals.get(item.id);
+  if (refusal) return { status: 'rejected', reason: refusal };
+  const register = ledger.registers.get(item.sessionId);
+  const arrival = register && arrivals.get(register.session.hubId);
+  if (!arrival) return { status: 'rejected', reason: 'unknown_session' };
+  const subject = subjectIn(ledger, register, item);
+  if (!subject) return { status: 'rejected', reason: 'unknown_student' };
 
-  return submission.items.map((item): ItemResult => {
-    if (!item) return { status: 'rejected', reason: 'malformed' };
-    const subject = subjectOf(item);
-    const register = ledger.registers.get(item.sessionId);
-    const arrival = register && arrivals.get(register.session.hubId);
-    if (!arrival) return { status: 'rejected', reason: 'unknown_session' };
-    if (
-      isOffRoster(item, register) &&
-      ledger.outsiderHubs.get(subject) !== register.session.hubId
-    ) {
-      return { status: 'rejected', reason: 'unknown_student' };
-    }
-
-    const row = ledger.stored.get(item.id) ?? store(register, item, actor.userId, arrival);
-    ledger.stored.set(item.id, row);
-    // Acknowledging an id that was used for something else would silently drop this item.
-    if (row.sessionId !== item.sessionId || row.subject !== subject) {
-      return { status: 'rejected', reason: 'malformed' };
-    }
-    return resultOf(row, register, arrival);
-  });
+  const place = { register, subject, actor, arrival };
+  const stored = ledger.usedIds.has(item.id)
+    ? itemsAbout(register, subject).find(({ id, act }) => id === item.id && act === actOf(item))
+    : store(item, place);
+  ledger.usedIds.add(item.id);
+  // Acknowledging an id that was used for something else would silently drop this item.
+  return stored ? resultOf(item, stored, place) : { status: 'rejected', reason: 'malformed' };
 }
 
 /** Judges and stores batches in order, in one transaction. */
@@ -151,9 +121,10 @@ export function recordBatches(
   submissions: Submission[],
 ): Promise<ItemResult[][]> {
   return write(ctx, async (tx) => {
-    const ledger = await openLedger(tx, submissions);
-    const results = submissions.map((submission) => judgeAll(tx, ledger, submission));
-    await saveRegisters(tx, ledger.registers.values());
+    const senders = submissions.map((submission) => toSender(tx, submission));
+    const ledger = await openLedger(tx, senders);
+    const results = senders.map((sender) => sender.items.map((item) => take(ledger, sender, item)));
+    await saveRegisters(tx, new Set(ledger.registers.values()));
     return results;
   });
 }

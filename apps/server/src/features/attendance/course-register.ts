@@ -7,6 +7,7 @@ import { dayOf, toIso } from '@makerspace/domain/time';
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
 import { rostersOf } from '../sessions/rosters';
+import { badgesOf } from '../students/queries';
 
 /** One row for each child who was ever enrolled in the course. */
 export async function readCourseRegister(ctx: Context, course: Course): Promise<CourseRegister> {
@@ -32,17 +33,12 @@ export async function readCourseRegister(ctx: Context, course: Course): Promise<
     .where('courseId', '=', course.id)
     .execute();
   const enrollmentsOf = groupBy(enrollments, (enrollment) => enrollment.studentId);
-  const students = await db
-    .selectFrom('students')
-    .select(['id', 'publicCode', 'avatarKey'])
-    .where('id', 'in', anyOf(db, new Set([...enrollmentsOf.keys(), ...marksOf.keys()])))
-    .orderBy('publicCode')
-    .execute();
+  const students = await badgesOf(ctx, [...enrollmentsOf.keys(), ...marksOf.keys()]);
 
   const days = sessions.map(({ id, startsAt }) => ({ id, day: dayOf(startsAt) }));
   const rows: CourseRegister['rows'] = [];
   const visitors: CourseRegister['visitors'] = [];
-  for (const student of students) {
+  for (const student of students.values()) {
     const own = enrollmentsOf.get(student.id) ?? [];
     const markAt = new Map(marksOf.get(student.id)?.map((it) => [it.sessionId, it.mark]));
     const cells = days.map(({ id, day }) =>

@@ -1,121 +1,112 @@
-import { outranks } from '@makerspace/domain/attendance/rank';
-import type { HeldDecision, HeldSession } from '@makerspace/domain/attendance/report-schemas';
-import { v7 as uuid } from 'uuid';
+import type { Mark } from '@makerspace/domain/attendance/marks';
+import type { HeldPage, ReviewCounts } from '@makerspace/domain/attendance/report-schemas';
+import { sql } from 'kysely';
 
-import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
-import { announceChange } from '../../platform/events/changes';
-import { problems } from '../../platform/http/problems';
-import { write } from '../../platform/write';
-import type { Actor } from '../../policy';
 import { listSessionSummaries } from '../sessions/queries';
-import { type HistoryFilter, listHistory } from './history';
-import { add, deviceKey, openRegisters, saveRegisters, toStanding } from './registers';
+import { badgesOf } from '../students/queries';
+import { contentOf, listHistory } from './history';
 
-function heldIn(hubId: string): HistoryFilter {
-  return (eb) =>
-    eb('heldReason', 'is not', null).and(
-      'sessionId',
-      'in',
-      eb.selectFrom('sessions').select('sessions.id').where('hubId', '=', hubId),
-    );
+/** A page takes no further session once it has this many items. */
+const PAGE_ITEMS = 25;
+
+const WAITS = sql<boolean>`"heldReason" is not null and "decision" is null`;
+
+/** How many items wait in each session that has any, the latest session first. */
+function countBySession(
+  { db }: Context,
+  hubId: string,
+): Promise<{ id: string; startsAt: number; count: number }[]> {
+  return db
+    .selectFrom('attendanceHistory')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select((eb) => ['sessions.id', 'startsAt', eb.fn.countAll<number>().as('count')])
+    .where('hubId', '=', hubId)
+    .where(WAITS)
+    .groupBy('sessions.id')
+    .orderBy('startsAt', 'desc')
+    .orderBy('sessions.id', 'desc')
+    .execute();
 }
 
-/** The items that wait for a coordinator, by session, the latest session first. */
-export async function listHeld(ctx: Context, hubId: string): Promise<HeldSession[]> {
-  const held = await listHistory(ctx, (eb) =>
-    eb.and([heldIn(hubId)(eb), eb('decision', 'is', null)]),
+const totalOf = (counts: { count: number }[]): number =>
+  counts.reduce((sum, { count }) => sum + count, 0);
+
+/** The items that wait for a coordinator, in whole sessions that come before the session `before`. */
+export async function listHeld(ctx: Context, hubId: string, before?: string): Promise<HeldPage> {
+  const { db } = ctx;
+  const all = await countBySession(ctx, hubId);
+  const edge = await db
+    .selectFrom('sessions')
+    .select(['id', 'startsAt'])
+    .where((eb) => eb.and({ id: before ?? '', hubId }))
+    .executeTakeFirst();
+  const rest = all.filter(
+    ({ id, startsAt }) =>
+      !edge || startsAt < edge.startsAt || (startsAt === edge.startsAt && id < edge.id),
   );
+  let size = 0;
+  const ids = rest.filter(({ count }) => (size += count) - count < PAGE_ITEMS).map(({ id }) => id);
+
+  const held = await listHistory(ctx, (eb) => eb('sessionId', 'in', anyOf(db, ids)).and(WAITS));
   const heldOf = groupBy(held, (item) => item.sessionId);
-  const sessions = await listSessionSummaries(ctx, (eb) =>
-    eb('sessions.id', 'in', anyOf(ctx.db, heldOf.keys())),
+  const sessions = await listSessionSummaries(ctx, (eb) => eb('sessions.id', 'in', anyOf(db, ids)));
+  const students = await badgesOf(
+    ctx,
+    held.flatMap((item) => item.studentId ?? []),
   );
-  const students = await ctx.db
-    .selectFrom('students')
-    .select(['id', 'publicCode', 'avatarKey'])
-    .where(
-      'id',
-      'in',
-      anyOf(
-        ctx.db,
-        held.flatMap((item) => item.studentId ?? []),
-      ),
-    )
-    .execute();
-  const studentOf = new Map(students.map((student) => [student.id, student]));
-  return sessions.reverse().map((session) => ({
+  const items = sessions.reverse().map((session) => ({
     session,
     held: (heldOf.get(session.id) ?? []).map((item) => ({
       ...item,
-      student: studentOf.get(item.studentId ?? '') ?? null,
+      student: students.get(item.studentId ?? '') ?? null,
     })),
   }));
+  return { items, total: totalOf(all), next: ids.length < rest.length ? ids.at(-1) : undefined };
 }
 
-/**
- * Accepting writes a fresh tap of the coordinator's own, which outranks whatever stands. An item
- * that has been decided already keeps that decision. Returns how many were decided now.
- */
-export function decideHeld(
-  ctx: Context,
-  actor: Actor,
-  hubId: string,
-  { itemIds, decision }: HeldDecision,
-): Promise<number> {
-  return write(ctx, async (tx) => {
-    const named = await tx.db
-      .selectFrom('attendanceHistory')
-      .select('sessionId')
-      .where('id', 'in', anyOf(tx.db, itemIds))
-      .where(heldIn(hubId))
-      .execute();
-    if (named.length < new Set(itemIds).size) throw problems.not_found();
-    const registers = await openRegisters(
-      tx,
-      named.map((item) => item.sessionId),
-      new Set([hubId]),
-    );
-    const decided = await tx.db
-      .updateTable('attendanceHistory')
-      .set({ decision })
-      .where('id', 'in', anyOf(tx.db, itemIds))
-      .where('decision', 'is', null)
-      .returningAll()
-      .execute();
+/** The marks of a course that wait for a coordinator. */
+export async function listWaitingMarks(
+  { db }: Context,
+  courseId: string,
+): Promise<{ sessionId: string; studentId: string; mark: Mark | null }[]> {
+  const rows = await db
+    .selectFrom('attendanceHistory')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select(['sessionId', 'subject', 'value'])
+    .where('courseId', '=', courseId)
+    .where('act', 'is', null)
+    .where(WAITS)
+    .orderBy('stamp')
+    .execute();
+  return rows
+    .map((row) => ({ sessionId: row.sessionId, ...contentOf(row) }))
+    .filter((it) => it.kind === 'mark');
+}
 
-    // Where several are about one child, the highest-ranked is written last, and so stands.
-    decided.sort((a, b) => (outranks(toStanding(a), toStanding(b)) ? 1 : -1));
-    for (const { sessionId, subject, value } of decision === 'accepted' ? decided : []) {
-      const register = registers.get(sessionId);
-      if (!register) continue;
-      const current = register.entries.get(subject);
-      add(register, {
-        id: uuid(),
-        sessionId,
-        subject,
-        value,
-        stamp: Math.max(tx.now(), current && !current.doubtful ? current.stamp + 1 : 0),
-        fill: 0,
-        doubtful: 0,
-        device: deviceKey(tx, actor),
-        stands: 1,
-        markedBy: actor.userId,
-        syncedAt: tx.now(),
-        heldReason: null,
-        decision: null,
-        act: null,
-        walkIn: 0,
-        lost: 0,
-        outcomeVersion: null,
-      });
-    }
-    await saveRegisters(tx, registers.values());
-    if (decided.length > 0) {
-      const details = { decision, count: decided.length };
-      await audit(tx, { action: 'held_marks_decided', actorId: actor.userId, hubId, details });
-    }
-    announceChange(tx, ['registers'], { hubId });
-    return decided.length;
-  });
+export async function countReviews(ctx: Context, hubId: string): Promise<ReviewCounts> {
+  const { db } = ctx;
+  const count = db.fn.countAll<number>().as('count');
+  const [held, newcomers, extraClasses] = await Promise.all([
+    countBySession(ctx, hubId),
+    db
+      .selectFrom('newcomers')
+      .innerJoin('students', 'students.id', 'studentId')
+      .select(count)
+      .where('hubId', '=', hubId)
+      .execute(),
+    db
+      .selectFrom('sessions')
+      .select(count)
+      .where('hubId', '=', hubId)
+      .where('extra', '=', 'new')
+      .where('status', '!=', 'cancelled')
+      .execute(),
+  ]);
+  return {
+    held: totalOf(held),
+    newcomers: totalOf(newcomers),
+    extraClasses: totalOf(extraClasses),
+  };
 }

@@ -1,16 +1,29 @@
-import { MARKS } from '@makerspace/domain/attendance/marks';
+import { type Mark, MARKS, type NoteField } from '@makerspace/domain/attendance/marks';
 import type { HistoryEntry } from '@makerspace/domain/attendance/schemas';
 import { toIso } from '@makerspace/domain/time';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/db/tables';
+import type { EntryRow } from '../../platform/db/tables/attendance';
 import type { StudentRow } from '../../platform/db/tables/people';
+import { resolveStudentIds } from '../students/aliases';
 import { isNoteField } from './registers';
 
 export type HistoryFilter = (
   eb: ExpressionBuilder<Tables, 'attendanceHistory'>,
 ) => Expression<SqlBool>;
+
+export function contentOf({
+  subject,
+  value,
+}: Pick<EntryRow, 'subject' | 'value'>):
+  | { kind: 'note'; field: NoteField; text: string }
+  | { kind: 'mark'; studentId: string; mark: Mark | null } {
+  return isNoteField(subject)
+    ? { kind: 'note', field: subject, text: value ?? '' }
+    : { kind: 'mark', studentId: subject, mark: MARKS.find((mark) => mark === value) ?? null };
+}
 
 /** Stored items in the order of their arrival, each with the value that stands now. */
 export async function listHistory(
@@ -30,15 +43,15 @@ export async function listHistory(
     .orderBy('item.syncedAt')
     .orderBy('item.stamp')
     .execute();
-  return rows.map(({ subject, value, ...row }) => ({
+  return rows.map((row) => ({
     id: row.id,
     sessionId: row.sessionId,
-    ...(isNoteField(subject)
-      ? { kind: 'note', field: subject, text: value ?? '' }
-      : { kind: 'mark', studentId: subject, mark: MARKS.find((mark) => mark === value) ?? null }),
+    ...(row.act
+      ? { kind: row.act, studentId: row.act === 'session' ? undefined : row.subject }
+      : contentOf(row)),
     fill: Boolean(row.fill),
     doubtful: Boolean(row.doubtful),
-    status: row.heldReason ? 'held' : row.stands ? 'applied' : 'superseded',
+    status: row.heldReason ? 'held' : row.stands || row.act ? 'applied' : 'superseded',
     reason: row.heldReason,
     decision: row.heldReason && row.decision,
     markedBy: row.markedBy,
@@ -47,6 +60,17 @@ export async function listHistory(
     syncedAt: toIso(row.syncedAt),
     current: row.current,
   }));
+}
+
+/** A session's stored items, or only its marks for one child, or the versions of one note. */
+export async function listSessionHistory(
+  ctx: Context,
+  sessionId: string,
+  about?: string,
+): Promise<HistoryEntry[]> {
+  if (about === undefined) return listHistory(ctx, (eb) => eb.and({ sessionId }));
+  const subject = (await resolveStudentIds(ctx, [about])).get(about) ?? about;
+  return listHistory(ctx, (eb) => eb.and({ sessionId, subject }).and('act', 'is', null));
 }
 
 /** Everything ever stored about one child. The table is indexed by session, not by child. */

@@ -1,7 +1,7 @@
 import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
 import {
+  attendanceItemSchema,
   type Batch,
-  batchItemSchema,
   type BatchReply,
 } from '@makerspace/domain/attendance/schemas';
 import { toIso } from '@makerspace/domain/time';
@@ -31,7 +31,7 @@ export function createIntake(ctx: OpenContext): Intake {
       actor,
       receivedAt: ctx.now(),
       deviceTime: deviceTime === undefined ? undefined : new Date(deviceTime).getTime(),
-      items: items.map((item) => batchItemSchema.safeParse(item).data),
+      items: items.map((item) => attendanceItemSchema.safeParse(item).data),
     });
     return { batchId, serverTime: toIso(ctx.now()), results };
   }

@@ -17,6 +17,7 @@ export async function listMissingRegisters(
       eb('sessions.hubId', '=', hubId),
       eb.between('sessions.startsAt', ctx.now() - MISSING_REGISTER_DAYS * DAY_MS, ctx.now()),
       eb('sessions.status', '!=', 'cancelled'),
+      eb('sessions.extra', 'is', null).or('sessions.extra', '=', 'counted'),
     ]),
   );
   return registers

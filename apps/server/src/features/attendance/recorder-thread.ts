@@ -5,8 +5,8 @@ import type { ItemResult } from '@makerspace/domain/attendance/schemas';
 
 import type { Context } from '../../platform/context';
 import { packagePath } from '../../platform/paths';
-import type { Submission } from './batches';
 import type { Recorder, Reply } from './recorder';
+import type { Submission } from './senders';
 
 export interface Start {
   sqliteFile: string;

@@ -3,7 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ItemResult } from '@makerspace/domain/attendance/schemas';
 
 import type { DataContext } from '../../platform/context';
-import { recordBatches, type Submission } from './batches';
+import { recordBatches } from './batches';
+import type { Submission } from './senders';
 
 /** A commit takes no further batch once it has this many items, so that none runs for long. */
 const ITEMS_PER_COMMIT = 2000;

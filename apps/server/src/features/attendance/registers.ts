@@ -1,139 +1,166 @@
-import type { CurrentEntry } from '@makerspace/domain/attendance/judge';
-import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+import { fatesOf, type StoredItem } from '@makerspace/domain/attendance/fates';
+import { NOTE_FIELDS, type NoteField } from '@makerspace/domain/attendance/marks';
+import { v7 as uuid } from 'uuid';
 
 import type { DataContext } from '../../platform/context';
-import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
-import type { EntryRow, HistoryRow } from '../../platform/db/tables/attendance';
+import { anyOf, groupBy } from '../../platform/db/bulk';
+import type { HistoryRow } from '../../platform/db/tables/attendance';
 import type { SessionRow } from '../../platform/db/tables/timetable';
-import { topics } from '../../platform/events/bus';
 import { keyedHash } from '../../platform/secret';
 import type { Actor } from '../../policy';
-import { rostersOf } from '../sessions/rosters';
+import { expectedAt } from '../sessions/rosters';
+
+export type Item = StoredItem &
+  Pick<HistoryRow, 'sessionId' | 'subject' | 'outcomeVersion'> & { walkIn: boolean };
 
 /** A session's register, as a transaction that holds its hub's lock sees and changes it. */
 export interface Register {
-  session: Pick<SessionRow, 'id' | 'hubId' | 'courseId' | 'startsAt' | 'endsAt' | 'createdAt'>;
-  roster: Set<string>;
-  /** What stands, by subject. */
-  entries: Map<string, CurrentEntry>;
-  added: HistoryRow[];
-  /** Items that stood, and no longer do. */
-  displacedIds: string[];
+  session: Pick<
+    SessionRow,
+    'id' | 'hubId' | 'courseId' | 'startsAt' | 'endsAt' | 'createdAt' | 'movedAt'
+  >;
+  /** The hub's version in this transaction. */
+  version: number;
+  /** The roster without its walk-ins. */
+  expected: Set<string>;
+  /** The whole history, by subject. */
+  items: Map<string, Item[]>;
+  added: Set<Item>;
+  /** Items that were stored before, and whose fate has changed. */
+  changed: Set<Item>;
+  /** The subjects for which another item has come to stand. */
+  overturned: Set<string>;
 }
 
 export function deviceKey(ctx: DataContext, actor: Actor): string {
   return keyedHash(ctx.secret, actor.userId, actor.deviceId).slice(0, 12);
 }
 
-export function isNoteField(subject: string): subject is (typeof NOTE_FIELDS)[number] {
+export function isNoteField(subject: string): subject is NoteField {
   return NOTE_FIELDS.some((field) => field === subject);
 }
 
-export function toStanding({ id, value, stamp, fill, doubtful, device }: EntryRow): CurrentEntry {
-  return { id, value, stamp, fill: fill === 1, doubtful: doubtful === 1, device };
+function toItem(row: HistoryRow): Item {
+  const { fill, doubtful, stands, lost, walkIn } = row;
+  return {
+    ...row,
+    fill: !!fill,
+    doubtful: !!doubtful,
+    stands: !!stands,
+    lost: !!lost,
+    walkIn: !!walkIn,
+  };
 }
 
-/** Hubs are locked in one order, so that two transactions cannot wait for each other. */
-async function lockHubs(tx: DataContext, hubIds: string[]): Promise<void> {
-  for (const id of [...new Set(hubIds)].sort()) {
-    await tx.db
-      .updateTable('hubs')
-      .set((eb) => ({ version: eb('version', '+', 1) }))
-      .where('id', '=', id)
-      .execute();
-  }
-}
-
-/** Locks and loads the registers of those sessions that exist and are in one of `hubIds`. */
+/** Loads the registers of those sessions that are in `hubIds`, whose locks the caller holds. */
 export async function openRegisters(
   tx: DataContext,
   sessionIds: Iterable<string>,
-  hubIds: Set<string>,
+  hubIds: string[],
 ): Promise<Map<string, Register>> {
   const { db } = tx;
   const named = await db
     .selectFrom('sessions')
-    .select(['id', 'hubId', 'courseId', 'startsAt', 'endsAt', 'createdAt'])
-    .where('id', 'in', anyOf(db, sessionIds))
+    .innerJoin('hubs', 'hubs.id', 'sessions.hubId')
+    .select(['sessions.id', 'hubId', 'courseId', 'startsAt', 'endsAt', 'sessions.createdAt'])
+    .select(['movedAt', 'hubs.version'])
+    .where('sessions.id', 'in', anyOf(db, sessionIds))
     .execute();
-  const sessions = named.filter((session) => hubIds.has(session.hubId));
-  await lockHubs(
-    tx,
-    sessions.map((session) => session.hubId),
-  );
-  const rosters = await rostersOf(tx, sessions);
-  const entries = await db
-    .selectFrom('registerEntries')
+  const sessions = named.filter((session) => hubIds.includes(session.hubId));
+  const expected = await expectedAt(tx, sessions);
+  const rows = await db
+    .selectFrom('attendanceHistory')
     .selectAll()
-    .where('sessionId', 'in', anyOf(db, rosters.keys()))
+    .where('sessionId', 'in', anyOf(db, expected.keys()))
     .execute();
 
-  const entriesOf = groupBy(entries, (entry) => entry.sessionId);
+  const itemsOf = groupBy(rows.map(toItem), (item) => item.sessionId);
   return new Map(
-    sessions.map((session) => [
+    sessions.map(({ version, ...session }) => [
       session.id,
       {
         session,
-        roster: rosters.get(session.id) ?? new Set(),
-        entries: new Map(entriesOf.get(session.id)?.map((row) => [row.subject, toStanding(row)])),
-        added: [],
-        displacedIds: [],
+        version,
+        expected: expected.get(session.id) ?? new Set(),
+        items: groupBy(itemsOf.get(session.id) ?? [], (item) => item.subject),
+        added: new Set(),
+        changed: new Set(),
+        overturned: new Set(),
       },
     ]),
   );
 }
 
-/** Adds an item to the history. One that stands takes the place of the one that stood. */
-export function add(register: Register, row: HistoryRow): void {
-  register.added.push(row);
-  if (!row.stands) return;
-  const previous = register.entries.get(row.subject);
-  if (previous) register.displacedIds.push(previous.id);
-  register.entries.set(row.subject, toStanding(row));
+export function itemsAbout(register: Register, subject: string): Item[] {
+  return register.items.get(subject) ?? [];
 }
 
-/** Staff hear of any new item. Guardians hear of their child's mark, and of a note. */
-function audienceOf({ session, roster, added }: Register): string[] {
-  const subjects = added.filter((row) => row.stands).map((row) => row.subject);
-  const students = subjects.some(isNoteField) ? [...roster, ...subjects] : subjects;
-  return [topics.staff(session.hubId), ...students.map(topics.student)];
+export function standingFor(register: Register, subject: string): Item | undefined {
+  return itemsAbout(register, subject).find((item) => item.stands);
 }
 
-export async function saveRegisters(tx: DataContext, opened: Iterable<Register>): Promise<void> {
-  const { db } = tx;
-  const registers = [...opened].filter((register) => register.added.length > 0);
-  const sessionIds = registers.map((register) => register.session.id);
-  const displacedIds = registers.flatMap((register) => register.displacedIds);
-  await insertAll(
-    db,
-    'attendanceHistory',
-    registers.flatMap((register) => register.added),
-  );
-  await db
-    .updateTable('attendanceHistory')
-    .set({ stands: 0 })
-    .where('id', 'in', anyOf(db, displacedIds))
-    .execute();
-  await db
-    .insertInto('markedCourses')
-    .columns(['courseId', 'studentId'])
-    .expression(
-      db
-        .selectFrom('sessions')
-        .innerJoin('registerEntries', 'sessionId', 'sessions.id')
-        .select(['courseId', 'subject'])
-        .where('sessions.id', 'in', anyOf(db, sessionIds))
-        .where('subject', 'not in', NOTE_FIELDS),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await db
-    .updateTable('sessions')
-    .set((eb) => ({
-      version: eb.selectFrom('hubs').select('hubs.version').whereRef('hubs.id', '=', 'hubId'),
-      updatedAt: tx.now(),
-    }))
-    .where('id', 'in', anyOf(db, sessionIds))
-    .execute();
-  tx.publish(registers.flatMap(audienceOf), { type: 'changed', kinds: ['registers'] });
+/** Notes that an item's author has something new to learn about it. */
+export function tellAuthor(register: Register, item: Item): void {
+  item.outcomeVersion = register.version;
+  if (!register.added.has(item)) register.changed.add(item);
+}
+
+/** Works out afresh what becomes of each item about one subject. */
+export function settle(register: Register, subject: string): void {
+  const items = itemsAbout(register, subject);
+  const fates = fatesOf(items);
+  const before = standingFor(register, subject);
+  const after = items.find((_, index) => fates[index]?.stands);
+  if (after !== before) register.overturned.add(subject);
+
+  for (const [index, item] of items.entries()) {
+    const { stands, lost, decision } = item;
+    Object.assign(item, fates[index]);
+    const lostAnew = item.lost && after?.value !== before?.value;
+    if (lostAnew || item.lost !== lost || item.decision !== decision) tellAuthor(register, item);
+    else if (item.stands !== stands && !register.added.has(item)) register.changed.add(item);
+  }
+}
+
+export type NewItem = Omit<Item, 'sessionId' | 'stands' | 'lost' | 'decision' | 'outcomeVersion'>;
+
+export function add(register: Register, fields: NewItem): Item {
+  const sessionId = register.session.id;
+  const item: Item = Object.assign(fields, {
+    sessionId,
+    stands: false,
+    lost: false,
+    decision: null,
+    outcomeVersion: null,
+  });
+  register.items.set(item.subject, [...itemsAbout(register, item.subject), item]);
+  register.added.add(item);
+  if (item.heldReason) tellAuthor(register, item);
+  settle(register, item.subject);
+  return item;
+}
+
+/** Adds a tap of the actor's own that outranks all that is stored, stamped `notBefore` at least. */
+export function overrule(
+  tx: DataContext,
+  actor: Actor,
+  register: Register,
+  { subject, value }: Pick<Item, 'subject' | 'value'>,
+  notBefore: number,
+): void {
+  const sound = itemsAbout(register, subject).filter((item) => !item.doubtful);
+  add(register, {
+    id: uuid(),
+    subject,
+    value,
+    stamp: sound.reduce((latest, item) => Math.max(latest, item.stamp + 1), notBefore),
+    fill: false,
+    doubtful: false,
+    walkIn: value !== null && !isNoteField(subject) && !register.expected.has(subject),
+    device: deviceKey(tx, actor),
+    markedBy: actor.userId,
+    syncedAt: tx.now(),
+    heldReason: null,
+    act: null,
+  });
 }

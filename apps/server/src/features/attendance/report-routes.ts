@@ -3,21 +3,38 @@ import type { Context } from '../../platform/context';
 import { XLSX_TYPE } from '../../platform/files/spreadsheet';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
-import { courseFor, hubFor } from '../../policy';
+import { courseFor, hubFor, sessionFor } from '../../policy';
 import { readCourseRegister } from './course-register';
-import { decideHeld, listHeld } from './held';
+import { decideHeld } from './decisions';
+import { countExtraClass, listExtraClasses } from './extra-classes';
+import { countReviews, listHeld } from './held';
 import { listMissingRegisters } from './missing-registers';
 import { writeRegisterWorkbook } from './register-workbook';
 
 export function attendanceReportRoutes(api: Api, ctx: Context): void {
-  route(api, 'GET /hubs/:id/held-marks', async ({ actor, params }) => {
+  route(api, 'GET /hubs/:id/reviews', async ({ actor, params }) => {
     const hub = await hubFor(ctx, actor, params.id, 'coordinator');
-    return { items: await listHeld(ctx, hub.id) };
+    return countReviews(ctx, hub.id);
+  });
+
+  route(api, 'GET /hubs/:id/extra-classes', async ({ actor, params }) => {
+    const hub = await hubFor(ctx, actor, params.id, 'coordinator');
+    return { items: await listExtraClasses(ctx, hub.id) };
+  });
+
+  route(api, 'PUT /sessions/:id/counted', async ({ actor, params, body }) => {
+    const session = await sessionFor(ctx, actor, params.id, 'coordinator');
+    return countExtraClass(ctx, session, body.counted);
+  });
+
+  route(api, 'GET /hubs/:id/held-marks', async ({ actor, params, query }) => {
+    const hub = await hubFor(ctx, actor, params.id, 'coordinator');
+    return listHeld(ctx, hub.id, query.before);
   });
 
   route(api, 'POST /hubs/:id/held-marks/decision', async ({ actor, params, body }) => {
     const hub = await hubFor(ctx, actor, params.id, 'coordinator');
-    return { decided: await decideHeld(ctx, actor, hub.id, body) };
+    return decideHeld(ctx, actor, hub.id, body);
   });
 
   route(api, 'GET /hubs/:id/missing-registers', async ({ actor, params }) => {

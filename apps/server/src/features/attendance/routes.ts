@@ -1,14 +1,15 @@
 import { MAX_BATCH_ITEMS } from '@makerspace/domain/attendance/marks';
-import { batchItemSchema, batchSchema } from '@makerspace/domain/attendance/schemas';
+import { attendanceItemSchema, batchSchema } from '@makerspace/domain/attendance/schemas';
 
 import type { OpenContext } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
 import { found, hubFor, isCoordinator, sessionFor, staffHubIds, studentFor } from '../../policy';
 import { listStaff } from '../hubs/queries';
-import { listHistory } from './history';
+import { listSessionHistory } from './history';
 import { createIntake } from './intake';
 import { listRegisters, readHubDetails, readOfflineData } from './offline';
+import { listOutcomes } from './outcomes';
 import { readStudentAttendance } from './student-attendance';
 
 /** Room for a full batch of the longest notes in a three-byte script, once unzipped. */
@@ -22,9 +23,15 @@ export function attendanceRoutes(api: Api, ctx: OpenContext): void {
     bodyLimit: BATCH_BODY_LIMIT,
     config: {
       replacedPhone: true,
-      describedBody: batchSchema.extend({ items: batchItemSchema.array().max(MAX_BATCH_ITEMS) }),
+      describedBody: batchSchema.extend({
+        items: attendanceItemSchema.array().max(MAX_BATCH_ITEMS),
+      }),
     },
   });
+
+  route(api, 'GET /hubs/:id/outcomes', async ({ actor, params, query }) =>
+    listOutcomes(ctx, actor, await hubFor(ctx, actor, params.id, 'staff'), query.after),
+  );
 
   route(api, 'GET /offline', ({ actor, query }) =>
     readOfflineData(ctx, staffHubIds(actor), query.cursors.split(',')),
@@ -39,8 +46,7 @@ export function attendanceRoutes(api: Api, ctx: OpenContext): void {
 
   route(api, 'GET /sessions/:id/attendance/history', async ({ actor, params, query }) => {
     const session = await sessionFor(ctx, actor, params.id, 'staff');
-    const about = { sessionId: session.id, subject: query.studentId };
-    const items = await listHistory(ctx, (eb) => eb.and(about));
+    const items = await listSessionHistory(ctx, session.id, query.studentId ?? query.field);
     if (isCoordinator(actor, session.hubId)) return { items };
     // Someone who has left the staff may still be a guardian, whose number trainers may not see.
     const colleagues = new Set((await listStaff(ctx, session.hubId)).map(({ id }) => id));

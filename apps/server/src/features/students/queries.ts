@@ -3,6 +3,7 @@ import type {
   HubStudent,
   NewStudent,
   Student,
+  StudentBadge,
   StudentRecord,
 } from '@makerspace/domain/students/schemas';
 import { v4 as uuid } from 'uuid';
@@ -162,4 +163,18 @@ export async function listStudents(ctx: Context, actor: Actor): Promise<Student[
     ...student,
     guardianIds: linksOf.get(student.id)?.map((link) => link.userId) ?? [],
   }));
+}
+
+/** All that a screen shows of each of these children, by id. */
+export async function badgesOf(
+  { db }: DataContext,
+  ids: Iterable<string>,
+): Promise<Map<string, StudentBadge>> {
+  const students = await db
+    .selectFrom('students')
+    .select(['id', 'publicCode', 'avatarKey'])
+    .where('id', 'in', anyOf(db, ids))
+    .orderBy('publicCode')
+    .execute();
+  return new Map(students.map((student) => [student.id, student]));
 }

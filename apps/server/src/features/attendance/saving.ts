@@ -1,0 +1,78 @@
+import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+
+import type { DataContext } from '../../platform/context';
+import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
+import type { HistoryRow } from '../../platform/db/tables/attendance';
+import { topics } from '../../platform/events/bus';
+import { isNoteField, type Item, type Register } from './registers';
+
+function toRow(item: Item): HistoryRow {
+  const { fill, doubtful, stands, lost, walkIn } = item;
+  return {
+    ...item,
+    fill: +fill,
+    doubtful: +doubtful,
+    stands: +stands,
+    lost: +lost,
+    walkIn: +walkIn,
+  };
+}
+
+/** Staff hear of any new item. Guardians hear of their child's mark, and of a note. */
+function audienceOf({ session, expected, items, overturned }: Register): string[] {
+  const subjects = [...overturned].some(isNoteField)
+    ? [...expected, ...items.keys()]
+    : [...overturned];
+  return [topics.staff(session.hubId), ...subjects.map(topics.student)];
+}
+
+/** Most changed items share a fate, so one statement serves many. */
+async function saveFates({ db }: DataContext, items: Item[]): Promise<void> {
+  const alike = groupBy(items.map(toRow), (it) =>
+    [it.stands, it.lost, it.decision, it.outcomeVersion].join(),
+  );
+  for (const rows of alike.values()) {
+    const { stands, lost, decision, outcomeVersion } = rows[0] ?? {};
+    const ids = rows.map(({ id }) => id);
+    await db
+      .updateTable('attendanceHistory')
+      .set({ stands, lost, decision, outcomeVersion })
+      .where('id', 'in', anyOf(db, ids))
+      .execute();
+  }
+}
+
+export async function saveRegisters(tx: DataContext, opened: Iterable<Register>): Promise<void> {
+  const { db } = tx;
+  const registers = [...opened].filter(
+    (it) => it.added.size + it.changed.size + it.overturned.size > 0,
+  );
+  if (registers.length === 0) return;
+  const sessionIds = registers.map((register) => register.session.id);
+  const added = registers.flatMap((register) => [...register.added]);
+  const changed = registers.flatMap((register) => [...register.changed]);
+  await insertAll(db, 'attendanceHistory', added.map(toRow));
+  await saveFates(tx, changed);
+  await db
+    .insertInto('markedCourses')
+    .columns(['courseId', 'studentId'])
+    .expression(
+      db
+        .selectFrom('sessions')
+        .innerJoin('registerEntries', 'sessionId', 'sessions.id')
+        .select(['courseId', 'subject'])
+        .where('sessions.id', 'in', anyOf(db, sessionIds))
+        .where('subject', 'not in', NOTE_FIELDS),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await db
+    .updateTable('sessions')
+    .set((eb) => ({
+      version: eb.selectFrom('hubs').select('hubs.version').whereRef('hubs.id', '=', 'hubId'),
+      updatedAt: tx.now(),
+    }))
+    .where('id', 'in', anyOf(db, sessionIds))
+    .execute();
+  tx.publish(registers.flatMap(audienceOf), { type: 'changed', kinds: ['registers'] });
+}
