@@ -4,16 +4,18 @@ import type { Job } from '../platform/jobs/job';
 import { purgeSpentCredentials } from './auth/purge';
 import { purgeExpiredRecords } from './privacy/retention';
 import { finishErasures } from './privacy/traces';
-import { removeDiscarded } from './projects/discarding';
+import { removeFiles, removeProjectFolder } from './projects/discarding';
+import { drawPublicPdf } from './projects/older-files';
+import { removeAbandonedUploads } from './projects/staging';
 
 /** Every kind of work that a write can leave for later. */
-export const JOBS: Job[] = [];
+export const JOBS: Job[] = [drawPublicPdf, removeFiles, removeProjectFolder];
 
 /** Run each hour. Each is safe to repeat, and to run in several processes at once. */
 export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentCredentials,
   purgeExpiredRecords,
   finishErasures,
-  removeDiscarded,
+  removeAbandonedUploads,
   removeAbandonedScratch,
 ];

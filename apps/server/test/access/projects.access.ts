@@ -48,6 +48,22 @@ export default {
       below: `/files/${images[0].id}/thumb`,
     }),
   ),
+  'GET /api/projects/:id/files/:fileId/pages/:page': onProject(
+    readers,
+    { pdf: true },
+    async ({ pdf }) => ({
+      below: `/files/${pdf.id}/pages/1`,
+    }),
+  ),
+  'POST /api/students/:id/uploads/:uploadId': onStudent(staff, `/uploads/${randomUUID()}`, {
+    kind: 'pdf',
+    bytes: 9,
+  }),
+  'PUT /api/students/:id/uploads/:uploadId/:offset': onStudent(
+    staff,
+    `/uploads/${randomUUID()}/0`,
+    Buffer.from('%PDF-'),
+  ),
   'GET /api/students/:id/projects': onStudent(readers, '/projects'),
   'PUT /api/students/:id/avatar': onStudent(readers, '/avatar', { avatarKey: 'owl' }),
   'PUT /api/students/:id/consents/public-projects': onStudent(
@@ -59,7 +75,7 @@ export default {
   ),
   'GET /p/:publicSlug': 'public',
   'GET /p/*': 'public',
-  'GET /p/:publicSlug/': 'public',
+  'GET /p/:publicSlug/:rest': 'public',
   'GET /p/:publicSlug/pdf': 'public',
   'GET /p/:publicSlug/files/:fileId/:size': 'public',
 } satisfies AccessTable;

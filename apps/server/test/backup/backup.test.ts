@@ -74,7 +74,7 @@ async function copyOf(config: Config, onPostgres?: boolean) {
 }
 
 function expectFilesToMatchRows({ rows, files }: Awaited<ReturnType<typeof contents>>) {
-  const named = JSON.stringify({ ...rows, discardedFiles: [] }).match(/students\/[\w/.-]+/g);
+  const named = JSON.stringify({ ...rows, jobs: [] }).match(/(students|projects)\/[\w/.-]+/g);
   expect(Object.keys(files).sort()).toEqual([...named.map((it) => `files/${it}`), 'secret'].sort());
 }
 

@@ -11,10 +11,7 @@ test.skipIf(POSTGRES_URL)(
   'no route reads a whole table, so none slows as the network grows',
   async () => {
     const server = await startServer({ env: { PUBLIC_URL: 'https://hub.example' } });
-    // `discardedFiles` is a to-do list, which is empty at rest.
-    const tables = (await server.ctx.db.introspection.getTables())
-      .map(({ name }) => name)
-      .filter((name) => name !== 'discardedFiles');
+    const tables = (await server.ctx.db.introspection.getTables()).map(({ name }) => name);
     // The jobs that run at start may scan, so they are given time to finish.
     await seedHub(server);
     const prepare = vi.spyOn(Sqlite.prototype, 'prepare');

@@ -279,7 +279,8 @@ describe.runIf(samples)('the PDFs in PDF_SAMPLES_DIR', () => {
   test.each(names)('%s', async (name) => {
     const upload = readFileSync(join(samples, name));
     if (name.includes('password')) return expect(clean('pdf', upload)).rejects.toThrow(/password/);
-    const { pdf } = await clean('pdf', upload);
+    const { pdf, publicBytes } = await clean('pdf', upload);
+    expect(publicBytes).toBeGreaterThan(0);
     expect(await lookOf(pdf)).toEqual(await lookOf(upload));
     expect(await everythingIn(pdf)).not.toMatch(/\/(Author|Producer|Creator|EmbeddedFile)|xmpmeta/);
   });

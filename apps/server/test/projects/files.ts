@@ -57,3 +57,29 @@ export async function lookOf(bytes: Buffer) {
   document.destroy();
   return pages;
 }
+
+/** Each page's size, and its pixels at 32 by 32, which two renderings of it agree on. */
+export async function greyPages(bytes: Buffer) {
+  const document = await (await pdfium).loadDocument(bytes);
+  const pages = [];
+  for (const page of document.pages()) {
+    const { data, width, height } = await page.render({ renderFormFields: true });
+    const small = sharp(data, { raw: { width, height, channels: 4 } }).resize(32, 32, {
+      fit: 'fill',
+    });
+    pages.push({ size: [width, height], pixels: await small.greyscale().raw().toBuffer() });
+  }
+  document.destroy();
+  return pages;
+}
+
+/** A page that shows a detailed photo far smaller than it was taken. */
+export async function photoReport(width = 1600) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  const photo = await sharp({ create: { width, height: width, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  return makePdf(async (pdf) =>
+    pdf.getPage(0).drawImage(await pdf.embedJpg(photo), { x: 40, y: 40, width: 40, height: 40 }),
+  );
+}

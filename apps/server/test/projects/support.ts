@@ -29,5 +29,9 @@ export async function addProject(
 export const answerConsent = (guardian, student, granted) =>
   guardian.ok('PUT', `/students/${student.id}/consents/public-projects`, { granted });
 
-export const filesOnDisk = (server, student) =>
-  readdir(join(server.ctx.files.root, 'students', student.id)).catch(() => []);
+/** In the folder of a project or a child, once discarded files have been removed. */
+export async function filesOnDisk(server, { id }) {
+  await server.runDueJobs();
+  const list = (place) => readdir(join(server.ctx.files.root, place, id)).catch(() => []);
+  return [...(await list('projects')), ...(await list('students'))];
+}

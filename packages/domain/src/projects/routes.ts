@@ -2,15 +2,19 @@ import * as z from 'zod';
 
 import type { RouteTable } from '../api/declare';
 import { studentBadgeSchema } from '../students/schemas';
-import { PICTURE_SIZES } from './limits';
+import { MAX_PUBLIC_PAGES, PICTURE_SIZES } from './limits';
 import {
   avatarChoiceSchema,
   newProjectSchema,
+  pdfQuerySchema,
+  pieceSchema,
   portfolioSchema,
   projectChangeSchema,
   projectSchema,
   publicConsentChoiceSchema,
   publicConsentStateSchema,
+  uploadDescriptionSchema,
+  uploadStateSchema,
 } from './schemas';
 
 export const PROJECT_ROUTES = {
@@ -21,10 +25,22 @@ export const PROJECT_ROUTES = {
   'PUT /projects/:id/pdf': { body: 'file', reply: projectSchema },
   'PUT /projects/:id/images/:fileId': { body: 'file', reply: projectSchema },
   'DELETE /projects/:id/files/:fileId': { reply: projectSchema },
-  'GET /projects/:id/pdf': { reply: 'file' },
+  'GET /projects/:id/pdf': { query: pdfQuerySchema, reply: 'file' },
   'GET /projects/:id/files/:fileId/:size': {
     params: { size: z.enum(PICTURE_SIZES) },
     reply: 'file',
+  },
+  'GET /projects/:id/files/:fileId/pages/:page': {
+    params: { page: z.coerce.number().int().min(1).max(MAX_PUBLIC_PAGES) },
+    reply: 'file',
+  },
+  'POST /students/:id/uploads/:uploadId': {
+    body: uploadDescriptionSchema,
+    reply: uploadStateSchema,
+  },
+  'PUT /students/:id/uploads/:uploadId/:offset': {
+    params: { offset: z.coerce.number().int().min(0) },
+    body: pieceSchema,
   },
   'GET /students/:id/projects': { reply: portfolioSchema },
   'PUT /students/:id/consents/public-projects': {

@@ -142,6 +142,13 @@ export const projects = {
     image_heic: 'This picture is in HEIC format. Save it as a JPEG.',
     image_damaged: 'This picture is damaged or incomplete. Choose another.',
     image_too_many_pixels: 'This picture has too many pixels. Save a smaller copy.',
+    uploads_missing: 'A file has not arrived yet. Try again.',
+    makers_unknown: 'A student in this project is no longer at the hub.',
+    preview_outdated: 'Someone has just changed this project. Check it again before publishing.',
+    published_meanwhile:
+      'A colleague made this project public while you were editing it. Open it to decide.',
+    pdf_replaced:
+      'The PDF that you removed had already replaced the earlier one. Choose the earlier file again, or save without a PDF.',
     too_many_images: 'A project holds up to 10 photos. Remove one first.',
   },
 };

@@ -13,6 +13,8 @@ import { contentsOf, copyFile, forEachFile } from './disk';
 const FILE_COLUMNS: { [Table in keyof Tables]?: (keyof Tables[Table] & string)[] } = {
   certificates: ['pdfPath'],
   projectFiles: ['thumb', 'medium', 'full', 'pdf'],
+  publicPdfs: ['path'],
+  publicPdfPages: ['path'],
 };
 
 export async function namedFiles(db: Database): Promise<Set<string>> {

@@ -8,6 +8,8 @@ import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { eraseAttendance } from '../attendance/history';
 import { certificatesOf } from '../certificates/queries';
+import { removeDiscarded } from '../projects/discarding';
+import { leaveProjects } from '../projects/makers';
 import { emptyUnusedAccounts } from './accounts';
 import { parseDetails } from './audit-log';
 import { removeErasedFiles, wipeDeletedRows } from './traces';
@@ -27,6 +29,7 @@ export async function deleteChildRows(tx: Context, student: StudentRow): Promise
   const guardianIds = await guardianIdsOf(tx, [student.id]);
   const certificates = await certificatesOf(tx, [student.id]);
   await eraseAttendance(tx, student);
+  await leaveProjects(tx, student);
   found(
     await db.deleteFrom('students').where('id', '=', student.id).returning('id').executeTakeFirst(),
   );
@@ -51,7 +54,6 @@ export async function eraseChildRows(
 ): Promise<void> {
   const { id, hubId, publicCode } = student;
   await deleteChildRows(tx, student);
-  await tx.db.deleteFrom('discardedFiles').where('path', 'like', `students/${id}/%`).execute();
   const details = { publicCode };
   await audit(tx, { action: 'student_erased', actorId, hubId, subjectId: id, details });
 }
@@ -66,5 +68,6 @@ export async function eraseChild(
     await eraseChildRows(tx, actorId, student);
   });
   await removeErasedFiles(ctx, student.id);
+  await removeDiscarded(ctx);
   await wipeDeletedRows(ctx);
 }

@@ -10,7 +10,7 @@ import { anyOf, insertAll } from '../../platform/db/bulk';
 import type { StudentRow } from '../../platform/db/tables/people';
 import { write, writeInHub } from '../../platform/write';
 import { certificatesOf } from '../certificates/queries';
-import { discard, removeDiscarded } from '../projects/discarding';
+import { removeDiscarded } from '../projects/discarding';
 import { emptyUnusedAccounts } from './accounts';
 import { parseDetails } from './audit-log';
 import { deleteChildRows, eraseChildRows, freezeChild } from './erasure';
@@ -47,7 +47,8 @@ function listExpired(
           .select('status')
           .where('studentId', '=', child)
           .where('status', '=', 'open'),
-        selectFrom('projects')
+        selectFrom('projectMakers')
+          .innerJoin('projects', 'projects.id', 'projectId')
           .select('projects.id')
           .where('studentId', '=', child)
           .where('projects.createdAt', '>=', cutoff),
@@ -79,13 +80,6 @@ async function purgeChild(tx: Context, student: StudentRow): Promise<boolean> {
     await eraseChildRows(tx, null, student);
     return true;
   }
-  const files = await db
-    .selectFrom('projects')
-    .innerJoin('projectFiles', 'projectFiles.projectId', 'projects.id')
-    .selectAll('projectFiles')
-    .where('studentId', '=', id)
-    .execute();
-  await discard(tx, files);
   await deleteChildRows(tx, student);
   await insertAll(db, 'students', [{ ...student, rosterKey: null }]);
   await insertAll(db, 'certificates', certificates);

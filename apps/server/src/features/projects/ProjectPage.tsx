@@ -14,7 +14,7 @@ export interface PublicWork {
   path: string;
   title: string;
   description: string;
-  avatarKey: string;
+  avatarKeys: string[];
   images: Picture[];
   pdf: ProjectPdf | null;
 }
@@ -46,6 +46,9 @@ export const PROJECT_STYLES = compactCss(`
   }
   .credit .avatar { width: 3.5rem; box-shadow: 0 0 0 3px #fff }
   .credit strong { display: block; font-size: 1.15rem }
+  .group { flex-wrap: wrap; gap: .6rem }
+  .group .avatar { width: 2.75rem }
+  .group p { flex: 1 0 100% }
   .story { white-space: pre-line }
   .sheet { display: flex; align-items: center; gap: 1rem }
   .sheet img {
@@ -119,6 +122,22 @@ function Document({ work: { path, pdf }, language }: Props): VNode | null {
   );
 }
 
+function Credit({ work: { avatarKeys }, language }: Props): VNode {
+  const words = PROJECT_WORDS[language];
+  const isGroup = avatarKeys.length > 1;
+  return (
+    <div class={isGroup ? 'credit group' : 'credit'}>
+      {avatarKeys.map((avatarKey) => (
+        <Avatar avatarKey={avatarKey} language={language} />
+      ))}
+      <p>
+        {isGroup ? words.madeByGroup : words.madeBy}{' '}
+        <strong>{avatarKeys.map((key) => avatarName(key, language)).join(', ')}</strong>
+      </p>
+    </div>
+  );
+}
+
 export function ProjectPage(props: Props): VNode {
   const { work, language } = props;
   const words = PROJECT_WORDS[language];
@@ -127,12 +146,7 @@ export function ProjectPage(props: Props): VNode {
       <section class="card hero">
         <Gallery {...props} />
         <h1>{work.title}</h1>
-        <div class="credit">
-          <Avatar avatarKey={work.avatarKey} language={language} />
-          <p>
-            {words.madeBy} <strong>{avatarName(work.avatarKey, language)}</strong>
-          </p>
-        </div>
+        <Credit {...props} />
       </section>
       {work.description && (
         <section class="card">

@@ -5,85 +5,52 @@ import type { NewProject, ProjectChange } from '@makerspace/domain/projects/sche
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import type { StudentRow } from '../../platform/db/tables/people';
-import type { ProjectFileRow, ProjectRow } from '../../platform/db/tables/projects';
-import { announceChange } from '../../platform/events/changes';
+import { anyOf } from '../../platform/db/bulk';
 import { problems } from '../../platform/http/problems';
+import { isRepeat } from '../../platform/repeats';
 import { write } from '../../platform/write';
 import { found } from '../../policy';
-import { discard, removeDiscarded } from './discarding';
-import { filesOf, isPdf, type ProjectRef } from './queries';
+import { discardProject } from './discarding';
+import { changeFiles, checkArrived, checkKeptPdf } from './file-changes';
+import { filesOf } from './files';
+import { announceProjects, lockProject, makersOf, setMakers } from './makers';
+import { moveOutOfChildFolder } from './older-files';
+import { projectProblems } from './problems';
+import { type ProjectRef, versionOf } from './queries';
+import { stagedFiles, unstage } from './staging';
+import { keepFile, type KeptFile, withNewFiles } from './storing';
 
-/** Runs `work` on the project as it now stands, while its other writers wait. */
-export function writeProject<Result>(
-  ctx: Context,
-  { id, student }: ProjectRef,
-  work: (tx: Context, files: ProjectFileRow[], row: ProjectRow) => Promise<Result>,
-): Promise<Result> {
-  return write(ctx, async (tx) => {
-    const row = await tx.db
-      .updateTable('projects')
-      .set({ studentId: student.id })
-      .where((eb) => eb.and({ id, studentId: student.id }))
-      .returningAll()
-      .executeTakeFirst();
-    announceChange(tx, ['projects'], { hubId: student.hubId, studentIds: [student.id] });
-    return work(tx, await filesOf(tx, id), found(row));
-  });
-}
-
-function record(
+/** One entry for each child, so that each goes with its child's erasure. */
+async function record(
   tx: Context,
   actorId: string,
-  { id, student }: ProjectRef,
+  projectId: string,
   action: AuditAction,
 ): Promise<void> {
-  const about = { subjectId: student.id, details: { projectId: id } };
-  return audit(tx, { action, actorId, hubId: student.hubId, ...about });
+  for (const { id, hubId } of await makersOf(tx, projectId))
+    await audit(tx, { action, actorId, hubId, subjectId: id, details: { projectId } });
 }
 
-/** Asking again with the same id changes the project that the first request made. */
-export function createProject(
-  ctx: Context,
-  actorId: string,
-  student: StudentRow,
-  { id = randomUUID(), studentId, ...fields }: NewProject,
-): Promise<ProjectRef> {
-  return write(ctx, async (tx) => {
-    const blank = { title: '', description: '', isPublic: 0 };
-    const publicSlug = randomBytes(16).toString('hex');
-    await tx.db
-      .insertInto('projects')
-      .values({ id, studentId, ...blank, publicSlug, createdAt: tx.now() })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute();
-    await changeProject(tx, actorId, { id, student }, fields);
-    return { id, student };
-  });
+/** The one hub, among `hubIds`, that all these children are at. */
+export async function hubOfMakers(
+  { db }: Context,
+  studentIds: string[],
+  hubIds: string[],
+): Promise<string> {
+  const students = await db
+    .selectFrom('students')
+    .select(['id', 'hubId'])
+    .where('id', 'in', anyOf(db, studentIds))
+    .execute();
+  const hubOf = new Map(students.map(({ id, hubId }) => [id, hubId]));
+  const hubId = studentIds.map((id) => hubOf.get(id)).find((id) => id && hubIds.includes(id));
+  const ids = studentIds.filter((id) => hubOf.get(id) !== hubId);
+  if (!hubId) throw problems.not_found();
+  if (ids.length > 0) throw projectProblems.makers_unknown({ ids });
+  return hubId;
 }
 
-export function changeProject(
-  ctx: Context,
-  actorId: string,
-  project: ProjectRef,
-  { coverId, isPublic, ...fields }: ProjectChange,
-): Promise<void> {
-  return writeProject(ctx, project, async (tx, files, row) => {
-    if (fields.sessionId) await checkSession(tx, fields.sessionId, project.student);
-    if (coverId) await moveToFront(tx, files, coverId);
-
-    const published = isPublic === undefined ? row.isPublic : Number(isPublic);
-    await tx.db
-      .updateTable('projects')
-      .set({ ...fields, isPublic: published })
-      .where('id', '=', row.id)
-      .execute();
-    if (published !== row.isPublic)
-      await record(tx, actorId, project, published ? 'project_published' : 'project_unpublished');
-  });
-}
-
-async function checkSession({ db }: Context, id: string, { hubId }: StudentRow): Promise<void> {
+async function checkSession({ db }: Context, id: string, hubId: string): Promise<void> {
   const session = await db
     .selectFrom('sessions')
     .select('id')
@@ -92,36 +59,105 @@ async function checkSession({ db }: Context, id: string, { hubId }: StudentRow):
   if (!session) throw problems.invalid_input({ fields: ['sessionId'] });
 }
 
-async function moveToFront({ db }: Context, files: ProjectFileRow[], id: string): Promise<void> {
-  const image = files.find((file) => file.id === id && !isPdf(file));
-  if (!image) throw problems.invalid_input({ fields: ['coverId'] });
-  await db
-    .updateTable('projectFiles')
-    .set({ position: Math.min(...files.map((file) => file.position)) - 1 })
-    .where((eb) => eb.and({ projectId: image.projectId, id }))
+/** Every other refusal comes before `uploads_missing`, so that no file is sent in vain. */
+async function applyChange(
+  tx: Context,
+  actorId: string,
+  { id, hubId }: ProjectRef,
+  change: ProjectChange,
+  arrived: KeptFile[],
+): Promise<void> {
+  const row = found(await lockProject(tx, id));
+  const files = await filesOf(tx, id);
+  const version = versionOf(row, files, await makersOf(tx, id));
+  if (change.version !== undefined && change.version !== version)
+    throw projectProblems.preview_outdated();
+
+  const { title = row.title, description = row.description, sessionId = row.sessionId } = change;
+  const hasNewFiles = change.uploads?.some((it) => !files.some(({ id }) => id === it.id));
+  const hasNewWords = title !== row.title || description !== row.description;
+  const isUnaware = change.seenPublic === false && row.isPublic === 1;
+  if (isUnaware && hasNewFiles) throw projectProblems.published_meanwhile();
+  if (change.studentIds) await hubOfMakers(tx, change.studentIds, [hubId]);
+  if (change.sessionId) await checkSession(tx, change.sessionId, hubId);
+  checkKeptPdf(files, change);
+  checkArrived(files, change, arrived);
+
+  await changeFiles(tx, id, change, arrived);
+  if (change.studentIds) await setMakers(tx, id, change.studentIds);
+  const changed = { ...row, title, description };
+  if (isUnaware && versionOf(changed, await filesOf(tx, id), await makersOf(tx, id)) !== version)
+    throw projectProblems.published_meanwhile();
+
+  const needsPreview = hasNewFiles || (hasNewWords && change.seenPublic !== undefined);
+  const isPublic = Number(change.isPublic ?? (row.isPublic === 1 && !needsPreview));
+  await tx.db
+    .updateTable('projects')
+    .set({ title, description, sessionId, isPublic })
+    .where('id', '=', id)
     .execute();
+  if (isPublic !== row.isPublic)
+    await record(tx, actorId, id, isPublic ? 'project_published' : 'project_unpublished');
+  await announceProjects(tx, id);
 }
 
-export async function deleteProject(
+/** Stores those of a change's uploads that are ready, and runs `work` with them in one write. */
+async function writeWithUploads(
+  ctx: Context,
+  projectId: string,
+  { uploads = [] }: ProjectChange,
+  work: (tx: Context, arrived: KeptFile[]) => Promise<void>,
+): Promise<void> {
+  const stored = await filesOf(ctx, projectId);
+  const wanted = uploads.filter((upload) => !stored.some(({ id }) => id === upload.id));
+  const ready = await stagedFiles(ctx, wanted);
+  await withNewFiles(ctx, projectId, async (keep) => {
+    const arrived: KeptFile[] = [];
+    for (const file of ready) arrived.push(await keepFile(keep, file));
+    await write(ctx, (tx) => work(tx, arrived));
+  });
+  await unstage(ctx, uploads);
+}
+
+/** Resolves with the project's id. `hubIds` are the hubs where the actor may make one. */
+export async function createProject(
+  ctx: Context,
+  actorId: string,
+  hubIds: string[],
+  { id = randomUUID(), studentId, ...fields }: NewProject,
+): Promise<string> {
+  const studentIds = [...new Set([studentId, ...(fields.studentIds ?? [])])];
+  const hubId = await hubOfMakers(ctx, studentIds, hubIds);
+  await writeWithUploads(ctx, id, fields, async (tx, arrived) => {
+    const blank = { title: '', description: '', isPublic: 0 };
+    await tx.db
+      .insertInto('projects')
+      .values({ id, ...blank, publicSlug: randomBytes(16).toString('hex'), createdAt: tx.now() })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+    if (isRepeat((await makersOf(tx, id))[0], { hubId })) return;
+    await applyChange(tx, actorId, { id, hubId }, { ...fields, studentIds }, arrived);
+  });
+  return id;
+}
+
+export async function changeProject(
   ctx: Context,
   actorId: string,
   project: ProjectRef,
+  change: ProjectChange,
 ): Promise<void> {
-  await writeProject(ctx, project, async (tx, files) => {
-    await discard(tx, files);
-    await tx.db.deleteFrom('projects').where('id', '=', project.id).execute();
-    await record(tx, actorId, project, 'project_deleted');
-  });
-  await removeDiscarded(ctx);
+  if (change.studentIds) await moveOutOfChildFolder(ctx, project.id);
+  await writeWithUploads(ctx, project.id, change, (tx, arrived) =>
+    applyChange(tx, actorId, project, change, arrived),
+  );
 }
 
-/** A file that is already gone is no error, so the request can be repeated. */
-export async function deleteFile(ctx: Context, project: ProjectRef, fileId: string): Promise<void> {
-  await writeProject(ctx, project, (tx, files) =>
-    discard(
-      tx,
-      files.filter((file) => file.id === fileId),
-    ),
-  );
-  await removeDiscarded(ctx);
+export function deleteProject(ctx: Context, actorId: string, id: string): Promise<void> {
+  return write(ctx, async (tx) => {
+    found(await lockProject(tx, id));
+    await record(tx, actorId, id, 'project_deleted');
+    await announceProjects(tx, id);
+    await discardProject(tx, id);
+  });
 }

@@ -2,6 +2,7 @@ import type { Language } from '@makerspace/domain/people';
 
 const en = {
   madeBy: 'Made by the young maker',
+  madeByGroup: 'Made together by the young makers',
   summary: 'A project by a young maker at a community makerspace in Sri Lanka.',
   about: 'About this project',
   photos: 'Photos of the work',
@@ -21,6 +22,7 @@ export const PROJECT_WORDS: Record<Language, typeof en> = {
   en,
   ta: {
     madeBy: 'இதை உருவாக்கிய இளம் படைப்பாளர்',
+    madeByGroup: 'இதை இணைந்து உருவாக்கிய இளம் படைப்பாளர்கள்',
     summary: 'இலங்கையின் சமூக மேக்கர்ஸ்பேஸ் ஒன்றில் இளம் படைப்பாளர் செய்த செயற்றிட்டம்.',
     about: 'செயற்றிட்டம் பற்றி',
     photos: 'ஆக்கத்தின் படங்கள்',
@@ -37,6 +39,7 @@ export const PROJECT_WORDS: Record<Language, typeof en> = {
   },
   si: {
     madeBy: 'මෙය තැනූ යොවුන් නිර්මාණකරුවා',
+    madeByGroup: 'මෙය එක්ව තැනූ යොවුන් නිර්මාණකරුවෝ',
     summary: 'ශ්‍රී ලංකාවේ ප්‍රජා මේකර්ස්පේස් එකක යොවුන් නිර්මාණකරුවෙකු කළ ව්‍යාපෘතියක්.',
     about: 'ව්‍යාපෘතිය ගැන',
     photos: 'නිර්මාණයේ ඡායාරූප',

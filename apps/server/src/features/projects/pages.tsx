@@ -8,16 +8,17 @@ import { makePublic } from '../../platform/pages/public';
 import { sendNotice, sendPage } from '../../platform/pages/send';
 import { found } from '../../policy';
 import { sendPdf, sendPicture } from './downloads';
+import { describeFiles, publicFilesOf } from './files';
 import { PROJECT_WORDS } from './page-words';
 import { PROJECT_STYLES, ProjectPage } from './ProjectPage';
-import { describeFiles, filesOf, publishedProject } from './queries';
+import { publishedProject } from './queries';
 
 interface BySlug {
   Params: { publicSlug: string };
 }
 
-/** No cache may keep a file, or it would outlive an unpublishing or a withdrawn consent. */
-const UNCACHED = { cacheControl: 'no-store' };
+/** A chat app may take the punctuation after a link for a part of it. */
+const AFTER_LINK = /[^\p{L}\p{N}]{1,8}$/u;
 
 const SUMMARY_LENGTH = 160;
 
@@ -46,9 +47,14 @@ export async function projectPages(app: Api, ctx: Context): Promise<void> {
 
 function publicRoutes(app: Api, ctx: Context): void {
   app.get<BySlug>('/p/:publicSlug', async (request, reply) => {
-    const project = found(await publishedProject(ctx, request.params.publicSlug));
-    const { title, description, avatarKey } = project;
-    const { images, pdf } = describeFiles(await filesOf(ctx, project.id));
+    const project = found(
+      await publishedProject(ctx, request.params.publicSlug.replace(AFTER_LINK, '')),
+    );
+    const { title, description, avatarKeys } = project;
+    const files = await publicFilesOf(ctx, project.id);
+    const { images, pdf } = describeFiles(
+      files.map((it) => ({ ...it, bytes: it.publicBytes ?? 0 })),
+    );
     const path = `/p/${project.publicSlug}`;
     const url = ctx.publicUrl + path;
     const cover = images[0] ?? pdf;
@@ -62,7 +68,7 @@ function publicRoutes(app: Api, ctx: Context): void {
       styles: PROJECT_STYLES,
       content: (
         <ProjectPage
-          work={{ path, title, description, avatarKey, images, pdf }}
+          work={{ path, title, description, avatarKeys, images, pdf }}
           language={language}
           photo={Number(queryOf(request).get('photo'))}
         />
@@ -73,22 +79,26 @@ function publicRoutes(app: Api, ctx: Context): void {
   app.get<BySlug>('/p/:publicSlug/pdf', async (request, reply) => {
     const project = found(await publishedProject(ctx, request.params.publicSlug));
     const download = queryOf(request).has('download');
-    return sendPdf(ctx, reply, project, { ...UNCACHED, download });
+    return sendPdf(ctx, reply, project, 'public', download);
   });
 
   app.get<BySlug & { Params: { fileId: string; size: string } }>(
     '/p/:publicSlug/files/:fileId/:size',
     async ({ params }, reply) => {
       const project = found(await publishedProject(ctx, params.publicSlug));
-      return sendPicture(ctx, reply, project, params, UNCACHED);
+      found((await publicFilesOf(ctx, project.id)).find(({ id }) => id === params.fileId));
+      return sendPicture(ctx, reply, project, params);
     },
   );
 
-  app.get<BySlug>('/p/:publicSlug/', async (request, reply) => {
-    const project = found(await publishedProject(ctx, request.params.publicSlug));
-    return reply
-      .header('cache-control', 'no-store')
-      .redirect(`/p/${project.publicSlug}?lang=${visitorLanguage(request)}`, 303);
+  app.get<BySlug & { Params: { rest: string } }>('/p/:publicSlug/:rest', async (request, reply) => {
+    const { publicSlug } = found(await publishedProject(ctx, request.params.publicSlug));
+    const meant = new Map([
+      ['', `?lang=${visitorLanguage(request)}`],
+      ['pdf', '/pdf'],
+    ]);
+    const below = found(meant.get(request.params.rest.replace(AFTER_LINK, '')));
+    return reply.header('cache-control', 'no-store').redirect(`/p/${publicSlug}${below}`, 303);
   });
 
   app.get('/p/*', () => {

@@ -12,4 +12,9 @@ export const projectProblems = defineProblems({
   image_too_many_pixels: [422, 'This picture has more than 65 million pixels.'],
   file_too_complex: [422, 'This file takes too much time or memory to check. Make a simpler copy.'],
   too_many_images: [409, 'A project holds up to 10 images.'],
+  uploads_missing: [409, 'The files in "ids" have not arrived. Send them, and ask again.'],
+  makers_unknown: [404, 'The children in "ids" are not at this hub.'],
+  preview_outdated: [409, 'The project has changed since this version was read.'],
+  published_meanwhile: [409, 'The project was made public while it was being edited.'],
+  pdf_replaced: [409, 'The PDF that was to be kept has already been replaced.'],
 });

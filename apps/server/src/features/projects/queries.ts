@@ -1,16 +1,28 @@
-import type { Picture, Project, ProjectPdf } from '@makerspace/domain/projects/schemas';
+import { hash } from 'node:crypto';
+
+import type { Project, PublicConsentState } from '@makerspace/domain/projects/schemas';
 import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
-import { anyOf, groupBy } from '../../platform/db/bulk';
-import type { StudentRow } from '../../platform/db/tables/people';
-import type { ProjectFileRow, ProjectRow } from '../../platform/db/tables/projects';
-import { type Actor, found, type Need, studentFor } from '../../policy';
+import { groupBy } from '../../platform/db/bulk';
+import type { ProjectRow } from '../../platform/db/tables/projects';
+import { type Actor, found, isGuardian, isStaff, type Need, studentFor } from '../../policy';
 import { publicConsentOf } from '../consent/public-pages';
+import { describeFiles, filesOf, type StoredFile } from './files';
+import { type Maker, makersOf } from './makers';
 
 export interface ProjectRef {
   id: string;
-  student: StudentRow;
+  hubId: string;
+}
+
+async function projectRow({ db }: Context, id: string): Promise<ProjectRow> {
+  return found(await db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+/** The child through whom a caller reaches a project: their own, if they have one in it. */
+function nearestMaker(actor: Actor, makers: Maker[]): Maker {
+  return found(makers.find(({ id }) => isGuardian(actor, id)) ?? makers[0]);
 }
 
 /** Whoever may read a child may read their projects, and the hub's staff may change them. */
@@ -20,79 +32,77 @@ export async function projectFor(
   id: string,
   need: Need,
 ): Promise<ProjectRow & ProjectRef> {
-  const project = found(
-    await ctx.db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
-  return { ...project, student: await studentFor(ctx, actor, project.studentId, need) };
+  const project = await projectRow(ctx, id);
+  const maker = nearestMaker(actor, await makersOf(ctx, id));
+  const { hubId } = await studentFor(ctx, actor, maker.id, need);
+  return { ...project, hubId };
 }
 
 /** The project behind a public address, unless that address is to be the same as an unknown one. */
 export async function publishedProject(
   ctx: Context,
   slug: string,
-): Promise<(ProjectRow & { avatarKey: string }) | undefined> {
+): Promise<(ProjectRow & { avatarKeys: string[] }) | undefined> {
   // PostgreSQL fails on some characters, where an unknown slug has to be simply not found.
   if (!/^[\w-]+$/.test(slug)) return undefined;
   const project = await ctx.db
     .selectFrom('projects')
-    .innerJoin('students', 'students.id', 'projects.studentId')
-    .selectAll('projects')
-    .select('avatarKey')
+    .selectAll()
     .where('publicSlug', '=', slug)
     .where('isPublic', '=', 1)
     .executeTakeFirst();
   if (!project) return undefined;
-  const { consent } = await publicConsentOf(ctx, project.studentId);
-  return consent === 'granted' ? project : undefined;
+  const makers = await makersOf(ctx, project.id);
+  for (const { id } of makers)
+    if ((await publicConsentOf(ctx, id)).consent !== 'granted') return undefined;
+  return makers[0] && { ...project, avatarKeys: makers.map(({ avatarKey }) => avatarKey) };
 }
 
-export function filesOf({ db }: Context, ...projectIds: string[]): Promise<ProjectFileRow[]> {
-  return db
-    .selectFrom('projectFiles')
-    .selectAll()
-    .where('projectId', 'in', anyOf(db, projectIds))
-    .orderBy('position')
-    .execute();
+/** Stands for all that a trainer checks in the preview. */
+export function versionOf(row: ProjectRow, files: StoredFile[], makers: Maker[]): string {
+  const shown = [
+    row.title,
+    row.description,
+    files.map(({ id, publicBytes }) => [id, publicBytes]),
+    makers.map(({ id }) => id),
+  ];
+  return hash('sha256', JSON.stringify(shown), 'base64url').slice(0, 22);
 }
 
-export const isPdf = (file: ProjectFileRow): boolean => file.pdf !== null;
-
-export function describeFiles(files: ProjectFileRow[]): {
-  images: Picture[];
-  pdf: ProjectPdf | null;
-} {
-  const picture = ({ id, width, height }: ProjectFileRow): Picture => ({ id, width, height });
-  const pdf = files.find(isPdf);
-  return {
-    images: files.filter((file) => !isPdf(file)).map(picture),
-    pdf: pdf ? { ...picture(pdf), pages: pdf.pages, bytes: pdf.bytes } : null,
-  };
-}
-
-/** A child's projects, newest first, or just the one with `id`. */
-export async function listProjects(
+async function describeProjects(
   ctx: Context,
-  userId: string,
-  student: StudentRow,
-  id?: string,
+  actor: Actor,
+  rows: ProjectRow[],
+  studentId?: string,
 ): Promise<Project[]> {
-  const rows = await ctx.db
-    .selectFrom('projects')
-    .selectAll()
-    .where((eb) => eb.and({ studentId: student.id, ...(id && { id }) }))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
-  const files = groupBy(await filesOf(ctx, ...rows.map((row) => row.id)), (file) => file.projectId);
-  const consent = await publicConsentOf(ctx, student.id, userId);
+  const ids = rows.map(({ id }) => id);
+  const everyMaker = await makersOf(ctx, ...ids);
+  const makersByProject = groupBy(everyMaker, ({ projectId }) => projectId);
+  const filesByProject = groupBy(await filesOf(ctx, ...ids), ({ projectId }) => projectId);
+  const consents = new Map<string, PublicConsentState>();
+  for (const id of new Set(everyMaker.map(({ id }) => id)))
+    consents.set(id, await publicConsentOf(ctx, id, actor.userId));
 
   return rows.map((row) => {
-    const { images, pdf } = describeFiles(files.get(row.id) ?? []);
+    const makers = makersByProject.get(row.id) ?? [];
+    const files = filesByProject.get(row.id) ?? [];
+    const students = makers.filter(
+      ({ id, hubId }) => isStaff(actor, hubId) || isGuardian(actor, id),
+    );
+    const student = students.find(({ id }) => id === studentId) ?? nearestMaker(actor, students);
+    const { images, pdf } = describeFiles(files);
     const path = `/api/projects/${row.id}`;
     return {
       ...row,
-      ...consent,
-      student: { id: student.id, publicCode: student.publicCode, avatarKey: student.avatarKey },
+      ...found(consents.get(student.id)),
+      othersAgreed: makers.every(
+        (it) => it === student || consents.get(it.id)?.consent === 'granted',
+      ),
+      studentId: student.id,
+      student,
+      students,
+      avatarKeys: makers.map(({ avatarKey }) => avatarKey),
+      version: versionOf(row, files, makers),
       images,
       pdf,
       imagePaths: images.map((image) => `${path}/files/${image.id}/full`),
@@ -104,11 +114,24 @@ export async function listProjects(
   });
 }
 
-export async function readProject(
+/** A child's projects, newest first. */
+export async function listProjects(
   ctx: Context,
-  userId: string,
-  { id, student }: ProjectRef,
-): Promise<Project> {
-  const [project] = await listProjects(ctx, userId, student, id);
+  actor: Actor,
+  studentId: string,
+): Promise<Project[]> {
+  const rows = await ctx.db
+    .selectFrom('projectMakers')
+    .innerJoin('projects', 'projects.id', 'projectMakers.projectId')
+    .selectAll('projects')
+    .where('studentId', '=', studentId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+  return describeProjects(ctx, actor, rows, studentId);
+}
+
+export async function readProject(ctx: Context, actor: Actor, id: string): Promise<Project> {
+  const [project] = await describeProjects(ctx, actor, [await projectRow(ctx, id)]);
   return found(project);
 }

@@ -1,21 +1,20 @@
-import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 
-import { MAX_IMAGES } from '@makerspace/domain/projects/limits';
+import type { FileKind } from '@makerspace/domain/projects/limits';
 
 import type { Context } from '../../platform/context';
-import type { ProjectFileRow } from '../../platform/db/tables/projects';
 import { withScratchFolder } from '../../platform/files/scratch';
-import type { Extension } from '../../platform/files/store';
-import { writeProject } from './changes';
-import { cleanUpload, type FileKind } from './cleaning/clean';
-import { discard, removeDiscarded } from './discarding';
-import { projectProblems } from './problems';
-import { filesOf, isPdf, type ProjectRef } from './queries';
+import { write } from '../../platform/write';
+import { found } from '../../policy';
+import { cleanUpload } from './cleaning/clean';
+import { changeFiles, checkRoom } from './file-changes';
+import { filesOf } from './files';
+import { announceProjects, lockProject } from './makers';
+import { keepFile, withNewFiles } from './storing';
 
+/** A file that arrives whole, in one request. */
 export interface Upload {
   kind: FileKind;
-  /** A file that the project already has under this id stays as it is. */
   id: string;
   /** Writes the file, as it was sent, to a path. */
   receive(path: string): Promise<void>;
@@ -23,59 +22,22 @@ export interface Upload {
   checkStillWanted?(): void;
 }
 
-function checkRoom(files: ProjectFileRow[], { kind, id }: Upload): void {
-  const others = files.filter((file) => !isPdf(file) && file.id !== id);
-  if (kind === 'image' && others.length >= MAX_IMAGES) throw projectProblems.too_many_images();
-}
-
 /** Cleans an upload and adds it to a project. Until that has succeeded, the earlier PDF stays. */
-export async function attachFile(ctx: Context, project: ProjectRef, upload: Upload): Promise<void> {
+export async function attachFile(ctx: Context, projectId: string, upload: Upload): Promise<void> {
   const { kind, id } = upload;
-  checkRoom(await filesOf(ctx, project.id), upload);
+  if (kind === 'image') checkRoom(await filesOf(ctx, projectId), id);
 
   await withScratchFolder(async (folder) => {
     await upload.receive(join(folder, 'upload'));
-    const measures = await cleanUpload(kind, folder);
-
-    let unclaimed: string[] = [];
-    async function keep(name: string, extension: Extension): Promise<string> {
-      const content = createReadStream(join(folder, name), { highWaterMark: 2 ** 20 });
-      const path = await ctx.files.write(project.student.id, extension, content);
-      unclaimed.push(path);
-      return path;
-    }
-
-    try {
-      const paths = {
-        thumb: await keep('thumb', 'webp'),
-        medium: await keep('medium', 'webp'),
-        full: await keep('full', 'jpg'),
-        pdf: kind === 'pdf' ? await keep('pdf', 'pdf') : null,
-      };
+    const cleaned = await cleanUpload(kind, folder);
+    await withNewFiles(ctx, projectId, async (keep) => {
+      const file = await keepFile(keep, { ...cleaned, id, folder });
       upload.checkStillWanted?.();
-      const isNew = await writeProject(ctx, project, async (tx, files) => {
-        if (files.some((file) => file.id === id)) return false;
-        checkRoom(files, upload);
-        if (kind === 'pdf') await discard(tx, files.filter(isPdf));
-        const position = (files.at(-1)?.position ?? 0) + 1;
-        await tx.db
-          .insertInto('projectFiles')
-          .values({
-            projectId: project.id,
-            id,
-            position,
-            pages: 0,
-            bytes: 0,
-            ...measures,
-            ...paths,
-          })
-          .execute();
-        return true;
+      await write(ctx, async (tx) => {
+        found(await lockProject(tx, projectId));
+        await changeFiles(tx, projectId, {}, [file]);
+        await announceProjects(tx, projectId);
       });
-      if (isNew) unclaimed = [];
-    } finally {
-      await ctx.files.remove(unclaimed);
-    }
+    });
   });
-  await removeDiscarded(ctx);
 }

@@ -11,6 +11,7 @@ import * as privacy from './migrations/008-privacy';
 import * as jobs from './migrations/009-jobs';
 import * as publicDetails from './migrations/010-public-details';
 import * as movedSessions from './migrations/011-moved-sessions';
+import * as projectGroups from './migrations/012-project-groups';
 import * as certificateDetails from './migrations/013-certificate-details';
 import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
 import * as standingConsents from './migrations/015-standing-consents';
@@ -29,6 +30,7 @@ export const MIGRATIONS = {
   '009-jobs': jobs,
   '010-public-details': publicDetails,
   '011-moved-sessions': movedSessions,
+  '012-project-groups': projectGroups,
   '013-certificate-details': certificateDetails,
   '014-whoever-turns-up': whoeverTurnsUp,
   '015-standing-consents': standingConsents,

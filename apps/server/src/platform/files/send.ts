@@ -3,6 +3,8 @@ import { extname, parse } from 'node:path';
 
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import isFresh from 'fresh';
+import parseRanges, { type Range } from 'range-parser';
 
 import { problems } from '../http/problems';
 import type { FileStore } from './store';
@@ -35,12 +37,15 @@ function disposition({ name = '', download }: SendOptions, extension: string): s
   });
 }
 
+const UNSATISFIABLE = -1;
+
 /** The one range asked for. Several ranges, or a malformed one, get the whole file (RFC 9110). */
-function askedRange(header: string, size: number): { start: number; end: number } | undefined {
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header) ?? [];
-  if (!first) return last ? { start: Math.max(0, size - Number(last)), end: size - 1 } : undefined;
-  if (last && Number(last) < Number(first)) return undefined;
-  return { start: Number(first), end: last ? Math.min(Number(last), size - 1) : size - 1 };
+function askedRange(header: string, size: number): Range | typeof UNSATISFIABLE | undefined {
+  if (!header.startsWith('bytes=')) return undefined;
+  const ranges = parseRanges(size, header);
+  // The parser also refuses a tail that is longer than the file, which asks for all of it.
+  if (ranges === UNSATISFIABLE && !header.startsWith('bytes=-')) return ranges;
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
 /**
@@ -56,7 +61,9 @@ export async function sendStoredFile(
   const { headers } = reply.request;
   const etag = `"${parse(path).name}"`;
   const caching = { etag, 'cache-control': options.cacheControl ?? 'private, no-cache' };
-  if (headers['if-none-match']?.includes(etag)) return reply.code(304).headers(caching).send();
+  // `fetch` adds `no-cache` to every conditional request, so the other headers are left out.
+  if (isFresh({ 'if-none-match': headers['if-none-match'] }, caching))
+    return reply.code(304).headers(caching).send();
 
   // Once it is open, the file stays readable even if it is replaced meanwhile.
   const file = await open(store.locate(path)).catch((error: NodeJS.ErrnoException) => {
@@ -65,7 +72,7 @@ export async function sendStoredFile(
   const { size } = await file.stat();
   const sameFile = (headers['if-range'] ?? etag) === etag;
   const range = sameFile ? askedRange(headers.range ?? '', size) : undefined;
-  if (range && range.start >= size) {
+  if (range === UNSATISFIABLE) {
     await file.close();
     return reply.code(416).header('content-range', `bytes */${size}`).send();
   }

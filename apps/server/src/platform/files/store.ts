@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import type { Readable } from 'node:stream';
 
 export type Extension = 'pdf' | 'jpg' | 'webp';
+type Content = Uint8Array | AsyncIterable<Uint8Array>;
 
 /** The suffix of a file that is still being written. A backup leaves those out. */
 const UNFINISHED = '.part';
 
-const STORED_PATH = /^students\/[\w-]+(\/[\w-]+\.[a-z]+)?$/;
+const STORED_PATH = /^(students|projects)\/[\w-]+(\/[\w-]+\.[a-z]+)?$/;
 
 /**
  * The files under `<dataDir>/files`. A file never changes and its name is never used again, so
@@ -17,9 +17,12 @@ const STORED_PATH = /^students\/[\w-]+(\/[\w-]+\.[a-z]+)?$/;
  */
 export class FileStore {
   readonly root: string;
+  /** Uploads that no record has taken yet, in a folder for each child. They are not backed up. */
+  readonly uploadsRoot: string;
 
   constructor(dataDir: string) {
     this.root = resolve(dataDir, 'files');
+    this.uploadsRoot = resolve(dataDir, 'uploads');
   }
 
   /** Where a stored path, as `write` returned it, is on this machine. */
@@ -28,13 +31,19 @@ export class FileStore {
     return join(this.root, path);
   }
 
+  /** A file about one child, which goes with that child's folder. */
+  write(studentId: string, extension: Extension, content: Content): Promise<string> {
+    return this.writeIn(`students/${studentId}`, extension, content);
+  }
+
+  /** A project may outlive any one of its children, so it has a folder of its own. */
+  writeForProject(projectId: string, extension: Extension, content: Content): Promise<string> {
+    return this.writeIn(`projects/${projectId}`, extension, content);
+  }
+
   /** Resolves with the stored path once the whole file would survive a power cut. */
-  async write(
-    studentId: string,
-    extension: Extension,
-    content: Uint8Array | Readable,
-  ): Promise<string> {
-    const path = `students/${studentId}/${randomUUID()}.${extension}`;
+  private async writeIn(place: string, extension: Extension, content: Content): Promise<string> {
+    const path = `${place}/${randomUUID()}.${extension}`;
     const target = this.locate(path);
     const folder = dirname(target);
     await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -54,8 +63,17 @@ export class FileStore {
   }
 
   async removeStudent(studentId: string): Promise<void> {
-    await rm(this.locate(`students/${studentId}`), { recursive: true, force: true, maxRetries: 3 });
+    await removeFolder(this.locate(`students/${studentId}`));
+    await removeFolder(join(this.uploadsRoot, studentId));
   }
+
+  removeProject(projectId: string): Promise<void> {
+    return removeFolder(this.locate(`projects/${projectId}`));
+  }
+}
+
+export function removeFolder(path: string): Promise<void> {
+  return rm(path, { recursive: true, force: true, maxRetries: 3 });
 }
 
 /** A new name is durable only once its folder is. Windows can neither sync a folder nor needs to. */

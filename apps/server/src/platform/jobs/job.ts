@@ -32,3 +32,17 @@ export async function enqueue<Input>(
   );
   tx.publish([topics.jobs], { type: 'changed', kinds: [] });
 }
+
+/** For a caller that must not answer before the work is done. What fails is left to the runner. */
+export async function runNow<Input>(ctx: Context, job: Job<Input>): Promise<void> {
+  const { db, log } = ctx;
+  const due = db.selectFrom('jobs').selectAll().where('runAt', '<=', ctx.now());
+  for (const { id, input } of await due.where('kind', '=', job.kind).execute()) {
+    try {
+      await job.run(ctx, job.input.parse(JSON.parse(input)));
+      await db.deleteFrom('jobs').where('id', '=', id).execute();
+    } catch (err) {
+      log.error({ err, job: job.kind }, 'Job failed');
+    }
+  }
+}

@@ -4,7 +4,7 @@ import type { StudentRow } from '../../../platform/db/tables/people';
 import { aboutStudent, listHistory } from '../../attendance/history';
 import { readStudentAttendance } from '../../attendance/student-attendance';
 import { certificatesOf, toVerification } from '../../certificates/queries';
-import { filesOf } from '../../projects/queries';
+import { filesOf } from '../../projects/files';
 import type { ArchiveEntry } from './zip';
 
 type StoredEntry = Extract<ArchiveEntry, { path: string }>;
@@ -32,7 +32,8 @@ async function certificatesPart(ctx: Context, studentId: string): Promise<Part> 
 /** Folders are numbered, so that no title has to be made safe as a path. */
 async function projectsPart(ctx: Context, studentId: string): Promise<Part> {
   const rows = await ctx.db
-    .selectFrom('projects')
+    .selectFrom('projectMakers')
+    .innerJoin('projects', 'projects.id', 'projectId')
     .select(['id', 'title', 'description', 'isPublic', 'createdAt'])
     .where('studentId', '=', studentId)
     .orderBy('createdAt')

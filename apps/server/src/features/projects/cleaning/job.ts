@@ -1,5 +1,3 @@
-import { serveJobs } from '../../../platform/workers/serve';
-
 export type RefusalCode =
   | 'not_a_pdf'
   | 'pdf_password'
@@ -29,16 +27,17 @@ export interface Measures {
 export type CleaningResult = Measures | { refused: RefusalCode };
 
 /**
- * A job is a scratch folder, so no file passes through the server's memory. The job reads
- * `upload` there, and writes one file for each picture size, and `pdf` if it is one.
+ * A job is a scratch folder, so no file passes through the server's memory. Cleaning reads `upload`
+ * there, and writes one file for each picture size, and `pdf` if it is one. Drawing reads `pdf`,
+ * and writes `public` and a `page-N` for each page.
  */
-export function serveCleaning(clean: (folder: string) => Promise<Measures>): void {
-  serveJobs(async (folder: string): Promise<CleaningResult> => {
-    try {
-      return await clean(folder);
-    } catch (error) {
-      if (error instanceof Refusal) return { refused: error.code };
-      throw error;
-    }
-  });
+export interface PdfTask {
+  step: 'clean' | 'draw';
+  folder: string;
+}
+
+/** A worker's errors lose their class on the way to the server, so a refusal goes as a result. */
+export function asResult(error: unknown): CleaningResult {
+  if (error instanceof Refusal) return { refused: error.code };
+  throw error;
 }

@@ -1,4 +1,4 @@
-import { type PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
+import { type PDFiumDocument, PDFiumLibrary, type PDFiumPage } from '@hyzyla/pdfium';
 import { FULL_IMAGE_SIDE } from '@makerspace/domain/projects/limits';
 
 import { Refusal } from './job';
@@ -9,7 +9,7 @@ const SAMPLED_PAGES = 24;
 
 const library = await PDFiumLibrary.init();
 
-async function withDocument<Result>(
+export async function withDocument<Result>(
   bytes: Uint8Array,
   use: (document: PDFiumDocument) => Result | Promise<Result>,
 ): Promise<Result> {
@@ -40,16 +40,19 @@ export function readPages(bytes: Uint8Array): Promise<{ count: number; sample: u
   });
 }
 
-export function drawFirstPage(bytes: Uint8Array): Promise<Pixels> {
-  return withDocument(bytes, async (document) => {
-    const page = document.getPage(0);
-    const { originalWidth, originalHeight } = page.getOriginalSize();
-    const scale = FULL_IMAGE_SIDE / Math.max(originalWidth, originalHeight);
-    const { data, width, height } = await page.render({
-      width: Math.max(1, Math.round(originalWidth * scale)),
-      height: Math.max(1, Math.round(originalHeight * scale)),
-      renderFormFields: true,
-    });
-    return { data, info: { width, height, channels: 4 } };
+/** The page as a reader shows it, `side` pixels along its longer edge. This closes the page. */
+export async function drawPage(page: PDFiumPage, side: number): Promise<Pixels> {
+  const { originalWidth, originalHeight } = page.getOriginalSize();
+  if (!(originalWidth > 0)) throw new Refusal('pdf_damaged');
+  const scale = side / Math.max(originalWidth, originalHeight);
+  const { data, width, height } = await page.render({
+    width: Math.max(1, Math.round(originalWidth * scale)),
+    height: Math.max(1, Math.round(originalHeight * scale)),
+    renderFormFields: true,
   });
+  return { data, info: { width, height, channels: 4 } };
+}
+
+export function drawFirstPage(bytes: Uint8Array): Promise<Pixels> {
+  return withDocument(bytes, (document) => drawPage(document.getPage(0), FULL_IMAGE_SIDE));
 }

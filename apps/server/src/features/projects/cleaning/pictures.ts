@@ -6,7 +6,7 @@ import {
   PICTURE_SIZES,
   type PictureSize,
 } from '@makerspace/domain/projects/limits';
-import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 
 import type { Measures } from './job';
 
@@ -19,11 +19,13 @@ export interface Pixels {
   info: { width: number; height: number; channels: 1 | 2 | 3 | 4 };
 }
 
-interface Rendition {
+export interface Rendition {
   side: number;
   fit: ResizeOptions['fit'];
   format: 'webp' | 'jpeg';
   budget: number;
+  /** It stays at least this part of `side`, even if it is then over its budget. */
+  minScale?: number;
 }
 
 /**
@@ -46,10 +48,16 @@ const ATTEMPTS = [
   { quality: 30, scale: 0.35 },
 ];
 
-async function encode(source: Sharp, rendition: Rendition, position: string): Promise<Buffer> {
-  const { side, fit, format, budget } = rendition;
+export async function encode(
+  { data, info }: Pixels,
+  rendition: Rendition,
+  position = 'centre',
+): Promise<Buffer> {
+  const { side, fit, format, budget, minScale = 0 } = rendition;
+  const { width, height, channels } = info;
+  const source = sharp(data, { raw: { width, height, channels } }).removeAlpha();
   let encoded: Buffer = Buffer.alloc(0);
-  for (const { quality, scale } of ATTEMPTS) {
+  for (const { quality, scale } of ATTEMPTS.filter((it) => it.scale >= minScale)) {
     const length = Math.round(side * scale);
     encoded = await source
       .clone()
@@ -64,12 +72,11 @@ async function encode(source: Sharp, rendition: Rendition, position: string): Pr
 /** `position` is the part of the picture that its square thumbnail keeps. */
 export async function writePictures(
   folder: string,
-  { data, info }: Pixels,
+  pixels: Pixels,
   position: 'centre' | 'top',
 ): Promise<Measures> {
-  const { width, height, channels } = info;
-  const source = sharp(data, { raw: { width, height, channels } }).removeAlpha();
+  const { width, height } = pixels.info;
   for (const size of PICTURE_SIZES)
-    await writeFile(join(folder, size), await encode(source, RENDITIONS[size], position));
+    await writeFile(join(folder, size), await encode(pixels, RENDITIONS[size], position));
   return { width, height };
 }

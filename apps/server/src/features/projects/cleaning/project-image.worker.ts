@@ -4,7 +4,8 @@ import { FULL_IMAGE_SIDE } from '@makerspace/domain/projects/limits';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 
-import { Refusal, serveCleaning } from './job';
+import { serveJobs } from '../../../platform/workers/serve';
+import { asResult, Refusal } from './job';
 import { type Pixels, writePictures } from './pictures';
 
 const MAX_PIXELS = 65_000_000;
@@ -34,6 +35,8 @@ async function decode(path: string): Promise<Pixels> {
   }
 }
 
-serveCleaning(async (folder) =>
-  writePictures(folder, await decode(join(folder, 'upload')), 'centre'),
+serveJobs((folder: string) =>
+  decode(join(folder, 'upload'))
+    .then((pixels) => writePictures(folder, pixels, 'centre'))
+    .catch(asResult),
 );

@@ -2,7 +2,9 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { Refusal, serveCleaning } from './job';
+import { serveJobs } from '../../../platform/workers/serve';
+import { asResult, type Measures, type PdfTask, Refusal } from './job';
+import { drawPublicCopy } from './pdf-drawing';
 import { drawFirstPage, readPages } from './pdf-reading';
 import { rewritePdf } from './pdf-rewriting';
 import { writePictures } from './pictures';
@@ -18,7 +20,7 @@ function checkWhole(file: Buffer): void {
     throw new Refusal('pdf_truncated');
 }
 
-serveCleaning(async (folder) => {
+async function clean(folder: string): Promise<Measures> {
   const upload = await readFile(join(folder, 'upload'));
   checkWhole(upload);
   const before = await readPages(upload);
@@ -30,4 +32,7 @@ serveCleaning(async (folder) => {
   await writeFile(join(folder, 'pdf'), cleaned);
   const preview = await writePictures(folder, await drawFirstPage(cleaned), 'top');
   return { ...preview, pages: before.count, bytes: cleaned.length };
-});
+}
+
+const STEPS = { clean, draw: drawPublicCopy };
+serveJobs(({ step, folder }: PdfTask) => STEPS[step](folder).catch(asResult));

@@ -1,6 +1,5 @@
 export interface ProjectRow {
   id: string;
-  studentId: string;
   sessionId: string | null;
   title: string;
   description: string;
@@ -28,6 +27,10 @@ export interface ProjectFileRow {
 export interface ProjectTables {
   projects: ProjectRow;
   projectFiles: ProjectFileRow;
-  /** Files whose rows are gone, and which may still be on the disk. */
-  discardedFiles: { path: string };
+  /** The children who made a project. It has at least one, and all are of one hub. */
+  projectMakers: { projectId: string; studentId: string; position: number };
+  /** The PDF's pages, drawn. With no row it is still to be drawn, and with no path it cannot be. */
+  publicPdfs: { projectId: string; path: string | null; bytes: number };
+  /** A picture of each of those pages, for the trainer's preview. */
+  publicPdfPages: { projectId: string; page: number; path: string };
 }
