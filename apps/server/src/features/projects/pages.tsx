@@ -18,7 +18,7 @@ interface BySlug {
 }
 
 /** A chat app may take the punctuation after a link for a part of it. */
-const AFTER_LINK = /[^\p{L}\p{N}]{1,8}$/u;
+const AFTER_LINK = /[\p{P}\p{S}\s]{1,8}$/u;
 
 const SUMMARY_LENGTH = 160;
 
