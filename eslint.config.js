@@ -14,6 +14,7 @@ const APP_LAYERS = ['theme', 'locales', 'lib', 'services', 'store', 'hooks', 'co
 const FEATURES = [
   'auth',
   'realtime',
+  'cache',
   'inbox',
   'consent',
   'hubs',

@@ -18,3 +18,14 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
+
+// A test taps faster than any person. Each press that has no event of its own is given one from a
+// second after the last, so that the kit does not take it for half of a double tap.
+jest.mock('@testing-library/react-native', () => {
+  const library = jest.requireActual('@testing-library/react-native');
+  const { press } = library.fireEvent;
+  let time = 0;
+  library.fireEvent.press = (element, event = { timeStamp: (time += 1000) }) =>
+    press(element, event);
+  return library;
+});

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { PhoneOptions } from './phone';
+import { paceTaps } from './taps';
 
 /** Errors that escaped the app's own handling, by page. */
 export const uncaughtErrors = new WeakMap<Page, Error[]>();
@@ -13,6 +14,7 @@ export async function preparePage(page: Page, textScale = 1) {
     errors.push(error);
     console.error(`Uncaught in the app at ${page.url()}: ${error.stack}`);
   });
+  await paceTaps(page);
   if (textScale === 1) return;
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });

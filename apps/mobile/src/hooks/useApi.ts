@@ -13,8 +13,9 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { api } from '@/services/api.service';
+import { editedRetries } from '@/services/api.service';
 import { device } from '@/services/device.service';
+import { readReply } from '@/services/queries.service';
 
 export type Query<Name extends ReadRoute> = UseQueryResult<ReplyOf<Name>, ApiError>;
 export type Mutation<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
@@ -26,7 +27,7 @@ type QueryOptions<Name extends ReadRoute> = AddressOf<Name> &
   };
 type MutationOptions<Input, Reply> = Omit<UseMutationOptions<Reply, ApiError, Input>, 'mutationFn'>;
 
-/** A GET whose last answer stays readable offline. */
+/** A GET whose last answer stays readable offline, until the server refuses it with a 403 or 404. */
 export function useApiQuery<Name extends ReadRoute>(
   route: Name,
   { params, query, reads, ...options }: NoInfer<QueryOptions<Name>>,
@@ -35,12 +36,18 @@ export function useApiQuery<Name extends ReadRoute>(
   return useQuery({
     ...(options as Partial<UseQueryOptions<ReplyOf<Name>, ApiError>>),
     queryKey: [fillPath(route, address)],
-    queryFn: () => api.call<Name>(route, ...([address] as never)),
+    queryFn: (context) =>
+      readReply(
+        route,
+        address,
+        context.client.getQueryData<ReplyOf<Name>>(context.queryKey),
+        context,
+      ),
     meta: { route, reads },
   });
 }
 
-/** A change that needs the server. Offline it fails at once, and on success all queries refresh. */
+/** A change that needs the server. Offline it fails at once. Afterwards the queries are checked. */
 export function useApiMutation<Input = void, Reply = unknown>(
   send: (input: Input) => Promise<Reply>,
   options?: MutationOptions<Input, Reply>,
@@ -52,16 +59,35 @@ export function useApiMutation<Input = void, Reply = unknown>(
   });
 }
 
-/** A creation keeps its id until the server has answered, so trying again never makes a second. */
+/** Any other failure leaves it unknown whether the server did the work. */
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
+
+/**
+ * A creation keeps its id until the server has answered, so trying again never makes a second. If
+ * the input was changed in between and an earlier try did arrive, it fails with `saved_earlier`.
+ */
 export function useCreation<Input, Reply>(
   send: (input: Input, id: string) => Promise<Reply>,
   options?: MutationOptions<Input, Reply>,
 ): Mutation<Input, Reply> {
-  const id = useRef<string>(undefined);
+  const pending = useRef<{ id: string; unanswered: string[] }>(undefined);
   return useApiMutation(async (input) => {
-    id.current ??= device.clock.newId();
-    const reply = await send(input, id.current);
-    id.current = undefined;
-    return reply;
+    pending.current ??= { id: device.clock.newId(), unanswered: [] };
+    const { id, unanswered } = pending.current;
+    const values = JSON.stringify(input);
+    if (unanswered.some((earlier) => earlier !== values)) editedRetries.add(id);
+    try {
+      const reply = await send(input, id);
+      pending.current = undefined;
+      return reply;
+    } catch (error) {
+      if (!isRefusal(error)) unanswered.push(values);
+      else if (error.code === 'saved_earlier') pending.current = undefined;
+      throw error;
+    } finally {
+      editedRetries.delete(id);
+    }
   }, options);
 }

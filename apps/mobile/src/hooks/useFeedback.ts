@@ -1,19 +1,17 @@
 import type {
   CourseFeedback,
   CourseRating,
-  FeedbackNote,
   FeedbackSummary,
-  NotesQuery,
   ReviewFilter,
   SessionFeedback,
   SessionRating,
 } from '@makerspace/domain/feedback/schemas';
-import type { List } from '@makerspace/domain/fields';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
 
 import { useApiMutation, useApiQuery } from './useApi';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
 export function useRateSession(id: string): (rating: SessionRating) => Promise<SessionFeedback> {
   return useApiMutation((rating: SessionRating) =>
@@ -40,11 +38,12 @@ export function useFeedbackSummary(
 
 export function useFeedbackNotes(
   hubId: string,
-  page: NotesQuery,
-): UseQueryResult<List<FeedbackNote>> {
-  return useApiQuery('GET /hubs/:id/feedback/notes', {
+  filter: ReviewFilter,
+): PagedQuery<'GET /hubs/:id/feedback/notes'> {
+  return useApiPages('GET /hubs/:id/feedback/notes', {
     params: { id: hubId },
-    query: page,
+    query: filter,
+    cursor: 'after',
     reads: ['feedback', 'hub', 'students'],
   });
 }

@@ -1,19 +1,20 @@
-import type { InboxPage, Reading } from '@makerspace/domain/notifications/schemas';
+import type { Reading } from '@makerspace/domain/notifications/schemas';
 import type { ApiError } from '@makerspace/sync/api-error';
 import { bestEffort } from '@makerspace/sync/best-effort';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { type NotificationLink, roleFor } from '@/lib/notification-link';
 import { api } from '@/services/api.service';
-import { refreshQueries } from '@/services/queries.service';
+import { refreshQueriesOf } from '@/services/queries.service';
 import { switchRole } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { useApiMutation } from './useApi';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
-export function useInboxPage(before?: string): UseQueryResult<InboxPage, ApiError> {
-  return useApiQuery('GET /notifications', { query: { before }, reads: ['inbox'] });
+export function useInbox(): PagedQuery<'GET /notifications'> {
+  return useApiPages('GET /notifications', { cursor: 'before', reads: ['inbox'] });
 }
 
 const markRead = (reading: Reading): Promise<void> =>
@@ -27,7 +28,7 @@ export function useMarkRead(): UseMutationResult<void, ApiError, Reading> {
 export function followLink(link: NotificationLink, { unread = true } = {}): void {
   const { user, activeRole } = useSessionStore.getState();
   if (user?.id !== link.userId) return;
-  if (unread) void bestEffort(markRead({ id: link.id }).then(refreshQueries));
+  if (unread) void bestEffort(markRead({ id: link.id }).then(() => refreshQueriesOf(['inbox'])));
 
   const role = roleFor(link, user.roles, activeRole);
   if (!role) return;

@@ -1,6 +1,5 @@
 import type { List } from '@makerspace/domain/fields';
 import type {
-  AuditLine,
   ChildConsents,
   ConsentChoice,
   ConsentSummary,
@@ -17,6 +16,7 @@ import { signOut } from '@/services/auth.service';
 import { useServerStore } from '@/services/server-url.service';
 
 import { type Mutation, useApiMutation, useApiQuery } from './useApi';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
 type Read<Reply> = UseQueryResult<Reply, ApiError>;
 
@@ -77,10 +77,10 @@ export function useCloseAccount(): Mutation {
   return useApiMutation(() => api.call('DELETE /me').then(() => signOut()));
 }
 
-export function useAuditPage(hubId: string, before?: string): Read<List<AuditLine>> {
-  return useApiQuery('GET /hubs/:id/audit-log', {
+export function useAuditLog(hubId: string): PagedQuery<'GET /hubs/:id/audit-log'> {
+  return useApiPages('GET /hubs/:id/audit-log', {
     params: { id: hubId },
-    query: { before },
+    cursor: 'before',
     reads: ['students'],
     enabled: hubId !== '',
     staleTime: 0,

@@ -1,14 +1,27 @@
 import type { ApiPath } from '@makerspace/domain/api/address';
 import type { ApiError } from '@makerspace/sync/api-error';
-import type { HttpReply } from '@makerspace/sync/ports';
+import type { Client } from '@makerspace/sync/client';
+import { isRecord } from '@makerspace/sync/json';
+import type { HttpReply, HttpRequest } from '@makerspace/sync/ports';
 import { failureOf } from '@makerspace/sync/transport';
 
 import { serverUrl } from '@/services/server-url.service';
 
 import { device } from './device.service';
 
+/** Creations that are being tried again with other values, which an earlier record must not answer. */
+export const editedRetries = new Set<unknown>();
+
 /** The server's routes, as the signed-in user. */
-export const api = { call: device.client.call };
+export const api: Pick<Client, 'call'> = {
+  call(name, ...input) {
+    const request = (input[0] ?? {}) as Partial<HttpRequest>;
+    if (!isRecord(request.body) || !editedRetries.has(request.body.id))
+      return device.client.call(name, ...input);
+    const headers = { ...request.headers, 'If-None-Match': '*' };
+    return device.client.call(name, ...([{ ...request, headers }] as never));
+  },
+};
 
 interface PreparedTransfer {
   url: string;

@@ -5,13 +5,13 @@ import type { AsyncStorage } from '@tanstack/query-persist-client-core';
 
 /** In characters. Android gives an app about 6 MB in all, which the queue must be free to use. */
 export const QUERY_BUDGET = 600_000;
-const LARGEST_QUERY = QUERY_BUDGET / 4;
+export const LARGEST_QUERY = QUERY_BUDGET / 4;
 
 /** Stores the signed-in user's queries within a budget, dropping the least lately written. */
 export function createQueryStorage(
   storage: Storage,
   userId: () => string | undefined,
-): AsyncStorage {
+): AsyncStorage & { clear(): Promise<void> } {
   const lock = createLocalLock();
   const isOwn = (key: string): boolean => key.includes(userId() ?? '\0');
   let sizes: Map<string, number> | undefined;
@@ -39,9 +39,15 @@ export function createQueryStorage(
     if (!isOwn(key)) await storage.remove([key]);
   }
 
+  async function remove(keys: string[]): Promise<void> {
+    await storage.remove(keys);
+    for (const key of keys) sizes?.delete(key);
+  }
+
   return {
     getItem: async (key) => (await storage.read([key]))[0],
     setItem: (key, value) => lock(QUERY_CACHE, () => put(key, value)),
-    removeItem: (key) => storage.remove([key]),
+    removeItem: (key) => lock(QUERY_CACHE, () => remove([key])),
+    clear: () => lock(QUERY_CACHE, async () => remove(await storage.keys(QUERY_CACHE))),
   };
 }

@@ -5,6 +5,7 @@ import { announcementRoutes } from './announcements/routes';
 import { attendanceReportRoutes } from './attendance/report-routes';
 import { attendanceRoutes } from './attendance/routes';
 import { authRoutes } from './auth/routes';
+import { cacheRoutes } from './cache/routes';
 import { verificationPages } from './certificates/pages';
 import { certificateRoutes } from './certificates/routes';
 import { courseRoutes } from './courses/routes';
@@ -30,6 +31,7 @@ export const API_ROUTES: Routes[] = [
   authRoutes,
   accountRoutes,
   socketRoutes,
+  cacheRoutes,
   hubRoutes,
   staffRoutes,
   studentRoutes,

@@ -8,6 +8,10 @@ const addSpecial = (world: TestHub, server: TestServer) =>
   world.addSession(server.clock.now() + DAY_MS, { isSpecial: true });
 
 export default {
+  'POST /api/cache/check': {
+    allow: 'own',
+    call: () => ({ path: '/cache/check', body: { replies: [] } }),
+  },
   'GET /api/family': { allow: 'own', call: () => ({ path: '/family' }) },
   'GET /api/students/:id/sessions': {
     allow: ['parent', 'trainer', 'coordinator'],

@@ -3,6 +3,7 @@ import { ANNOUNCEMENT_ROUTES } from '../announcements/routes';
 import { ATTENDANCE_REPORT_ROUTES } from '../attendance/report-routes';
 import { ATTENDANCE_ROUTES } from '../attendance/routes';
 import { AUTH_ROUTES } from '../auth/routes';
+import { CACHE_ROUTES } from '../cache/routes';
 import { CERTIFICATE_ROUTES } from '../certificates/routes';
 import { COURSE_ROUTES } from '../courses/routes';
 import { COVER_ROUTES } from '../covers/routes';
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...ATTENDANCE_REPORT_ROUTES,
   ...ATTENDANCE_ROUTES,
   ...AUTH_ROUTES,
+  ...CACHE_ROUTES,
   ...CERTIFICATE_ROUTES,
   ...COURSE_ROUTES,
   ...COVER_ROUTES,

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { InboxPages } from '@/components/inbox/InboxPages';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useInboxPage, useMarkRead } from '@/hooks/useInbox';
+import { useInbox, useMarkRead } from '@/hooks/useInbox';
 import { showFailure } from '@/store/show-failure';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { items: [newest] = [], unread = 0 } = useInboxPage().data ?? {};
+  const { items: [newest] = [], unread = 0 } = useInbox().data ?? {};
   const markRead = useMarkRead();
   return (
     <Screen

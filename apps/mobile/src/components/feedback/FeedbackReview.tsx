@@ -8,7 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { useFeedbackNotes, useFeedbackSummary } from '@/hooks/useFeedback';
 
-import { NotesPage } from './NotesPage';
+import { FeedbackNotes } from './FeedbackNotes';
 import { RatingsCard } from './RatingsCard';
 import { ReviewFilters } from './ReviewFilters';
 
@@ -17,9 +17,8 @@ export function FeedbackReview({ hubId }: { hubId: string }): ReactElement {
   const [filter, setFilter] = useState<ReviewFilter>({});
   const query = useFeedbackSummary(hubId, filter);
   // Asked for here so that it loads beside the summary, and not after it.
-  useFeedbackNotes(hubId, filter);
+  const notes = useFeedbackNotes(hubId, filter);
 
-  // A refusal also hides what was read while the hub still allowed it.
   if (query.error?.code === 'forbidden') {
     return (
       <Empty
@@ -46,7 +45,7 @@ export function FeedbackReview({ hubId }: { hubId: string }): ReactElement {
           <RatingsCard title={t('family.review.ofSessions')} ratings={summary.sessionRatings} />
           <RatingsCard title={t('family.review.ofCourses')} ratings={summary.courseRatings} />
           <Section title={t('family.review.notes')}>
-            <NotesPage key={JSON.stringify(filter)} hubId={hubId} page={filter} />
+            <FeedbackNotes notes={notes} />
           </Section>
         </>
       )}

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useInboxPage } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/useInbox';
 
 export function InboxBell(): ReactElement {
   const { t } = useTranslation();
-  const count = useInboxPage().data?.unread ?? 0;
+  const count = useInbox().data?.unread ?? 0;
   return (
     <IconButton
       testID="inbox-bell"

@@ -1,6 +1,6 @@
 import type { AuditLine } from '@makerspace/domain/privacy/schemas';
 import { dayOf } from '@makerspace/domain/time';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useAuditPage } from '@/hooks/usePrivacy';
+import { useAuditLog } from '@/hooks/usePrivacy';
 import { auditText } from '@/lib/audit-text';
 
 /** By an action's first word. */
@@ -38,25 +38,17 @@ function AuditRow({ line }: { line: AuditLine }): ReactElement {
   );
 }
 
-/** One page, and on request the pages after it. */
-export function AuditPages({ hubId, before }: { hubId: string; before?: string }): ReactElement {
+export function AuditPages({ hubId }: { hubId: string }): ReactElement {
   const { t } = useTranslation();
+  const log = useAuditLog(hubId);
   return (
-    <QueryView
-      query={useAuditPage(hubId, before)}
-      compact={before !== undefined}
-      empty={{ icon: 'reader-outline', title: t('privacy.audit.none') }}
-    >
-      {({ items, next }) => (
+    <QueryView query={log} empty={{ icon: 'reader-outline', title: t('privacy.audit.none') }}>
+      {({ items }) => (
         <>
           {items.map((line) => (
             <AuditRow key={line.id} line={line} />
           ))}
-          {next && (
-            <NextPage>
-              <AuditPages hubId={hubId} before={next} />
-            </NextPage>
-          )}
+          <NextPage query={log} />
         </>
       )}
     </QueryView>

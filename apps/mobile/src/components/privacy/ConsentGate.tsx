@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useOnline } from '@/hooks/useOnline';
 import { useOwnConsents } from '@/hooks/usePrivacy';
-import { useOverlayStore } from '@/store/overlay.store';
+import { useIsScreenClear } from '@/store/overlay.store';
 
 import { TakingPartSheet } from './TakingPartSheet';
 
@@ -12,7 +12,7 @@ const PAUSE_MS = 600;
 
 /** Waits until no overlay is open. Its own child then opens one, so it does not look again. */
 function WhenClear({ children }: { children: ReactElement }): ReactElement | null {
-  const isClear = useOverlayStore(({ open }) => open === 0);
+  const isClear = useIsScreenClear();
   const [wasClear, setWasClear] = useState(isClear);
   useEffect(() => {
     if (!isClear) return;

@@ -38,11 +38,13 @@ export function PhotoViewer({ onStep, onClose, ...picture }: Props): ReactElemen
             <View style={styles.bar}>
               <IconButton
                 icon="chevron-back"
+                repeatable
                 label={t('projects.photos.previous')}
                 onPress={() => onStep(-1)}
               />
               <IconButton
                 icon="chevron-forward"
+                repeatable
                 label={t('projects.photos.next')}
                 onPress={() => onStep(1)}
               />

@@ -8,7 +8,7 @@ import { radius, space } from '@/theme/layout';
 
 import { Button } from './Button';
 import { Card } from './Card';
-import { Overlay } from './Overlay';
+import { ClearModal } from './ClearModal';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function ConfirmDialog(): ReactElement | null {
   if (!pending) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = pending;
   return (
-    <Overlay label={title} onDismiss={() => answer(false)}>
+    <ClearModal label={title} onDismiss={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
         <Card style={styles.dialog}>
           <Text variant="heading" heading={2}>
@@ -41,7 +41,7 @@ export function ConfirmDialog(): ReactElement | null {
           </Inline>
         </Card>
       </ScrollView>
-    </Overlay>
+    </ClearModal>
   );
 }
 

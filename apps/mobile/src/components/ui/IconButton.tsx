@@ -20,6 +20,7 @@ interface Props {
   /** Shown in a corner when above zero. Say it in `label` too. */
   count?: number;
   disabled?: boolean;
+  repeatable?: boolean;
   testID?: string;
 }
 
@@ -31,6 +32,7 @@ export function IconButton({
   color = colors.text.primary,
   count = 0,
   disabled = false,
+  repeatable,
   testID,
 }: Props): ReactElement {
   const onTeal = use(OnTeal);
@@ -39,6 +41,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      repeatable={repeatable}
       testID={testID}
       style={[styles.center, disabled && styles.disabled]}
     >

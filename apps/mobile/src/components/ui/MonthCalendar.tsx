@@ -77,6 +77,7 @@ export function MonthCalendar(props: Props): ReactElement {
         <IconButton
           icon="chevron-back"
           variant="plain"
+          repeatable
           label={t('common.previousMonth')}
           onPress={() => props.onMonthChange(firstOfMonth(addDays(first, -1)))}
         />
@@ -86,6 +87,7 @@ export function MonthCalendar(props: Props): ReactElement {
         <IconButton
           icon="chevron-forward"
           variant="plain"
+          repeatable
           label={t('common.nextMonth')}
           onPress={() => props.onMonthChange(firstOfNextMonth(first))}
         />

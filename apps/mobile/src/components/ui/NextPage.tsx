@@ -1,12 +1,28 @@
-import { type ReactNode, useState } from 'react';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from './Button';
+import { FailureNotice } from './FailureNotice';
 
-/** A button that gives way to the next page of a server's list, which is only then fetched. */
-export function NextPage({ children }: { children: ReactNode }): ReactNode {
+export type Paging = Pick<
+  UseInfiniteQueryResult,
+  'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'error'
+>;
+
+/** The button under a list from `useApiPages`, for as long as the server has more. */
+export function NextPage({ query }: { query: Paging }): ReactElement | null {
   const { t } = useTranslation();
-  const [isWanted, setIsWanted] = useState(false);
-  if (isWanted) return children;
-  return <Button variant="ghost" label={t('common.showMore')} onPress={() => setIsWanted(true)} />;
+  if (!query.hasNextPage) return null;
+  return (
+    <>
+      {query.isFetchNextPageError && <FailureNotice error={query.error} />}
+      <Button
+        variant="ghost"
+        label={t('common.showMore')}
+        loading={query.isFetchingNextPage}
+        onPress={query.fetchNextPage}
+      />
+    </>
+  );
 }

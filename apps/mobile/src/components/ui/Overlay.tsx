@@ -1,25 +1,19 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Modal } from 'react-native';
+import { type ReactElement, useEffect, useId } from 'react';
 
-import { useOverlayStore } from '@/store/overlay.store';
+import { openOverlay } from '@/store/overlay.store';
 
-interface Props {
-  label: string;
-  /** Called for Android's back button and the Escape key. */
-  onDismiss: () => void;
-  children: ReactNode;
-}
+import { ClearModal, type ClearModalProps } from './ClearModal';
+import { Messages } from './Messages';
 
-/** A clear layer over the whole screen, for a sheet, a dialog or a viewer. */
-export function Overlay({ label, onDismiss, children }: Props): ReactElement {
-  useEffect(() => {
-    useOverlayStore.setState(({ open }) => ({ open: open + 1 }));
-    return () => useOverlayStore.setState(({ open }) => ({ open: open - 1 }));
-  }, []);
+/** A clear layer over the whole screen, for a sheet or a viewer. Messages still show above it. */
+export function Overlay({ children, ...modal }: ClearModalProps): ReactElement {
+  const id = useId();
+  useEffect(() => openOverlay(id), [id]);
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+    <ClearModal {...modal}>
       {children}
-    </Modal>
+      <Messages overlayId={id} />
+    </ClearModal>
   );
 }

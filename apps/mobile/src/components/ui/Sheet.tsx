@@ -19,9 +19,9 @@ import { column, radius, space } from '@/theme/layout';
 import { driver } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
-import { Messages } from './Messages';
 import { Overlay } from './Overlay';
 import { Scroll } from './Scroll';
+import { isSecondTap } from './second-tap';
 import { Text } from './Text';
 
 interface Props {
@@ -71,7 +71,7 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Pro
         <Animated.View
           style={[styles.scrim, { opacity }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={dismiss}
+          onResponderRelease={(event) => isSecondTap(event, 'scrim') || dismiss()}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -110,7 +110,6 @@ export function Sheet({ title, subtitle, onClose, dirty, footer, children }: Pro
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
-        <Messages />
       </GestureHandlerRootView>
     </Overlay>
   );

@@ -130,6 +130,8 @@ export const common = {
     unknown: 'Something went wrong. Try again.',
     offline: 'The server could not be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
+    saved_earlier:
+      'An earlier try was saved after all, perhaps without your latest changes. Check it first: saving again adds another.',
     id_taken: 'This could not be saved. Close the form, and try again.',
     not_found: 'This no longer exists, or you cannot see it.',
     forbidden: 'Your role does not allow this.',

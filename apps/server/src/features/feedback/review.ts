@@ -11,6 +11,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
+import { readPage } from '../../platform/db/page';
 import type { Tables } from '../../platform/db/tables';
 import type { HubRow } from '../../platform/db/tables/people';
 import { type Actor, childIds, feedbackScope } from '../../policy';
@@ -106,7 +107,7 @@ export async function listNotes(
   { after, ...filter }: NotesQuery,
 ): Promise<List<FeedbackNote>> {
   const [before, beforeId = ''] = after?.split('_') ?? [];
-  const rows = await entries(ctx, actor, hub, filter)
+  const notes = entries(ctx, actor, hub, filter)
     .innerJoin('students', 'students.id', 'entry.studentId')
     .innerJoin('courses', 'courses.id', 'entry.courseId')
     .selectAll('entry')
@@ -121,18 +122,20 @@ export async function listNotes(
       ),
     )
     .orderBy('writtenAt', 'desc')
-    .orderBy('entry.id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .orderBy('entry.id', 'desc');
 
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const { items, next } = await readPage(
+    notes,
+    PAGE_SIZE,
+    (last) => `${last.writtenAt}_${last.id}`,
+  );
   return {
-    items: rows.slice(0, PAGE_SIZE).map(({ studentId, publicCode, avatarKey, ...row }) => ({
+    items: items.map(({ studentId, publicCode, avatarKey, ...row }) => ({
       ...row,
       student: { id: studentId, publicCode, avatarKey },
       sessionStartsAt: row.startsAt === null ? null : toIso(row.startsAt),
       writtenAt: toIso(row.writtenAt),
     })),
-    next: last && `${last.writtenAt}_${last.id}`,
+    next,
   };
 }

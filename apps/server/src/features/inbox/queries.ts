@@ -10,6 +10,7 @@ import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
+import { readPage } from '../../platform/db/page';
 import type { NotificationRow } from '../../platform/db/tables/people';
 import { announceChange } from '../../platform/events/changes';
 import { type Actor, childIds } from '../../policy';
@@ -42,13 +43,9 @@ export async function readInbox(
       'in',
       anyOf(db, ['', ...childIds(actor)]),
     );
-  const page = before ? inbox.where('id', '<', before) : inbox;
-  const [rows, { unread }, { language }] = await Promise.all([
-    page
-      .selectAll()
-      .orderBy('id', 'desc')
-      .limit(PAGE_SIZE + 1)
-      .execute(),
+  const older = before ? inbox.where('id', '<', before) : inbox;
+  const [{ items, next }, { unread }, { language }] = await Promise.all([
+    readPage(older.selectAll().orderBy('id', 'desc'), PAGE_SIZE, ({ id }) => id),
     inbox
       .select((eb) => eb.fn.countAll<number>().as('unread'))
       .where('readAt', 'is', null)
@@ -59,8 +56,7 @@ export async function readInbox(
       .where('id', '=', actor.userId)
       .executeTakeFirstOrThrow(),
   ]);
-  const items = rows.slice(0, PAGE_SIZE).map((row) => toNotification(row, language));
-  return { items, unread, next: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return { items: items.map((row) => toNotification(row, language)), unread, next };
 }
 
 export async function markRead(ctx: Context, userId: string, reading: Reading): Promise<void> {

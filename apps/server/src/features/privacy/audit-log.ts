@@ -4,6 +4,7 @@ import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
+import { readPage } from '../../platform/db/page';
 
 const PAGE_SIZE = 50;
 
@@ -17,7 +18,7 @@ export async function readAuditLog(
   hubId: string,
   before?: string,
 ): Promise<List<AuditLine>> {
-  const rows = await db
+  const entries = db
     .selectFrom('auditLog')
     .leftJoin('students', 'students.id', 'auditLog.subjectId')
     .leftJoin('certificates', 'certificates.id', 'auditLog.subjectId')
@@ -25,10 +26,9 @@ export async function readAuditLog(
     .select((eb) => eb.fn.coalesce('students.publicCode', 'certificates.publicCode').as('code'))
     .where('auditLog.hubId', '=', hubId)
     .$if(before !== undefined, (query) => query.where('auditLog.id', '<', before ?? ''))
-    .orderBy('auditLog.id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  const page = rows.slice(0, PAGE_SIZE).map((row) => {
+    .orderBy('auditLog.id', 'desc');
+  const { items, next } = await readPage(entries, PAGE_SIZE, ({ id }) => id);
+  const page = items.map((row) => {
     const details = parseDetails(row.details);
     return { ...row, details, personId: String(details.userId ?? row.subjectId) };
   });
@@ -53,6 +53,6 @@ export async function readAuditLog(
       person: people.get(personId) ?? null,
       details,
     })),
-    next: rows.length > PAGE_SIZE ? page.at(-1)?.id : undefined,
+    next,
   };
 }

@@ -7,6 +7,7 @@ export const problems = defineProblems({
   forbidden: [403, 'Your role does not allow this.'],
   not_found: [404, 'There is no such record.'],
   id_taken: [409, 'Another record has this id.'],
+  saved_earlier: [412, 'An earlier request has already created this record.'],
   too_large: [413, 'The request is too large.'],
   unsupported_type: [415, 'The request has a content type that this route does not take.'],
   rate_limited: [429, 'Too many requests. Wait a moment and try again.'],

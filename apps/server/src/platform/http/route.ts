@@ -13,6 +13,7 @@ import { id } from '@makerspace/domain/fields';
 import type { FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions } from 'fastify';
 import * as z from 'zod';
 
+import { noteEditedRetry } from '../repeats';
 import type { Api } from './api';
 
 export type RequestTo<Name extends RouteName> = FastifyRequest & {
@@ -59,6 +60,7 @@ export function route<Name extends RouteName>(
     url,
     config: { ...options.config, public: spec.public, upload: spec.body === 'file' },
     schema: schemaOf(url, spec),
+    ...(spec.creates && { preHandler: noteEditedRetry }),
     handler: async (request, reply) =>
       handler(request as RequestTo<Name>, reply.status(statusOf(spec))),
   });

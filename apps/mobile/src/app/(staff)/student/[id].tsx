@@ -21,12 +21,10 @@ export default function StudentScreen(): ReactElement {
   const { isCoordinator, hubs } = useActiveHub();
   const hub = hubs.find(({ hubId }) => hubId === record.data?.hubId);
   const canChange = isCoordinator && hub !== undefined;
-  // The device's last copy of an erased child must not go on showing.
-  const query = record.error?.code === 'not_found' ? { ...record, data: undefined } : record;
 
   return (
     <Screen title={t('hub.students.one')}>
-      <QueryView query={query}>
+      <QueryView query={record}>
         {(student) => (
           <>
             <IdCardPreview hubName={hub?.hubName ?? ''} student={student} />

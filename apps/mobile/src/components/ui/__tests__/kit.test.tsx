@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ApiError } from '@makerspace/sync/api-error';
 import { toast } from '@/store/toast.store';
 
+import { Button } from '../Button';
 import { Messages } from '../Messages';
 import { MonthCalendar } from '../MonthCalendar';
 import { QueryView } from '../QueryView';
@@ -98,4 +99,38 @@ test.each([
     </QueryView>,
   );
   expect(screen.getByText(text)).toBeTruthy();
+});
+
+let clock = 1e9;
+const tapAt = (name, afterMs, pageY) =>
+  fireEvent.press(screen.getByRole('button', { name }), {
+    timeStamp: (clock += afterMs),
+    nativeEvent: { pageX: pageY && 100, pageY },
+  });
+
+test.each([
+  ['the same button', 'First', 100, 300, false],
+  ['the far end of the same button', 'First', 400, 340, false],
+  ['what took its place', 'Second', 400, 308, false],
+  ['what took its place, after a look', 'Second', 600, 300, true],
+  ['the next row', 'Second', 100, 348, true],
+  ['another button, by keyboard', 'Second', 100, 0, true],
+])('a second tap on %s', (_, name, afterMs, pageY, counts) => {
+  const onPress = jest.fn();
+  render(
+    <View>
+      <Button label="First" onPress={onPress} />
+      <Button label="Second" onPress={onPress} />
+    </View>,
+  );
+  tapAt('First', 5000, 300);
+  tapAt(name, afterMs, pageY);
+  expect(onPress).toHaveBeenCalledTimes(counts ? 2 : 1);
+});
+
+test("every quick tap on a calendar's arrow counts", () => {
+  const onMonthChange = jest.fn();
+  render(<MonthCalendar month="2027-01-01" today="2027-01-01" onMonthChange={onMonthChange} />);
+  for (const afterMs of [5000, 150, 150]) tapAt('Next month', afterMs, 300);
+  expect(onMonthChange).toHaveBeenCalledTimes(3);
 });

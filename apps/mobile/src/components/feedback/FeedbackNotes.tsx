@@ -1,35 +1,34 @@
-import type { FeedbackNote, NotesQuery } from '@makerspace/domain/feedback/schemas';
+import type { FeedbackNote } from '@makerspace/domain/feedback/schemas';
 import { dayOf } from '@makerspace/domain/time';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
-import { useFeedbackNotes } from '@/hooks/useFeedback';
+import type { PagedQuery } from '@/hooks/useApiPages';
 import { useFormat } from '@/hooks/useFormat';
 
 import { Opinion } from './Opinion';
 
-/** One page of notes, and then the next on request. */
-export function NotesPage({ hubId, page }: { hubId: string; page: NotesQuery }): ReactElement {
+export function FeedbackNotes({
+  notes,
+}: {
+  notes: PagedQuery<'GET /hubs/:id/feedback/notes'>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryView
       compact
-      query={useFeedbackNotes(hubId, page)}
+      query={notes}
       empty={{ icon: 'chatbubble-outline', title: t('family.review.noNotes') }}
     >
-      {({ items, next }) => (
+      {({ items }) => (
         <>
           {items.map((note) => (
             <NoteRow key={note.id} note={note} />
           ))}
-          {next && (
-            <NextPage>
-              <NotesPage hubId={hubId} page={{ ...page, after: next }} />
-            </NextPage>
-          )}
+          <NextPage query={notes} />
         </>
       )}
     </QueryView>

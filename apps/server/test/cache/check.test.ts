@@ -1,0 +1,93 @@
+import { expect, test, vi } from 'vitest';
+
+import { createCacheCheck } from '@/services/cache-check';
+
+import { memoryStorage } from '../device/phone';
+import { seedHub } from '../support/hub';
+import { serverForFile } from '../support/use-server';
+
+const server = await serverForFile();
+
+/** The app's side of the check, for one account. */
+function deviceOf(account, storage = memoryStorage()) {
+  const call = vi.fn((_, { body }) => account.ok('POST', '/cache/check', body));
+  const onAccessLost = vi.fn(async () => {});
+  const parts = { call, storage, userId: account.id, countQueries: () => 0, onAccessLost };
+  const check = createCacheCheck(parts);
+  return { ...parts, ...check, check: () => check.checkAccess(Infinity) };
+}
+
+test('one request says which held replies the server would no longer give', async () => {
+  const { parent, student, students, coordinator, addSession } = await seedHub(server);
+  const paths = ['/me', `/students/${student.id}/sessions`, '/certificates'];
+  const held = await Promise.all(paths.map((path) => parent.ok('GET', path)));
+  const othersPath = `/students/${students[1].id}`;
+  const others = await coordinator.ok('GET', othersPath);
+  await addSession(server.clock.now() + 86_400_000);
+
+  const device = deviceOf(parent);
+  const answers = await Promise.all([
+    ...paths.map((path, index) => device.isUnchanged(path, held[index])),
+    device.isUnchanged(othersPath, others),
+  ]);
+  expect(answers).toEqual([true, false, true, false]);
+  expect(device.call).toHaveBeenCalledTimes(1);
+});
+
+test('a check runs no download', async () => {
+  const { parent, student } = await seedHub(server);
+  const path = `/students/${student.id}/export`;
+  const exports = () => server.logLines.filter((line) => line.includes('/:id/export')).length;
+  expect(await deviceOf(parent).isUnchanged(path, {})).toBe(false);
+  expect(exports()).toBe(0);
+  await parent.get(path);
+  await expect.poll(exports).toBe(1);
+});
+
+const setFeedback = ({ coordinator, hub }, trainersSeeFeedback) =>
+  coordinator.ok('PATCH', `/hubs/${hub.id}`, { trainersSeeFeedback });
+
+test.each([
+  [
+    'a child is erased',
+    'trainer',
+    (w) => w.coordinator.ok('DELETE', `/students/${w.students[1].id}`),
+  ],
+  [
+    'one of their children is erased',
+    'parent',
+    (w) => w.coordinator.ok('DELETE', `/students/${w.student.id}`),
+  ],
+  [
+    'they are unlinked from one child',
+    'parent',
+    (w) => w.coordinator.ok('DELETE', `/students/${w.student.id}/guardians/${w.parent.id}`),
+  ],
+  ['feedback is closed to trainers', 'trainer', (w) => setFeedback(w, false)],
+])('when %s, a %s device forgets what it fetched, and not after a gain', async (_, who, lose) => {
+  const world = await seedHub(server);
+  const device = deviceOf(world[who]);
+  await device.check();
+  server.clock.advance(1);
+  await world.addStudent({ guardianPhones: [world.parent.phone] });
+  await setFeedback(world, true);
+  await device.check();
+  expect(device.onAccessLost).not.toHaveBeenCalled();
+
+  await lose(world);
+  const relaunched = deviceOf(world[who], device.storage);
+  relaunched.onAccessLost.mockRejectedValueOnce(new Error('The disk is busy'));
+  for (const calls of [1, 2, 2]) {
+    await relaunched.check();
+    expect(relaunched.onAccessLost).toHaveBeenCalledTimes(calls);
+  }
+});
+
+test('replies that were stored with no note of the access are forgotten', async () => {
+  const { parent } = await seedHub(server);
+  const storage = memoryStorage();
+  await storage.write([[`cache/query-["${parent.id}",["/family"]]`, '{}']]);
+  const device = deviceOf(parent, storage);
+  await device.check();
+  expect(device.onAccessLost).toHaveBeenCalledTimes(1);
+});
