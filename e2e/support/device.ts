@@ -63,3 +63,22 @@ export async function writeRecords(page: Page, records: string[][]) {
 export async function readyForOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
+
+/** Every key and value in the page's IndexedDB databases, as text. */
+export function storedText(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const found: unknown[] = [];
+    for (const { name } of await indexedDB.databases()) {
+      const opening = indexedDB.open(name!);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      for (const table of opening.result.objectStoreNames) {
+        const store = opening.result.transaction(table).objectStore(table);
+        const [keys, values] = [store.getAllKeys(), store.getAll()];
+        await new Promise((resolve) => (values.onsuccess = resolve));
+        found.push(...keys.result, ...values.result);
+      }
+      opening.result.close();
+    }
+    return found.join('\n');
+  });
+}

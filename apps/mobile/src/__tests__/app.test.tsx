@@ -80,7 +80,9 @@ test('acceptance check 1: marks made with no signal reach the server once it ret
 
   radio.hasSignal = true;
   await screen.findByText('All synced', {}, { timeout: 30_000 });
-  const { items } = await api.get(`${address.replace('session', 'sessions')}/attendance/history`);
+  const { items } = await api.call('GET /sessions/:id/attendance/history', {
+    params: { id: address.split('/').at(-1) },
+  });
   expect(items).toMatchObject(Array(3).fill({ mark: 'late', status: 'applied' }));
 });
 

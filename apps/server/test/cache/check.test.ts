@@ -35,13 +35,13 @@ test('one request says which held replies the server would no longer give', asyn
 });
 
 test('a check runs no download', async () => {
-  const { parent, student } = await seedHub(server);
-  const path = `/students/${student.id}/export`;
-  const exports = () => server.logLines.filter((line) => line.includes('/:id/export')).length;
-  expect(await deviceOf(parent).isUnchanged(path, {})).toBe(false);
-  expect(exports()).toBe(0);
-  await parent.get(path);
-  await expect.poll(exports).toBe(1);
+  const { coordinator, course } = await seedHub(server);
+  const path = `/courses/${course.id}/register.xlsx`;
+  const runs = () => server.logLines.filter((line) => line.includes('register.xlsx')).length;
+  expect(await deviceOf(coordinator).isUnchanged(path, {})).toBe(false);
+  expect(runs()).toBe(0);
+  await coordinator.get(path);
+  await expect.poll(runs).toBe(1);
 });
 
 const setFeedback = ({ coordinator, hub }, trainersSeeFeedback) =>
@@ -75,6 +75,7 @@ test.each([
   expect(device.onAccessLost).not.toHaveBeenCalled();
 
   await lose(world);
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const relaunched = deviceOf(world[who], device.storage);
   relaunched.onAccessLost.mockRejectedValueOnce(new Error('The disk is busy'));
   for (const calls of [1, 2, 2]) {

@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+
+import { addProject } from '../apps/server/test/projects/support';
+import { seedFamily } from '../apps/server/test/support/family';
+import { seedHub } from '../apps/server/test/support/hub';
+import { serverForFile } from '../apps/server/test/support/use-server';
+import { button, shown } from './support/actions';
+import { storedText, uncaughtErrors, writeRecords } from './support/device';
+import { openPhone } from './support/phone';
+import { doubleTap } from './support/taps';
+
+const server = await serverForFile();
+const GONE = 'This no longer exists, or you cannot see it.';
+
+test("an erased child leaves a trainer's screen and storage, from closed screens too", async () => {
+  const world = await seedHub(server);
+  const { trainer, coordinator, students } = world;
+  await addProject({ trainer, student: students[0] }, { title: 'Rain gauge', isPublic: false });
+  await addProject({ trainer, student: students[1] }, { title: 'Wind vane', isPublic: false });
+  const page = await openPhone(server, { as: trainer, path: `/portfolio/${students[0].id}` });
+  const stored = () => expect.poll(() => storedText(page), { timeout: 30_000 });
+  await stored().toContain('Rain gauge');
+  await page.goto(`/portfolio/${students[1].id}`);
+  await stored().toContain('Wind vane');
+
+  await page.goto('about:blank');
+  await coordinator.ok('DELETE', `/students/${students[0].id}`);
+  await page.goto(`/portfolio/${students[1].id}`);
+  await stored().not.toMatch(new RegExp(`Rain gauge|${students[0].publicCode}`));
+  await stored().toContain('Wind vane');
+
+  await coordinator.ok('DELETE', `/students/${students[1].id}`);
+  await shown(page, GONE).waitFor();
+  await stored().not.toMatch(new RegExp(`Wind vane|${students[1].publicCode}`));
+});
+
+test("another version's reply shows offline if it still fits, and is dropped if not", async () => {
+  const world = await seedHub(server);
+  const { trainer, students } = world;
+  await addProject(world, { title: 'Rain gauge', isPublic: false });
+  const fits = await trainer.ok('GET', `/students/${students[0].id}/projects`);
+  const record = (student, data) => {
+    const queryKey = [`/students/${student.id}/projects`];
+    const queryHash = JSON.stringify([trainer.id, queryKey]);
+    const query = { buster: 'older', queryKey, queryHash, state: { data, dataUpdatedAt: 1 } };
+    return [`cache/query-${queryHash}`, JSON.stringify(query)];
+  };
+  const page = await openPhone(server, { as: trainer, path: null });
+  await writeRecords(page, [record(students[0], fits), record(students[1], { items: [{}] })]);
+  await page.route('**/api/**', (route) => route.abort());
+
+  await page.goto(`/portfolio/${students[0].id}`);
+  await shown(page, 'Rain gauge').waitFor();
+  await page.goto(`/portfolio/${students[1].id}`);
+  await shown(page, 'Not on this device yet').waitFor();
+  expect(uncaughtErrors.get(page)).toEqual([]);
+});
+
+test('a double tap opens a rating, and another saves it once', async () => {
+  const family = await seedFamily(server);
+  await family.marked(-1, 'present');
+  const page = await openPhone(server, { as: family.mother });
+  const saves = [];
+  page.on('request', (request) => request.method() === 'PUT' && saves.push(request.url()));
+
+  await doubleTap(page.getByTestId('attended-session'), 100);
+  await page.getByRole('radio', { name: /^4/ }).click();
+  await doubleTap(button(page, 'Save'), 400);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  expect(saves).toHaveLength(1);
+  expect(new URL(page.url()).pathname).toBe('/home');
+});
