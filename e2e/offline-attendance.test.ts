@@ -13,7 +13,7 @@ import { button, shown, signIn, tab } from './support/actions';
 import { importRoster, pickDay } from './support/coordinator';
 import { readyForOffline } from './support/device';
 import { newProfile, openPhone } from './support/phone';
-import { expectBadge, expectMark, tapMark } from './support/register';
+import { expectBadge, expectMark, tapMark, tiles } from './support/register';
 
 const MARKS = ['Late', 'Absent', 'Present'];
 
@@ -40,7 +40,7 @@ test('acceptance check 1: marks made offline sync, and appear in an open parent 
   const parent = await openPhone(server, { as: hub.parent, path: '/attendance' });
   const trainer = await openPhone(server, { as: hub.trainer });
   await trainer.getByTestId('session-row').click();
-  await trainer.getByTestId('roster-row').first().waitFor();
+  await tiles(trainer).first().waitFor();
   await takeRegisterOffline(trainer, hub.students);
   await button(trainer, 'Back').click();
   await expectBadge(trainer, '3 marks');

@@ -2,87 +2,178 @@ import { randomUUID } from 'node:crypto';
 
 import { LANGUAGES } from '@makerspace/domain/people';
 import { DAY_MS } from '@makerspace/domain/time';
+import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/support/hub';
+import {
+  markItem,
+  noteItem,
+  seedHub,
+  sendItems,
+  type TestHub,
+} from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { writeRecords } from './support/device';
 import { openPhone, type PhoneOptions } from './support/phone';
-import { expectBadge, expectMark, markButton, queueBadge, tapMark } from './support/register';
+import {
+  expectBadge,
+  expectMark,
+  expectStored,
+  queueBadge,
+  SMALL_PHONE,
+  tapMark,
+  tile,
+  tiles,
+} from './support/register';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
 const openRegister = (hub: TestHub, session = hub.session, options: PhoneOptions = {}) =>
-  openPhone(server, { as: hub.trainer, path: `/session/${session.id}`, ...options });
+  openPhone(server, {
+    ...SMALL_PHONE,
+    as: hub.trainer,
+    path: `/session/${session.id}`,
+    ...options,
+  });
 
-async function stored(hub: TestHub, session = hub.session) {
-  const { entries } = (await hub.trainer.ok('GET', `/sessions/${session.id}/register`)).session;
-  return Object.fromEntries(Object.keys(entries).map((key) => [key, entries[key].value]));
-}
+/** How many children can be seen from top to bottom, with nothing over them. */
+const tilesInSight = (page: Page) =>
+  tiles(page).evaluateAll(
+    (all) =>
+      all.filter((each) => {
+        const { left, right, top, bottom } = each.getBoundingClientRect();
+        const x = (left + right) / 2;
+        return [top + 1, bottom - 1].every((y) => each.contains(document.elementFromPoint(x, y)));
+      }).length,
+  );
 
-test('twenty children with two absent take four taps', async () => {
-  const hub = await seedHub(server, { studentCount: 20 });
-  const page = await openRegister(hub);
-  const absent = [hub.students[3], hub.students[17]];
+test('25 children fit a small phone, with both fills, their undo, filters and a search', async () => {
+  const hub = await seedHub(server, { studentCount: 25 });
+  const [first, second, third] = hub.students;
+  for (const language of ['ta', 'si'] as const) {
+    const page = await openRegister(hub, hub.session, { language });
+    await tile(page, first).waitFor();
+    await page.context().setOffline(true);
+    await page.getByRole('status').filter({ hasText: /\S/ }).waitFor();
+    await screenshot(page, `grid-${language}`);
+    await expectSoundScreen(page);
+    expect(await tilesInSight(page)).toBeGreaterThanOrEqual(20);
+  }
+
+  const page = await openRegister(hub, hub.session, { language: 'en' });
+  await tapMark(page, first, 'Present');
+  expect(await tilesInSight(page)).toBe(25);
+  await page.context().setOffline(true);
   await button(page, 'Mark all present').tap();
-  for (const student of absent) await tapMark(page, student, 'Absent');
+  await button(page, 'Undo 24 marks').tap();
+  await page.getByRole('checkbox', { name: '24 unmarked' }).tap();
+  await tapMark(page, second, 'Late');
+  expect(await tiles(page).count()).toBe(24);
+
+  await button(page, 'Search').tap();
+  // What a keyboard leaves of the screen.
+  await page.setViewportSize({ width: 360, height: 330 });
+  await page.keyboard.type(third.publicCode.replace('-', ' ').toLowerCase());
+  await tapMark(page, third, 'Excused');
+  await screenshot(page, 'search');
+  expect([await tiles(page).count(), await tilesInSight(page)]).toEqual([1, 1]);
+  expect(await button(page, /all present|Rest absent/).count()).toBe(0);
+  await button(page, 'Show everyone').tap();
+  await page.setViewportSize(SMALL_PHONE.viewport);
+
+  await page.getByRole('checkbox', { name: '22 unmarked' }).tap();
+  await button(page, 'Rest absent').tap();
   await button(page, 'Save').tap();
-  const expected = hub.students.map((it) => [it.id, absent.includes(it) ? 'absent' : 'present']);
-  await expect.poll(() => stored(hub), { timeout: 30_000 }).toEqual(Object.fromEntries(expected));
+  const toast = (await page.getByRole('alert').filter({ hasText: 'Saved' }).boundingBox())!;
+  const back = (await button(page, 'Back').boundingBox())!;
+  expect(toast.x).toBeGreaterThanOrEqual(back.x + back.width);
+  await screenshot(page, 'grid-en');
+  await page.context().setOffline(false);
+  const withRest = (rest: string | null) =>
+    Object.fromEntries(
+      hub.students.map(({ id }, at) => [id, ['present', 'late', 'excused'][at] ?? rest]),
+    );
+  await expectStored(hub, withRest('absent'));
+  await button(page, 'Undo 22 marks').tap();
+  await button(page, 'Save').tap();
+  await expectStored(hub, withRest(null));
 });
 
-test('search, clearing and notes work, and going back queues what was not saved', async () => {
+test('the rows are remembered, clearing and notes work, and going back queues them', async () => {
   const hub = await seedHub(server);
   const [first, second] = hub.students;
   await sendItems(hub.coordinator, [markItem(hub.session, second, 'late')]);
-  const page = await openPhone(server, { as: hub.trainer });
-  await page.getByTestId('session-row').click();
-  await markButton(page, second, 'Late').click();
-  await page
-    .getByLabel('Search by student ID')
-    .fill(first.publicCode.replace('-', ' ').toLowerCase());
-  expect(await page.getByTestId('roster-row').count()).toBe(1);
-  await tapMark(page, first, 'Excused');
+  const page = await openRegister(hub);
+  await button(page, 'Show as rows').click();
+  await page.getByRole('radio', { name: `${second.publicCode} Late` }).click();
+  await shown(page, '3 unmarked').waitFor();
+  await page.reload();
+  await page.getByRole('radio', { name: `${first.publicCode} Excused` }).click();
   await page.getByLabel('Homework').pressSequentially('ක්‍රමය <b> 1 ');
   expect(await page.getByLabel('Homework').inputValue()).toBe('ක්‍රමය <b> 1 ');
   await button(page, 'Back').click();
-  await expect
-    .poll(() => stored(hub), { timeout: 30_000 })
-    .toEqual({ [first.id]: 'excused', [second.id]: null, homework: 'ක්‍රමය <b> 1' });
+  await expectStored(hub, { [first.id]: 'excused', [second.id]: null, homework: 'ක්‍රමය <b> 1' });
   await shown(page, '1 of 3 marked').waitFor();
+});
+
+test('an extra class, a child of another class and a newcomer are all added offline', async () => {
+  const hub = await seedHub(server);
+  const [enrolled, visitor] = hub.students;
+  const course = await hub.addCourse({ title: 'Kites', studentIds: [enrolled.id] });
+  await hub.addSession(Date.now() + 7 * DAY_MS, { courseId: course.id });
+  const page = await openPhone(server, { ...SMALL_PHONE, as: hub.trainer, path: null });
+  const [spareIds] = await Promise.all([
+    page.waitForResponse('**/spare-student-ids'),
+    page.goto('/'),
+  ]);
+  await spareIds.finished();
+  await button(page, 'Start an extra class').click();
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Kites' }).click();
+  await button(page, 'Open the register').click();
+  await expectMark(page, enrolled, 'Not marked');
+
+  await button(page, 'Search').click();
+  await page.keyboard.type(visitor.publicCode);
+  await screenshot(page, 'walk-in');
+  await button(page, `Add for today: ${visitor.publicCode}`).click();
+  await expectMark(page, visitor, 'Present');
+  await button(page, 'Show everyone').click();
+  await button(page, 'Add a child').click();
+  await button(page, 'New child, with no ID yet').click();
+  const publicCode = await page.getByTestId('student-code').innerText();
+  await screenshot(page, 'newcomer');
+  await button(page, 'Done').click();
+  await button(page, 'Rest absent').click();
+  const session = { id: page.url().split('/').at(-1) };
+  await button(page, 'Back').click();
+  await page
+    .getByTestId('session-row')
+    .filter({ hasText: /Kites.*Register taken/ })
+    .waitFor();
+
+  await page.context().setOffline(false);
+  await expectBadge(page, 'All synced');
+  const { items } = await hub.coordinator.ok('GET', '/students');
+  const newcomer = items.find((student) => student.publicCode === publicCode);
+  const marks = { [enrolled.id]: 'absent', [visitor.id]: 'present', [newcomer.id]: 'present' };
+  await expectStored(hub, marks, session);
 });
 
 test('marking a session before its day asks first, once', async () => {
   const hub = await seedHub(server);
   const page = await openRegister(hub, await hub.addSession(Date.now() + 2 * DAY_MS));
-  await markButton(page, hub.student, 'Excused').click();
+  await tile(page, hub.student).click();
   await button(page, 'Cancel').click();
-  await shown(page, '0 of 3 marked').waitFor();
-  await markButton(page, hub.student, 'Excused').click();
+  await shown(page, '3 unmarked').waitFor();
+  await tile(page, hub.student).click();
   await button(page, 'Mark it now').click();
-  await expectMark(page, hub.student, 'Excused');
+  await expectMark(page, hub.student, 'Present');
   await tapMark(page, hub.students[1], 'Excused');
-});
-
-test.each([10, 45])('a register %i days old is locked, and a correction is held', async (age) => {
-  const hub = await seedHub(server);
-  const session = await hub.addSession(Date.now() - age * DAY_MS);
-  const page = await openRegister(hub, session);
-  await shown(page, 'This register is locked').waitFor();
-  expect(await markButton(page, hub.student, 'Late').isDisabled()).toBe(true);
-  await button(page, 'Ask for a correction').click();
-  await tapMark(page, hub.student, 'Late');
-  await button(page, 'Send correction').click();
-  await shown(page, 'Sent for approval').waitFor();
-  expect(await stored(hub, session)).toEqual({});
-
-  await button(page, new RegExp(`${hub.student.publicCode}.*History`)).click();
-  const entry = await page.getByTestId('history-entry').innerText();
-  expect(entry).toMatch(/Late[^]*Awaiting approval[^]*By you[^]*Made[^]*Received[^]*7 days/);
 });
 
 test('a tap that cannot be stored is reported, and is not shown as made', async () => {
@@ -94,11 +185,12 @@ test('a tap that cannot be stored is reported, and is not shown as made', async 
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await markButton(page, hub.student, 'Absent').click();
+  await page.getByRole('radio', { name: 'Absent' }).click();
+  await tile(page, hub.student).click();
   await shown(page, 'That was not recorded').waitFor();
   await expectMark(page, hub.student, 'Late');
   await button(page, 'Save').click();
-  await expect.poll(() => stored(hub), { timeout: 30_000 }).toEqual({ [hub.student.id]: 'late' });
+  await expectStored(hub, { [hub.student.id]: 'late' });
 });
 
 test('a phone whose clock is a year fast says so, and shows the true day', async () => {
@@ -117,10 +209,14 @@ async function troubledPhone(options: PhoneOptions = {}) {
   const [first, second] = hub.students;
   const old = await hub.addSession(Date.now() - 10 * DAY_MS);
   await hub.addSession(Date.now() - 2 * DAY_MS);
-  await sendItems(hub.coordinator, [markItem(hub.session, first, 'absent')]);
   const now = { clientMarkedAt: new Date().toISOString() };
+  await sendItems(hub.coordinator, [
+    markItem(hub.session, first, 'absent'),
+    noteItem(hub.session, 'homework', 'Bring a torch', now),
+  ]);
   const items = [
     markItem(hub.session, first, 'present', { fill: true }),
+    noteItem(hub.session, 'homework', 'Sketch the circuit'),
     markItem(old, second, 'late', now),
     markItem({ ...hub.session, id: randomUUID() }, second, 'excused'),
   ];
@@ -130,7 +226,7 @@ async function troubledPhone(options: PhoneOptions = {}) {
     [`queue/${hub.trainer.id}/item/${randomUUID()}`, '{"id":'],
   ]);
   await page.goto('/');
-  return { hub, page };
+  return { hub, page, old };
 }
 
 test('the sync screen explains what did not apply, and discards only after a warning', async () => {
@@ -149,36 +245,43 @@ test('the sync screen explains what did not apply, and discards only after a war
   await refused.getByRole('button', { name: 'Discard' }).click();
   await button(page, 'Discard').last().click();
   await refused.waitFor({ state: 'detached' });
-  await page.getByTestId('sync-held').getByRole('button', { name: 'Got it' }).click();
-  await page.getByTestId('sync-held').waitFor({ state: 'detached' });
+  await button(page, 'Got it').click();
+  await page.getByTestId('sync-superseded').waitFor({ state: 'detached' });
   await page.reload();
   await shown(page, '1 stored entry cannot be read').waitFor();
   expect(await page.getByTestId(/^sync-/).count()).toBe(1);
 });
 
 test.each(LANGUAGES.flatMap((language) => [1, 2].map((scale) => [language, scale] as const)))(
-  'the register, its history and the sync screen are sound in %s at text size %i',
+  'the register, its sheets and the sync screen are sound in %s at text size %i',
   async (language, textScale) => {
-    const { page } = await troubledPhone({ language, textScale, width: 320 });
+    const { hub, page, old } = await troubledPhone({ language, textScale, width: 320 });
     const check = async (name: string) => {
-      await screenshot(page, `${name}-${language}-${textScale}`, { whole: name === 'sync' });
+      await screenshot(page, `${name}-${language}-${textScale}`, {
+        whole: name === 'sync' || name === 'rows',
+      });
       await expectSoundScreen(page);
     };
     await page.getByTestId('session-row').first().waitFor();
     await check('today');
+    const checkSheet = async (testId: string) => {
+      await page.getByTestId(testId).click();
+      await page.getByTestId('sheet-handle').waitFor();
+      await check(testId);
+      await page.getByTestId('sheet-handle').getByRole('button').click();
+    };
+    await checkSheet('extra-class');
     await page.getByTestId('session-row').first().click();
-    const unmarked = page
-      .getByRole('radiogroup')
-      .filter({ hasNot: page.getByRole('radio', { checked: true }) });
-    await unmarked.first().getByRole('radio').first().click();
-    await expect.poll(() => unmarked.count()).toBe(1);
+    await tile(page, hub.students[1]).click();
     await check('register');
-    const absentee = page
-      .getByTestId('roster-row')
-      .filter({ has: page.locator('[role=radio][aria-checked=true]:nth-child(3)') });
-    await absentee.getByRole('button').click();
-    await page.getByTestId('history-entry').first().waitFor();
-    await check('history');
+    for (const sheet of ['register-scan', 'register-add', 'history-homework', 'session-menu'])
+      await checkSheet(sheet);
+    await page.getByTestId('register-view').click();
+    await check('rows');
+    await page.getByTestId('register-view').click();
+    await page.goto(`/session/${old.id}`);
+    await page.getByTestId('register-correct').click();
+    await check('correction');
     await page.goto('/sync');
     await page.getByTestId('sync-held').waitFor();
     await check('sync');

@@ -9,6 +9,7 @@ import { startServer, type TestServer } from '../apps/server/test/support/server
 import { button, shown } from './support/actions';
 import { readyForOffline } from './support/device';
 import { newProfile, openPhone } from './support/phone';
+import { tile } from './support/register';
 
 let server: TestServer;
 let hub: TestHub;
@@ -79,7 +80,7 @@ test('an update waits for the app to close, and keeps its queued marks', async (
     profileDir,
     path: `/session/${hub.session.id}`,
   });
-  await shown(old, hub.student.publicCode).waitFor();
+  await tile(old, hub.student).waitFor();
   await readyForOffline(old);
 
   front.apiUp = false;

@@ -7,7 +7,7 @@ import { findChromium } from '../../scripts/chromium.mjs';
 /** A name for this machine that the browser does not trust as it does localhost. */
 export const LAN_HOST = 'hub.test';
 
-const launchOptions = () => ({
+const launchOptions = (args: string[] = []) => ({
   executablePath: findChromium(),
   env: { ...process.env, FONTCONFIG_FILE: fileURLToPath(new URL('fonts.conf', import.meta.url)) },
   args: [
@@ -18,11 +18,15 @@ const launchOptions = () => ({
     '--disable-component-update',
     '--disable-sync',
     `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
+    ...args,
   ],
 });
 
 export const launchBrowser = () => chromium.launch(launchOptions());
 
 /** A browser whose storage outlives it, in `profileDir`. */
-export const launchProfile = (profileDir: string, options: BrowserContextOptions) =>
-  chromium.launchPersistentContext(profileDir, { ...launchOptions(), ...options });
+export const launchProfile = (
+  profileDir: string,
+  options: BrowserContextOptions,
+  args?: string[],
+) => chromium.launchPersistentContext(profileDir, { ...launchOptions(args), ...options });

@@ -23,6 +23,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   textScale?: number;
   /** Keeps storage in this folder: close the context and open it again to restart the browser. */
   profileDir?: string;
+  /** Further flags for a browser that has a `profileDir`. */
+  args?: string[];
 }
 
 let shared: Promise<Browser> | undefined;
@@ -40,7 +42,17 @@ export async function openPhone(
   server: { url: string },
   options: PhoneOptions = {},
 ): Promise<Page> {
-  const { as, role, language, path = '/', width = 390, textScale, profileDir, ...rest } = options;
+  const {
+    as,
+    role,
+    language,
+    path = '/',
+    width = 390,
+    textScale,
+    profileDir,
+    args,
+    ...rest
+  } = options;
   const settings: BrowserContextOptions = {
     baseURL: server.url,
     viewport: { width, height: width <= 320 ? 640 : 844 },
@@ -52,7 +64,7 @@ export async function openPhone(
     ...rest,
   };
   const context: BrowserContext = profileDir
-    ? await launchProfile(profileDir, settings)
+    ? await launchProfile(profileDir, settings, args)
     : await (await (shared ??= launchBrowser())).newContext(settings);
   onTestFinished(() => context.close());
 

@@ -1,17 +1,23 @@
 import type { Verify } from '@makerspace/domain/auth/schemas';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { type Account, createAccount } from './account';
+import type { LocalCopy } from './additions';
 import { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
 import { writeOverCaches } from './caches';
 import { type Client, createClient, requestTo } from './client';
 import { type Clock, createClock } from './clock';
+import { createLocalCopy } from './local-copy';
 import { createOfflineData, type OfflineData } from './offline-data';
+import { fetchOutcomes } from './outcomes';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
 import { createRegister, type RegisterActions } from './register';
+import { createSpareIds } from './spare-ids';
 import { createSync, type Sync } from './sync';
 import { createTransfers, type Transfers } from './transfers';
+import { createTurnUps, type TurnUps } from './turn-ups';
 
 const DEVICE_ID = 'device-id';
 
@@ -25,7 +31,10 @@ export interface Device {
   clock: Clock;
   queue: Queue;
   offline: OfflineData;
+  /** The offline data with what this device has added to it. */
+  local: StoreApi<LocalCopy>;
   register: RegisterActions;
+  turnUps: TurnUps;
   sync: Sync;
   transfers: Transfers;
   /** Reads the disk, with no network, and queues the taps that an earlier run left unsaved. */
@@ -45,7 +54,17 @@ export function createDevice(ports: Ports): Device {
   const offline = createOfflineData(ports);
   const client = createClient(ports, account, queue);
   const transfers = createTransfers(ports, { account, client, queue });
-  const sync = createSync(ports, { account, client, clock, queue, offline, transfers });
+  const local = createLocalCopy(account, offline, queue);
+  const spareIds = createSpareIds(ports, account, client);
+  const parts = { account, client, clock, queue, offline, local };
+  const sync = createSync(ports, {
+    ...parts,
+    transfers,
+    async afterRefresh(userId, isWanted) {
+      await fetchOutcomes({ ...parts, storage }, userId, isWanted);
+      if (isWanted()) await bestEffort(spareIds.refill());
+    },
+  });
 
   // The first listener, so no screen can see one user beside another's data.
   account.store.subscribe(({ user }, previous) => {
@@ -75,12 +94,9 @@ export function createDevice(ports: Ports): Device {
   }
 
   return {
-    account,
-    client,
-    clock,
-    queue,
-    offline,
-    register: createRegister(queue, offline, clock),
+    ...parts,
+    register: createRegister(parts),
+    turnUps: createTurnUps(parts, spareIds),
     sync,
     transfers,
     reload,

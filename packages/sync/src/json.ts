@@ -10,3 +10,7 @@ export function parseJson<Value = unknown>(text: string | null | undefined): Val
     return undefined;
   }
 }
+
+export function hasTexts(record: Record<string, unknown>, keys: string[]): boolean {
+  return keys.every((key) => typeof record[key] === 'string');
+}

@@ -1,3 +1,4 @@
+import type { ItemOutcome } from '@makerspace/domain/attendance/outcome-schemas';
 import type { ItemResult } from '@makerspace/domain/attendance/schemas';
 import type { ProblemBody } from '@makerspace/domain/fields';
 
@@ -24,9 +25,14 @@ export interface Answer {
   result: ItemResult;
 }
 
-/** An item that the server stored but did not apply, kept until its owner has seen that. */
-export interface Outcome extends Answer {
+/** An item that the server held, or that lost, kept until its owner has seen that. */
+export interface Outcome extends Answer, Partial<Pick<ItemOutcome, 'session'>> {
   result: Extract<ItemResult, { status: 'held' | 'superseded' }>;
+}
+
+/** A correction that waits is no news to whoever asked for it, and stays until it is decided. */
+export function isForReview(result: Outcome['result']): boolean {
+  return result.status !== 'held' || result.reason !== 'after_lock' || !!result.decision;
 }
 
 export function isAttempt(errorCode: string): boolean {

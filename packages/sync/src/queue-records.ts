@@ -35,7 +35,7 @@ export interface QueueContents {
 
 /** One owner's queue as it lies on the disk. */
 export interface QueueRecords {
-  /** Reads what is on disk now. Only the records that `known` lacks are fetched and parsed. */
+  /** Reads what is on disk now. Only the items that `known` lacks are fetched and parsed. */
   read(known: QueueContents): Promise<QueueContents>;
   addUnsaved(items: OutboxItem[]): Promise<void>;
   /** Another tab may have saved, and so sent, an item that this tab still takes for unsaved. */
@@ -85,11 +85,8 @@ export function queueRecords({ storage, files }: Ports, owner: string): QueueRec
       new Map([...known.items, ...known.unsaved].map((item) => [item.id, item])),
       (value, id): value is OutboxItem => isItem(value) && value.id === id,
     );
-    const outcomes = await load(
-      'outcome',
-      new Map(known.outcomes.map((outcome) => [outcome.item.id, outcome])),
-      isOutcome,
-    );
+    // Unlike an item, an outcome can change.
+    const outcomes = await load('outcome', new Map<string, Outcome>(), isOutcome);
     const [failuresText] = keys.includes(failuresKey) ? await storage.read([failuresKey]) : [];
 
     // A tap that has been saved stays saved, even if its `unsaved` record could not be removed.

@@ -49,6 +49,8 @@ export interface Queue {
   retryRejected(): Promise<void>;
   /** Removes items, saved or not, with those that depend on them, or records that are unreadable. */
   discard(ids: string[]): Promise<void>;
+  /** Each replaces any earlier outcome of its item. */
+  noteOutcomes(outcomes: Outcome[]): Promise<void>;
   dismiss(outcomeIds: string[]): Promise<void>;
   /** A file that an item carries. Rejects with `file_missing`. */
   openFile(id: string): Promise<KeptFile>;
@@ -155,6 +157,13 @@ export function createQueue(ports: Ports): Queue {
         const lost = withDependents([...turn.contents.items, ...turn.contents.unsaved], ids);
         await drop(turn, [...new Set([...idsOf(lost), ...ids])]);
         await sweepAfter(turn, lost);
+      }),
+
+    noteOutcomes: (outcomes) =>
+      change(async ({ records, contents, show }) => {
+        await records.addOutcomes(outcomes);
+        const byItem = new Map([...contents.outcomes, ...outcomes].map((it) => [it.item.id, it]));
+        show({ outcomes: [...byItem.values()] });
       }),
 
     dismiss: (ids) =>

@@ -5,7 +5,6 @@ import { ApiError, isNetworkFailure } from './api-error';
 import { bestEffort } from './best-effort';
 import type { Client } from './client';
 import type { Clock } from './clock';
-import { handlerOf } from './kinds/index';
 import type { OfflineData } from './offline-data';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
@@ -43,6 +42,8 @@ interface Parts {
   queue: Queue;
   offline: OfflineData;
   transfers: Transfers;
+  /** Runs inside the lock. If it fails, the refresh stays due. */
+  afterRefresh(userId: string, isWanted: () => boolean): Promise<void>;
 }
 
 export function createSync(ports: Ports, parts: Parts): Sync {
@@ -107,17 +108,8 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     if (!Array.isArray(reply.hubs) || isNaN(serverTime)) throw new ApiError('offline');
     await clock.hear(serverTime, sentAt);
     if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
-    if (isCurrent(credentials)) await dismissSettled();
-  }
-
-  /** Once the user's value stands, as when a coordinator accepts it, there is nothing to report. */
-  async function dismissSettled(): Promise<void> {
-    const held = offline.store.getState();
-    const settled = queue.store.getState().outcomes.filter(({ item }) => {
-      const handler = handlerOf(item);
-      return !handler.send && handler.isSettled?.(item, held);
-    });
-    if (settled.length) await queue.dismiss(settled.map(({ item }) => item.id));
+    if (isCurrent(credentials))
+      await parts.afterRefresh(credentials.userId, () => isCurrent(credentials));
   }
 
   /** A step that fails stays due. */

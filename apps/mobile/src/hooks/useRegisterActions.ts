@@ -1,8 +1,10 @@
-import type { Mark, NoteField } from '@makerspace/domain/attendance/marks';
+import type { Mark } from '@makerspace/domain/attendance/marks';
 import { formatDay } from '@makerspace/domain/format-date';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import { dayOf } from '@makerspace/domain/time';
-import { bestEffort } from '@makerspace/sync/best-effort';
+import type { MarkItem } from '@makerspace/sync/kinds/register-item';
+import { isAsking } from '@makerspace/sync/register-rows';
 import { onlineManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef } from 'react';
@@ -10,61 +12,72 @@ import { useTranslation } from 'react-i18next';
 
 import { device } from '@/services/device.service';
 import { confirm } from '@/store/confirm.store';
+import { saveAndSend, stored, withdraw } from '@/store/register-changes';
+import { currentRows } from '@/store/rows.store';
 import { toast } from '@/store/toast.store';
 
 import { useLanguage } from './useLanguage';
 
 /** None of these rejects: a change that could not be stored is reported at once. */
 export interface RegisterActions {
-  mark(studentId: string, mark: Mark | null): Promise<void>;
-  markAllPresent(): Promise<void>;
-  /** Resolves with whether the text is on disk. */
-  writeNote(field: NoteField, text: string): Promise<boolean>;
+  /** Asks first, once, if the session's day has not come. */
+  mayMark(): Promise<boolean>;
+  /** Resolves with whether the mark is on disk. */
+  mark(studentId: string, mark: Mark | null): Promise<boolean>;
+  /** Gives a mark or, if the child has it already, takes it back. */
+  tap(studentId: string, mark: Mark): void;
+  fill(mark: 'present' | 'absent'): Promise<MarkItem[] | undefined>;
+  addNewcomer(mark: Mark): Promise<StudentBadge | undefined>;
+  /** Queues everything, drafts of corrections included. */
   save(): Promise<void>;
 }
 
-const { register, queue, sync, clock } = device;
-
-async function saveAndSend(sessionId: string): Promise<void> {
-  await bestEffort(queue.save(sessionId));
-  void sync.sync();
-}
+const { register, turnUps, queue, sync, clock } = device;
 
 export function useRegisterActions({ id, startsAt }: SessionSummary): RegisterActions {
   const { t } = useTranslation();
   const language = useLanguage();
   const agreedToMarkEarly = useRef(false);
 
-  // Leaving the screen, by any way, queues what was not saved.
+  // Leaving the screen, by any way, queues what was not saved, except for a correction.
   useFocusEffect(useCallback(() => () => void saveAndSend(id), [id]));
 
   return useMemo(() => {
-    async function store(change: Promise<unknown>): Promise<boolean> {
-      const isStored = await bestEffort(change);
-      if (!isStored) toast.error(t('attendance.register.notStored'));
-      return isStored;
+    async function mayMark(): Promise<boolean> {
+      if (dayOf(startsAt) <= dayOf(clock.now())) return true;
+      return (agreedToMarkEarly.current ||= await confirm({
+        title: t('attendance.early.title'),
+        message: t('attendance.early.message', {
+          day: formatDay(dayOf(startsAt), language, 'full'),
+        }),
+        confirmLabel: t('attendance.early.confirm'),
+      }));
     }
 
-    async function markIfDue(change: () => Promise<unknown>): Promise<void> {
-      if (dayOf(startsAt) > dayOf(clock.now()) && !agreedToMarkEarly.current) {
-        agreedToMarkEarly.current = await confirm({
-          title: t('attendance.early.title'),
-          message: t('attendance.early.message', {
-            day: formatDay(dayOf(startsAt), language, 'full'),
-          }),
-          confirmLabel: t('attendance.early.confirm'),
-        });
-        if (!agreedToMarkEarly.current) return;
-      }
-      await store(change());
+    async function ifDue<Result>(change: () => Promise<Result>): Promise<Result | undefined> {
+      return (await mayMark()) ? stored(change()) : undefined;
     }
+
+    const mark: RegisterActions['mark'] = async (studentId, value) =>
+      !!(await ifDue(() => register.mark(id, studentId, value)));
 
     return {
-      mark: (studentId, mark) => markIfDue(() => register.mark(id, studentId, mark)),
-      markAllPresent: () => markIfDue(() => register.markAllPresent(id)),
-      writeNote: (field, text) => store(register.writeNote(id, field, text)),
+      mayMark,
+      mark,
+      tap(studentId, tapped) {
+        const row = currentRows(id)[studentId];
+        if (row?.value !== tapped) void mark(studentId, tapped);
+        else void (isAsking(row) ? withdraw(id, studentId) : mark(studentId, null));
+      },
+      fill: (value) => ifDue(() => register.fill(id, value)),
+      async addNewcomer(value) {
+        const student = await ifDue(() => turnUps.addNewcomer(id, value));
+        if (student === null) toast.error(t('attendance.add.noIds'));
+        return student ?? undefined;
+      },
       async save() {
-        await saveAndSend(id);
+        if (!(await stored(queue.release(id).then(() => true)))) return;
+        void sync.sync();
         toast.success(
           t(onlineManager.isOnline() ? 'common.saved' : 'attendance.register.savedOffline'),
         );

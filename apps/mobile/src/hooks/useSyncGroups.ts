@@ -2,6 +2,7 @@ import type { OutboxItem } from '@makerspace/sync/kinds/index';
 import { type Failure, groupOf, needsAttention, type Outcome } from '@makerspace/sync/queue-items';
 import { withDependents } from '@makerspace/sync/queue-order';
 import type { QueueContents } from '@makerspace/sync/queue-records';
+import { type OutcomeStatus, statusOf } from '@makerspace/sync/register-rows';
 import { useMemo } from 'react';
 
 import { useQueueStore } from '@/store/queue.store';
@@ -9,7 +10,7 @@ import { useQueueStore } from '@/store/queue.store';
 /** The items of one session or project that are in the same state for the same reason. */
 export interface SyncGroup {
   key: string;
-  status: 'attention' | 'held' | 'superseded' | 'waiting';
+  status: 'attention' | 'waiting' | OutcomeStatus;
   /** An error's code, the server's reason for holding or rejecting them, or `blocked`. */
   reason?: string;
   failure?: Failure;
@@ -38,9 +39,10 @@ function groupsOf({ items, failures, outcomes }: QueueContents): SyncGroup[] {
       add(item, { status: 'attention', reason: failure?.lastError, failure });
     else add(item, { status: 'waiting', reason: blocked.has(item) ? 'blocked' : undefined });
   }
-  for (const { item, result } of outcomes) {
+  for (const outcome of outcomes) {
+    const { item, result } = outcome;
     const reason = result.status === 'held' ? result.reason : undefined;
-    add(item, { status: result.status, reason }, result);
+    add(item, { status: statusOf(outcome), reason }, result);
   }
   return [...groups.values()];
 }

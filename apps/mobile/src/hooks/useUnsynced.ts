@@ -1,5 +1,5 @@
 import { TALLIES, type Tally } from '@makerspace/sync/kinds/handler';
-import { countUnsynced, needsAttention } from '@makerspace/sync/queue-items';
+import { countUnsynced, isForReview, needsAttention } from '@makerspace/sync/queue-items';
 import { useMemo } from 'react';
 
 import { useQueueStore } from '@/store/queue.store';
@@ -20,7 +20,9 @@ export function useUnsynced(): Unsynced {
     ({ failures, unreadable, unknown }) =>
       unreadable.length + unknown.length > 0 || Object.values(failures).some(needsAttention),
   );
-  const outcomes = useQueueStore((state) => state.outcomes.length);
+  const outcomes = useQueueStore(
+    (state) => state.outcomes.filter(({ result }) => isForReview(result)).length,
+  );
   const hasUnsaved = useQueueStore((state) => state.unsaved.length > 0);
   const waiting = useMemo(() => {
     const counts = countUnsynced(items);

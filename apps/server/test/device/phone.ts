@@ -3,10 +3,9 @@ import { randomBytes } from 'node:crypto';
 import { ApiError } from '@makerspace/sync/api-error';
 import { createDevice } from '@makerspace/sync/create-device';
 import { createLocalLock } from '@makerspace/sync/local-lock';
-import { storedEntries } from '@makerspace/sync/offline-data';
 import type { Files, HttpRequest, Storage, Transport } from '@makerspace/sync/ports';
 import { countUnsynced } from '@makerspace/sync/queue-items';
-import { ofSession, standings } from '@makerspace/sync/register';
+import { rowsOf } from '@makerspace/sync/register-rows';
 import { createTransport } from '@makerspace/sync/transport';
 
 import type { TestServer } from '../support/server';
@@ -89,18 +88,14 @@ export async function createPhone(server: TestServer, { clockError = 0, platform
     /** Taps one mark for each student, then Save. */
     async take(session: { id: string }, students: { id: string }[], mark: string | null) {
       for (const student of students) await phone.app.register.mark(session.id, student.id, mark);
-      await phone.app.queue.save();
+      await phone.app.queue.release(session.id);
     },
     queue: () => phone.app.queue.store.getState(),
     session: () => phone.app.account.store.getState(),
     badge: () => countUnsynced(phone.queue().items).marks,
     /** What the register shows for a student or a note. */
     shown(session: { id: string }, subject: string) {
-      const { items, unsaved } = phone.queue();
-      const entries = storedEntries(phone.app.offline.store.getState(), session.id);
-      return (
-        standings(entries, ofSession([...items, ...unsaved], session.id))[subject]?.value ?? null
-      );
+      return rowsOf(phone.app.local.getState(), phone.queue(), session.id)[subject]?.value ?? null;
     },
   });
   return phone;

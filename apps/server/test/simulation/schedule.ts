@@ -66,7 +66,7 @@ export async function runSchedule(server: TestServer, seed: number) {
     const touched = fills ? subjects.slice(0, -1).filter((it) => !shownOn(tab, id, it)) : [subject];
     const items = await attempt(
       fills
-        ? tab.register.markAllPresent(id)
+        ? tab.register.fill(id, 'present')
         : subject === 'homework'
           ? tab.register.writeNote(id, subject, value)
           : tab.register.mark(id, subject, value),

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { Device } from '@makerspace/sync/create-device';
-import { storedEntries } from '@makerspace/sync/offline-data';
-import { ofSession, standings } from '@makerspace/sync/register';
+import { rowsOf } from '@makerspace/sync/register-rows';
 
 import type { Handset } from './handset';
 import { targetOf } from './rules';
@@ -16,8 +15,9 @@ export function queueOf(tab: Device) {
 
 /** What the register shows for a student or a note. An empty note is no note. */
 export function shownOn(tab: Device, sessionId: string, subject: string) {
-  const entries = storedEntries(tab.offline.store.getState(), sessionId);
-  return standings(entries, ofSession(queueOf(tab), sessionId))[subject]?.value || null;
+  return (
+    rowsOf(tab.local.getState(), tab.queue.store.getState(), sessionId)[subject]?.value || null
+  );
 }
 
 /** What users did and were told, which is what the product has to answer for. */

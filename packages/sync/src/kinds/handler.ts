@@ -2,7 +2,6 @@ import type { RegisterEntry } from '@makerspace/domain/attendance/offline-schema
 import type { ItemResult } from '@makerspace/domain/attendance/schemas';
 
 import type { Client } from '../client';
-import type { OfflineState } from '../offline-data';
 import type { KeptFile } from '../ports';
 
 /** What every item has, whatever its kind. An item never changes: an edit is a new item. */
@@ -50,8 +49,6 @@ export interface BatchHandler<Item> extends Common<Item> {
   entry?(item: Item, result: ItemResult, serverTime: number): PlacedEntry | undefined;
   /** Whether its owner should see this result. By default, only when the item was held. */
   isNews?(item: Item, result: ItemResult): boolean;
-  /** Whether the offline copy shows that such news no longer matters. */
-  isSettled?(item: Item, offline: OfflineState): boolean;
 }
 
 export interface Transfer {

@@ -1,11 +1,17 @@
 import type { Handler } from './handler';
 import { mark } from './mark';
+import { newcomer } from './newcomer';
 import { note } from './note';
+import { session } from './session';
+import { withdrawal } from './withdrawal';
 
 /** Every kind of work that the outbox carries, by its items' `kind`. */
 export const HANDLERS = {
   mark,
   note,
+  session,
+  newcomer,
+  withdrawal,
 };
 
 export type Kind = keyof typeof HANDLERS;

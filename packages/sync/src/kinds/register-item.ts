@@ -3,7 +3,6 @@ import type { RegisterEntry } from '@makerspace/domain/attendance/offline-schema
 import type { BatchItem } from '@makerspace/domain/attendance/schemas';
 import { CLOCK_TOLERANCE_MS } from '@makerspace/domain/attendance/windows';
 
-import { storedEntries } from '../offline-data';
 import type { BatchHandler, Envelope } from './handler';
 
 export type MarkItem = Envelope & Extract<BatchItem, { kind: 'mark' }>;
@@ -42,9 +41,7 @@ export const registerItem: Omit<BatchHandler<RegisterItem>, 'isWhole' | 'countsA
   isNews: (item, result) =>
     result.status === 'superseded'
       ? result.current !== undefined && result.current !== valueOf(item)
-      : result.status === 'held',
-
-  // The user's value stands, as when a coordinator has accepted it.
-  isSettled: (item, offline) =>
-    storedEntries(offline, item.sessionId)[subjectOf(item)]?.value === valueOf(item),
+      : result.status === 'held' &&
+        result.decision !== 'replaced' &&
+        result.decision !== 'withdrawn',
 };

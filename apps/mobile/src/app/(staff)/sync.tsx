@@ -10,7 +10,14 @@ import { Section } from '@/components/ui/Section';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { useSyncGroups } from '@/hooks/useSyncGroups';
 
-const MOST_URGENT_FIRST = ['attention', 'superseded', 'held', 'waiting'] as const;
+const MOST_URGENT_FIRST = [
+  'attention',
+  'superseded',
+  'declined',
+  'accepted',
+  'held',
+  'waiting',
+] as const;
 
 export default function SyncScreen(): ReactElement {
   const { t } = useTranslation();

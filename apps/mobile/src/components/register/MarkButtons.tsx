@@ -14,16 +14,16 @@ import { radius, space, TARGET } from '@/theme/layout';
 import { MarkTarget } from './MarkTarget';
 
 interface Props {
-  /** The student's public code, which names the buttons for a screen reader. */
-  code: string;
-  disabled: boolean;
-  onChange: (mark: Mark | null) => void;
+  /** In a student's row, their public code, which names the buttons for a screen reader. */
+  code?: string;
+  disabled?: boolean;
+  onPress: (mark: Mark) => void;
 }
 
 const MarkButton = memo(function MarkButton({
   code,
   disabled,
-  onChange,
+  onPress,
   mark,
   isChosen,
 }: Props & { mark: Mark; isChosen: boolean }): ReactElement {
@@ -33,19 +33,20 @@ const MarkButton = memo(function MarkButton({
   const isEven = useLanguage() === 'en';
   const { tone, icon } = MARK_LOOK[mark];
   const label = t(`common.marks.${mark}`);
-  const color = isChosen ? colors.text.inverse : colors.text.secondary;
+  const resting = tones[code ? 'neutral' : tone];
+  const color = isChosen ? colors.text.inverse : resting.text;
   const evenShare = cramped ? '48%' : '23%';
   const leastShare = cramped ? '34%' : TARGET;
   return (
     <MarkTarget
-      label={`${code} ${label}`}
+      label={code ? `${code} ${label}` : label}
       isChosen={isChosen}
       disabled={disabled}
-      onPress={() => onChange(isChosen ? null : mark)}
+      onPress={() => onPress(mark)}
       style={{
         ...button,
         minWidth: isEven ? evenShare : leastShare,
-        backgroundColor: isChosen ? tones[tone].text : colors.well,
+        backgroundColor: isChosen ? tones[tone].text : resting.fill,
         opacity: disabled && !isChosen ? 0.45 : 1,
       }}
     >
@@ -57,10 +58,12 @@ const MarkButton = memo(function MarkButton({
   );
 });
 
-/** The four marks. Tapping the chosen one clears it. */
+/** The four marks: a student's own in a row, and under the grid the one that a tap gives. */
 export function MarkButtons({ chosen, ...props }: Props & { chosen: Mark | null }): ReactElement {
+  const { t } = useTranslation();
+  const label = props.code ?? t('attendance.register.tapGives');
   return (
-    <View role="radiogroup" aria-label={props.code} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {MARKS.map((mark) => (
         <MarkButton key={mark} mark={mark} isChosen={mark === chosen} {...props} />
       ))}

@@ -5,13 +5,17 @@ import { Tappable } from '@/components/ui/Tappable';
 
 export interface MarkTargetProps {
   label: string;
-  isChosen: boolean;
-  disabled: boolean;
+  /** Makes it one of a group of radio buttons. */
+  isChosen?: boolean;
+  disabled?: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
   style: ViewStyle & CSSProperties;
+  testID?: string;
   children: ReactNode;
 }
 
 export function MarkTarget({ label, isChosen, ...rest }: MarkTargetProps): ReactElement {
-  return <Tappable role="radio" aria-checked={isChosen} aria-label={label} {...rest} />;
+  const role = isChosen === undefined ? 'button' : 'radio';
+  return <Tappable role={role} aria-checked={isChosen} aria-label={label} {...rest} />;
 }

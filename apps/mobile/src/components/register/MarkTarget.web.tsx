@@ -11,7 +11,8 @@ const CSS = `
   .mark:enabled:active { box-shadow: inset 0 0 0 ${TARGET}px rgba(0, 0, 0, 0.12); }`;
 
 /** A Pressable renders again on each hover, focus and press, which a cheap phone makes felt. */
-export function MarkTarget({ label, isChosen, onPress, ...rest }: MarkTargetProps): ReactElement {
+export function MarkTarget(props: MarkTargetProps): ReactElement {
+  const { label, isChosen, onPress, onLongPress, testID, ...rest } = props;
   return (
     <>
       <style href="mark" precedence="default">
@@ -19,11 +20,12 @@ export function MarkTarget({ label, isChosen, onPress, ...rest }: MarkTargetProp
       </style>
       <button
         type="button"
-        role="radio"
+        role={isChosen === undefined ? 'button' : 'radio'}
+        data-testid={testID}
         className="mark"
         aria-checked={isChosen}
         aria-label={label}
-        {...pressHandlers(onPress)}
+        {...pressHandlers(onPress, onLongPress)}
         {...rest}
       />
     </>

@@ -4,27 +4,28 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Input } from '@/components/ui/Input';
-import { type Subject, useShown } from '@/hooks/useRegister';
-import type { RegisterActions } from '@/hooks/useRegisterActions';
+import { useRow } from '@/hooks/useRegister';
+import { device } from '@/services/device.service';
+import { stored } from '@/store/register-changes';
 
-interface Props extends Subject {
+interface Props {
+  sessionId: string;
   field: NoteField;
-  onWrite: RegisterActions['writeNote'];
   inputRef?: Ref<TextInput>;
 }
 
 /** Each keystroke goes to disk. Until what was typed is all there, the field keeps showing it. */
 export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
-  const { field, onWrite, inputRef } = props;
-  const { standing, status } = useShown(props);
-  const stored = standing?.value ?? '';
+  const { sessionId, field, inputRef } = props;
+  const { value, status, outcomeId } = useRow(sessionId, field);
+  const kept = value ?? '';
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
   const [isFocused, setFocused] = useState(false);
   const [hasFailed, setFailed] = useState(false);
-  if (typed !== null && !isFocused && typed.trim() === stored) setTyped(null);
+  if (typed !== null && !isFocused && typed.trim() === kept) setTyped(null);
 
-  const text = typed ?? stored;
+  const text = typed ?? kept;
   const isTooLong = text.length > MAX_NOTE_LENGTH;
   const limitError = isTooLong
     ? t('attendance.notes.tooLong', { limit: MAX_NOTE_LENGTH })
@@ -32,7 +33,8 @@ export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
 
   async function write(next: string): Promise<void> {
     setTyped(next);
-    setFailed(!(await onWrite(field, next.slice(0, MAX_NOTE_LENGTH))));
+    const writing = device.register.writeNote(sessionId, field, next.slice(0, MAX_NOTE_LENGTH));
+    setFailed(!(await stored(writing)));
   }
 
   return (
@@ -48,7 +50,7 @@ export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
         if (hasFailed) void write(text);
       }}
       limit={text.length > MAX_NOTE_LENGTH * 0.9 ? MAX_NOTE_LENGTH : undefined}
-      hint={status && t(`attendance.state.${status}`)}
+      hint={status && !outcomeId ? t(`attendance.state.${status}`) : undefined}
       error={hasFailed ? t('attendance.register.notStored') : limitError}
     />
   );

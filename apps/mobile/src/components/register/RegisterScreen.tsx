@@ -1,25 +1,27 @@
-import { isLocked } from '@makerspace/domain/attendance/windows';
+import type { Mark } from '@makerspace/domain/attendance/marks';
+import { dayOf } from '@makerspace/domain/time';
+import type { MarkItem } from '@makerspace/sync/kinds/register-item';
 import type { Register } from '@makerspace/sync/offline-data';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { QueueBadge } from '@/components/sync/QueueBadge';
-import { SessionActions } from '@/components/timetable/SessionActions';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Inline, Stack } from '@/components/ui/Stack';
 import { useCramped } from '@/hooks/useCramped';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useOfflineData } from '@/hooks/useOfflineData';
 import { useRegisterActions } from '@/hooks/useRegisterActions';
+import { useRegisterLock } from '@/hooks/useRegisterLock';
+import { useStoredScanner } from '@/hooks/useStoredScanner';
+import { device } from '@/services/device.service';
+import { useRegisterViewStore } from '@/store/register-view.store';
 
-import { FillButton, SaveButton } from './RegisterButtons';
-import { RegisterTally } from './RegisterTally';
-import { Roster } from './Roster';
+import { FillButtons } from './FillButtons';
+import { RegisterBody } from './RegisterBody';
+import { RegisterFooter } from './RegisterFooter';
+import { SessionMenu } from './SessionMenu';
 import { SessionNotes } from './SessionNotes';
 
 /** It does not follow the marks itself, so a tap redraws only the parts that show them. */
@@ -28,68 +30,79 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const cramped = useCramped();
-  const now = useNow();
-  const { refetch } = useOfflineData();
+  const isToday = dayOf(session.startsAt) === dayOf(useNow());
+  const isGrid = useRegisterViewStore(({ view }) => view === 'grid');
   const actions = useRegisterActions(session);
+  const [lock, setAsking] = useRegisterLock(session);
   const firstNote = useRef<TextInput>(null);
-  const [isCorrecting, setCorrecting] = useState(false);
-  const afterLock = isCorrecting ? 'correcting' : 'locked';
-  const lock = isLocked(Date.parse(session.endsAt), now) ? afterLock : 'open';
+  const [gives, setGives] = useState<Mark>('present');
+  const [search, setSearch] = useState<string | null>(null);
+  const [filled, setFilled] = useState<MarkItem[]>([]);
+  const isSearching = search !== null;
+  useStoredScanner();
 
-  // These stay under the thumb, unless large text would let them crowd out the roster.
-  const tally = session.roster.length > 0 && <RegisterTally session={session} />;
-  const fill = lock !== 'locked' && (
-    <FillButton session={session} onPress={actions.markAllPresent} />
+  async function save(): Promise<void> {
+    await actions.save();
+    if (lock !== 'correcting') return;
+    setAsking(false);
+    setFilled([]);
+  }
+
+  // These stay under the thumb, unless large text would let them crowd out the children.
+  const fills = (
+    <FillButtons session={session} onFill={actions.fill} filled={filled} onFilled={setFilled} />
+  );
+  const footer = (
+    <RegisterFooter
+      sessionId={session.id}
+      lock={lock}
+      isSearching={isSearching}
+      gives={gives}
+      onGives={setGives}
+      fills={!cramped && fills}
+      onAsk={() => setAsking(true)}
+      onSave={save}
+    />
   );
 
   return (
     <Screen
       title={session.courseTitle}
-      subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
-      onRefresh={refetch}
+      subtitle={(isToday ? format.timeRange : format.dateTimeRange)(
+        session.startsAt,
+        session.endsAt,
+      )}
+      onRefresh={device.sync.sync}
       actions={
-        <IconButton
-          icon="create-outline"
-          label={t('attendance.notes.title')}
-          onPress={() => firstNote.current?.focus()}
-        />
+        !isSearching && (
+          <>
+            <IconButton
+              icon="create-outline"
+              label={t('attendance.notes.title')}
+              onPress={() => firstNote.current?.focus()}
+            />
+            <SessionMenu session={session} />
+          </>
+        )
       }
-      footer={
-        <>
-          {!cramped && tally}
-          <Inline>
-            {lock === 'locked' && (
-              <Button
-                grow
-                variant="outline"
-                label={t('attendance.lock.ask')}
-                onPress={() => setCorrecting(true)}
-              />
-            )}
-            {!cramped && fill}
-            <SaveButton sessionId={session.id} lock={lock} onPress={actions.save} />
-          </Inline>
-        </>
-      }
+      footer={(!isSearching || (isGrid && lock !== 'locked')) && footer}
     >
-      {session.status === 'cancelled' && (
+      {!isSearching && session.status === 'cancelled' && (
         <Notice tone="warning" message={t('attendance.register.cancelled')} />
       )}
-      {lock !== 'open' && (
-        <Notice
-          icon="lock-closed"
-          title={t('attendance.lock.title')}
-          message={t(isCorrecting ? 'attendance.lock.asking' : 'attendance.lock.message')}
-        />
+      {!isSearching && lock !== 'open' && (
+        <Notice icon="lock-closed" message={t(`attendance.lock.${lock}`)} />
       )}
-      {cramped && tally}
-      {cramped && fill}
-      <Stack gap="xs">
-        <QueueBadge />
-        <Roster register={register} isLocked={lock === 'locked'} onMark={actions.mark} />
-      </Stack>
-      <SessionNotes sessionId={session.id} onWrite={actions.writeNote} firstInput={firstNote} />
-      <SessionActions session={session} />
+      {!isSearching && cramped && lock !== 'locked' && fills}
+      <RegisterBody
+        register={register}
+        actions={actions}
+        lock={lock}
+        gives={gives}
+        search={search}
+        onSearch={setSearch}
+      />
+      {!isSearching && <SessionNotes sessionId={session.id} firstInput={firstNote} />}
     </Screen>
   );
 }

@@ -1,54 +1,89 @@
-import { MARKS } from '@makerspace/domain/attendance/marks';
+import { type Mark, MARKS } from '@makerspace/domain/attendance/marks';
 import type { OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
-import { tally } from '@makerspace/domain/attendance/tally';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
-import { Inline } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useLaggingStandings } from '@/hooks/useRegister';
-import { marksOf } from '@/lib/marks';
-import { space } from '@/theme/layout';
+import { useRosterMarks } from '@/hooks/useRegister';
+import { colors, tones } from '@/theme/colors';
+import { radius, space } from '@/theme/layout';
 
-const Count = memo(Badge);
+export type Filter = Mark | 'none';
 
-/** The running count, to check against the heads in the room. */
-export function RegisterTally({ session }: { session: OfflineSession }): ReactElement {
+interface CountProps {
+  of: Filter;
+  count: number;
+  isChosen: boolean;
+  onChoose: (filter: Filter | null) => void;
+}
+
+const Count = memo(function Count({ of, count, isChosen, onChoose }: CountProps): ReactElement {
   const { t } = useTranslation();
-  const marks = marksOf(session.roster, useLaggingStandings(session.id));
-  const { counts } = tally(marks);
-  const progress = t('attendance.session.marked', {
-    marked: marks.filter(Boolean).length,
-    total: marks.length,
-  });
-  const spoken = MARKS.map((mark) => `${t(`common.marks.${mark}`)} ${counts[mark]}`);
+  const look = of === 'none' ? undefined : MARK_LOOK[of];
+  const { text } = tones[look?.tone ?? 'neutral'];
+  const color = isChosen ? colors.text.inverse : text;
+  const left = t('attendance.register.unmarked', { count });
   return (
-    <View
-      accessible
-      role="summary"
-      aria-label={[progress, ...spoken].join(', ')}
-      style={styles.tally}
+    <Tappable
+      role="checkbox"
+      aria-checked={isChosen}
+      aria-label={look ? `${t(`common.marks.${of}`)} ${count}` : left}
+      testID={`tally-${of}`}
+      onPress={() => onChoose(isChosen ? null : of)}
+      style={[styles.target, !look && styles.wide]}
     >
-      <Text variant="label">{progress}</Text>
-      <Inline gap="xs">
-        {MARKS.filter((mark) => counts[mark] > 0).map((mark) => (
-          <Count key={mark} {...MARK_LOOK[mark]} label={String(counts[mark])} />
-        ))}
-      </Inline>
+      <View style={[styles.pill, isChosen && { backgroundColor: text, borderColor: text }]}>
+        {look && <Icon name={look.icon} size={16} color={color} />}
+        <Text variant="label" color={color} growth={1.4}>
+          {look ? count : left}
+        </Text>
+      </View>
+    </Tappable>
+  );
+});
+
+interface Props extends Pick<CountProps, 'onChoose'> {
+  session: OfflineSession;
+  chosen: Filter | undefined;
+}
+
+/** The running counts, to check against the heads in the room. A tap on one shows only those. */
+export function RegisterTally({ session, chosen, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const marks = useRosterMarks(session);
+  return (
+    <View role="group" aria-label={t('attendance.register.filter')} style={styles.tally}>
+      {(['none', ...MARKS] as const).map((of) => (
+        <Count
+          key={of}
+          of={of}
+          count={marks.filter((mark) => (mark ?? 'none') === of).length}
+          isChosen={of === chosen}
+          onChoose={onChoose}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tally: {
+  tally: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  target: { flexGrow: 1, justifyContent: 'center' },
+  wide: { minWidth: 112 },
+  pill: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    minHeight: 28,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 34,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
 });

@@ -1,38 +1,46 @@
 import type { Mark } from '@makerspace/domain/attendance/marks';
-import type { StudentBadge } from '@makerspace/domain/students/schemas';
+import type { RowStatus } from '@makerspace/sync/register-rows';
 import { memo, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { type Subject, type SyncStatus, useShown } from '@/hooks/useRegister';
+import { useRow } from '@/hooks/useRegister';
+import type { Classmate } from '@/lib/lookalikes';
 import { asMark } from '@/lib/marks';
+import { useRows } from '@/store/rows.store';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
+import { ClassAvatar } from './ClassAvatar';
 import { MarkButtons } from './MarkButtons';
+import { hasNews, RowNews } from './RowNews';
 import { StatusLine } from './StatusLine';
 
-interface Props extends Subject {
-  student: StudentBadge;
+export interface StudentProps {
+  sessionId: string;
+  student: Classmate;
+  hasApology: boolean;
   isLocked: boolean;
-  onMark: (studentId: string, mark: Mark | null) => void;
-  onHistory: (student: StudentBadge) => void;
+  onTap: (studentId: string, mark: Mark) => void;
+  onHistory: (student: Classmate) => void;
 }
 
-const Student = memo(function Student({
-  student,
-  status,
-  onHistory,
-}: Pick<Props, 'student' | 'onHistory'> & { status: SyncStatus | undefined }): ReactElement {
-  const { publicCode, avatarKey } = student;
+type HeadProps = Pick<StudentProps, 'student' | 'hasApology' | 'onHistory'> & {
+  status: RowStatus | undefined;
+};
+
+const Head = memo(function Head(props: HeadProps): ReactElement {
+  const { student, hasApology, status, onHistory } = props;
   const { t } = useTranslation();
+  const apology = hasApology && t('attendance.register.apology');
   const label = [
-    publicCode,
+    student.publicCode,
+    apology,
     status && t(`attendance.state.${status}`),
     t('attendance.history.title'),
   ];
@@ -42,11 +50,12 @@ const Student = memo(function Student({
       onPress={() => onHistory(student)}
       style={styles.student}
     >
-      <Avatar avatarKey={avatarKey} size={36} />
+      <ClassAvatar student={student} size={36} />
       <View style={styles.text}>
         <Text variant="strong" language="en" growth={1.5}>
-          {publicCode}
+          {student.publicCode}
         </Text>
+        {apology && <Badge tone="info" icon="mail" label={apology} />}
         {status && <StatusLine status={status} />}
       </View>
       <Icon name="chevron-forward" size={16} color={colors.text.muted} />
@@ -54,38 +63,38 @@ const Student = memo(function Student({
   );
 });
 
-/** Each row follows its own taps, so that a tap redraws one row however long the roster is. */
-export const RosterRow = memo(function RosterRow(props: Props): ReactElement {
-  const { student, isLocked, onMark, onHistory } = props;
-  const { standing, status } = useShown(props);
-  const change = useCallback((next: Mark | null) => onMark(student.id, next), [onMark, student.id]);
+/** Each row follows its own child, so a tap redraws one row however long the roster is. */
+export const RosterRow = memo(function RosterRow(props: StudentProps): ReactElement {
+  const { sessionId, isLocked, onTap, ...head } = props;
+  const { id, publicCode } = head.student;
+  const row = useRow(sessionId, id);
+  const { value, status } = row;
+  const press = useCallback((mark: Mark) => onTap(id, mark), [onTap, id]);
   return (
     <Card flush testID="roster-row" style={styles.row}>
       {/* The chosen button and the lit Save already show an unsaved tap. */}
-      <Student
-        student={student}
-        status={status === 'unsaved' ? undefined : status}
-        onHistory={onHistory}
-      />
-      <MarkButtons
-        code={student.publicCode}
-        chosen={asMark(standing?.value)}
-        disabled={isLocked}
-        onChange={change}
-      />
+      <Head {...head} status={status === 'unsaved' ? undefined : status} />
+      <MarkButtons code={publicCode} chosen={asMark(value)} disabled={isLocked} onPress={press} />
+      {hasNews(row) && <RowNews sessionId={sessionId} studentId={id} row={row} />}
+    </Card>
+  );
+});
+
+/** What a tile has no room to say, for under the grid. Most children have nothing. */
+export const NewsRow = memo(function NewsRow(props: StudentProps): ReactElement | null {
+  const { sessionId, student, onHistory } = props;
+  const row = useRows(sessionId, ({ [student.id]: own }) => (own && hasNews(own) ? own : null));
+  if (!row) return null;
+  return (
+    <Card flush testID="roster-news" style={styles.row}>
+      <Head student={student} hasApology={false} status={row.status} onHistory={onHistory} />
+      <RowNews sessionId={sessionId} studentId={student.id} row={row} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    padding: 6,
-    paddingTop: 2,
-    // The browser then neither lays out nor paints the rows that are off the screen.
-    ...Platform.select({
-      web: { contentVisibility: 'auto', containIntrinsicBlockSize: 'auto 96px' },
-    }),
-  },
+  row: { padding: 6, paddingTop: 2 },
   student: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import type { RowStatus } from '@makerspace/sync/register-rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_LOOK } from '@/components/sync/status-look';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { SyncStatus } from '@/hooks/useRegister';
 import { tones } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
-export function StatusLine({ status }: { status: SyncStatus }): ReactElement {
+export function StatusLine({ status }: { status: RowStatus }): ReactElement {
   const { t } = useTranslation();
   const { tone, icon } = STATUS_LOOK[status];
   return (

@@ -11,9 +11,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Inline } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
+import { useMarkedCount } from '@/hooks/useMarkedCount';
 import { useNow } from '@/hooks/useNow';
-import { useSavedStandings } from '@/hooks/useRegister';
-import { marksOf } from '@/lib/marks';
 import { useOfflineStore } from '@/store/offline.store';
 import { space } from '@/theme/layout';
 
@@ -35,10 +34,9 @@ export function SessionRow({ session, showDay = false, onOpen }: Props): ReactEl
   const hubName = useOfflineStore(({ hubs }) =>
     hubs.length > 1 ? hubs.find(({ hub }) => hub.id === session.hubId)?.hub.name : undefined,
   );
-  const standings = useSavedStandings(id);
+  const marked = useMarkedCount()(id);
 
   const total = roster?.length ?? 0;
-  const marked = marksOf(roster ?? [], standings).filter(Boolean).length;
   const isCancelled = status === 'cancelled';
   const isTaken = total > 0 && marked === total;
   const isUnderWay = !isCancelled && Date.parse(startsAt) <= now && now < Date.parse(endsAt);

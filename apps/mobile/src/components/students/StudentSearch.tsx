@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 
 import { Input } from '@/components/ui/Input';
 
-interface Props {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'selectTextOnFocus'> {
   value: string;
   placeholder?: string;
   onChange: (search: string) => void;

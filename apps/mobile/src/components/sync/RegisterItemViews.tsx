@@ -1,3 +1,4 @@
+import type { ItemOf } from '@makerspace/sync/kinds/index';
 import type { MarkItem, NoteItem } from '@makerspace/sync/kinds/register-item';
 import { findSession } from '@makerspace/sync/offline-data';
 import type { Outcome } from '@makerspace/sync/queue-items';
@@ -13,16 +14,33 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { asMark } from '@/lib/marks';
 import { useOfflineStore } from '@/store/offline.store';
+import { useQueueStore } from '@/store/queue.store';
+import { restoreNote } from '@/store/register-changes';
 
 interface Props<Item = { sessionId: string }> {
   item: Item;
   result?: Outcome['result'];
 }
 
+/** An outcome names its own session, which may be older than those that the device holds. */
+function useSessionOf(id: string): Outcome['session'] {
+  const held = useOfflineStore((state) => findSession(state, id));
+  const named = useQueueStore(({ outcomes }) => outcomes.find((it) => it.session?.id === id));
+  return held ?? named?.session;
+}
+
+function useCodeOf(studentId: string | undefined): string {
+  const { t } = useTranslation();
+  const student = useOfflineStore(({ hubs }) =>
+    hubs.flatMap(({ students }) => students).find(({ id }) => id === studentId),
+  );
+  return student?.publicCode ?? t('sync.student');
+}
+
 export function SessionHeading({ item }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const session = useOfflineStore((state) => findSession(state, item.sessionId));
+  const session = useSessionOf(item.sessionId);
   return (
     <Stack gap="xs">
       <Text variant="strong">{session?.courseTitle ?? t('attendance.session.unknown')}</Text>
@@ -37,8 +55,7 @@ export function SessionHeading({ item }: Props): ReactElement {
 
 export function OpenRegister({ item: { sessionId } }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const isHeld = useOfflineStore((state) => !!findSession(state, sessionId));
-  if (!isHeld) return null;
+  if (!useSessionOf(sessionId)) return null;
   return (
     <Button
       grow
@@ -60,14 +77,11 @@ function Winner({ value }: { value: string }): ReactElement {
 
 export function MarkLine({ item, result }: Props<MarkItem>): ReactElement {
   const { t } = useTranslation();
-  const code = useOfflineStore(
-    ({ hubs }) =>
-      hubs.flatMap(({ students }) => students).find(({ id }) => id === item.studentId)?.publicCode,
-  );
+  const code = useCodeOf(item.studentId);
   return (
     <>
       <Inline style={styles.mark}>
-        <Text variant="label">{code ?? t('sync.student')}</Text>
+        <Text variant="label">{code}</Text>
         <MarkBadge mark={item.mark} />
       </Inline>
       {result?.status === 'superseded' && (
@@ -86,9 +100,26 @@ export function NoteLine({ item, result }: Props<NoteItem>): ReactElement {
       <Text variant="small" selectable>
         {item.text || blank}
       </Text>
-      {result?.status === 'superseded' && <Winner value={result.current || blank} />}
+      {result?.status === 'superseded' && (
+        <>
+          <Winner value={result.current || blank} />
+          <Button
+            variant="outline"
+            label={t('attendance.notes.restoreOwn')}
+            onPress={() => restoreNote(item.sessionId, item.field, item.text)}
+          />
+        </>
+      )}
     </>
   );
+}
+
+export function ChangeLine({
+  item,
+}: Props<ItemOf<'session' | 'newcomer' | 'withdrawal'>>): ReactElement {
+  const { t } = useTranslation();
+  const code = useCodeOf(item.kind === 'session' ? undefined : item.studentId);
+  return <Text variant="label">{t(`attendance.queued.${item.kind}`, { code })}</Text>;
 }
 
 const styles = StyleSheet.create({ mark: { justifyContent: 'space-between' } });

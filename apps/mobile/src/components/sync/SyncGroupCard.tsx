@@ -1,6 +1,6 @@
 import { HOLD_REASONS, REJECT_REASONS } from '@makerspace/domain/attendance/marks';
 import { ApiError } from '@makerspace/sync/api-error';
-import { idsOf, latestOnly } from '@makerspace/sync/queue-items';
+import { idsOf, isForReview, latestOnly } from '@makerspace/sync/queue-items';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,10 +26,12 @@ export function SyncGroupCard({ group }: { group: SyncGroup }): ReactElement {
   const latest = latestOnly(items);
   const ids = idsOf(items);
   const { Heading, Open } = viewOf(items[0]);
+  const result = results[items[0].id];
   const attempts = failure?.rejected ? 0 : failure?.attempts;
 
   function explanation(): string | undefined {
     if (status === 'superseded') return t('sync.lost');
+    if (status === 'accepted' || status === 'declined') return t(`attendance.lock.${status}`);
     if (reason === 'blocked') return t('sync.blocked');
     const known = [...HOLD_REASONS, ...REJECT_REASONS].find((code) => code === reason);
     if (known) return t(`attendance.reasons.${known}`);
@@ -60,9 +62,10 @@ export function SyncGroupCard({ group }: { group: SyncGroup }): ReactElement {
         ) : (
           Open && <Open item={items[0]} />
         )}
-        {status === 'held' || status === 'superseded' ? (
+        {result && isForReview(result) && (
           <Button grow variant="outline" label={t('sync.dismiss')} onPress={() => dismiss(ids)} />
-        ) : (
+        )}
+        {!result && (
           <Button
             grow
             variant={status === 'attention' ? 'danger' : 'ghost'}

@@ -2,7 +2,7 @@ import type { ItemOf, Kind, OutboxItem } from '@makerspace/sync/kinds/index';
 import type { Outcome } from '@makerspace/sync/queue-items';
 import type { ComponentType } from 'react';
 
-import { MarkLine, NoteLine, OpenRegister, SessionHeading } from './RegisterItemViews';
+import { ChangeLine, MarkLine, NoteLine, OpenRegister, SessionHeading } from './RegisterItemViews';
 
 /** How the sync screen shows one kind. A card takes its heading and link from its first item. */
 interface ItemView<Item> {
@@ -15,6 +15,9 @@ interface ItemView<Item> {
 const VIEWS: { [Name in Kind]: ItemView<ItemOf<Name>> } = {
   mark: { Heading: SessionHeading, Line: MarkLine, Open: OpenRegister },
   note: { Heading: SessionHeading, Line: NoteLine, Open: OpenRegister },
+  session: { Heading: SessionHeading, Line: ChangeLine, Open: OpenRegister },
+  newcomer: { Heading: SessionHeading, Line: ChangeLine, Open: OpenRegister },
+  withdrawal: { Heading: SessionHeading, Line: ChangeLine, Open: OpenRegister },
 };
 
 export function viewOf({ kind }: OutboxItem): ItemView<OutboxItem> {

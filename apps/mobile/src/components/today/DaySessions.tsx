@@ -7,9 +7,11 @@ import { SessionRow } from '@/components/sessions/SessionRow';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Section } from '@/components/ui/Section';
-import { useUnfinished } from '@/hooks/useUnfinished';
+import { useMarkedCount } from '@/hooks/useMarkedCount';
 import { planDay } from '@/lib/day-plan';
 import { useSessionStore } from '@/store/session.store';
+
+import { ExtraClassButton } from './ExtraClassButton';
 
 interface ListProps {
   title: string;
@@ -39,7 +41,8 @@ export function DaySessions({
   const { t } = useTranslation();
   const { user, activeRole } = useSessionStore();
   const { today, open, next } = planDay(sessions, user?.id, now);
-  const unfinished = useUnfinished(open);
+  const markedIn = useMarkedCount();
+  const unfinished = open.filter(({ id, roster }) => markedIn(id) < roster.length);
   const own = today.filter(
     ({ trainerId }) => activeRole === 'coordinator' || trainerId === user?.id,
   );
@@ -61,6 +64,7 @@ export function DaySessions({
           />
         </Card>
       )}
+      <ExtraClassButton />
       <SessionSection showDay title={t('attendance.today.unfinished')} sessions={unfinished} />
       <SessionSection title={t('attendance.today.others')} sessions={others} />
       {!own.length && next && (

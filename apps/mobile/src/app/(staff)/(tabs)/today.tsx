@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
+import { useStoredScanner } from '@/hooks/useStoredScanner';
 import { refreshQueries } from '@/services/queries.service';
 import { useClockStore } from '@/store/offline.store';
 import { useSessionStore } from '@/store/session.store';
@@ -23,6 +24,7 @@ export default function TodayScreen(): ReactElement {
   const { sessions, isPending, error, refetch } = useOfflineData();
   const now = useNow();
   const fault = clockFault(useClockStore(), now);
+  useStoredScanner();
 
   return (
     <Screen

@@ -1,80 +1,17 @@
-import '@/lib/i18n';
-
-import { DAY_MS, HOUR_MS, toIso } from '@makerspace/domain/time';
+import { DAY_MS } from '@makerspace/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 
-import SessionScreen from '@/app/(staff)/session/[id]';
-import { QueueBadge } from '@/components/sync/QueueBadge';
-import { Messages } from '@/components/ui/Messages';
-import { device } from '@/services/device.service';
-
-const students = ['DS-AAAAA', 'DS-BBBBB', 'DS-CCCCC'].map((publicCode, index) => ({
-  id: `student-${index}`,
-  publicCode,
-  avatarKey: 'owl',
-}));
-
-/** A trainer's phone that holds one session. It has no server, so nothing can be sent. */
-async function openRegister(startsAt = Date.now()) {
-  const user = { id: 'trainer', roles: ['trainer'], hubIds: ['hub'], staffRoles: [] };
-  const session = {
-    id: 'session',
-    hubId: 'hub',
-    trainerId: user.id,
-    courseTitle: 'Robotics',
-    status: 'scheduled',
-    startsAt: toIso(startsAt),
-    endsAt: toIso(startsAt + HOUR_MS),
-    roster: students.map(({ id }) => id),
-    entries: {},
-  };
-  const details = { hub: { id: 'hub' }, students, staff: [], courses: [] };
-  await device.account.signIn({ token: 'secret-token', user } as never);
-  await device.offline.apply(
-    [{ hubId: 'hub', cursor: '1', details, sessions: [session] } as never],
-    Date.now(),
-  );
-  const queries = new QueryClient({
-    defaultOptions: { queries: { enabled: false, gcTime: Infinity } },
-  });
-  renderRouter({
-    _layout: () => (
-      <QueryClientProvider client={queries}>
-        <Stack screenOptions={{ headerShown: false }} />
-        <Messages />
-      </QueryClientProvider>
-    ),
-    index: QueueBadge,
-    'session/[id]': SessionScreen,
-  });
-  await act(async () => router.push('/session/session'));
-}
-
-const press = (role: string, name: string) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-const chosen = () =>
-  screen.queryAllByRole('radio', { checked: true }).map(({ props }) => props.accessibilityLabel);
-
-async function itemsOnDisk() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/item/'));
-  return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? ''));
-}
-
-afterEach(async () => {
-  await device.signOut();
-  await AsyncStorage.clear();
-});
+import { itemsOnDisk, openRegister, press, tapMark, tiles } from './open-register';
 
 test('marks and notes are on disk at once, and Save puts them on the badge', async () => {
   await openRegister();
   await press('button', 'Mark all present');
-  await press('radio', 'DS-BBBBB Absent');
+  await tapMark('DS-BBBBB', 'Absent');
   await act(async () => fireEvent.changeText(screen.getByLabelText('Homework'), 'Bring a torch'));
-  expect(chosen()).toEqual(['DS-AAAAA Present', 'DS-BBBBB Absent', 'DS-CCCCC Present']);
+  expect(tiles()).toEqual(['DS-AAAAA, Present', 'DS-BBBBB, Absent', 'DS-CCCCC, Present']);
   expect((await itemsOnDisk()).map((item) => item.mark ?? item.text).sort()).toEqual([
     'Bring a torch',
     'absent',
@@ -87,9 +24,22 @@ test('marks and notes are on disk at once, and Save puts them on the badge', asy
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('an apology shows on its child, and a fill excuses them', async () => {
+  await openRegister({ apologies: ['student-1'] });
+  await press('button', 'Rest absent');
+  expect(tiles()).toEqual([
+    'DS-AAAAA, Absent',
+    'DS-BBBBB, Excused, Apology sent',
+    'DS-CCCCC, Absent',
+  ]);
+  await press('button', 'Show as rows');
+  expect(screen.getAllByTestId('roster-row')[1]).toHaveTextContent(/Apology sent/);
+  await press('button', 'Show as a grid');
+});
+
 test('going back queues a tap that was not saved', async () => {
   await openRegister();
-  await press('radio', 'DS-AAAAA Late');
+  await tapMark('DS-AAAAA', 'Late');
   await act(async () => router.back());
   expect(screen.getByTestId('queue-badge')).toHaveTextContent(/1 mark to sync/);
 });
@@ -99,9 +49,9 @@ test('a failed write is reported: the mark is not shown, and typed text is kept'
   const write = jest.mocked(AsyncStorage.multiSet);
   const working = write.getMockImplementation();
   write.mockRejectedValue(new Error('database or disk is full'));
-  await press('radio', 'DS-AAAAA Late');
+  await tapMark('DS-AAAAA', 'Late');
   expect(screen.getByText(/That was not recorded/)).toBeOnTheScreen();
-  expect(chosen()).toEqual([]);
+  expect(tiles()[0]).toBe('DS-AAAAA, Not marked');
   await act(async () => fireEvent.changeText(screen.getByLabelText('Classwork'), 'Soldering'));
   expect(screen.getByLabelText('Classwork')).toHaveDisplayValue('Soldering');
 
@@ -111,11 +61,11 @@ test('a failed write is reported: the mark is not shown, and typed text is kept'
 });
 
 test('a locked register takes marks only as a correction', async () => {
-  await openRegister(Date.now() - 8 * DAY_MS);
-  await press('radio', 'DS-AAAAA Late');
-  expect(chosen()).toEqual([]);
+  await openRegister({ startsAt: Date.now() - 8 * DAY_MS });
+  await press('button', /^DS-AAAAA/);
+  expect(tiles()[0]).toBe('DS-AAAAA, Not marked');
   await press('button', 'Ask for a correction');
-  await press('radio', 'DS-AAAAA Late');
+  await tapMark('DS-AAAAA', 'Late');
   await press('button', 'Send correction');
   expect(screen.getByTestId('queue-badge')).toHaveTextContent(/1 mark to sync/);
 });

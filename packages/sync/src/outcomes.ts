@@ -1,0 +1,53 @@
+import type { ItemOutcome } from '@makerspace/domain/attendance/outcome-schemas';
+
+import type { Client } from './client';
+import { parseJson } from './json';
+import type { OfflineData } from './offline-data';
+import type { Storage } from './ports';
+import type { Queue } from './queue';
+import type { Outcome } from './queue-items';
+
+/** By hub: how far its outcomes have been read, and its offline cursor at that time. */
+type Progress = Record<string, { after: string; hubCursor?: string } | undefined>;
+
+interface Parts {
+  storage: Storage;
+  client: Client;
+  queue: Queue;
+  offline: OfflineData;
+}
+
+function toOutcome({ status, reason, current, item, session }: ItemOutcome): Outcome[] {
+  if (status === 'lost') return [{ item, session, result: { status: 'superseded', current } }];
+  if (status === 'closed' || !reason) return [];
+  const decision = status === 'held' ? undefined : status;
+  return [{ item, session, result: { status: 'held', reason, decision } }];
+}
+
+/**
+ * Learns what became of the user's items after their batch was answered: a colleague's later word,
+ * or a coordinator's decision. Either moves the hub's cursor, so a quiet hub costs no request.
+ */
+export async function fetchOutcomes(
+  { storage, client, queue, offline }: Parts,
+  userId: string,
+  isWanted: () => boolean,
+): Promise<void> {
+  const key = `queue/${userId}/outcomes-read`;
+  const [text] = await storage.read([key]);
+  const progress = parseJson<Progress>(text) ?? {};
+  for (const [id, hubCursor] of Object.entries(offline.store.getState().cursors)) {
+    while (isWanted() && progress[id]?.hubCursor !== hubCursor) {
+      const { items, cursor, next } = await client.call('GET /hubs/:id/outcomes', {
+        params: { id },
+        query: { after: progress[id]?.after },
+      });
+      if (!isWanted()) return;
+      const closed = items.flatMap(({ status, item }) => (status === 'closed' ? item.id : []));
+      if (items.length)
+        await Promise.all([queue.noteOutcomes(items.flatMap(toOutcome)), queue.dismiss(closed)]);
+      progress[id] = { after: cursor, hubCursor: next ? undefined : hubCursor };
+      await storage.write([[key, JSON.stringify(progress)]]);
+    }
+  }
+}
