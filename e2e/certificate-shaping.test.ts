@@ -33,8 +33,11 @@ afterAll(() => browser.close());
 const inkOf = (picture: Sharp) => picture.removeAlpha().trim({ threshold: 60 }).png().toBuffer();
 
 async function asPrinted(courseTitle: string) {
-  const { picture } = await readPdf(typesetCertificate({ ...SAMPLE_JOB, courseTitle }), SCALE);
-  const [left, top, width, height] = [28, 115, 241, 30].map((mm) =>
+  const { picture } = await readPdf(
+    typesetCertificate({ ...SAMPLE_JOB, courseTitle, summary: '' }),
+    SCALE,
+  );
+  const [left, top, width, height] = [28, 103, 241, 27].map((mm) =>
     Math.round((mm * 72 * SCALE) / 25.4),
   );
   const sheet = sharp(picture.data, {

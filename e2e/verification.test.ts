@@ -7,7 +7,7 @@ import { VERIFY_WORDS } from '../apps/server/src/features/certificates/page/word
 import { issuedCertificate, readPdf } from '../apps/server/test/certificates/support';
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
-import { shown } from './support/actions';
+import { button, shown } from './support/actions';
 import { axeViolations, clippedText } from './support/checks';
 import { openPhone } from './support/phone';
 
@@ -67,18 +67,36 @@ test.each(LANGUAGES)(
   },
 );
 
-test('with no JavaScript a visitor types a code, and switches language', async () => {
+test('with no JavaScript a visitor types a code, and keeps it through each switch of language', async () => {
   const page = await openPhone(server, {
-    path: '/verify',
+    path: '/Verify',
     locale: 'si-LK',
     javaScriptEnabled: false,
   });
-  await page.getByLabel(VERIFY_WORDS.si.code).fill(groupVerifyCode(valid.verifyCode).toLowerCase());
-  await page.getByRole('button', { name: VERIFY_WORDS.si.submit }).click();
-  await page.getByRole('heading', { name: VERIFY_WORDS.si.valid }).waitFor();
-  await page.getByRole('link', { name: 'English' }).click();
-  await page.getByRole('heading', { name: 'Valid certificate' }).waitFor();
+  const heading = (name: string) => page.getByRole('heading', { name }).waitFor();
+  const { en, si, ta } = VERIFY_WORDS;
+  const typed = `Code: ${groupVerifyCode(valid.verifyCode).toLowerCase()}`;
+  await page.getByLabel(si.code).fill(typed.slice(0, -1));
+  await button(page, 'தமிழ்').click();
+  await heading(ta.formTitle);
+  await page.getByLabel(ta.code).press('Enter');
+  await heading(ta.unknown);
+  await button(page, 'සිංහල').click();
+  await heading(si.unknown);
+  expect(await page.getByLabel(si.code).inputValue()).toBe(typed.slice(0, -1));
+
+  await page.getByLabel(si.code).fill(typed);
+  await button(page, si.submit).click();
+  await heading(si.valid);
+  await button(page, 'தமிழ்').click();
+  await page.getByLabel(ta.holderCode).fill('1234');
+  expect(page.url()).toBe(`${server.url}/verify/${valid.verifyCode}?lang=ta`);
+  await button(page, 'English').click();
+  expect(await page.getByLabel(en.holderCode).inputValue()).toBe('1234');
+
   expect(await page.getByLabel('Choose the PDF').isVisible()).toBe(false);
+  expect(await shown(page, valid.pdfSha256).count()).toBe(0);
+  await shown(page, en.fingerprint).click();
   expect(await shown(page, valid.pdfSha256).isVisible()).toBe(true);
 });
 

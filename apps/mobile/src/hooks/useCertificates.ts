@@ -1,39 +1,42 @@
 import type {
+  Candidate,
   Candidates,
   Certificate,
   CertificateCourses,
+  HolderProof,
+  IssueReply,
   IssueResult,
 } from '@makerspace/domain/certificates/schemas';
+import { cautionsOf, isHolder } from '@makerspace/domain/certificates/standing';
+import type { CourseChange } from '@makerspace/domain/courses/schemas';
 import type { ChangeKind } from '@makerspace/domain/events';
-import type { List } from '@makerspace/domain/fields';
-import type { ApiError } from '@makerspace/sync/api-error';
-import {
-  keepPreviousData,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useState } from 'react';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
+import { updateReplies } from '@/services/queries.service';
 
-import { useApiMutation, useApiQuery } from './useApi';
-
-/** Few enough for a steady progress bar, and for a slow server to answer well within the time-out. */
-const STUDENTS_A_REQUEST = 10;
+import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
 const CANDIDATE_KINDS: ChangeKind[] = [
   'certificates',
   'consents',
   'courses',
+  'guardians',
+  'hub',
   'registers',
   'rosters',
   'sessions',
   'students',
 ];
 
-/** Those of all the user's children, the newest first. */
-export function useCertificates(): UseQueryResult<List<Certificate>> {
-  return useApiQuery('GET /certificates', { reads: ['certificates'] });
+/** Those of all the user's children, the newest first. The first page fills a small phone. */
+export function useCertificates(): PagedQuery<'GET /certificates'> {
+  return useApiPages('GET /certificates', {
+    query: { first: 3 },
+    cursor: 'before',
+    reads: ['certificates'],
+  });
 }
 
 /** The list holds whole records, so a certificate that was only ever listed still shows offline. */
@@ -68,46 +71,84 @@ export function useCandidates(courseId: string): UseQueryResult<Candidates> {
   });
 }
 
-export interface Issuing {
-  mutation: UseMutationResult<void, ApiError, string[]>;
-  /** Those answered so far. They stand even if a later request fails. */
-  results: IssueResult[];
+/** Shows certificates that the server has just made or changed, ahead of any refresh. */
+function showSaved(saved: Certificate[]): void {
+  const id = saved[0]?.courseId;
+  if (!id) return;
+  function withSaved(candidate: Candidate): Candidate {
+    const own = saved.find(({ studentId }) => studentId === candidate.student.id);
+    if (!own) return candidate;
+    const certificate = { id: own.id, status: own.status, source: own.source, isOutdated: false };
+    return { ...candidate, certificate, isHeldBack: false };
+  }
+  const latest = (old: Certificate): Certificate => saved.find((it) => it.id === old.id) ?? old;
+  updateReplies('GET /certificates/:id', latest);
+  updateReplies('GET /certificates', (page) => ({ ...page, items: page.items.map(latest) }));
+  updateReplies(
+    'GET /courses/:id/certificate-candidates',
+    (roll) => ({ ...roll, items: roll.items.map(withSaved) }),
+    { id },
+  );
 }
 
+const showResults = ({ results }: IssueReply): void =>
+  showSaved(results.flatMap(({ certificate }) => certificate ?? []));
+
+export type Issuing = Mutation<Record<'ticked' | 'heldBack', Candidate[]>, IssueResult['status'][]>;
+
+/** With nobody ticked it issues nothing, and only asks which certificates exist. */
 export function useIssuing(courseId: string): Issuing {
-  const [results, setResults] = useState<IssueResult[]>([]);
-  const mutation = useApiMutation(
-    async (everyone: string[]) => {
-      for (let from = 0; from < everyone.length; from += STUDENTS_A_REQUEST) {
-        const studentIds = everyone.slice(from, from + STUDENTS_A_REQUEST);
-        const reply = await api.call('POST /courses/:id/certificates', {
-          params: { id: courseId },
-          body: {
-            studentIds,
-          },
-        });
-        setResults((earlier) => [...earlier, ...reply.results]);
-      }
-    },
-    { onMutate: () => setResults([]) },
-  );
-  return { mutation, results };
+  const params = { id: courseId };
+  return useApiMutation(async ({ ticked, heldBack }) => {
+    if (ticked.length === 0) {
+      const { items } = await api.call('GET /courses/:id/certificate-candidates', { params });
+      return items.filter(isHolder).map(() => 'exists' as const);
+    }
+    const body = {
+      studentIds: ticked.map(({ student }) => student.id),
+      heldBackIds: heldBack.map(({ student }) => student.id),
+      seenCautions: Object.fromEntries(ticked.map((it) => [it.student.id, cautionsOf(it)])),
+    };
+    const reply = await api.call('POST /courses/:id/certificates', { params, body });
+    showResults(reply);
+    return reply.results.map(({ status }) => status);
+  });
 }
 
-export function useManualIssue(
+export function useManualIssue(courseId: string, studentId: string): Mutation<string, Certificate> {
+  return useCreation(
+    (reason: string, id) =>
+      api.call('POST /courses/:id/certificates/manual', {
+        params: { id: courseId },
+        body: { id, studentId, reason },
+      }),
+    { onSuccess: (saved) => showSaved([saved]) },
+  );
+}
+
+/** Corrects the course, and then its certificates. Either step is harmless to repeat. */
+export function useReplacement(
   courseId: string,
-  studentId: string,
-): UseMutationResult<Certificate, ApiError, string> {
-  return useApiMutation((reason: string) =>
-    api.call('POST /courses/:id/certificates/manual', {
-      params: { id: courseId },
-      body: { studentId, reason },
-    }),
+): Mutation<{ change: CourseChange; certificateIds: string[] }, IssueReply> {
+  const params = { id: courseId };
+  return useApiMutation(
+    async ({ change, ...body }) => {
+      if (Object.keys(change).length > 0)
+        await api.call('PATCH /courses/:id', { params, body: change });
+      return api.call('POST /courses/:id/certificates/replace', { params, body });
+    },
+    { onSuccess: showResults },
   );
 }
 
-export function useRevocation(id: string): UseMutationResult<Certificate, ApiError, string> {
-  return useApiMutation((reason: string) =>
-    api.call('POST /certificates/:id/revoke', { params: { id }, body: { reason } }),
+export function useRevocation(id: string): Mutation<string, Certificate> {
+  return useApiMutation(
+    (reason: string) =>
+      api.call('POST /certificates/:id/revoke', { params: { id }, body: { reason } }),
+    { onSuccess: (saved) => showSaved([saved]) },
   );
+}
+
+export function useHolderProof(id: string): Mutation<void, HolderProof> {
+  return useApiMutation(() => api.call('POST /certificates/:id/proof', { params: { id } }));
 }

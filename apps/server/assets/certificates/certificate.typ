@@ -1,85 +1,69 @@
-// Every value arrives as a JSON string and is only ever set as text, never evaluated.
 // Each part is placed at a fixed spot, so that no input can spill onto a second page.
-#let data = json(bytes(sys.inputs.data))
-#let (teal, deep, amber, ink, muted) = data.colours.map(rgb)
-#let words = data.words
+#import "parts.typ": *
 
-#set document(title: data.documentTitle, author: data.author, date: auto)
-#set text(font: data.fonts, fallback: false, fill: ink, size: 10pt, lang: "en", hyphenate: false)
-#set par(leading: 0.75em, spacing: 0pt)
-#set page(paper: "a4", flipped: true, margin: 0pt, background: image("/artwork.svg", width: 100%))
-#show heading: set text(weight: "bold", fill: deep, size: 29pt)
-
-// Sinhala, Tamil and English, at one size and in the order of Sri Lanka's public documents.
-#let three(phrases, between) = {
-  ("si", "ta", "en").map(lang => text(lang: lang, phrases.at(lang))).join(between)
-}
-#let dot = pdf.artifact(text(fill: amber)[ #h(0.3em)·#h(0.3em) ])
-// Text alone in a block is tagged as a paragraph only if it is made one.
-#let para(body, ..style) = text(..style, par(body))
-#let caption(phrases) = para(size: 7.5pt, fill: muted, three(phrases, dot))
-
-#let spot(x, y, width, height, alignment, body) = place(
-  dx: x, dy: y, block(width: width, height: height, align(alignment, body)),
-)
 #let row(y, height, body) = spot(30mm, y, 237mm, height, center + horizon, body)
+#let caption(phrases, between: dot) = para(size: 7.5pt, fill: muted, three(phrases, between))
 
-// Sets words at the largest size that fits. A word is a list of pieces, which a line may part.
-#let fitted(phrase, width, height, largest, balance: false, target: none) = context {
-  let body = phrase.map(pieces => pieces.join(box())).join()
-  let height-at(size, width) = measure(text(size: size, body), width: width).height
-  let widest = measure(text(size: largest, phrase.flatten().join(linebreak()))).width
-  let size = largest * calc.min(1, width / calc.max(widest, 1pt))
-  while size > 2pt and height-at(size, width) > height { size *= 0.92 }
+#let dated(y, label, value) = {
+  set text(size: 8.5pt)
+  spot(26mm, y, 31mm, 14mm, left, para(fill: muted, three(label, linebreak())))
+  spot(57mm, y, 75mm, 14mm, left, para(three(value, linebreak())))
+}
 
-  // The narrowest column that takes no more lines leaves no word alone on the last one.
-  let column = width
-  let needed = height-at(size, width)
-  while balance and column * 0.9 > calc.max(widest * (size / largest), width / 2) {
-    if height-at(size, column * 0.9) > needed { break }
-    column *= 0.9
+#let achievement(course) = {
+  row(95.5mm, 6mm, para(size: 10.5pt, fill: muted, three(words.completed, dot)))
+  let height = if course.summary == none { 28mm } else { 17mm }
+  row(102.5mm, height, {
+    set text(weight: "bold", fill: teal)
+    fitted(course.title, 237mm, height * 0.75, 32pt, balance: true)
+  })
+  if course.summary != none {
+    row(119.5mm, 11mm, fitted(course.summary, 237mm, 9.5mm, 10.5pt, balance: true))
   }
-  block(width: column, para(size: size, if target == none { body } else { link(target, body) }))
+  if course.hours != none {
+    let hours = text(size: 10pt, weight: "bold", fill: ink, course.hours)
+    row(131mm, 5mm, para(size: 8pt, fill: muted, [#three(words.hoursTaught, dot): #hours]))
+  }
 }
 
-#row(24mm, 16mm, heading(three(words.certificate, dot)))
-
-#spot(135mm, 52.5mm, 27mm, 27mm, center, box(
-  radius: 50%, clip: true, image(bytes(data.avatar), width: 27mm, alt: data.avatarName),
-))
-
-#row(90mm, 4mm, caption(words.studentId))
-#row(95mm, 8mm, para(size: 21pt, weight: "bold", data.publicCode))
-#row(107mm, 6mm, para(size: 10.5pt, fill: muted, three(words.completed, dot)))
-
-#row(115mm, 29mm, {
-  set text(weight: "bold", fill: teal)
-  fitted(data.title, 237mm, 20mm, 32pt, balance: true)
-})
-
-#place(dx: 30mm, dy: 148mm, line(length: 237mm, stroke: 0.25mm + amber))
-
-#spot(30mm, 153mm, 135mm, 4mm, left, caption(words.hub))
-#spot(30mm, 157mm, 135mm, 10mm, left + horizon, {
-  set text(weight: "bold")
-  fitted(data.hub, 135mm, 8.5mm, 13pt)
-})
-
-#let dates(x, width, label, value) = spot(x, 170mm, width, 18mm, left, {
-  block(below: 2.8mm, caption(label))
-  para(size: 8.5pt, three(value, linebreak()))
-})
-#dates(30mm, 78mm, words.courseDates, data.courseDates)
-#dates(109mm, 66mm, words.issuedOn, data.issuedOn)
-
-#spot(237mm, 152mm, 32mm, 32mm, center, image(bytes(data.qr), width: 32mm, alt: data.qrName))
-#spot(172mm, 155mm, 63mm, 14mm, right, para(size: 7.5pt, fill: muted, three(words.scan, linebreak())))
-#spot(172mm, 170mm, 63mm, 5mm, right, para(size: 13pt, weight: "bold", fill: deep, data.code))
-#spot(172mm, 176mm, 63mm, 8mm, right, {
-  set text(fill: teal)
-  fitted(data.address, 63mm, 7mm, 8.5pt, target: data.url)
-})
-
-#if data.isSpecimen {
-  row(18.5mm, 6mm, para(size: 9pt, weight: "bold", fill: rgb(data.warning), three(words.specimen, dot)))
+#let issuer(course) = {
+  place(top + left, dx: 26mm, dy: 139mm, line(length: 245mm, stroke: 0.25mm + amber))
+  spot(26mm, 143mm, 110mm, 4mm, left, caption(words.hub))
+  spot(26mm, 146.5mm, 130mm, 10mm, left + horizon, {
+    set text(weight: "bold")
+    fitted(course.hub, 130mm, 8mm, 13pt)
+  })
+  dated(159.5mm, words.courseDates, course.dates)
+  dated(176mm, words.issuedOn, course.issuedOn)
+  if course.isSpecimen {
+    row(18mm, 5mm, para(size: 8.5pt, weight: "bold", fill: warning, three(words.specimen, dot)))
+  }
 }
+
+#let signing = {
+  place(top + left, dx: 116mm, dy: 182mm, line(length: 60mm, stroke: 0.25mm + muted))
+  spot(116mm, 185mm, 60mm, 4mm, center, caption(words.signature))
+  let ring = (paint: pale, thickness: 0.3mm, dash: "dashed")
+  place(top + left, dx: 181mm, dy: 151mm, circle(radius: 18mm, stroke: ring))
+  spot(181mm, 151mm, 36mm, 36mm, center + horizon, caption(words.stamp, between: linebreak()))
+  spot(216mm, 142mm, 55mm, 11mm, right, caption(words.scan, between: linebreak()))
+}
+
+// A layer that is the same on every page is laid out once.
+#let layer(body) = spot(0mm, 0mm, 297mm, 210mm, left, body)
+
+#let certificate(child) = page(background: image("/artwork.svg", width: 100%), {
+  row(23mm, 13mm, heading(three(words.certificate, dot)))
+  spot(135mm, 45.5mm, 27mm, 27mm, center, avatar(child, 27mm))
+  row(81.5mm, 4mm, caption(words.studentId))
+  row(86mm, 8mm, para(size: 21pt, weight: "bold", child.publicCode))
+  layer(achievement(child.shared) + issuer(child.shared) + signing)
+
+  let qr = image(bytes(child.qr), width: 29mm, alt: "QR code for " + child.url)
+  spot(243.5mm, 152mm, 29mm, 29mm, center, qr)
+  spot(211mm, 182mm, 60mm, 4mm, right, para(size: 11.5pt, weight: "bold", fill: deep, child.code))
+  spot(211mm, 186.5mm, 60mm, 5mm, right, {
+    set text(fill: teal)
+    fitted(child.address, 60mm, 5mm, 8.5pt, target: child.url)
+  })
+})

@@ -1,6 +1,6 @@
 // Ten cards of a bank card's size on each A4 page. Every value arrives as a JSON string and is
 // only ever set as text, never evaluated.
-#let data = json(bytes(sys.inputs.data))
+#let data = json("/data.json")
 #let (teal, ink, muted) = data.colours.map(rgb)
 #let (width, height) = (85.6mm, 54mm)
 

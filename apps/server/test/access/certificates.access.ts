@@ -9,6 +9,8 @@ const aboutCertificate = (suffix: string, body?: object) => async (world, server
 export default {
   'GET /verify': 'public',
   'GET /verify/*': 'public',
+  'POST /verify': 'public',
+  'POST /verify/*': 'public',
   'GET /page-assets/*': 'public',
   'GET /api/certificates': {
     allow: ['parent', 'trainer', 'coordinator'],
@@ -25,6 +27,20 @@ export default {
   'POST /api/certificates/:id/revoke': {
     allow: ['coordinator'],
     call: aboutCertificate('/revoke', { reason: 'Issued to the wrong student' }),
+  },
+  'POST /api/certificates/:id/proof': { allow: ['parent'], call: aboutCertificate('/proof') },
+  'GET /api/courses/:id/certificates/pdf': {
+    allow: ['coordinator'],
+    call: async (world, server) => ({
+      path: `/courses/${(await issuedCertificate(server, world)).courseId}/certificates/pdf`,
+    }),
+  },
+  'POST /api/courses/:id/certificates/replace': {
+    allow: ['coordinator'],
+    async call(world, server) {
+      const { id, courseId } = await issuedCertificate(server, world);
+      return { path: `/courses/${courseId}/certificates/replace`, body: { certificateIds: [id] } };
+    },
   },
   'GET /api/hubs/:id/certificate-courses': {
     allow: ['coordinator'],

@@ -65,6 +65,11 @@ test('the server judges eligibility itself, on the rounded percentage', async ()
   const stranger = (await seedHub(server)).student;
   const results = await issue([...students, stranger, { id: randomUUID() }, students[0]]);
   expect(statuses(results)).toEqual(['issued', ...Array(5).fill('ineligible'), 'exists']);
+  expect(results.slice(2, 5).map(({ reason }) => reason)).toEqual([
+    'below_threshold',
+    'no_marks',
+    'not_on_course',
+  ]);
 });
 
 test('nobody is eligible on the last day of the course', async () => {
@@ -125,7 +130,7 @@ test('coordinators issuing at once make one certificate and one file for each st
 });
 
 test.each(['printer', 'disk'])(
-  'a failed %s leaves no certificate without its PDF',
+  'a failed %s issues nothing and leaves no file, and a retry issues all',
   async (part) => {
     const { issue, course, students } = await endedCourse(server, world, ['P', 'P', 'P']);
     const [owner, method] =
@@ -134,11 +139,10 @@ test.each(['printer', 'disk'])(
     vi.spyOn(owner, method).mockImplementationOnce(real).mockRejectedValueOnce(new Error('Failed'));
 
     await expect(issue()).rejects.toThrow('503');
-    expect(await rowsOf('certificates', 'courseId', course.id)).toMatchObject([
-      { studentId: students[0].id },
-    ]);
+    expect(await rowsOf('certificates', 'courseId', course.id)).toEqual([]);
+    expect(filesOf(students[0])).toEqual([]);
     const results = await issue();
-    expect(statuses(results)).toEqual(['exists', 'issued', 'issued']);
+    expect(statuses(results)).toEqual(['issued', 'issued', 'issued']);
     for (const { certificate } of results) {
       const { bytes } = await world.coordinator.get(`/certificates/${certificate.id}/pdf`);
       expect((await readPdf(bytes)).text).toContain(certificate.publicCode);

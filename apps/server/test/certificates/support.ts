@@ -19,6 +19,9 @@ export const SAMPLE_JOB = {
   publicCode: 'DS-4K7Q2',
   avatarKey: 'peacock',
   courseTitle: 'Robotics and Electronics',
+  summary:
+    'Built and programmed a line-following robot, using sensors, motors and a circuit soldered by hand.',
+  hoursTaught: 22.5,
   hubName: 'Kandy Makerspace',
   district: 'Kandy',
   startDate: '2026-09-07',
@@ -72,10 +75,10 @@ export async function issuedCertificate(server: TestServer, world: TestHub, fiel
 
 let pdfium: Promise<PDFiumLibrary> | undefined;
 
-export async function readPdf(bytes: Uint8Array, scale = 0) {
+export async function readPdf(bytes: Uint8Array, scale = 0, index = 0) {
   const document = await (await (pdfium ??= PDFiumLibrary.init())).loadDocument(bytes);
   try {
-    const page = document.getPage(0);
+    const page = document.getPage(index);
     const facts = { pages: document.getPageCount(), text: page.getText() };
     const size = page.getOriginalSize();
     return { ...facts, ...size, picture: scale ? await page.render({ scale }) : undefined };
@@ -84,7 +87,20 @@ export async function readPdf(bytes: Uint8Array, scale = 0) {
   }
 }
 
-export async function scanQrCode(pdf: Uint8Array) {
-  const { data, width, height } = (await readPdf(pdf, 2)).picture;
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+/** `from` aims at the lower part of the page, since jsQR can take Tamil's loops for a code's corners. */
+export async function scanQrCode(pdf: Uint8Array, pageIndex = 0, from = 0) {
+  const { data, width, height } = (await readPdf(pdf, 2, pageIndex)).picture;
+  const top = Math.floor(height * from);
+  return jsQR(new Uint8ClampedArray(data.subarray(top * width * 4)), width, height - top)?.data;
+}
+
+/** A signed-out visit to a public page. `form` is posted to it. */
+export async function visitPage(server: { url: string }, address: string, headers = {}, form?) {
+  const response = await fetch(server.url + address.replace(PUBLIC_URL, ''), {
+    headers,
+    ...(form && { method: 'POST', body: new URLSearchParams(form) }),
+  });
+  const html = await response.text();
+  const heading = /<h1>(.*?)<\/h1>/.exec(html)?.[1];
+  return { status: response.status, headers: response.headers, url: response.url, html, heading };
 }

@@ -7,27 +7,30 @@ import { dayOf } from '@makerspace/domain/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { VERIFY_WORDS } from '../../src/features/certificates/page/words';
+import { PRINTED_WORDS } from '../../src/features/certificates/printed-words';
 import { PUBLIC_REQUESTS_A_MINUTE } from '../../src/platform/pages/public';
 import { seedHub, type TestHub } from '../support/hub';
 import { startServer, type TestServer } from '../support/server';
-import { issuedCertificate, PUBLIC_URL, scanQrCode } from './support';
+import { issuedCertificate, PUBLIC_URL, scanQrCode, visitPage } from './support';
 
 let server: TestServer;
 let world: TestHub;
 let certificate;
 beforeAll(async () => {
-  server = await startServer({ env: { PUBLIC_URL, TRUST_PROXY: '127.0.0.1' } });
+  server = await startServer({
+    env: {
+      PUBLIC_URL,
+      TRUST_PROXY: '127.0.0.1',
+      OPERATOR_NAME: 'Lanka Makers Trust',
+      OPERATOR_CONTACT: 'office@hub.example',
+    },
+  });
   world = await seedHub(server);
-  certificate = await issuedCertificate(server, world);
+  certificate = await issuedCertificate(server, world, { summary: 'Built a line follower' });
 });
 afterAll(() => server.stop());
 
-async function visit(address: string, headers = {}) {
-  const response = await fetch(server.url + address.replace(PUBLIC_URL, ''), { headers });
-  const html = await response.text();
-  const heading = /<h1>(.*?)<\/h1>/.exec(html)?.[1];
-  return { status: response.status, headers: response.headers, url: response.url, html, heading };
-}
+const visit = (address: string, headers = {}) => visitPage(server, address, headers);
 const asJson = async (address: string) => {
   const { status, html } = await visit(address, { accept: 'application/json' });
   return { status, body: JSON.parse(html) };
@@ -58,6 +61,8 @@ test.each(LANGUAGES)('the %s page shows every printed field', async (language) =
     `<html lang="${language}">`,
     world.student.publicCode,
     'Robotics',
+    'Built a line follower',
+    `${PRINTED_WORDS.hoursTaught[language]}</dt><dd>2<`,
     'Kandy Makerspace, Kandy',
     formatDayRange(certificate.startDate, certificate.endDate, language),
     formatDay(dayOf(certificate.issuedAt), language),
@@ -69,10 +74,10 @@ test.each(LANGUAGES)('the %s page shows every printed field', async (language) =
   }
 });
 
-test('a visitor is told nothing but what is printed', async () => {
+test('a visitor is told nothing but what is printed, and who issued it', async () => {
   const { body } = await asJson(certificate.verifyUrl);
   expect(Object.keys(body).sort().join(' ')).toBe(
-    'avatarKey courseTitle district endDate hubName isSpecimen issuedAt pdfSha256 publicCode revokedAt startDate status verifyCode',
+    'avatarKey courseTitle district endDate hoursTaught hubName isReplaced isSpecimen issuedAt issuer pdfSha256 publicCode revokedAt startDate status summary verifyCode',
   );
   expect((await visit(certificate.verifyUrl)).html).not.toMatch(/[\da-f]{8}-[\da-f]{4}-/);
 });
@@ -113,6 +118,35 @@ test.each([
   expect(page.html).toContain(advice);
 });
 
+test.each([
+  (code) => `/verify?code=Code: ${groupVerifyCode(code)}`,
+  (code) => `/verify?code=code ${groupVerifyCode(code).replaceAll('-', ' ')} from Amma`,
+  (code) => `/verify?code=Certificate: Robotics ${PUBLIC_URL}/verify/${code} please check`,
+  (code) => `/verify?code=සහතිකය ${code}එක`,
+  (code) => `/Verify?code=${code}`,
+  (code) => `/VERIFY/${code}`,
+  (code) => `/verify/${code} thank you`,
+])('words around a code, or capitals in the address, still find it (%#)', async (addressOf) => {
+  const { heading, html } = await visit(addressOf(certificate.verifyCode));
+  expect(heading).toBe('Valid certificate');
+  expect(html).toContain(groupVerifyCode(certificate.verifyCode));
+});
+
+test("the page names the organisation, and the hub's present name and contact", async () => {
+  const hub = await seedHub(server);
+  const { verifyUrl } = await issuedCertificate(server, hub);
+  expect((await visit(verifyUrl)).html).toMatch(/Lanka Makers Trust.*office@hub\.example/);
+
+  const change = { name: 'Peradeniya Makers', contact: '081 222 <b>3344</b>' };
+  expect(await hub.coordinator.ok('PATCH', `/hubs/${hub.hub.id}`, change)).toEqual({
+    ...hub.hub,
+    ...change,
+  });
+  const { html } = await visit(verifyUrl);
+  expect(html).toMatch(/Kandy Makerspace, Kandy.*Peradeniya Makers.*081 222 &lt;b>3344/);
+  expect(html).not.toContain('office@hub.example');
+});
+
 test.each(['/', '.', ').'])(
   'an address that ends in %j still finds its certificate',
   async (end) => {
@@ -146,9 +180,14 @@ test('an unknown code is a 404 in JSON too', async () => {
   });
 });
 
-test('a title stays text, and the longest leaves the page under 20 kB', async () => {
+test('a title stays text, and the longest details leave the page under 20 kB', async () => {
   const title = `<img src=x>"${'ணௌ'.repeat(74)}`;
-  const { verifyUrl } = await issuedCertificate(server, world, { title });
+  const hub = await seedHub(server);
+  const [name, district, contact, summary] = [120, 60, 160, 240].map((length) =>
+    'ணௌ'.repeat(length / 2),
+  );
+  await hub.coordinator.ok('PATCH', `/hubs/${hub.hub.id}`, { name, district, contact });
+  const { verifyUrl } = await issuedCertificate(server, hub, { title, summary });
   for (const language of LANGUAGES) {
     const { html } = await visit(`${verifyUrl}?lang=${language}`);
     expect(html).not.toContain('<img src=x>');

@@ -16,17 +16,24 @@ export function groupVerifyCode(code: string): string {
   return code.replace(/.{4}(?=.)/g, '$&-');
 }
 
+/** Room for a pasted message with the address in it. */
+export const MAX_TYPED_LENGTH = 600;
+
 /**
- * The code that someone meant by what they typed or pasted, or null if it cannot be one.
- * A whole verification address counts, since that is what a chat message holds, and so does the
- * punctuation of the sentence around it.
+ * Every code that someone may have meant by what they typed or pasted, with any words around it.
+ * There can be several, since a word such as "code" reads as well as any group of four.
  */
-export function readVerifyCode(typed: string): string | null {
-  const code = (/\/verify\/([^/?#]+)/i.exec(typed)?.[1] ?? typed)
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\p{Dash}\p{P}\p{Cf}]/gu, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
-  return WELL_FORMED.test(code) ? code : null;
+export function readVerifyCodes(typed: string): string[] {
+  const words =
+    typed
+      .slice(0, MAX_TYPED_LENGTH)
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1')
+      .match(/[A-Z\d]+/g) ?? [];
+  const runs = words.map((_, first) =>
+    words.slice(first).reduce((run, word) => (run.length < VERIFY_CODE_LENGTH ? run + word : run)),
+  );
+  return runs.filter((run) => WELL_FORMED.test(run));
 }

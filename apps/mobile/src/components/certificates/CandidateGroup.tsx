@@ -9,14 +9,18 @@ import { Text } from '@/components/ui/Text';
 interface Props {
   name: 'review' | 'eligible' | 'ineligible' | 'issued';
   candidates: Candidate[];
+  action?: { label: string; onPress: () => void };
   children: (candidate: Candidate) => ReactElement;
 }
 
-export function CandidateGroup({ name, candidates, children }: Props): ReactElement | null {
+export function CandidateGroup({ name, candidates, action, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (candidates.length === 0) return null;
   return (
-    <Section title={`${t(`certificates.groups.${name}.title`)} (${candidates.length})`}>
+    <Section
+      title={`${t(`certificates.groups.${name}.title`)} (${candidates.length})`}
+      action={action}
+    >
       <Text variant="small" muted>
         {t(`certificates.groups.${name}.hint`)}
       </Text>

@@ -1,32 +1,38 @@
 import type { Candidate, Candidates } from '@makerspace/domain/certificates/schemas';
-import { type CandidateStatus, standingOf } from '@makerspace/domain/certificates/standing';
+import {
+  type CandidateStatus,
+  isHolder,
+  needsReplacing,
+  standingOf,
+} from '@makerspace/domain/certificates/standing';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useManualIssue } from '@/hooks/useCertificates';
+import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useFormat } from '@/hooks/useFormat';
+import type { Ticks } from '@/hooks/useTicks';
 
 import { CandidateDetails, candidateTitle } from './CandidateDetails';
 import { CandidateGroup } from './CandidateGroup';
-import { ReasonSheet } from './ReasonSheet';
+import { CorrectButton } from './CorrectButton';
+import { CourseFileButtons } from './CourseFileButtons';
+import { ManualIssueSheet } from './ManualIssueSheet';
+import { OutdatedNotice } from './OutdatedNotice';
+import { PrintedLine } from './PrintedLine';
 
-interface Props extends Candidates {
-  tickedIds: string[];
-  onTick: (studentId: string, isTicked: boolean) => void;
-}
-
-export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Props): ReactElement {
+export function CandidateList({ roll, ticks }: { roll: Candidates; ticks: Ticks }): ReactElement {
+  const { course, canIssue, items } = roll;
   const { t } = useTranslation();
   const format = useFormat();
   const cramped = useCramped();
   const [exception, setException] = useState<Candidate['student']>();
-  const manualIssue = useManualIssue(course.id, exception?.id ?? '');
   const having = (...standings: CandidateStatus[]): Candidate[] =>
     items.filter((candidate) => standings.includes(standingOf(candidate)));
 
@@ -38,10 +44,10 @@ export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Pr
       key={candidate.student.id}
       label={candidateTitle(candidate)}
       leading={avatarOf(candidate)}
-      value={tickedIds.includes(candidate.student.id)}
-      onChange={(isTicked) => onTick(candidate.student.id, isTicked)}
+      value={ticks.ticked.includes(candidate)}
+      onChange={(isTicked) => ticks.set([candidate], isTicked)}
     >
-      <CandidateDetails candidate={candidate} />
+      <CandidateDetails candidate={candidate} courseSessions={roll.sessionCount} />
     </Checkbox>
   );
 
@@ -57,39 +63,57 @@ export function CandidateList({ course, canIssue, items, tickedIds, onTick }: Pr
         flat
         title={candidateTitle(candidate)}
         leading={avatarOf(candidate)}
-        onPress={open}
+        onPress={candidate.isRefused && !isHolder(candidate) ? undefined : open}
       >
-        <CandidateDetails candidate={candidate} />
+        <CandidateDetails candidate={candidate} courseSessions={roll.sessionCount} />
       </Row>
     );
   }
 
   const isRunning = items.some((candidate) => candidate.shortfall === 'course_running');
+  const holderCount = items.filter(isHolder).length;
+  const isAllTicked = ticks.ticked.length === ticks.eligible.length;
+  const tickAll = {
+    label: t(isAllTicked ? 'certificates.issue.selectNone' : 'certificates.issue.selectAll'),
+    onPress: () => ticks.set(ticks.eligible, !isAllTicked),
+  };
   const rule = { threshold: course.certThresholdPct, date: format.day(course.endDate) };
   return (
     <>
       {!canIssue && <Notice tone="warning" message={t('certificates.errors.public_url_missing')} />}
+      <OutdatedNotice courseId={course.id} />
+      {holderCount > 0 && (
+        <Card>
+          <Text variant="strong">{t('certificates.file.title', { count: holderCount })}</Text>
+          <Text variant="small" muted>
+            {t('certificates.file.hint')}
+          </Text>
+          <CourseFileButtons course={course} />
+        </Card>
+      )}
       <Notice
         tone="brand"
         message={t(isRunning ? 'certificates.issue.running' : 'certificates.issue.ended', rule)}
-      />
+      >
+        <PrintedLine {...roll} />
+      </Notice>
       <CandidateGroup name="review" candidates={having('review')}>
         {row}
       </CandidateGroup>
-      <CandidateGroup name="eligible" candidates={[...having('check'), ...having('ready')]}>
+      <CandidateGroup name="eligible" candidates={ticks.eligible} action={tickAll}>
         {tick}
       </CandidateGroup>
       <CandidateGroup name="issued" candidates={having('issued')}>
         {row}
       </CandidateGroup>
+      {holderCount > 0 && !items.some(needsReplacing) && <CorrectButton courseId={course.id} />}
       <CandidateGroup name="ineligible" candidates={having('ineligible')}>
         {row}
       </CandidateGroup>
       {exception && (
-        <ReasonSheet
-          action="manual"
-          publicCode={exception.publicCode}
-          onSubmit={manualIssue.mutateAsync}
+        <ManualIssueSheet
+          courseId={course.id}
+          student={exception}
           onClose={() => setException(undefined)}
         />
       )}

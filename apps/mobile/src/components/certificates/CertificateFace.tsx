@@ -40,8 +40,13 @@ export function CertificateFace({ certificate }: { certificate: Certificate }): 
         >
           {certificate.courseTitle}
         </Text>
+        {certificate.summary ? (
+          <Text variant="small" center>
+            {certificate.summary}
+          </Text>
+        ) : null}
         <Inline style={styles.badges}>
-          <StatusBadge status={certificate.status} />
+          <StatusBadge {...certificate} />
           {certificate.isSpecimen && <Badge tone="amber" label={t('certificates.specimen')} />}
         </Inline>
       </View>

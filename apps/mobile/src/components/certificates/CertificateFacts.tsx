@@ -20,6 +20,7 @@ export function CertificateFacts({ certificate }: { certificate: Certificate }):
     [t('certificates.facts.issued'), format.day(dayOf(certificate.issuedAt))],
     [t('certificates.facts.hub'), `${certificate.hubName}, ${certificate.district}`],
     [t('certificates.facts.dates'), format.dayRange(certificate.startDate, certificate.endDate)],
+    [t('certificates.facts.hours'), certificate.hoursTaught],
     [t('certificates.facts.issueReason'), certificate.issueReason],
     [t('certificates.facts.revokeReason'), certificate.revokeReason],
   ].filter(([, value]) => value);

@@ -32,7 +32,7 @@ export function CertificateRow({ certificate }: { certificate: Certificate }): R
       <Inline style={styles.holder}>
         <Avatar avatarKey={certificate.avatarKey} size={24} />
         <Text variant="badge">{certificate.publicCode}</Text>
-        <StatusBadge status={certificate.status} />
+        <StatusBadge {...certificate} />
       </Inline>
     </Row>
   );

@@ -3,21 +3,25 @@ import type { Course } from '@makerspace/domain/courses/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Inline } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/layout';
 
-function Tallies({ standings }: CertificateCourses['ended'][number]): ReactElement {
+import { CourseFileButtons } from './CourseFileButtons';
+
+function Tallies({ standings, outdated }: CertificateCourses['ended'][number]): ReactElement {
   const { t } = useTranslation();
   const { review, ready, check, issued } = standings;
   const badges = [
     { name: 'review', tone: 'danger', total: review },
+    { name: 'outdated', tone: 'warning', total: outdated },
     { name: 'eligible', tone: 'amber', total: ready + check },
     { name: 'issued', tone: 'success', total: issued },
   ] as const;
@@ -51,9 +55,16 @@ export function CourseRows(props: CertificateCourses & { onMore: () => void }): 
       {ended.length > 0 && (
         <Section title={t('certificates.issue.endedCourses')}>
           {ended.map((course) => (
-            <Row key={course.id} icon="ribbon" tone="amber" {...about(course)}>
-              <Tallies {...course} />
-            </Row>
+            <Card key={course.id} flush>
+              <Row flat icon="ribbon" tone="amber" {...about(course)}>
+                <Tallies {...course} />
+              </Row>
+              {course.standings.issued + course.standings.review > 0 && (
+                <View style={styles.file}>
+                  <CourseFileButtons course={course} />
+                </View>
+              )}
+            </Card>
           ))}
           {hasMore && <Button variant="ghost" label={t('common.showMore')} onPress={onMore} />}
         </Section>
@@ -70,5 +81,6 @@ export function CourseRows(props: CertificateCourses & { onMore: () => void }): 
 }
 
 const styles = StyleSheet.create({
+  file: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   tallies: { marginTop: space.xs },
 });

@@ -1,40 +1,41 @@
+import type { Candidate } from '@makerspace/domain/certificates/schemas';
+import { isHolder } from '@makerspace/domain/certificates/standing';
+import { isNetworkFailure } from '@makerspace/sync/api-error';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import type { Issuing } from '@/hooks/useCertificates';
 import { errorText } from '@/lib/error-text';
 
 const STATUSES = ['issued', 'exists', 'ineligible'] as const;
 
-/** The progress of an issue, and then what came of it. */
-export function IssueOutcome({ mutation, results }: Issuing): ReactElement | null {
+interface Props {
+  issuing: Issuing;
+  candidates: Candidate[];
+}
+
+/** What came of an issue: the server's reply or, if that was lost, what its list shows since. */
+export function IssueOutcome({ issuing, candidates }: Props): ReactElement | null {
   const { t } = useTranslation();
-  if (mutation.isIdle) return null;
-  if (mutation.isPending) {
-    const total = mutation.variables.length;
-    const label = t('certificates.issue.progress', { done: results.length, total });
-    return (
-      <>
-        <ProgressBar value={results.length / total} label={label} />
-        <Text variant="caption" muted center>
-          {label}
-        </Text>
-      </>
-    );
+  if (issuing.isIdle || issuing.isPending) return null;
+
+  const askedIds = new Set(issuing.variables.ticked.map(({ student }) => student.id));
+  const statuses =
+    issuing.data ??
+    candidates.filter((it) => isHolder(it) && askedIds.has(it.student.id)).map(() => 'issued');
+  if (issuing.isError && statuses.length === 0) {
+    const doubt = isNetworkFailure(issuing.error) ? ` ${t('certificates.results.unknown')}` : '';
+    return <Notice tone="danger" message={errorText(issuing.error) + doubt} />;
   }
 
   const sentences = STATUSES.flatMap((status) => {
-    const count = results.filter((result) => result.status === status).length;
-    return count > 0 ? [t(`certificates.results.${status}`, { count })] : [];
+    const count = statuses.filter((it) => it === status).length;
+    if (count > 0) return [t(`certificates.results.${status}`, { count })];
+    return status === 'issued' ? [t('certificates.results.none')] : [];
   });
-  if (mutation.isError) {
-    return <Notice tone="danger" message={[...sentences, errorText(mutation.error)].join(' ')} />;
-  }
-  const isAllNew = results.every((result) => result.status === 'issued');
+  const isAllNew = statuses.length > 0 && statuses.every((status) => status === 'issued');
   return (
     <View role="alert" aria-live="polite">
       <Notice tone={isAllNew ? 'success' : 'info'} message={sentences.join(' ')} />

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 
-export function StatusBadge({ status }: Pick<Certificate, 'status'>): ReactElement {
+export function StatusBadge({ status, isReplaced }: Certificate): ReactElement {
   const { t } = useTranslation();
+  if (isReplaced)
+    return <Badge tone="warning" icon="swap-horizontal" label={t('certificates.replaced')} />;
   return status === 'valid' ? (
     <Badge tone="success" icon="shield-checkmark" label={t('certificates.valid')} />
   ) : (

@@ -2,7 +2,7 @@ import { brand, LOGO_SHAPES } from '@makerspace/domain/brand';
 
 /** The certificate's ornament, in millimetres on a landscape A4 sheet. */
 const [WIDTH, HEIGHT] = [297, 210];
-const MEDAL = { x: WIDTH / 2, y: 66 };
+const MEDAL = { x: WIDTH / 2, y: 59 };
 
 /** Home printers cannot reach the edge, and a frame's mount hides it. */
 const BAND = { inset: 8, width: 6.5 };

@@ -1,4 +1,11 @@
 import { serveJobs } from '../../platform/workers/serve';
-import { typesetCertificate } from './typeset';
+import {
+  type CertificateJob,
+  type CourseFileJob,
+  typesetCertificate,
+  typesetCourseFile,
+} from './typeset';
 
-serveJobs(typesetCertificate);
+serveJobs((job: CertificateJob | CourseFileJob) =>
+  'certificates' in job ? typesetCourseFile(job) : typesetCertificate(job),
+);

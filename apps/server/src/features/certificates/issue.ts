@@ -1,154 +1,135 @@
-import { hash, randomBytes } from 'node:crypto';
-
-import type { IssueResult } from '@makerspace/domain/certificates/schemas';
-import { VERIFY_CODE_LENGTH, verifyCodeFrom } from '@makerspace/domain/certificates/verify-code';
+import type { IssueRequest, ManualIssue } from '@makerspace/domain/certificates/schemas';
+import { cautionsOf } from '@makerspace/domain/certificates/standing';
 import type { Course } from '@makerspace/domain/courses/schemas';
-import type { StudentBadge } from '@makerspace/domain/students/schemas';
-import { v4 as uuid } from 'uuid';
+import { dayOf } from '@makerspace/domain/time';
 
-import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
+import { anyOf, insertAll } from '../../platform/db/bulk';
 import type { CertificateRow } from '../../platform/db/tables/certificates';
-import { guardianIdsOf, notify } from '../../platform/notify';
-import { write } from '../../platform/write';
-import { readCandidates } from './candidates';
+import { isRepeat } from '../../platform/repeats';
+import { found } from '../../policy';
+import { award, type Grant, type Outcome } from './award';
+import type { CourseRoll } from './candidates';
 import { certificateProblems } from './problems';
-import { announceCertificate, toVerification, verifyUrlOf } from './queries';
-import { certificatePrinter } from './render';
+import { findCertificate } from './queries';
+import { storeCertificates, storeRevocation, tellFamilies } from './records';
 
 interface Order {
   actorId: string;
   course: Course;
-  /** Makes it a manual issue. */
-  reason?: string;
 }
 
-interface Outcome {
-  studentId: string;
-  status: IssueResult['status'];
-  row?: CertificateRow;
+function refusal(studentId: string, reason: Outcome['reason']): Outcome {
+  return { studentId, status: 'ineligible', reason };
 }
 
-/** A printed address is for ever, so it is never the one that the server happens to listen on. */
-export function canIssue({ config }: Context): boolean {
-  return config.demo || config.PUBLIC_URL !== undefined;
+function existing({ certificates }: CourseRoll, studentId: string): Outcome | undefined {
+  const row = certificates.find((it) => it.studentId === studentId && it.revokedAt === null);
+  return row && { studentId, status: 'exists', row };
 }
 
-/** Renders and stores the PDF, and returns the row that would make it a certificate. */
-async function print(ctx: Context, order: Order, student: StudentBadge): Promise<CertificateRow> {
-  const { course, reason } = order;
-  const hub = await ctx.db
-    .selectFrom('hubs')
-    .select(['id as hubId', 'name as hubName', 'district'])
-    .where('id', '=', course.hubId)
-    .executeTakeFirstOrThrow();
-  const draft: CertificateRow = {
-    ...hub,
-    id: uuid(),
-    verifyCode: verifyCodeFrom(randomBytes(VERIFY_CODE_LENGTH)),
-    studentId: student.id,
-    publicCode: student.publicCode,
-    avatarKey: student.avatarKey,
-    courseId: course.id,
-    courseTitle: course.title,
-    startDate: course.startDate,
-    endDate: course.endDate,
-    issuedAt: ctx.now(),
-    isSpecimen: Number(ctx.config.demo),
-    source: reason === undefined ? 'attendance' : 'manual',
-    issueReason: reason ?? null,
-    revokedAt: null,
-    revokeReason: null,
-    pdfPath: '',
-    pdfSha256: '',
-  };
-  const verifyUrl = verifyUrlOf(ctx, draft.verifyCode);
-  const pdf = await certificatePrinter.run({ ...toVerification(draft), verifyUrl });
-  const pdfPath = await ctx.files.write(student.id, 'pdf', pdf);
-  return { ...draft, pdfPath, pdfSha256: hash('sha256', pdf) };
+/** What every way of issuing asks: the child is on the course, and nobody has refused. */
+function grant(roll: CourseRoll, studentId: string, how: Omit<Grant, 'student'>): Grant | Outcome {
+  const candidate = roll.candidates.get(studentId);
+  if (!candidate) return refusal(studentId, 'not_on_course');
+  if (candidate.isRefused) return refusal(studentId, 'consent_refused');
+  return { ...how, student: candidate.student };
 }
 
-/** False if another coordinator was quicker, or the child was erased during the printing. */
-function record(ctx: Context, actorId: string, row: CertificateRow): Promise<boolean> {
-  const { id, studentId, hubId, source, courseTitle, publicCode } = row;
-  return write(ctx, async (tx) => {
-    const student = tx.db.selectFrom('students').select('id').where('id', '=', studentId);
-    if (!(await student.executeTakeFirst())) return false;
-    const inserted = await tx.db
-      .insertInto('certificates')
-      .values(row)
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!inserted) return false;
-
-    const action = source === 'manual' ? 'certificate_issued_manually' : 'certificate_issued';
-    await audit(tx, { action, actorId, hubId, subjectId: id });
-    await notify(tx, await guardianIdsOf(tx, [studentId]), {
-      kind: 'certificate',
-      values: { courseTitle, publicCode },
-      refId: id,
-      studentId,
-    });
-    announceCertificate(tx, row);
-    return true;
-  });
+async function recordIssue(tx: Context, order: Order, rows: CertificateRow[]): Promise<void> {
+  const studentIds = rows.map((row) => row.studentId);
+  await tx.db
+    .deleteFrom('certificateHolds')
+    .where('courseId', '=', order.course.id)
+    .where('studentId', 'in', anyOf(tx.db, studentIds))
+    .execute();
+  await storeCertificates(tx, order.actorId, rows);
+  await tellFamilies(tx, 'issued', rows);
 }
 
-async function existing(ctx: Context, courseId: string, studentId: string): Promise<Outcome> {
-  const row = await ctx.db
-    .selectFrom('certificates')
-    .selectAll()
-    .where((eb) => eb.and({ studentId, courseId }))
-    .where('revokedAt', 'is', null)
-    .executeTakeFirst();
-  return { studentId, status: row ? 'exists' : 'ineligible', row };
-}
-
-/**
- * The PDF is on disk before its row is committed, so a crash can leave a file that nothing names,
- * but never a certificate without its file. A failed commit may yet have landed, so it keeps its file.
- */
-async function issue(ctx: Context, order: Order, student: StudentBadge): Promise<Outcome> {
-  const before = await existing(ctx, order.course.id, student.id);
-  if (before.row) return before;
-
-  const row = await print(ctx, order, student);
-  if (await record(ctx, order.actorId, row))
-    return { studentId: student.id, status: 'issued', row };
-  await ctx.files.remove([row.pdfPath]);
-  return existing(ctx, order.course.id, student.id);
-}
-
-/** Each certificate is committed alone, so repeating an interrupted request finishes the rest. */
 export async function issueFromAttendance(
   ctx: Context,
-  order: Omit<Order, 'reason'>,
-  studentIds: string[],
+  order: Order,
+  { studentIds, heldBackIds = [], seenCautions }: IssueRequest,
 ): Promise<Outcome[]> {
-  if (!canIssue(ctx)) throw certificateProblems.public_url_missing();
-  const eligible = (await readCandidates(ctx, order.course)).filter((it) => !it.shortfall);
-  const students = new Map(eligible.map(({ student }) => [student.id, student]));
-  const outcomes = [];
-  for (const studentId of studentIds) {
-    const student = students.get(studentId);
-    outcomes.push(
-      await (student ? issue(ctx, order, student) : existing(ctx, order.course.id, studentId)),
-    );
+  function judge(roll: CourseRoll, studentId: string): Grant | Outcome {
+    const verdict =
+      existing(roll, studentId) ??
+      grant(roll, studentId, { source: 'attendance', issueReason: null });
+    if (!('student' in verdict)) return verdict;
+    const candidate = found(roll.candidates.get(studentId));
+    if (candidate.shortfall) return refusal(studentId, candidate.shortfall);
+    const isAsSeen =
+      !seenCautions || cautionsOf(candidate).every((it) => seenCautions[studentId]?.includes(it));
+    return isAsSeen ? verdict : refusal(studentId, 'changed');
   }
-  return outcomes;
+
+  const outcomes = await award(ctx, order.course, {
+    judge: (roll) => [...new Set(studentIds)].map((studentId) => judge(roll, studentId)),
+    async commit(tx, rows, roll) {
+      const holds = [...new Set(heldBackIds)]
+        .filter((id) => roll.candidates.get(id)?.isHeldBack === false && !existing(roll, id))
+        .map((studentId) => ({ studentId, courseId: order.course.id }));
+      await insertAll(tx.db, 'certificateHolds', holds);
+      await recordIssue(tx, order, rows);
+    },
+  });
+  return studentIds.map((id, place) => {
+    const outcome = found(outcomes.find(({ studentId }) => studentId === id));
+    return outcome.row && studentIds.indexOf(id) < place
+      ? { ...outcome, status: 'exists' }
+      : outcome;
+  });
 }
 
 export async function issueManually(
   ctx: Context,
-  order: Required<Order>,
-  studentId: string,
+  order: Order,
+  { id, studentId, reason }: ManualIssue,
 ): Promise<CertificateRow> {
-  if (!canIssue(ctx)) throw certificateProblems.public_url_missing();
-  const candidates = await readCandidates(ctx, order.course);
-  const candidate = candidates.find(({ student }) => student.id === studentId);
-  const { status, row } = candidate ? await issue(ctx, order, candidate.student) : {};
-  if (!row) throw certificateProblems.not_on_course();
-  if (status === 'exists') throw certificateProblems.certificate_exists();
-  return row;
+  const { course } = order;
+  const earlier = id ? await findCertificate(ctx, id) : undefined;
+  if (isRepeat(earlier, { studentId, courseId: course.id })) return earlier;
+  if (course.startDate > dayOf(ctx.now())) throw certificateProblems.course_not_started();
+
+  const how = { id, source: 'manual', issueReason: reason } as const;
+  const [outcome] = await award(ctx, course, {
+    judge: (roll) => [existing(roll, studentId) ?? grant(roll, studentId, how)],
+    commit: (tx, rows) => recordIssue(tx, order, rows),
+  });
+  if (outcome?.reason === 'consent_refused')
+    throw certificateProblems.consent_refused({ status: outcome.status, reason: outcome.reason });
+  if (!outcome?.row) throw certificateProblems.not_on_course();
+  if (outcome.status === 'exists' && outcome.row.id !== id)
+    throw certificateProblems.certificate_exists();
+  return outcome.row;
+}
+
+/**
+ * Corrects what is printed, and does not judge the award again. Naming the certificates makes a
+ * repeat harmless, and brings back none that a colleague has revoked.
+ */
+export function replaceCertificates(
+  ctx: Context,
+  { actorId, course }: Order,
+  certificateIds: string[],
+): Promise<Outcome[]> {
+  function judge(roll: CourseRoll, id: string): Grant | Outcome {
+    const old = found(roll.certificates.find((row) => row.id === id));
+    const { studentId, source, issueReason } = old;
+    if (old.revokedAt === null) return grant(roll, studentId, { source, issueReason });
+    return (old.replacedBy && existing(roll, studentId)) || refusal(studentId, 'changed');
+  }
+
+  return award(ctx, course, {
+    judge: (roll) => [...new Set(certificateIds)].map((id) => judge(roll, id)),
+    async commit(tx, rows, roll) {
+      for (const { id, studentId } of rows) {
+        const revocation = { revokedAt: tx.now(), revokeReason: null, replacedBy: id };
+        await storeRevocation(tx, actorId, found(existing(roll, studentId)?.row).id, revocation);
+      }
+      await storeCertificates(tx, actorId, rows);
+      await tellFamilies(tx, 'replaced', rows);
+    },
+  });
 }

@@ -12,6 +12,10 @@ export const PRINTED_WORDS = {
   hub: { en: 'Makerspace hub', ta: 'மேக்கர்ஸ்பேஸ் நிலையம்', si: 'මේකර්ස්පේස් මධ්‍යස්ථානය' },
   courseDates: { en: 'Course dates', ta: 'பாடநெறிக் காலம்', si: 'පාඨමාලා කාලය' },
   issuedOn: { en: 'Issued on', ta: 'வழங்கிய திகதி', si: 'නිකුත් කළ දිනය' },
+  hoursTaught: { en: 'Hours taught', ta: 'கற்பித்த மணித்தியாலங்கள்', si: 'ඉගැන්වූ පැය ගණන' },
+  signature: { en: 'Signature', ta: 'கையொப்பம்', si: 'අත්සන' },
+  stamp: { en: 'Stamp', ta: 'முத்திரை', si: 'මුද්‍රාව' },
+  handOut: { en: 'Hand-out list', ta: 'கையளிப்புப் பட்டியல்', si: 'බෙදා දීමේ ලැයිස්තුව' },
   scan: {
     en: 'Scan to verify',
     ta: 'சரிபார்க்க ஸ்கேன் செய்யவும்',

@@ -1,37 +1,42 @@
 import type { Certificate, Verification } from '@makerspace/domain/certificates/schemas';
+import type { List } from '@makerspace/domain/fields';
 import { toIso } from '@makerspace/domain/time';
 
-import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
+import { readPage } from '../../platform/db/page';
 import type { CertificateRow } from '../../platform/db/tables/certificates';
-import { announceChange } from '../../platform/events/changes';
-import { write } from '../../platform/write';
 import { type Actor, found, isCoordinator, type Need, studentFor } from '../../policy';
 
 export function verifyUrlOf({ publicUrl }: Context, verifyCode: string): string {
   return `${publicUrl}/verify/${verifyCode}`;
 }
 
+export function toHours(minutes: number | null): number | null {
+  return minutes && Math.round((minutes * 100) / 60) / 100;
+}
+
 /** Names each field, since anyone who holds the code is shown all of them. */
 export function toVerification(row: CertificateRow): Verification {
-  const { verifyCode, publicCode, avatarKey, courseTitle, hubName, district } = row;
+  const { verifyCode, publicCode, avatarKey, courseTitle, summary, hubName, district } = row;
   return {
     status: row.revokedAt === null ? 'valid' : 'revoked',
-    ...{ verifyCode, publicCode, avatarKey, courseTitle, hubName, district },
+    ...{ verifyCode, publicCode, avatarKey, courseTitle, summary, hubName, district },
+    hoursTaught: toHours(row.minutesTaught),
     startDate: row.startDate,
     endDate: row.endDate,
     issuedAt: toIso(row.issuedAt),
     revokedAt: row.revokedAt === null ? null : toIso(row.revokedAt),
+    isReplaced: row.replacedBy !== null,
     isSpecimen: row.isSpecimen === 1,
     pdfSha256: row.pdfSha256,
   };
 }
 
 export function toCertificate(ctx: Context, actor: Actor, row: CertificateRow): Certificate {
-  const { id, studentId, courseId, hubId, source } = row;
+  const { id, studentId, courseId, hubId, source, replacedBy } = row;
   return {
-    ...{ id, studentId, courseId, hubId, source },
+    ...{ id, studentId, courseId, hubId, source, replacedBy },
     ...toVerification(row),
     verifyUrl: verifyUrlOf(ctx, row.verifyCode),
     pdfPath: `/api/certificates/${id}/pdf`,
@@ -43,12 +48,8 @@ export function toCertificate(ctx: Context, actor: Actor, row: CertificateRow): 
   };
 }
 
-export function findCertificate(
-  { db }: Context,
-  key: 'id' | 'verifyCode',
-  value: string,
-): Promise<CertificateRow | undefined> {
-  return db.selectFrom('certificates').selectAll().where(key, '=', value).executeTakeFirst();
+export function findCertificate({ db }: Context, id: string): Promise<CertificateRow | undefined> {
+  return db.selectFrom('certificates').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 export async function certificateFor(
@@ -57,7 +58,7 @@ export async function certificateFor(
   id: string,
   need: Need,
 ): Promise<CertificateRow> {
-  const certificate = found(await findCertificate(ctx, 'id', id));
+  const certificate = found(await findCertificate(ctx, id));
   await studentFor(ctx, actor, certificate.studentId, need);
   return certificate;
 }
@@ -72,29 +73,36 @@ export function certificatesOf({ db }: Context, studentIds: string[]): Promise<C
     .execute();
 }
 
-export function announceCertificate(tx: Context, { hubId, studentId }: CertificateRow): void {
-  announceChange(tx, ['certificates'], { hubId, studentIds: [studentId] });
+const PAGE_SIZE = 30;
+
+export function readCertificatePage(
+  { db }: Context,
+  studentIds: string[],
+  { first, before }: { first: number; before?: string },
+): Promise<List<CertificateRow>> {
+  const [time, id = ''] = before?.split('_') ?? [];
+  const current = db
+    .selectFrom('certificates')
+    .selectAll()
+    .where('studentId', 'in', anyOf(db, studentIds))
+    .where('replacedBy', 'is', null)
+    .$if(before !== undefined, (query) =>
+      query.where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('issuedAt', 'id'), '<', tuple(Number(time), id)),
+      ),
+    )
+    .orderBy('issuedAt', 'desc')
+    .orderBy('id', 'desc');
+  return readPage(current, before ? PAGE_SIZE : first, (last) => `${last.issuedAt}_${last.id}`);
 }
 
-/** Revoking again changes nothing: the first date and reason stand. */
-export function revokeCertificate(
-  ctx: Context,
-  actorId: string,
-  certificate: CertificateRow,
-  revokeReason: string,
-): Promise<CertificateRow> {
-  const { id, hubId } = certificate;
-  return write(ctx, async (tx) => {
-    const revoked = await tx.db
-      .updateTable('certificates')
-      .set({ revokedAt: tx.now(), revokeReason })
-      .where('id', '=', id)
-      .where('revokedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirst();
-    if (!revoked) return found(await findCertificate(tx, 'id', id));
-    await audit(tx, { action: 'certificate_revoked', actorId, hubId, subjectId: id });
-    announceCertificate(tx, revoked);
-    return revoked;
-  });
+/** In the order of their student IDs. */
+export function validCertificatesOf({ db }: Context, courseId: string): Promise<CertificateRow[]> {
+  return db
+    .selectFrom('certificates')
+    .selectAll()
+    .where('courseId', '=', courseId)
+    .where('revokedAt', 'is', null)
+    .orderBy('publicCode')
+    .execute();
 }

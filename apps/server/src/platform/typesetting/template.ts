@@ -12,8 +12,8 @@ const CACHE_AGE = 2;
  * Loads a Typst template from the server's assets, with any generated files that it reads. The
  * result makes a tagged PDF/A-2a, and blocks its thread, so call it from a worker.
  *
- * The template finds its data, with `fonts` added, as JSON in `sys.inputs.data`. Users' text has
- * to pass through `printable` first.
+ * The template finds its data, with `fonts` added, in `/data.json`. Users' text has to pass
+ * through `printable` first.
  */
 export function loadTemplate(
   asset: string,
@@ -22,14 +22,16 @@ export function loadTemplate(
   const mainFilePath = packagePath('apps/server/assets', asset);
   const workspace = dirname(mainFilePath);
   const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontBlobs: readFonts() }] });
-  for (const [name, content] of Object.entries(generated)) {
+  const provide = (name: string, content: string): void =>
     compiler.mapShadow(join(workspace, name), Buffer.from(content));
-  }
+  for (const [name, content] of Object.entries(generated)) provide(name, content);
 
   return (data, createdAt) => {
+    // As `sys.inputs`, new data would void every cached layout, even of the parts that stay.
+    provide('data.json', JSON.stringify({ ...data, fonts: FONT_NAMES }));
     try {
       return compiler.pdf(
-        { mainFilePath, inputs: { data: JSON.stringify({ ...data, fonts: FONT_NAMES }) } },
+        { mainFilePath },
         { pdfStandard: 'a-2a', creationTimestamp: Math.floor(createdAt / 1000) },
       );
     } finally {

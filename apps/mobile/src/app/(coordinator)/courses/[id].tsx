@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OutdatedNotice } from '@/components/certificates/OutdatedNotice';
 import { CourseSessions } from '@/components/courses/CourseSessions';
 import { CourseStudents } from '@/components/courses/CourseStudents';
 import { EditCourseSheet } from '@/components/courses/EditCourseSheet';
@@ -57,6 +58,7 @@ export default function CourseScreen(): ReactElement {
         {(course) => (
           <>
             <Summary course={course} />
+            <OutdatedNotice courseId={id} />
             <Card flush>
               <Row
                 flat

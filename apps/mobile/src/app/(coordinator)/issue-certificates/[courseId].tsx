@@ -1,6 +1,6 @@
-import { type CandidateStatus, standingOf } from '@makerspace/domain/certificates/standing';
+import { isHolder } from '@makerspace/domain/certificates/standing';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CandidateList } from '@/components/certificates/CandidateList';
@@ -9,45 +9,33 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useCandidates, useIssuing } from '@/hooks/useCertificates';
+import { useTicks } from '@/hooks/useTicks';
 
 export default function IssueCertificatesScreen(): ReactElement {
   const { t } = useTranslation();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
   const query = useCandidates(courseId);
+  const candidates = query.data?.items ?? [];
   const issuing = useIssuing(courseId);
-  // Only the coordinator's own taps are kept, so the other ticks follow marks that arrive meanwhile.
-  const [taps, setTaps] = useState<Record<string, boolean>>({});
-
-  const idsOf = (standing: CandidateStatus): string[] =>
-    (query.data?.items ?? [])
-      .filter((it) => standingOf(it) === standing)
-      .map((it) => it.student.id);
-  const [ready, doubtful] = [idsOf('ready'), idsOf('check')];
-  const tickedIds = [
-    ...ready.filter((id) => taps[id] ?? true),
-    ...doubtful.filter((id) => taps[id]),
-  ];
-  // With nobody left to issue to, pressing again has the server confirm that each one exists.
-  const isFinished = ready.length + doubtful.length === 0;
-  const studentIds = isFinished ? idsOf('issued') : tickedIds;
+  const ticks = useTicks(candidates);
+  const { eligible, ticked, heldBack } = ticks;
+  const isFinished = eligible.length === 0;
 
   const footer = query.data?.canIssue &&
-    (!isFinished || studentIds.length > 0 || !issuing.mutation.isIdle) && (
+    (!isFinished || candidates.some(isHolder) || !issuing.isIdle) && (
       <>
-        <IssueOutcome {...issuing} />
+        <IssueOutcome issuing={issuing} candidates={candidates} />
         <Button
           icon="ribbon-outline"
           variant={isFinished ? 'secondary' : 'primary'}
           label={
-            tickedIds.length > 0
-              ? t('certificates.issue.confirm', { count: tickedIds.length })
+            ticked.length > 0
+              ? t('certificates.issue.confirm', { count: ticked.length })
               : t('certificates.issue.title')
           }
-          disabled={studentIds.length === 0}
-          loading={issuing.mutation.isPending}
-          onPress={() =>
-            issuing.mutation.mutate(studentIds, { onSuccess: () => setTaps(withoutTicks) })
-          }
+          disabled={!isFinished && ticked.length === 0}
+          loading={issuing.isPending}
+          onPress={() => issuing.mutate({ ticked, heldBack })}
         />
       </>
     );
@@ -66,19 +54,8 @@ export default function IssueCertificatesScreen(): ReactElement {
           message: t('certificates.issue.noStudentsHint'),
         }}
       >
-        {(candidates) => (
-          <CandidateList
-            {...candidates}
-            tickedIds={tickedIds}
-            onTick={(studentId, isTicked) => setTaps({ ...taps, [studentId]: isTicked })}
-          />
-        )}
+        {(roll) => <CandidateList roll={roll} ticks={ticks} />}
       </QueryView>
     </Screen>
   );
-}
-
-/** A tick that has been used must not come back if that certificate is revoked. */
-function withoutTicks(taps: Record<string, boolean>): Record<string, boolean> {
-  return Object.fromEntries(Object.entries(taps).filter(([, isTicked]) => !isTicked));
 }

@@ -51,9 +51,10 @@ export function FileCheck({ words, record }: { words: PageWords; record: Verific
           </p>
         </div>
       </div>
-      <p class="hint">
-        {words.fingerprint}: <code id="sha">{record.pdfSha256}</code>
-      </p>
+      <details class="hint">
+        <summary>{words.fingerprint}</summary>
+        <code id="sha">{record.pdfSha256}</code>
+      </details>
     </section>
   );
 }

@@ -30,13 +30,13 @@ export const VERIFY_STYLES = compactCss(`
   dl > div { padding: .7rem .9rem; border-radius: 12px; background: var(--well) }
   dt, .hint { font-size: .85rem; color: var(--soft) }
   dd { font-weight: 700 }
-  code, #code { font-family: ui-monospace, monospace }
+  code, .code { font-family: ui-monospace, monospace }
   .point { display: flex; align-items: flex-start; gap: .7rem }
   .point .sign { width: 1.6rem; stroke-width: 2; color: var(--tone, var(--soft)) }
   label { display: block; font-weight: 700 }
   input { width: 100%; min-height: 3.5rem; border-radius: 12px; font: inherit }
-  #code { padding: 0 .75rem; border: 1.5px solid var(--soft); font-size: 1.1rem; text-transform: uppercase }
-  #code[aria-invalid=true] { border: 2px solid ${warning.text} }
+  .code { padding: 0 .75rem; border: 1.5px solid var(--soft); font-size: 1.1rem; text-transform: uppercase }
+  .code[aria-invalid=true] { border: 2px solid ${warning.text} }
   form .button { width: 100% }
   .picker {
     position: relative; margin-top: .75rem; padding: 1.1rem; border: 2px dashed var(--teal);
@@ -44,11 +44,18 @@ export const VERIFY_STYLES = compactCss(`
   }
   .picker:hover, .picker:focus-within { border-style: solid; box-shadow: 0 0 0 2px var(--deep) }
   .picker input { position: absolute; inset: 0; height: 100%; opacity: 0; cursor: pointer }
-  #result p { margin-top: .6rem; padding: .8rem 1rem; border-left: 5px solid; border-radius: 8px; background: ${danger.fill}; color: ${danger.text}; font-weight: 700 }
+  #result p, .refused { margin-top: .6rem; padding: .8rem 1rem; border-left: 5px solid; border-radius: 8px; background: ${danger.fill}; color: ${danger.text}; font-weight: 700 }
   #result .valid { background: ${success.fill}; color: ${success.text} }
+  .confirmed { display: flex; align-items: flex-start; gap: .9rem; border: 2px solid; background: ${success.fill}; color: ${success.text} }
+  .confirmed .sign { width: 2.25rem }
+  .confirmed > div { margin: 0 }
+  summary { padding: .85rem 0; cursor: pointer }
   .print-only { display: none }
   @media print {
     .verdict { background: none; color: var(--tone) }
     .print-only { display: block }
+    main { gap: .5rem }
+    .card, .verdict { padding: .7rem 1rem }
+    .award { padding-top: .5rem }
   }
 `);
