@@ -26,6 +26,7 @@ const FEATURES = [
   'invitations',
   'feedback',
   'students',
+  'offline',
   'attendance',
   'certificates',
   'projects',

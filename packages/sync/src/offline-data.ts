@@ -9,8 +9,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { bestEffort } from './best-effort';
 import { OFFLINE_CACHE } from './caches';
 import { parseJson } from './json';
+import { byStart, type OfflineCopy, withUpdates } from './offline-updates';
 import type { Ports, StoredRecord } from './ports';
 import type { Answer } from './queue-items';
+
+/** Raise it when the copy gains a field: one that was stored under another is fetched again. */
+const FORMAT = 2;
 
 /** By subject: a student's id, or a note's field. */
 export type Entries = Record<string, RegisterEntry>;
@@ -35,10 +39,12 @@ interface Index {
   refreshedAt: number | null;
 }
 
-export interface OfflineState extends Index {
-  hubs: HubDetails[];
-  /** Earliest first. */
-  sessions: OfflineSession[];
+interface StoredIndex extends Index {
+  format?: number;
+  keys: string[];
+}
+
+export interface OfflineState extends Index, OfflineCopy {
   /** By session: registers outside the window, which were opened online and are not stored. */
   visited: Record<string, Register>;
 }
@@ -62,10 +68,6 @@ const EMPTY: OfflineState = {
   visited: {},
 };
 
-function byStart(a: OfflineSession, b: OfflineSession): number {
-  return a.startsAt + a.id < b.startsAt + b.id ? -1 : 1;
-}
-
 export function findSession(state: OfflineState, id: string): OfflineSession | undefined {
   return state.sessions.find((session) => session.id === id) ?? state.visited[id]?.session;
 }
@@ -73,23 +75,6 @@ export function findSession(state: OfflineState, id: string): OfflineSession | u
 /** What the server is known to hold for a session. */
 export function storedEntries(state: OfflineState, sessionId: string): Entries {
   return { ...findSession(state, sessionId)?.entries, ...state.acknowledged[sessionId] };
-}
-
-function updated(
-  state: OfflineState,
-  updates: HubUpdate[],
-): Pick<OfflineState, 'hubs' | 'sessions'> {
-  const isQuiet = updates.every((update) => !update.details && !update.sessions.length);
-  if (isQuiet && updates.length === state.hubs.length) return state;
-  const hubs = updates.flatMap(
-    ({ hubId, details }) => details ?? state.hubs.filter(({ hub }) => hub.id === hubId),
-  );
-  const sessions = updates.flatMap(({ hubId, details, sessions: changed }) => [
-    ...(details ? [] : state.sessions.filter((session) => session.hubId === hubId)),
-    ...changed,
-  ]);
-  const latest = new Map(sessions.map((session) => [session.id, session]));
-  return { hubs, sessions: [...latest.values()].sort(byStart) };
 }
 
 /** The hubs, rosters and registers that let staff work with no network. */
@@ -121,6 +106,7 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
       acknowledged,
       delivered,
       refreshedAt,
+      format: FORMAT,
       keys: [...wanted.keys()],
     });
     const present = new Set(await storage.keys(at));
@@ -148,9 +134,9 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
     reload: () =>
       inTurn(async (at) => {
         const [text = null] = await storage.read([`${at}index`]);
-        const saved = text === disk.index ? null : parseJson<Index & { keys: string[] }>(text);
+        const saved = text === disk.index ? null : parseJson<StoredIndex>(text);
         if (!saved?.keys) return;
-        const { keys, ...index } = saved;
+        const { format, keys, ...index } = saved;
         const texts = await storage.read(keys);
         if (at !== prefix) return;
         const values = texts.flatMap((each) => parseJson<HubDetails | OfflineSession>(each) ?? []);
@@ -158,7 +144,7 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
         store.setState({
           ...index,
           // Without cursors the next refresh is a whole one, which mends a damaged record.
-          cursors: values.length === keys.length ? index.cursors : {},
+          cursors: format === FORMAT && values.length === keys.length ? index.cursors : {},
           hubs: values.filter((value) => 'hub' in value),
           sessions: values.filter((value) => 'roster' in value).sort(byStart),
         });
@@ -166,7 +152,7 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
 
     apply: (updates, serverTime) =>
       inTurn(async (at) => {
-        const { hubs, sessions } = updated(store.getState(), updates);
+        const { hubs, sessions } = withUpdates(store.getState(), updates);
         const cursors = Object.fromEntries(updates.map(({ hubId, cursor }) => [hubId, cursor]));
         store.setState({
           hubs,

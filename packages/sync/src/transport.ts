@@ -11,7 +11,7 @@ const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
 /**
  * The time is kept here, since React Native on Android reports its own time-out as a lost network.
- * An upload times out only when it stops moving, however long it takes in all.
+ * An upload or a download times out only when it stops moving, however long it takes in all.
  */
 export function createTransport(serverUrl: () => string, timeoutMs?: number): Transport {
   return ({ method, path, token, body, headers, signal, onProgress }) => {
@@ -33,6 +33,7 @@ export function createTransport(serverUrl: () => string, timeoutMs?: number): Tr
           maxRedirects: 0,
           validateStatus: null,
           onUploadProgress: onProgress && report,
+          onDownloadProgress: method === 'GET' ? () => moved() : undefined,
         });
         return { status, body: data };
       } catch {

@@ -15,6 +15,7 @@ import { feedbackRoutes } from './feedback/routes';
 import { hubRoutes } from './hubs/routes';
 import { inboxRoutes } from './inbox/routes';
 import { invitationRoutes } from './invitations/routes';
+import { offlineRoutes } from './offline/routes';
 import { privacyRoutes } from './privacy/routes';
 import { projectPages } from './projects/pages';
 import { projectRoutes } from './projects/routes';
@@ -37,6 +38,7 @@ export const API_ROUTES: Routes[] = [
   studentRoutes,
   courseRoutes,
   sessionRoutes,
+  offlineRoutes,
   attendanceRoutes,
   attendanceReportRoutes,
   rosterRoutes,

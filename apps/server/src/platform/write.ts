@@ -1,4 +1,4 @@
-import { type ChangeKind, OFFLINE_KINDS } from '@makerspace/domain/events';
+import type { ChangeKind } from '@makerspace/domain/events';
 
 import type { Context, DataContext } from './context';
 import { announceChange } from './events/changes';
@@ -23,8 +23,8 @@ export async function write<Ctx extends DataContext, Result>(
 
 /**
  * A write that takes its turn among a hub's writers: it starts by bumping the hub's version, which
- * on both databases makes the others wait. The hub's staff are told of `kinds`. Families are not,
- * so `work` announces its change to those whom it concerns.
+ * on both databases makes the others wait, and has its offline copy compared afresh. The hub's
+ * staff are told of `kinds`. Families are not, so `work` tells those whom its change concerns.
  */
 export function writeInHub<Ctx extends DataContext, Result>(
   ctx: Ctx,
@@ -32,12 +32,10 @@ export function writeInHub<Ctx extends DataContext, Result>(
   kinds: ChangeKind[],
   work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
-  const isKeptOffline = OFFLINE_KINDS.some((kind) => kinds.includes(kind));
   return write(ctx, async (tx) => {
     await tx.db
       .updateTable('hubs')
-      .set((eb) => ({ version: eb('version', '+', 1) }))
-      .$if(isKeptOffline, (hub) => hub.set((eb) => ({ detailsVersion: eb('version', '+', 1) })))
+      .set((eb) => ({ version: eb('version', '+', 1), detailsVersion: eb('version', '+', 1) }))
       .where('id', '=', hubId)
       .execute();
     announceChange(tx, kinds, { hubId });

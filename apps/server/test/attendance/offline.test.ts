@@ -27,11 +27,10 @@ test("holds Colombo's days from 30 back to 30 ahead, and moves on at its midnigh
   expect(today.sessions.map((it) => it.id)).toEqual([ids[1], world.session.id, ids[2]]);
 
   server.clock.set('2027-01-06T18:30Z');
-  expect((await refresh(today.cursor)).sessions.map((it) => it.id)).toEqual([
-    world.session.id,
-    ids[2],
-    ids[3],
-  ]);
+  expect(await refresh(today.cursor)).toMatchObject({
+    sessions: [{ id: ids[3] }],
+    changed: { students: [], courses: [], outlines: [], removed: [ids[1]] },
+  });
 });
 
 test('costs under 1 kB, headers included, when nothing changed', async () => {
@@ -42,7 +41,7 @@ test('costs under 1 kB, headers included, when nothing changed', async () => {
   expect(headerBytes + bytes.length).toBeLessThan(700);
 });
 
-test('sends only the registers that changed, and everything after a change to a roster', async () => {
+test('sends only the registers that changed, and only the rosters', async () => {
   const { session, student, trainer } = world;
   await world.addSession(server.clock.now() + DAY_MS);
   const first = await refresh();
@@ -60,13 +59,13 @@ test('sends only the registers that changed, and everything after a change to a 
 
   const joiner = await world.addStudent({ startDate: '2027-01-07' });
   const third = await refresh(second.cursor);
-  expect(third.details.students).toHaveLength(4);
-  expect(third.sessions.map((it) => it.roster.includes(joiner.id))).toEqual([false, true]);
+  expect(third).toMatchObject({ sessions: [], changed: { students: [{ id: joiner.id }] } });
+  expect(third.changed.outlines.map((it) => it.roster.includes(joiner.id))).toEqual([true]);
 });
 
 test('starts afresh from a cursor that the server never gave', async () => {
   const { cursor } = await refresh();
-  for (const strange of [`${cursor}000`, `${cursor}x`, 'junk']) {
+  for (const strange of [`${cursor}000`, `${cursor}x`, `${world.hub.id}.2027-01-06.1`, 'junk']) {
     expect((await refresh(strange)).details).toBeDefined();
   }
 });

@@ -65,8 +65,8 @@ describe('phone', () => {
     const [{ cursor }] = (await hub.coordinator.ok('GET', '/offline')).hubs;
     const phone = newPhone();
     await hub.trainer.ok('PUT', '/me/phone', { phone, code: await codeFor(hub.trainer, phone) });
-    const [{ details }] = (await hub.coordinator.ok('GET', `/offline?cursors=${cursor}`)).hubs;
-    expect(details.staff).toContainEqual(expect.objectContaining({ id: hub.trainer.id, phone }));
+    const [{ changed }] = (await hub.coordinator.ok('GET', `/offline?cursors=${cursor}`)).hubs;
+    expect(changed.staff).toContainEqual(expect.objectContaining({ id: hub.trainer.id, phone }));
   });
 
   test('wrong codes count down to a lock, and never answer 401', async () => {

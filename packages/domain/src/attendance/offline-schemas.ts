@@ -4,7 +4,7 @@ import { courseSchema } from '../courses/schemas';
 import { id, instant } from '../fields';
 import { hubSchema, staffMemberSchema } from '../hubs/schemas';
 import { sessionSummarySchema } from '../sessions/schemas';
-import { studentBadgeSchema } from '../students/schemas';
+import { hubStudentSchema } from '../students/schemas';
 
 /** The item that stands for one subject. A null value is a cleared mark. */
 export const registerEntrySchema = z.object({
@@ -15,8 +15,15 @@ export const registerEntrySchema = z.object({
 });
 export type RegisterEntry = z.infer<typeof registerEntrySchema>;
 
-export const offlineSessionSchema = sessionSummarySchema.extend({
+/** A session without its marks and notes. */
+export const sessionOutlineSchema = sessionSummarySchema.extend({
   roster: z.array(id),
+  /** The students whose guardians have said that they will not come. */
+  apologies: z.array(id).optional(),
+});
+export type SessionOutline = z.infer<typeof sessionOutlineSchema>;
+
+export const offlineSessionSchema = sessionOutlineSchema.extend({
   /** By subject: a student's id, or a note's field. */
   entries: z.record(z.string(), registerEntrySchema),
 });
@@ -24,21 +31,36 @@ export type OfflineSession = z.infer<typeof offlineSessionSchema>;
 
 export const hubDetailsSchema = z.object({
   hub: hubSchema,
-  students: z.array(studentBadgeSchema),
+  students: z.array(hubStudentSchema),
   staff: z.array(staffMemberSchema),
   courses: z.array(courseSchema),
 });
 export type HubDetails = z.infer<typeof hubDetailsSchema>;
 
 /**
+ * `students` and `courses` list only those that are new or changed. Any other part of the details
+ * is present if it changed, and then whole.
+ */
+const hubChangesSchema = hubDetailsSchema.partial().extend({
+  students: hubDetailsSchema.shape.students,
+  courses: hubDetailsSchema.shape.courses,
+  /** Sessions that changed, whose entries the device already has. */
+  outlines: z.array(sessionOutlineSchema),
+  /** Courses and sessions that were deleted, and sessions that have left the window. */
+  removed: z.array(id),
+});
+
+/**
  * With `details`, `sessions` is the hub's whole window and replaces what the device holds.
- * Without, it is the sessions whose register changed since the cursor that the device sent.
+ * Without, it is those that are new or whose entries changed since the device's cursor, and
+ * `changed` is whatever else did. After a child is erased or merged, every device gets `details`.
  */
 export const hubUpdateSchema = z.object({
   hubId: id,
   cursor: z.string(),
   details: hubDetailsSchema.optional(),
   sessions: z.array(offlineSessionSchema),
+  changed: hubChangesSchema.optional(),
 });
 export type HubUpdate = z.infer<typeof hubUpdateSchema>;
 

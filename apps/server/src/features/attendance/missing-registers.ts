@@ -4,7 +4,7 @@ import { DAY_MS } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { listStaff } from '../hubs/queries';
-import { listRegisters } from './offline';
+import { listRegisters } from '../offline/records';
 
 /** Sessions that have started and still have an unmarked child, the latest first. */
 export async function listMissingRegisters(

@@ -4,11 +4,10 @@ import { attendanceItemSchema, batchSchema } from '@makerspace/domain/attendance
 import type { OpenContext } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
-import { found, hubFor, isCoordinator, sessionFor, staffHubIds, studentFor } from '../../policy';
+import { hubFor, isCoordinator, sessionFor, studentFor } from '../../policy';
 import { listStaff } from '../hubs/queries';
 import { listSessionHistory } from './history';
 import { createIntake } from './intake';
-import { listRegisters, readHubDetails, readOfflineData } from './offline';
 import { listOutcomes } from './outcomes';
 import { readStudentAttendance } from './student-attendance';
 
@@ -32,17 +31,6 @@ export function attendanceRoutes(api: Api, ctx: OpenContext): void {
   route(api, 'GET /hubs/:id/outcomes', async ({ actor, params, query }) =>
     listOutcomes(ctx, actor, await hubFor(ctx, actor, params.id, 'staff'), query.after),
   );
-
-  route(api, 'GET /offline', ({ actor, query }) =>
-    readOfflineData(ctx, staffHubIds(actor), query.cursors.split(',')),
-  );
-
-  route(api, 'GET /sessions/:id/register', async ({ actor, params }) => {
-    const { id, hubId } = await sessionFor(ctx, actor, params.id, 'staff');
-    const [session] = await listRegisters(ctx, (eb) => eb('sessions.id', '=', id));
-    const hub = await hubFor(ctx, actor, hubId, 'staff');
-    return { session: found(session), details: await readHubDetails(ctx, hub) };
-  });
 
   route(api, 'GET /sessions/:id/attendance/history', async ({ actor, params, query }) => {
     const session = await sessionFor(ctx, actor, params.id, 'staff');

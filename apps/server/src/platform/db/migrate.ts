@@ -15,6 +15,7 @@ import * as projectGroups from './migrations/012-project-groups';
 import * as certificateDetails from './migrations/013-certificate-details';
 import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
 import * as standingConsents from './migrations/015-standing-consents';
+import * as offlineManifests from './migrations/017-offline-manifests';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -34,6 +35,7 @@ export const MIGRATIONS = {
   '013-certificate-details': certificateDetails,
   '014-whoever-turns-up': whoeverTurnsUp,
   '015-standing-consents': standingConsents,
+  '017-offline-manifests': offlineManifests,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -2,6 +2,7 @@ import type { AttendanceTables } from './tables/attendance';
 import type { CertificateTables } from './tables/certificates';
 import type { FamilyTables } from './tables/family';
 import type { JobTables } from './tables/jobs';
+import type { OfflineTables } from './tables/offline';
 import type { PeopleTables } from './tables/people';
 import type { PrivacyTables } from './tables/privacy';
 import type { ProjectTables } from './tables/projects';
@@ -13,6 +14,7 @@ export interface Tables
     PeopleTables,
     TimetableTables,
     AttendanceTables,
+    OfflineTables,
     CertificateTables,
     ProjectTables,
     FamilyTables,
