@@ -47,6 +47,13 @@ test('Android asks for no storage, microphone or overlay permission', () => {
   );
 });
 
+test('both platforms may run the background task, on Android even after a restart', () => {
+  expect(infoPlist()).toMatch(/UIBackgroundModes<\/key>(?:(?!<\/array>)[^])*<string>processing</);
+  expect(infoPlist()).toContain('<string>com.expo.modules.backgroundtask.processing</string>');
+  // WorkManager asks for this in its own manifest, so it must not be struck out.
+  expect(manifest()).not.toContain('RECEIVE_BOOT_COMPLETED');
+});
+
 test('Android keeps the app out of cloud backups, and gives its storage room', () => {
   expect(manifest()).toContain('android:allowBackup="false"');
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');

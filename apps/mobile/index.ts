@@ -1,1 +1,3 @@
 import 'expo-router/entry';
+
+import './src/background-task';

@@ -1,29 +1,30 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
-/** Addresses that the server answers itself, which must never get the app's page. */
-const SERVER_PATHS = /^\/(api|verify|p|page-assets)([/?]|$)/;
+import { APP_DIR } from './expo.mjs';
 
-/** Runs in the worker. Hands a tapped alert to the app's latest window, or opens the inbox. */
-function followAlertTaps(serverPaths) {
-  async function follow({ data }) {
-    const windows = await self.clients.matchAll({ includeUncontrolled: true });
-    const app = windows.find(({ url }) => !serverPaths.test(new URL(url).pathname));
-    app?.postMessage(data);
-    await (app ? app.focus() : self.clients.openWindow('/inbox'));
-  }
-  self.addEventListener('notificationclick', (event) => {
-    event.notification.close();
-    event.waitUntil(follow(event.notification));
+/** Addresses that the server answers itself, which must never get the app's page. */
+const SERVER_PATHS = /^\/(api|verify|p|page-assets)([/?]|$)/i;
+
+/** The app's own part of the worker, which follows alerts and sends the outbox. */
+async function bundleHandlers() {
+  const { outputFiles } = await build({
+    entryPoints: [join(APP_DIR, 'src/service-worker/index.ts')],
+    bundle: true,
+    minify: true,
+    target: 'chrome80',
+    banner: { js: `;const SERVER_PATHS = ${SERVER_PATHS};` },
+    write: false,
   });
+  return outputFiles[0].text;
 }
 
 /**
  * Writes the worker that lets the app start with no network. A new version waits until every
- * window of the old one has closed, so it never interrupts a register. Queued marks are in the
- * app's own storage, which the worker does not touch.
+ * window of the old one has closed, so it never interrupts a register.
  */
 export async function writeServiceWorker(outDir) {
   const swDest = join(outDir, 'sw.js');
@@ -43,5 +44,5 @@ export async function writeServiceWorker(outDir) {
   });
   // Workbox only warns when it leaves a file out, and the app would then fail offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
-  await appendFile(swDest, `;(${followAlertTaps})(${SERVER_PATHS});\n`);
+  await appendFile(swDest, await bundleHandlers());
 }

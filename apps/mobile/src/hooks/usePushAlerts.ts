@@ -1,28 +1,17 @@
 import type { Notification } from '@makerspace/domain/notifications/schemas';
-import { wordingOf } from '@makerspace/domain/notifications/wording';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 
-import { linkOf } from '@/lib/notification-link';
-import {
-  clearAlerts,
-  mayAlert,
-  onAlertTap,
-  prepareAlerts,
-  showAlert,
-} from '@/services/alerts.service';
-import { pushGateway } from '@/services/push.service';
+import { clearAlerts, onAlertTap, prepareAlerts } from '@/services/alerts.service';
+import { pushGateway, raiseAlert } from '@/services/push.service';
 import { useLanguageStore } from '@/store/language.store';
 import { useSessionStore } from '@/store/session.store';
 
 import { followLink } from './useInbox';
 
-async function raise(notification: Notification): Promise<void> {
-  // Read each time, since the user can change it in the system's settings.
-  if (!(await mayAlert())) return;
-  const wording = wordingOf(notification, useLanguageStore.getState().language);
-  await showAlert(wording, linkOf(notification));
+function raise(notification: Notification): void {
+  void bestEffort(raiseAlert(notification, useLanguageStore.getState().language));
 }
 
 /** For the root layout: turns the signed-in user's new notifications into the system's alerts. */
@@ -33,10 +22,7 @@ export function usePushAlerts(): void {
     // Whoever holds the phone next must not read the last user's alerts.
     if (!userId) return void bestEffort(clearAlerts());
     void bestEffort(prepareAlerts(t('staff.inbox.title'))).then(pushGateway.register);
-    const stops = [
-      pushGateway.onMessage((notification) => void bestEffort(raise(notification))),
-      onAlertTap(followLink),
-    ];
+    const stops = [pushGateway.onMessage(raise), onAlertTap(followLink)];
     return () => stops.forEach((stop) => stop());
   }, [userId]);
 }

@@ -1,4 +1,4 @@
-// The system's own alerts, raised by the running app. No push token is ever asked for.
+// The system's own alerts, raised by the app or its background task. No push token is ever asked for.
 import type { Wording } from '@makerspace/domain/notifications/wording';
 import { parseJson } from '@makerspace/sync/json';
 import * as Notifications from 'expo-notifications';

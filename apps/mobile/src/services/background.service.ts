@@ -5,16 +5,15 @@ import { bestEffort } from '@makerspace/sync/best-effort';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { refreshQueries } from '@/services/queries.service';
-
 import { device } from './device.service';
 import { forgetDownloads } from './downloads.service';
 import { forgetPictures } from './pictures.service';
-import { refreshQueriesOf } from './queries.service';
+import { refreshQueries, refreshQueriesOf } from './queries.service';
 import { connect, subscribe } from './realtime.service';
 import { loadServerUrl } from './server-address.service';
 import { protectStorage } from './storage.service';
 import { onAnnouncement } from './tabs.service';
+import { askToBeWoken } from './wake.service';
 
 const RETRY_MS = 10_000;
 /** Covers a network that lets no socket through, and the window's move at midnight. */
@@ -59,9 +58,10 @@ function onServerEvent(event: ServerEvent): void {
 export function startAutoSync(): () => void {
   const token = account.credentials()?.token;
   const connection = token ? connect(token) : null;
-  if (account.store.getState().user?.hubIds.length) void bestEffort(protectStorage());
+  if (account.store.getState().user?.hubIds.length)
+    void bestEffort(Promise.all([protectStorage(), queue.sweepFiles()]));
 
-  function wake(): void {
+  function resume(): void {
     connection?.reconnect();
     void sync.check();
   }
@@ -70,10 +70,11 @@ export function startAutoSync(): () => void {
     focusManager.setFocused(state === 'active');
     if (state === 'inactive') return;
     // A register that is put away unsaved may never be opened again.
-    void bestEffort(queue.save()).then(state === 'active' ? wake : sync.send);
+    void bestEffort(queue.save()).then(state === 'active' ? resume : sync.send);
   });
-  const stopOnline = onlineManager.subscribe((isOnline) => isOnline && wake());
+  const stopOnline = onlineManager.subscribe((isOnline) => isOnline && resume());
   const stopEvents = subscribe(onServerEvent);
+  const stopAsking = askToBeWoken();
   const timers = [setInterval(sync.catchUp, RETRY_MS), setInterval(sync.check, CHECK_MS)];
   void sync.check();
 
@@ -82,6 +83,7 @@ export function startAutoSync(): () => void {
     appState.remove();
     stopOnline();
     stopEvents();
+    stopAsking();
     connection?.close();
   };
 }

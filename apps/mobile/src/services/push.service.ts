@@ -1,18 +1,33 @@
 import type { Notification } from '@makerspace/domain/notifications/schemas';
+import { wordingOf } from '@makerspace/domain/notifications/wording';
+import type { Language } from '@makerspace/domain/people';
 import { bestEffort } from '@makerspace/sync/best-effort';
+import { parseJson } from '@makerspace/sync/json';
+import { AppState } from 'react-native';
 
-import { askToAlert, mayAlert } from './alerts.service';
+import { linkOf } from '@/lib/notification-link';
+
+import { askToAlert, mayAlert, showAlert } from './alerts.service';
 import { api } from './api.service';
+import { device } from './device.service';
 import { isReady, subscribe } from './realtime.service';
 import { storage } from './storage.service';
+import { lock } from './tabs.service';
 
 const ASKED = 'alerts-asked';
+/** Among the caches, so that it goes when its user does. */
+const HEARD = 'cache/heard/';
+const HEARD_KEPT = 200;
+
+type Listener = (notification: Notification) => void;
+const listeners = new Set<Listener>();
+let stopWatching = (): void => {};
 
 export interface PushGateway {
   /** Asks for permission, once on each device. Resolves with whether alerts may be shown. */
   register(): Promise<boolean>;
   /** Hears each notification that arrives from now on. Returns the function that stops it. */
-  onMessage(listener: (notification: Notification) => void): () => void;
+  onMessage(listener: Listener): () => void;
 }
 
 async function askOnce(): Promise<boolean> {
@@ -24,35 +39,55 @@ async function askOnce(): Promise<boolean> {
   return mayAlert();
 }
 
-/** The socket says when to look, and the inbox says what is new. A closed app hears nothing. */
+/**
+ * The unread notifications that this device has not heard of, oldest first. The first call after a
+ * sign-in only learns what is there already, which the bell counts.
+ */
+export function takeUnheard(): Promise<Notification[]> {
+  const userId = device.account.store.getState().user?.id;
+  return lock(HEARD, async () => {
+    if (!userId) return [];
+    const { items } = await api.call('GET /notifications');
+    const heard = parseJson<string[]>((await storage.read([HEARD + userId]))[0]);
+    if (device.account.store.getState().user?.id !== userId) return [];
+    const fresh = items.filter(({ id }) => !heard?.includes(id));
+    const ids = [...fresh.map(({ id }) => id), ...(heard ?? [])].slice(0, HEARD_KEPT);
+    if (fresh.length || !heard) await storage.write([[HEARD + userId, JSON.stringify(ids)]]);
+    return heard ? fresh.filter(({ readAt }) => readAt === null).reverse() : [];
+  });
+}
+
+export async function raiseAlert(notification: Notification, language: Language): Promise<void> {
+  // Read each time, since the user can change it in the system's settings.
+  if (await mayAlert()) await showAlert(wordingOf(notification, language), linkOf(notification));
+}
+
+/** The socket says when to look, and the inbox says what is new. Returns the way to stop. */
+function watchInbox(): () => void {
+  // Whoever has just opened the app needs no alerts for what came before. iOS also starts the whole
+  // app for a background task, and then nobody is looking.
+  let isCatchingUp = AppState.currentState !== 'background';
+
+  async function deliver(): Promise<void> {
+    const unheard = await takeUnheard();
+    if (!isCatchingUp) for (const each of unheard) listeners.forEach((listener) => listener(each));
+    isCatchingUp = false;
+  }
+
+  // An earlier look would only compete with the first screen's own requests.
+  if (isReady()) void bestEffort(deliver());
+  return subscribe(({ type }) => {
+    if (type === 'notification' || type === 'ready') void bestEffort(deliver());
+  });
+}
+
 export const pushGateway: PushGateway = {
   register: () => askOnce().catch(() => false),
 
   onMessage(listener) {
-    let known: Set<string> | undefined;
-    let listening = true;
-    let looking: Promise<unknown> = Promise.resolve();
-
-    // The first look only learns what is there already, which the bell counts.
-    async function deliver(): Promise<void> {
-      if (!listening) return;
-      const { items } = await api.call('GET /notifications');
-      const fresh = items.filter(({ id, readAt }) => known && !known.has(id) && readAt === null);
-      known = new Set([...(known ?? []), ...items.map(({ id }) => id)]);
-      if (listening) for (const notification of fresh.reverse()) listener(notification);
-    }
-    function look(): void {
-      looking = bestEffort(looking.then(deliver));
-    }
-
-    const unsubscribe = subscribe(({ type }) => {
-      if (type === 'notification' || type === 'ready') look();
-    });
-    // An earlier look would only compete with the first screen's own requests.
-    if (isReady()) look();
+    if (listeners.add(listener).size === 1) stopWatching = watchInbox();
     return () => {
-      listening = false;
-      unsubscribe();
+      if (listeners.delete(listener) && !listeners.size) stopWatching();
     };
   },
 };

@@ -7,7 +7,7 @@ const channel = new BroadcastChannel('makerspace');
  * Browsers withhold Web Locks from plain HTTP, as on a hub's own network. There two tabs may send
  * the same item, which the server stores once.
  */
-export const lock: Lock = window.isSecureContext
+export const lock: Lock = isSecureContext
   ? async (name, task) => navigator.locks.request(name, task)
   : createLocalLock();
 

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCanWake } from '@/hooks/useCanWake';
 import { useFormat } from '@/hooks/useFormat';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { useUnsynced } from '@/hooks/useUnsynced';
@@ -23,6 +24,7 @@ export function SyncSummary(): ReactElement {
   const unsynced = useUnsynced();
   const { isRunning, error } = useSyncStore();
   const refreshedAt = useOfflineStore((state) => state.refreshedAt);
+  const canWake = useCanWake();
   const { retry } = useSyncActions();
   const waiting = unsynced.waiting.map(({ tally, count }) => t(`sync.${tally}`, { count }));
 
@@ -44,7 +46,7 @@ export function SyncSummary(): ReactElement {
         </Text>
         {waiting.length > 0 && (
           <Text variant="small" muted center>
-            {t('sync.safe')}
+            {t(canWake ? 'sync.safe' : 'sync.openToSend')}
           </Text>
         )}
       </Stack>

@@ -6,7 +6,17 @@ export const sync = {
   notes_one: '{{count}} note to sync',
   notes_other: '{{count}} notes to sync',
   review: '{{count}} to review',
-  safe: 'Everything here is stored on this device, and is sent by itself when the server can be reached.',
+  safe: 'Everything here is stored on this device, and is sent when there is signal. With the app closed that can take a while, so open it to be sure.',
+  openToSend:
+    'Everything here is stored on this device. It cannot be sent while the app is closed, so open the app when you have signal.',
+  savedOpenToSend: 'Saved on this device. Open the app when you have signal.',
+  signOutOffline: 'Sign out with no signal?',
+  signInNeedsSignal:
+    'Signing in again needs signal. Until then you cannot use the app on this device.',
+  left_one:
+    '{{count}} entry has not been sent yet. It is kept on this device. Sign in here again with the same number to send it.',
+  left_other:
+    '{{count}} entries have not been sent yet. They are kept on this device. Sign in here again with the same number to send them.',
   last: 'Last sync: {{time}}',
   never: 'Not synced yet',
   now: 'Sync now',

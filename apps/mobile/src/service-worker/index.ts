@@ -1,0 +1,34 @@
+// The app's own part of the service worker. Workbox writes the part that stores the app.
+import type { AppWindow, WorkerScope } from './scope';
+
+declare const self: WorkerScope;
+/** Set by the build: matches the addresses that the server answers itself. */
+declare const SERVER_PATHS: RegExp;
+
+async function appWindows(): Promise<AppWindow[]> {
+  const windows = await self.clients.matchAll({ includeUncontrolled: true });
+  return windows.filter(({ url }) => !SERVER_PATHS.test(new URL(url).pathname));
+}
+
+/** Hands a tapped alert to the app's latest window, or opens the inbox. */
+async function followAlert({ data }: Notification): Promise<void> {
+  const [app] = await appWindows();
+  app?.postMessage(data);
+  await (app ? app.focus() : self.clients.openWindow('/inbox'));
+}
+
+/** A rejection asks the browser to try again later. */
+async function sendOutbox(): Promise<void> {
+  const windows = await appWindows();
+  if (windows.some(({ visibilityState }) => visibilityState === 'visible'))
+    throw new Error('The page in view is sending for itself');
+  // Bundled in, but not run when the worker starts only to serve the app.
+  const { sendFromWorker } = await import('./send');
+  if (!(await sendFromWorker(windows.length > 0))) throw new Error('The outbox is not empty yet');
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(followAlert(event.notification));
+});
+self.addEventListener('sync', (event) => event.waitUntil(sendOutbox()));

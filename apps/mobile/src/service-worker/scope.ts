@@ -1,0 +1,27 @@
+// TypeScript cannot load a worker's types beside the DOM's, so these are the parts that are used.
+interface Lasting {
+  waitUntil(work: Promise<unknown>): void;
+}
+
+interface WorkerEvents {
+  sync: Lasting;
+  notificationclick: Lasting & { notification: Notification };
+}
+
+export interface AppWindow {
+  url: string;
+  visibilityState: DocumentVisibilityState;
+  focus(): Promise<unknown>;
+  postMessage(message: unknown): void;
+}
+
+export interface WorkerScope {
+  clients: {
+    matchAll(options: { includeUncontrolled: true }): Promise<AppWindow[]>;
+    openWindow(url: string): Promise<unknown>;
+  };
+  addEventListener<Name extends keyof WorkerEvents>(
+    name: Name,
+    listener: (event: WorkerEvents[Name]) => void,
+  ): void;
+}
