@@ -28,7 +28,7 @@ test('acceptance check 9: signing in on phone B returns phone A to sign-in with 
 
   await server.signIn(hub.trainer.phone, { platform: 'phone' });
   await shown(phoneA, 'signed in on another phone').waitFor();
-  await shown(phoneA, '1 register entry has not been sent yet').waitFor();
+  await shown(phoneA, '1 entry has not been sent yet').waitFor();
   await phoneA.getByLabel('Mobile number').waitFor();
 
   await phoneA.unroute(BATCH);

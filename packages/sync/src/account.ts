@@ -14,9 +14,9 @@ const HOLDERS = 'token-holder/';
 /** A token is filed under its user, so no crash can pair it with someone else's queue. */
 const tokenKey = (userId: string): string => `token.${userId}`;
 
-/** Why the server ended a session, and how many of that user's items are still on this device. */
+/** Why a session ended, and how many of that user's items are still on this device. */
 export interface Ending {
-  reason: 'device_changed' | 'unauthorized';
+  reason: 'device_changed' | 'unauthorized' | 'signed_out';
   userId: string;
   unsynced: number;
 }

@@ -6,7 +6,7 @@ import type { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
 import type { HttpRequest, Ports } from './ports';
 import type { Queue } from './queue';
-import { latestOnly } from './queue-items';
+import { countLeft } from './queue-items';
 import { failureOf } from './transport';
 
 export type CallOptions = Pick<HttpRequest, 'headers' | 'signal' | 'onProgress'>;
@@ -37,8 +37,7 @@ export function createClient({ transport }: Ports, account: Account, queue: Queu
   ): Promise<void> {
     if (!credentials || status !== 401 || (code !== 'unauthorized' && code !== 'device_changed'))
       return;
-    const { items, unsaved } = queue.store.getState();
-    const unsynced = latestOnly([...items, ...unsaved]).length;
+    const unsynced = countLeft(queue.store.getState());
     await bestEffort(
       account.end(credentials, { reason: code, userId: credentials.userId, unsynced }),
     );

@@ -13,6 +13,7 @@ import { createOfflineData, type OfflineData } from './offline-data';
 import { fetchOutcomes } from './outcomes';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
+import { countLeft } from './queue-items';
 import { createRegister, type RegisterActions } from './register';
 import { createSpareIds } from './spare-ids';
 import { createSync, type Sync } from './sync';
@@ -120,7 +121,9 @@ export function createDevice(ports: Ports): Device {
       const credentials = account.credentials();
       if (!credentials) return;
       if (everywhere) await client.call('POST /auth/sign-out', { body: { everywhere } });
-      await account.end(credentials, null);
+      const { userId } = credentials;
+      const unsynced = countLeft(queue.store.getState());
+      await account.end(credentials, unsynced ? { reason: 'signed_out', userId, unsynced } : null);
       if (!everywhere)
         void bestEffort(
           transport({ ...requestTo('POST /auth/sign-out'), token: credentials.token }),

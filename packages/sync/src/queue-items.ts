@@ -84,6 +84,11 @@ export function countUnsynced(items: OutboxItem[]): Record<Tally, number> {
   return counts;
 }
 
+/** All that has not reached the server, saved or not, as one figure. */
+export function countLeft({ items, unsaved }: Record<'items' | 'unsaved', OutboxItem[]>): number {
+  return latestOnly([...items, ...unsaved]).length;
+}
+
 function isEnvelope(value: unknown): value is Record<string, unknown> & { kind: string } {
   return (
     isRecord(value) &&

@@ -8,7 +8,7 @@ import type { Clock } from './clock';
 import type { OfflineData } from './offline-data';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
-import { latestOnly } from './queue-items';
+import { countLeft } from './queue-items';
 import { readyForBatch } from './queue-order';
 import { createSender } from './sender';
 import type { Transfers } from './transfers';
@@ -87,7 +87,7 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     );
     if (isRefused || !readyForBatch(left.store.getState()).length)
       await account.forgetToken(credentials);
-    await account.setUnsynced(credentials.userId, latestOnly(left.store.getState().items).length);
+    await account.setUnsynced(credentials.userId, countLeft(left.store.getState()));
   }
 
   async function checkAccount(credentials: Credentials): Promise<void> {

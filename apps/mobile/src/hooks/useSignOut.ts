@@ -1,14 +1,14 @@
-import { signOut } from '@/services/auth.service';
+import { countLeft } from '@makerspace/sync/queue-items';
 
-import { useUnsynced } from './useUnsynced';
+import { signOut } from '@/services/auth.service';
+import { useQueueStore } from '@/store/queue.store';
 
 export interface SignOut {
-  /** Marks and notes that would wait on this device until the same user signs in again. */
+  /** The entries that would wait on this device until the same user signs in again. */
   unsynced: number;
   signOut: typeof signOut;
 }
 
 export function useSignOut(): SignOut {
-  const { waiting } = useUnsynced();
-  return { unsynced: waiting.reduce((sum, { count }) => sum + count, 0), signOut };
+  return { unsynced: useQueueStore(countLeft), signOut };
 }

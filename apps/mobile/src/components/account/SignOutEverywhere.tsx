@@ -13,13 +13,10 @@ export function SignOutEverywhere(): ReactElement {
   const [busy, setBusy] = useState(false);
 
   const leave = async (): Promise<void> => {
-    const waiting = [
-      t('common.signIn.unsynced', { count: unsynced }),
-      t('common.signIn.unsyncedLater'),
-    ];
+    const waiting = unsynced ? [t('sync.left', { count: unsynced })] : [];
     const question = {
       title: t('account.devices.question'),
-      message: [t('account.devices.message'), ...(unsynced > 0 ? waiting : [])].join(' '),
+      message: [t('account.devices.message'), ...waiting].join(' '),
       confirmLabel: t('common.profile.signOut'),
       destructive: true,
     };

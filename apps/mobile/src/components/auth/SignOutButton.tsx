@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useOnline } from '@/hooks/useOnline';
 import { useSignOut } from '@/hooks/useSignOut';
 import { confirm } from '@/store/confirm.store';
 import { showFailure } from '@/store/show-failure';
@@ -9,15 +10,20 @@ import { showFailure } from '@/store/show-failure';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { unsynced, signOut } = useSignOut();
+  const isOnline = useOnline();
 
   const leave = async (): Promise<void> => {
+    const cautions = [
+      ...(isOnline ? [] : [t('sync.signInNeedsSignal')]),
+      ...(unsynced ? [t('sync.left', { count: unsynced })] : []),
+    ];
     const warning = {
-      title: t('common.profile.signOutTitle'),
-      message: `${t('common.signIn.unsynced', { count: unsynced })} ${t('common.signIn.unsyncedLater')}`,
+      title: t(unsynced ? 'common.profile.signOutTitle' : 'sync.signOutOffline'),
+      message: cautions.join('\n\n'),
       confirmLabel: t('common.profile.signOut'),
       destructive: true,
     };
-    if (unsynced > 0 && !(await confirm(warning))) return;
+    if (cautions.length && !(await confirm(warning))) return;
     await signOut().catch(showFailure);
   };
   return (

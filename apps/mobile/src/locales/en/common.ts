@@ -88,11 +88,7 @@ export const common = {
     wrongCode_one: 'That code is wrong or has expired. {{count}} try left.',
     wrongCode_other: 'That code is wrong or has expired. {{count}} tries left.',
     locked: 'Too many wrong codes. This number is locked for {{time}}.',
-    unsynced_one: '{{count}} register entry has not been sent yet. It is kept on this device.',
-    unsynced_other:
-      '{{count}} register entries have not been sent yet. They are kept on this device.',
     privacy: 'Privacy notice',
-    unsyncedLater: 'Sign in here again with the same number to send them.',
   },
   server: {
     address: 'Server address',

@@ -53,5 +53,5 @@ test('a replaced phone says why it was signed out, and what it has not sent', as
   useSessionStore.setState({ ended: { reason: 'device_changed', userId: 'a', unsynced: 3 } });
   renderSignIn();
   expect(await screen.findByText(/signed in on another phone/, {}, SLOW)).toBeTruthy();
-  expect(screen.getByText(/^3 register entries have not been sent yet/)).toBeTruthy();
+  expect(screen.getByText(/^3 entries have not been sent yet/)).toBeTruthy();
 });
