@@ -31,7 +31,9 @@ export const queueBadge = (page: Page) => page.getByTestId('queue-badge').filter
 
 /** The badge must say this within the 30 seconds that a reconnection is allowed. */
 export function expectBadge(page: Page, text: string) {
-  return expect.poll(() => queueBadge(page).innerText(), { timeout: 30_000 }).toContain(text);
+  return expect
+    .poll(() => queueBadge(page).getAttribute('aria-label'), { timeout: 30_000 })
+    .toContain(text);
 }
 
 /** Waits until the server holds exactly these marks and notes, by subject. */

@@ -1,9 +1,12 @@
 import type { HubDetails, OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
+import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
 import type { SessionItem } from '@makerspace/domain/attendance/schemas';
-import type { HubStudent } from '@makerspace/domain/students/schemas';
+import { dayOf } from '@makerspace/domain/time';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { ofKind, type OutboxItem } from './kinds/index';
 import type { OfflineState } from './offline-data';
+import { byStart } from './offline-updates';
 
 /** The offline copy, with the classes and children that this device has added to it. */
 export interface LocalCopy extends OfflineState {
@@ -23,6 +26,7 @@ function extraClass(item: SessionItem, hubs: HubDetails[], trainerId: string): O
   const { sessionId: id, courseId, startsAt, endsAt, clientMarkedAt } = item;
   const course = hubs.flatMap(({ courses }) => courses).find((each) => each.id === courseId);
   if (!course) return [];
+  const enrolled = course.enrollments?.filter((each) => isEnrolledOn(each, dayOf(startsAt))) ?? [];
   return [
     {
       id,
@@ -36,7 +40,7 @@ function extraClass(item: SessionItem, hubs: HubDetails[], trainerId: string): O
       isSpecial: false,
       extra: 'new',
       updatedAt: clientMarkedAt,
-      roster: [],
+      roster: [...new Set(enrolled.map(({ studentId }) => studentId))],
       entries: {},
     },
   ];
@@ -46,7 +50,7 @@ function extraClass(item: SessionItem, hubs: HubDetails[], trainerId: string): O
 export function withAdditions(copy: OfflineState, additions: Additions): LocalCopy {
   const { items, sameClasses, userId } = additions;
   const held = new Set(copy.sessions.map(({ id }) => id));
-  const students: HubStudent[] = copy.hubs.flatMap((details) => details.students);
+  const students = copy.hubs.flatMap((details) => details.students);
   const mergedInto = Object.fromEntries([
     ...Object.entries(sameClasses).filter(([, kept]) => held.has(kept)),
     ...students.flatMap(({ id, formerly = [] }) => formerly.map((it) => [it.id, id] as const)),
@@ -55,26 +59,27 @@ export function withAdditions(copy: OfflineState, additions: Additions): LocalCo
   const known = new Set(students.map(({ id }) => id));
   const newcomers = ofKind(items, 'newcomer').filter((it) => !known.has(current(it.studentId)));
   for (const { studentId } of newcomers) known.add(studentId);
+  const marks = ofKind(items, 'mark');
 
   /** A walk-in is on the roster for as long as they have a mark. */
   function withWalkIns(session: OfflineSession): OfflineSession {
-    const acknowledged = Object.entries(copy.acknowledged[session.id] ?? {});
-    const walkIns = new Set(acknowledged.flatMap(([id, { value }]) => (value ? current(id) : [])));
-    for (const item of ofKind(items, 'mark')) {
-      if (current(item.sessionId) !== session.id) continue;
-      if (item.walkIn) walkIns.add(current(item.studentId));
-      else walkIns.delete(current(item.studentId));
-    }
-    const added = [...walkIns].filter((id) => known.has(id) && !session.roster.includes(id));
-    return added.length ? { ...session, roster: [...session.roster, ...added] } : session;
+    const expected = session.roster.filter((id) => !session.walkIns?.includes(id));
+    const marked = new Set(session.walkIns);
+    const note = (id: string, isMarked: unknown): unknown =>
+      isMarked ? marked.add(current(id)) : marked.delete(current(id));
+    for (const [id, { value }] of Object.entries(copy.acknowledged[session.id] ?? {}))
+      note(id, value);
+    for (const item of marks)
+      if (current(item.sessionId) === session.id) note(item.studentId, item.walkIn);
+    const walkIns = [...marked].filter((id) => known.has(id) && !expected.includes(id));
+    const isSame = shallow(walkIns, session.walkIns ?? []);
+    return isSame ? session : { ...session, roster: [...expected, ...walkIns], walkIns };
   }
 
   const extras = ofKind(items, 'session')
     .filter(({ sessionId }) => !held.has(current(sessionId)))
     .flatMap((item) => extraClass(item, copy.hubs, userId));
-  const sessions = [...copy.sessions, ...extras]
-    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt))
-    .map(withWalkIns);
+  const sessions = [...copy.sessions, ...extras].sort(byStart).map(withWalkIns);
 
   function withNewcomers(details: HubDetails): HubDetails {
     const added = newcomers.flatMap(({ sessionId, studentId: id, publicCode, avatarKey }) => {
@@ -101,6 +106,6 @@ export function withAdditions(copy: OfflineState, additions: Additions): LocalCo
 
 /** Whether an item adds a class or a child, or may take a walk-in off a roster again. */
 export function isAddition(item: OutboxItem): boolean {
-  if (item.kind === 'mark') return !!item.walkIn || item.mark === null;
+  if (item.kind === 'mark') return !!item.walkIn || (item.mark === null && !item.isDraft);
   return item.kind === 'session' || item.kind === 'newcomer';
 }

@@ -8,7 +8,7 @@ import type { Account } from './account';
 import type { LocalCopy } from './additions';
 import type { Clock } from './clock';
 import type { MarkItem, RegisterItem } from './kinds/register-item';
-import { findSession, type OfflineData } from './offline-data';
+import { findSession } from './offline-data';
 import type { Edit, Queue } from './queue';
 import type { QueueContents } from './queue-records';
 import { factsOf, isAsking, type RowFacts, showRow, standingOf } from './register-rows';
@@ -30,7 +30,6 @@ export interface RegisterParts {
   account: Account;
   clock: Clock;
   queue: Queue;
-  offline: OfflineData;
   local: StoreApi<LocalCopy>;
 }
 
@@ -67,7 +66,7 @@ export function newStamp(clock: Clock, sessionId: string, facts = NO_FACTS): Sta
 }
 
 export function createRegister(parts: RegisterParts): RegisterActions {
-  const { account, clock, queue, offline, local } = parts;
+  const { account, clock, queue, local } = parts;
 
   function lookUp(contents: QueueContents, sessionId: string): (subject: string) => RowFacts {
     const facts = factsOf(local.getState(), contents, sessionId);
@@ -92,10 +91,9 @@ export function createRegister(parts: RegisterParts): RegisterActions {
     };
   }
 
-  /** A clear takes a walk-in off the server's roster, so the mark after it has to add them again. */
-  function mayBeOffRoster({ sessionId, studentId }: MarkItem, facts: RowFacts): boolean {
-    const roster = findSession(offline.store.getState(), sessionId)?.roster;
-    return !roster?.includes(studentId) || standingOf(facts.entry, facts.saved)?.value === null;
+  function isExpected(sessionId: string, studentId: string): boolean {
+    const { roster, walkIns } = findSession(local.getState(), sessionId) ?? {};
+    return !roster || (roster.includes(studentId) && !walkIns?.includes(studentId));
   }
 
   function set(
@@ -120,7 +118,7 @@ export function createRegister(parts: RegisterParts): RegisterActions {
     mark: (sessionId, studentId, mark) =>
       set(sessionId, studentId, (facts) => {
         const item = newMark(sessionId, studentId, mark, facts);
-        return mark && mayBeOffRoster(item, facts) ? { ...item, walkIn: true } : item;
+        return mark && !isExpected(sessionId, studentId) ? { ...item, walkIn: true } : item;
       }),
 
     writeNote: (sessionId, field, text) =>
@@ -134,8 +132,7 @@ export function createRegister(parts: RegisterParts): RegisterActions {
     fill: (sessionId, mark) =>
       queue.edit((contents): Edit<MarkItem> => {
         const factsAbout = lookUp(contents, sessionId);
-        const { roster = [], apologies = [] }: { roster?: string[]; apologies?: string[] } =
-          findSession(local.getState(), sessionId) ?? {};
+        const { roster = [], apologies = [] } = findSession(local.getState(), sessionId) ?? {};
         const add = roster.flatMap((id) => {
           const facts = factsAbout(id);
           const standing = standingOf(facts.entry, [...facts.saved, ...facts.unsaved]);

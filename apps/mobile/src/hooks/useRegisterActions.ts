@@ -4,6 +4,7 @@ import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import type { StudentBadge } from '@makerspace/domain/students/schemas';
 import { dayOf } from '@makerspace/domain/time';
 import type { MarkItem } from '@makerspace/sync/kinds/register-item';
+import { findSession } from '@makerspace/sync/offline-data';
 import { isAsking } from '@makerspace/sync/register-rows';
 import { onlineManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
@@ -16,6 +17,7 @@ import { saveAndSend, stored, withdraw } from '@/store/register-changes';
 import { currentRows } from '@/store/rows.store';
 import { toast } from '@/store/toast.store';
 
+import { useCanWake } from './useCanWake';
 import { useLanguage } from './useLanguage';
 
 /** None of these rejects: a change that could not be stored is reported at once. */
@@ -37,6 +39,7 @@ const { register, turnUps, queue, sync, clock } = device;
 export function useRegisterActions({ id, startsAt }: SessionSummary): RegisterActions {
   const { t } = useTranslation();
   const language = useLanguage();
+  const canWake = useCanWake();
   const agreedToMarkEarly = useRef(false);
 
   // Leaving the screen, by any way, queues what was not saved, except for a correction.
@@ -61,13 +64,19 @@ export function useRegisterActions({ id, startsAt }: SessionSummary): RegisterAc
     const mark: RegisterActions['mark'] = async (studentId, value) =>
       !!(await ifDue(() => register.mark(id, studentId, value)));
 
+    async function clear(studentId: string): Promise<void> {
+      await mark(studentId, null);
+      if (!findSession(device.local.getState(), id)?.roster.includes(studentId))
+        toast.info(t('attendance.add.removed'));
+    }
+
     return {
       mayMark,
       mark,
       tap(studentId, tapped) {
         const row = currentRows(id)[studentId];
         if (row?.value !== tapped) void mark(studentId, tapped);
-        else void (isAsking(row) ? withdraw(id, studentId) : mark(studentId, null));
+        else void (isAsking(row) ? withdraw(id, studentId) : clear(studentId));
       },
       fill: (value) => ifDue(() => register.fill(id, value)),
       async addNewcomer(value) {
@@ -78,10 +87,9 @@ export function useRegisterActions({ id, startsAt }: SessionSummary): RegisterAc
       async save() {
         if (!(await stored(queue.release(id).then(() => true)))) return;
         void sync.sync();
-        toast.success(
-          t(onlineManager.isOnline() ? 'common.saved' : 'attendance.register.savedOffline'),
-        );
+        const later = canWake ? 'attendance.register.savedOffline' : 'sync.savedOpenToSend';
+        toast.success(t(onlineManager.isOnline() ? 'common.saved' : later));
       },
     };
-  }, [id, startsAt, t, language]);
+  }, [id, startsAt, t, language, canWake]);
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { courseSchema } from '../courses/schemas';
+import { courseSchema, enrollmentSchema } from '../courses/schemas';
 import { id, instant } from '../fields';
 import { hubSchema, staffMemberSchema } from '../hubs/schemas';
 import { sessionSummarySchema } from '../sessions/schemas';
@@ -18,6 +18,8 @@ export type RegisterEntry = z.infer<typeof registerEntrySchema>;
 /** A session without its marks and notes. */
 export const sessionOutlineSchema = sessionSummarySchema.extend({
   roster: z.array(id),
+  /** Those of the roster who were not expected, and leave it if their mark is cleared. */
+  walkIns: z.array(id).optional(),
   /** The students whose guardians have said that they will not come. */
   apologies: z.array(id).optional(),
 });
@@ -29,11 +31,18 @@ export const offlineSessionSchema = sessionOutlineSchema.extend({
 });
 export type OfflineSession = z.infer<typeof offlineSessionSchema>;
 
+const offlineCourseSchema = courseSchema.extend({
+  /** Gives an extra class its roster. Left out once the course can have none. */
+  enrollments: z
+    .array(enrollmentSchema.pick({ studentId: true, startDate: true, endDate: true }))
+    .optional(),
+});
+
 export const hubDetailsSchema = z.object({
   hub: hubSchema,
   students: z.array(hubStudentSchema),
   staff: z.array(staffMemberSchema),
-  courses: z.array(courseSchema),
+  courses: z.array(offlineCourseSchema),
 });
 export type HubDetails = z.infer<typeof hubDetailsSchema>;
 

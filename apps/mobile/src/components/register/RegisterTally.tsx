@@ -2,7 +2,7 @@ import { type Mark, MARKS } from '@makerspace/domain/attendance/marks';
 import type { OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
@@ -23,6 +23,7 @@ interface CountProps {
 
 const Count = memo(function Count({ of, count, isChosen, onChoose }: CountProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < 340;
   const look = of === 'none' ? undefined : MARK_LOOK[of];
   const { text } = tones[look?.tone ?? 'neutral'];
   const color = isChosen ? colors.text.inverse : text;
@@ -38,7 +39,7 @@ const Count = memo(function Count({ of, count, isChosen, onChoose }: CountProps)
     >
       <View style={[styles.pill, isChosen && { backgroundColor: text, borderColor: text }]}>
         {look && <Icon name={look.icon} size={16} color={color} />}
-        <Text variant="label" color={color} growth={1.4}>
+        <Text variant={look || !isNarrow ? 'label' : 'badge'} color={color} growth={1.4}>
           {look ? count : left}
         </Text>
       </View>
@@ -73,7 +74,7 @@ export function RegisterTally({ session, chosen, onChoose }: Props): ReactElemen
 const styles = StyleSheet.create({
   tally: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   target: { flexGrow: 1, justifyContent: 'center' },
-  wide: { minWidth: 112 },
+  wide: { flexGrow: 4, minWidth: 80 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StudentSearch } from '@/components/students/StudentSearch';
 import { QueueBadge } from '@/components/sync/QueueBadge';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton, OnTeal } from '@/components/ui/IconButton';
+import { useCramped } from '@/hooks/useCramped';
 import { chooseRegisterView, useRegisterViewStore } from '@/store/register-view.store';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
@@ -19,6 +20,7 @@ interface Props {
 /** The line above the children. */
 export function RegisterTools({ search, onSearch, onScan }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const other = useRegisterViewStore(({ view }) => (view === 'grid' ? 'rows' : 'grid'));
   if (search !== null)
     return (
@@ -35,10 +37,9 @@ export function RegisterTools({ search, onSearch, onScan }: Props): ReactElement
     );
   return (
     <View style={styles.line}>
-      {/* A badge that wrapped would move the children from under a finger. */}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.fill}>
-        <QueueBadge />
-      </ScrollView>
+      <View style={cramped ? styles.whole : styles.fill}>
+        <QueueBadge compact />
+      </View>
       <IconButton
         icon={other === 'rows' ? 'list' : 'grid-outline'}
         variant="plain"
@@ -54,20 +55,36 @@ export function RegisterTools({ search, onSearch, onScan }: Props): ReactElement
         onPress={() => onSearch('')}
       />
       {onScan && (
-        <IconButton
-          icon="qr-code-outline"
-          color={colors.primary}
-          label={t('attendance.scan.title')}
-          testID="register-scan"
-          onPress={onScan}
-        />
+        <OnTeal value>
+          <View>
+            <View style={styles.scan} />
+            <IconButton
+              icon="qr-code-outline"
+              label={t('attendance.scan.title')}
+              testID="register-scan"
+              onPress={onScan}
+            />
+          </View>
+        </OnTeal>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
   searching: { gap: space.xs, marginBottom: space.sm },
+  scan: {
+    ...StyleSheet.absoluteFill,
+    margin: 2,
+    borderRadius: 14,
+    backgroundColor: colors.teal[600],
+  },
+  whole: { width: '100%' },
   fill: { flex: 1 },
 });

@@ -16,7 +16,7 @@ import { StudentTile, TILE_GROWTH } from './StudentTile';
 const LEAST_TILE_WIDTH = 65;
 
 interface Props extends Pick<StudentProps, 'isLocked' | 'onTap' | 'onHistory'> {
-  session: OfflineSession & { apologies?: string[] };
+  session: OfflineSession;
   students: Classmate[];
   /** The mark that a tap on a tile gives. */
   gives: Mark;

@@ -49,7 +49,7 @@ export function ScanResult({ sessionId, scan, classmates }: Props): ReactElement
             {student.publicCode}
           </Text>
         )}
-        <Text variant="label" color={text} growth={1.3}>
+        <Text variant={student ? 'label' : 'small'} color={text} growth={1.3}>
           {t(`attendance.scan.${result}`, { mark: t(`common.marks.${mark ?? 'none'}`) })}
         </Text>
       </View>

@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useUnsynced } from '@/hooks/useUnsynced';
+import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
 import { STATUS_LOOK } from './status-look';
@@ -19,28 +20,47 @@ const ICONS: Record<Tally, IconName> = {
   uploads: STATUS_LOOK.waiting.icon,
 };
 
-/** What is waiting to reach the server. A tap opens the sync screen. */
-export function QueueBadge(): ReactElement {
+interface Pill {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+  count?: number;
+}
+
+/**
+ * What is waiting to reach the server. A tap opens the sync screen. Above a register it is
+ * `compact`, since a badge that grew would move the children from under a finger.
+ */
+export function QueueBadge({ compact = false }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { waiting, needsAttention, hasUnsaved, outcomes } = useUnsynced();
+  const pills = waiting.map(({ tally, count }): Pill => ({
+    tone: 'amber',
+    icon: ICONS[tally],
+    label: t(`sync.${tally}`, { count }),
+    count,
+  }));
+  if (needsAttention)
+    pills.push({ ...STATUS_LOOK.attention, label: t('attendance.state.attention') });
+  if (!pills.length && hasUnsaved)
+    pills.push({ tone: 'neutral', icon: 'create-outline', label: t('attendance.state.unsaved') });
+  if (!pills.length && !(compact && outcomes))
+    pills.push({ tone: 'success', icon: 'cloud-done-outline', label: t('sync.done') });
+  if (outcomes) {
+    const label = t('sync.review', { count: outcomes });
+    pills.push({ tone: 'info', icon: 'eye-outline', label, count: outcomes });
+  }
+  const isTerse = compact && pills.length > 2;
   return (
-    <Tappable testID="queue-badge" style={styles.pills} onPress={() => router.push('/sync')}>
-      {waiting.map(({ tally, count }) => (
-        <Badge key={tally} tone="amber" icon={ICONS[tally]} label={t(`sync.${tally}`, { count })} />
+    <Tappable
+      testID="queue-badge"
+      aria-label={pills.map(({ label }) => label).join(', ')}
+      style={[styles.pills, compact && styles.compact]}
+      onPress={() => router.push('/sync')}
+    >
+      {pills.map(({ label, count = '!', ...look }) => (
+        <Badge key={label} {...look} label={isTerse ? String(count) : label} />
       ))}
-      {needsAttention && (
-        <Badge {...STATUS_LOOK.attention} label={t('attendance.state.attention')} />
-      )}
-      {waiting.length === 0 &&
-        !needsAttention &&
-        (hasUnsaved ? (
-          <Badge tone="neutral" icon="create-outline" label={t('attendance.state.unsaved')} />
-        ) : (
-          <Badge tone="success" icon="cloud-done-outline" label={t('sync.done')} />
-        ))}
-      {outcomes > 0 && (
-        <Badge tone="info" icon="eye-outline" label={t('sync.review', { count: outcomes })} />
-      )}
     </Tappable>
   );
 }
@@ -55,4 +75,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: space.sm,
   },
+  compact: { gap: 1, paddingVertical: 0 },
 });

@@ -1,6 +1,6 @@
-import { OFFLINE_DAYS } from '@makerspace/domain/attendance/windows';
+import { takesExtraClasses } from '@makerspace/domain/attendance/extra-classes';
 import type { Course } from '@makerspace/domain/courses/schemas';
-import { addDays, dayOf, HOUR_MS, instantOn, MINUTE_MS, timeOf } from '@makerspace/domain/time';
+import { dayOf, HOUR_MS, instantOn, MINUTE_MS, timeOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
 import { type ReactElement, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,8 +85,8 @@ export function ExtraClassButton(): ReactElement | null {
   const hubs = useOfflineStore((state) => state.hubs);
   const [isOpen, setOpen] = useState(false);
   const today = dayOf(now);
-  const isTaught = ({ startDate, endDate }: Course): boolean =>
-    startDate <= today && today <= addDays(endDate, OFFLINE_DAYS);
+  const isTaught = (course: Course): boolean =>
+    course.startDate <= today && takesExtraClasses(course, today);
   const courses = hubs.flatMap(({ hub, courses: all }) =>
     all.filter(isTaught).map(({ id, title }) => ({
       value: id,

@@ -138,6 +138,7 @@ export const attendance = {
     noMatch: 'No other child of the hub has this ID.',
     newcomer: 'New child, with no ID yet',
     added: '{{code}} was added',
+    removed: 'That child was only added for today, and is now off this register.',
     keepId:
       'Write this ID down for the child to keep. After you sync, a coordinator can link their guardian.',
     noIds: 'This device has no new IDs to give. It gets more when it next syncs.',

@@ -1,25 +1,47 @@
 // What a staff device keeps. A field that is added here and to its schema needs nothing else to
 // reach devices when it changes, as long as the same data always gives the same JSON.
+import { takesExtraClasses } from '@makerspace/domain/attendance/extra-classes';
 import type {
   HubDetails,
   OfflineSession,
   RegisterEntry,
   SessionOutline,
 } from '@makerspace/domain/attendance/offline-schemas';
+import { dayOf } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
 import type { HubRow } from '../../platform/db/tables/people';
 import { listStaff, toHub } from '../hubs/queries';
 import { listSessionSummaries, type SessionFilter } from '../sessions/queries';
-import { rostersOf } from '../sessions/rosters';
+import { expectedAt, rostersOf } from '../sessions/rosters';
 import { listHubStudents } from '../students/queries';
+
+async function listCourses(ctx: Context, hubId: string): Promise<HubDetails['courses']> {
+  const { db } = ctx;
+  const courses = await db.selectFrom('courses').selectAll().where('hubId', '=', hubId).execute();
+  const open = courses.filter((it) => takesExtraClasses(it, dayOf(ctx.now()))).map(({ id }) => id);
+  const enrollments = await db
+    .selectFrom('enrollments')
+    .select(['courseId', 'studentId', 'startDate', 'endDate'])
+    .where('courseId', 'in', anyOf(db, open))
+    .orderBy('studentId')
+    .orderBy('startDate')
+    .execute();
+  const enrolledIn = groupBy(enrollments, (row) => row.courseId);
+  return courses.map((course) => ({
+    ...course,
+    enrollments: enrolledIn
+      .get(course.id)
+      ?.map(({ studentId, startDate, endDate }) => ({ studentId, startDate, endDate })),
+  }));
+}
 
 export async function readHubDetails(ctx: Context, hub: HubRow): Promise<HubDetails> {
   const [students, staff, courses] = await Promise.all([
     listHubStudents(ctx, hub.id),
     listStaff(ctx, hub.id),
-    ctx.db.selectFrom('courses').selectAll().where('hubId', '=', hub.id).execute(),
+    listCourses(ctx, hub.id),
   ]);
   return { hub: toHub(hub), students, staff, courses };
 }
@@ -27,11 +49,15 @@ export async function readHubDetails(ctx: Context, hub: HubRow): Promise<HubDeta
 export async function listOutlines(ctx: Context, filter: SessionFilter): Promise<SessionOutline[]> {
   const sessions = await listSessionSummaries(ctx, filter);
   if (sessions.length === 0) return [];
-  const rosters = await rostersOf(ctx, sessions);
-  return sessions.map((session) => ({
-    ...session,
-    roster: [...(rosters.get(session.id) ?? [])].sort(),
-  }));
+  const [rosters, expected] = await Promise.all([
+    rostersOf(ctx, sessions),
+    expectedAt(ctx, sessions),
+  ]);
+  return sessions.map((session) => {
+    const roster = [...(rosters.get(session.id) ?? [])].sort();
+    const walkIns = roster.filter((id) => !expected.get(session.id)?.has(id));
+    return { ...session, roster, ...(walkIns.length > 0 && { walkIns }) };
+  });
 }
 
 export async function withEntries(
