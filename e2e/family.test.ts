@@ -5,8 +5,9 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { seedFamily, type TestFamily } from '../apps/server/test/support/family';
 import { markItem, noteItem, sendItems } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
-import { button, shown, tab } from './support/actions';
+import { button, screenshot, shown, tab } from './support/actions';
 import { expectSoundScreen } from './support/checks';
+import { storedText } from './support/device';
 import { openPhone } from './support/phone';
 
 let server: TestServer;
@@ -46,6 +47,51 @@ test('acceptance check 2: a rating of 4 stars and a note shows at the top of the
   expect(await top.innerText()).toContain('She loved the motors');
   const { attended } = (await family.mother.ok('GET', '/family')).items[0];
   expect(attended.map(({ feedback }) => feedback?.stars)).toEqual([4, undefined]);
+});
+
+test('a rating shows, and reopens whole, before any refresh has answered', async () => {
+  for (let day = -7; day < 0; day++) await family.marked(day, 'present');
+  const page = await openPhone(server, { as: family.mother });
+  await button(page, 'Show more (2)').click();
+  await page.route(/\/api\/(cache|family|students)/, () => {});
+
+  const sessions = page.getByTestId('attended-session');
+  for (const session of [sessions.first(), sessions.nth(6)]) {
+    await session.click();
+    await stars(page, 4).click();
+    await page.getByLabel('Note (optional)').fill('She loved the motors');
+    await button(page, 'Save').click();
+    await session.getByLabel('4 of 5 stars').click();
+    expect(await page.getByLabel('Note (optional)').inputValue()).toBe('She loved the motors');
+    await button(page, 'Close').click();
+  }
+});
+
+test("opening Home once keeps every child's calendar, summary and homework for offline", async () => {
+  const course = await family.addCourse({ title: 'Pottery', startDate: family.day(-200) });
+  const guardianPhones = [family.mother.phone];
+  const sibling = await family.addStudent({ guardianPhones, courseId: course.id });
+  await family.sessionOn(-150, '10:00', { courseId: course.id });
+  const taught = await family.sessionOn(-1, '10:00', { courseId: course.id });
+  await sendItems(family.trainer, [
+    markItem(taught, sibling, 'late'),
+    noteItem(taught, 'homework', 'Bring clay'),
+  ]);
+  const page = await openPhone(server, { as: family.mother, width: 360 });
+  await expect.poll(() => storedText(page), { timeout: 30_000 }).toContain('Bring clay');
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto(`/attendance?child=${sibling.id}&day=${family.day(-1)}`);
+  await page.getByTestId('day-detail').getByText('Late').waitFor();
+  await page.getByTestId('term').getByText('Late 1').waitFor();
+  await tab(page, 'Work').click();
+  await shown(page, 'Bring clay').waitFor();
+
+  await page.goto(`/attendance?child=${sibling.id}&day=${family.day(-150)}`);
+  await shown(page, 'Not on this device yet').waitFor();
+  await screenshot(page, 'calendar-month-not-stored', { whole: true });
+  await page.unroute('**/api/**');
+  await page.getByTestId('day-detail').getByText('Pottery').waitFor();
 });
 
 test('acceptance check 3: a session marked absent is not in the feedback card', async () => {

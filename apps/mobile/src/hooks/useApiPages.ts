@@ -5,6 +5,8 @@ import type { List } from '@makerspace/domain/fields';
 import type { ApiError } from '@makerspace/sync/api-error';
 import {
   type InfiniteData,
+  type QueryFunctionContext,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -37,6 +39,29 @@ function joinPages<Page>({ pages }: InfiniteData<Page>): Page {
   return { ...Object.fromEntries(fields), next: parts.at(-1)?.next };
 }
 
+/** For each query's key, the later pages that its current refresh has asked about. */
+const askedAhead = new WeakMap<object, Map<unknown, Promise<unknown>>>();
+
+/** TanStack refreshes one page after another. Asking ahead lets their checks share one request. */
+function readInTurn<Page>(
+  { client, queryKey, pageParam }: QueryFunctionContext<QueryKey, string>,
+  read: (cursor: string, held: Page | undefined) => Promise<Page>,
+): Promise<Page> {
+  const { pages = [], pageParams = [] } =
+    client.getQueryData<InfiniteData<Page, string>>(queryKey) ?? {};
+  const place = pageParams.indexOf(pageParam);
+  if (place === 0) {
+    const later = new Map(
+      pageParams.slice(1).map((cursor, index) => [cursor, read(cursor, pages[index + 1])]),
+    );
+    // A refresh that fails, or whose pages have shifted, never awaits the rest.
+    void Promise.allSettled(later.values());
+    askedAhead.set(queryKey, later);
+  }
+  const asked = place > 0 ? askedAhead.get(queryKey)?.get(pageParam) : undefined;
+  return (asked as Promise<Page> | undefined) ?? read(pageParam, pages[place]);
+}
+
 /** As `useApiQuery`, for a list that comes in pages. `data` joins them, and `NextPage` adds one. */
 export function useApiPages<Name extends ListRoute>(
   route: Name,
@@ -45,12 +70,11 @@ export function useApiPages<Name extends ListRoute>(
   const first = { params, query } as Address;
   return useInfiniteQuery({
     queryKey: [fillPath(route, first), PAGED],
-    queryFn(context) {
-      const { client, queryKey, pageParam } = context;
-      const held = client.getQueryData<InfiniteData<ReplyOf<Name>>>(queryKey);
-      const address = { ...first, query: { ...first.query, [cursor]: pageParam || undefined } };
-      return readReply(route, address, held?.pages[held.pageParams.indexOf(pageParam)], context);
-    },
+    queryFn: (context) =>
+      readInTurn<ReplyOf<Name>>(context, (from, held) => {
+        const address = { ...first, query: { ...first.query, [cursor]: from || undefined } };
+        return readReply(route, address, held, context, { isLaterPage: from !== '' });
+      }),
     initialPageParam: '',
     getNextPageParam: (page) => (page as List<unknown>).next,
     select: joinPages<ReplyOf<Name>>,

@@ -1,21 +1,12 @@
-import type { StudentAttendance } from '@makerspace/domain/attendance/report-schemas';
-import type { ChildSession } from '@makerspace/domain/family/schemas';
-import type { List } from '@makerspace/domain/fields';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
-import { useApiQuery } from './useApi';
+export type CalendarQuery = PagedQuery<'GET /students/:id/calendar'>;
 
-/** Past and coming sessions, with their marks and notes, earliest first. */
-export function useChildSessions(studentId: string): UseQueryResult<List<ChildSession>> {
-  return useApiQuery('GET /students/:id/sessions', {
+/** The one source of a child's calendar, term summary and homework, so they cannot disagree. */
+export function useChildCalendar(studentId: string): CalendarQuery {
+  return useApiPages('GET /students/:id/calendar', {
     params: { id: studentId },
-    reads: ['courses', 'registers', 'rosters', 'sessions'],
-  });
-}
-
-export function useChildAttendance(studentId: string): UseQueryResult<StudentAttendance> {
-  return useApiQuery('GET /students/:id/attendance', {
-    params: { id: studentId },
-    reads: ['courses', 'registers', 'rosters', 'sessions'],
+    cursor: 'before',
+    reads: ['courses', 'feedback', 'invitations', 'registers', 'rosters', 'sessions'],
   });
 }

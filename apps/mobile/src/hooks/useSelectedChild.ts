@@ -8,6 +8,9 @@ import { chooseChild, useChildStore } from '@/store/child.store';
 
 import { useApiQuery } from './useApi';
 
+/** How many attended sessions come with the home screen. Earlier ones are in the child's calendar. */
+export const LATEST_ATTENDED = 5;
+
 export interface SelectedChild {
   query: UseQueryResult<List<Child>>;
   /** The first child until another is chosen. */
@@ -17,6 +20,7 @@ export interface SelectedChild {
 /** A link chooses with `?child=`. It is then dropped, so that the same link works a second time. */
 export function useSelectedChild(): SelectedChild {
   const query = useApiQuery('GET /family', {
+    query: { latest: LATEST_ATTENDED },
     reads: [
       'courses',
       'registers',

@@ -1,9 +1,9 @@
 import { OFFLINE_DAYS } from '@makerspace/domain/attendance/windows';
+import { firstOfMonth } from '@makerspace/domain/months';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { addDays, type Day, dayOf } from '@makerspace/domain/time';
 import type { ApiError } from '@makerspace/sync/api-error';
 
-import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { useOfflineStore } from '@/store/offline.store';
 
 import { useApiQuery } from './useApi';
@@ -26,7 +26,7 @@ export function useMonthSessions(month: Day): MonthSessions {
     day <= addDays(heldAround, OFFLINE_DAYS);
 
   const from = firstOfMonth(month);
-  const to = addDays(firstOfNextMonth(month), -1);
+  const to = addDays(firstOfMonth(month, 1), -1);
   const needsServer = Boolean(heldAround) && !(isHeld(from) && isHeld(to));
   const { data, error, refetch } = useApiQuery('GET /sessions', {
     query: { from, to },

@@ -6,7 +6,9 @@ export { ROUTES as API_ROUTES } from '@makerspace/domain/api/routes';
 // Rooted above the routes, which is how metro.config.js tells this list from the router's own.
 const files = require.context('..', true, /^\.\/app\/.*\.tsx$/);
 
-/** A route's component, by the name that the router gives its file, such as `./(family)/_layout.tsx`. */
-export function routeComponent(contextKey: string): ComponentType {
-  return files<{ default: ComponentType }>(contextKey.replace('./', './app/')).default;
+/** The screen at a path such as `/(staff)/sync`, or else the layout of the folder there. */
+export function routeComponent(path: string): ComponentType {
+  const screen = `./app${path}.tsx`;
+  const file = files.keys().includes(screen) ? screen : `./app${path}/_layout.tsx`;
+  return files<{ default: ComponentType }>(file).default;
 }

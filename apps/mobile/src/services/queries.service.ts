@@ -35,6 +35,8 @@ declare module '@tanstack/react-query' {
 
 /** The changes that can take a record out of someone's reach. */
 const ACCESS_KINDS: ChangeKind[] = ['hub', 'students'];
+/** An event this soon after the user's own change is taken to be about it. */
+const ECHO_MS = 1000;
 
 const userId = (): string | undefined => device.account.store.getState().user?.id;
 
@@ -42,6 +44,7 @@ const userId = (): string | undefined => device.account.store.getState().user?.i
 const askedAt = new WeakMap<object, number>();
 /** Queries whose records are known to have changed. They are fetched with no check first. */
 const outdated = new WeakSet<object>();
+let ownChangeAt = -Infinity;
 let usersCheck: CacheCheck | undefined;
 
 const stored = createQueryStorage(storage, userId);
@@ -71,9 +74,10 @@ export const queryClient = new QueryClient({
   queryCache,
   mutationCache: new MutationCache({
     // After a failure too: a refusal tells of a stale screen, and a lost reply may hide a success.
-    onSettled(_reply, _error, _input, _context, { state: { submittedAt } }) {
+    onSettled() {
       if (!onlineManager.isOnline()) return;
-      invalidate((query) => !(outdated.has(query) && wasAskedSince(query, submittedAt)));
+      ownChangeAt = Date.now();
+      invalidate(() => true);
       void device.sync.sync();
     },
   }),
@@ -116,10 +120,6 @@ async function forgetFetched(): Promise<void> {
   await Promise.all([stored.clear(), forgetDownloads(), forgetPictures()]);
 }
 
-function wasAskedSince(query: Query, time: number): boolean {
-  return (askedAt.get(query) ?? -Infinity) >= time;
-}
-
 function invalidate(predicate: (query: Query) => boolean): void {
   for (const query of queryCache.findAll({ predicate, fetchStatus: 'fetching' })) {
     // TanStack lets a first fetch run on, and would then take its answer for fresh.
@@ -143,11 +143,13 @@ export async function readReply<Name extends ReadRoute>(
   address: Address,
   held: ReplyOf<Name> | undefined,
   context: Pick<QueryFunctionContext, 'queryKey' | 'signal'>,
+  { isLaterPage = false } = {},
 ): Promise<ReplyOf<Name>> {
   const query = queryCache.find({ queryKey: context.queryKey }) ?? {};
   askedAt.set(query, Date.now());
   checkAccess(0);
-  if (held !== undefined && !outdated.has(query)) {
+  // A change to a list is seldom beyond its first page.
+  if (held !== undefined && (isLaterPage || !outdated.has(query))) {
     const isUnchanged = await cacheCheck()?.isUnchanged(fillPath(route, address), held);
     if (isUnchanged || context.signal.aborted) return held;
   }
@@ -156,7 +158,7 @@ export async function readReply<Name extends ReadRoute>(
 
 /** Checks the queries that were asked before a time of the device's, each when it is on screen. */
 export function refreshQueriesAskedBefore(time: number): void {
-  invalidate((query) => !wasAskedSince(query, time) || query.state.error !== null);
+  invalidate((query) => (askedAt.get(query) ?? -Infinity) < time || query.state.error !== null);
   checkAccess(time);
 }
 
@@ -167,7 +169,11 @@ export function refreshQueries(): void {
 
 /** Fetches again the queries that are made from one of `kinds`, each when it is on screen. */
 export function refreshQueriesOf(kinds: ChangeKind[]): void {
-  refetch(({ meta }) => kinds.some((kind) => meta?.reads.includes(kind)));
+  const isConcerned = ({ meta }: Query): boolean =>
+    kinds.some((kind) => meta?.reads.includes(kind));
+  // The answer to one's own change is usually on screen already, so a check is enough.
+  if (queryClient.isMutating() || Date.now() - ownChangeAt < ECHO_MS) invalidate(isConcerned);
+  else refetch(isConcerned);
   if (kinds.some((kind) => ACCESS_KINDS.includes(kind))) checkAccess();
 }
 

@@ -13,6 +13,10 @@ export default {
     call: () => ({ path: '/cache/check', body: { replies: [] } }),
   },
   'GET /api/family': { allow: 'own', call: () => ({ path: '/family' }) },
+  'GET /api/students/:id/calendar': {
+    allow: ['parent', 'trainer', 'coordinator'],
+    call: ({ student }) => ({ path: `/students/${student.id}/calendar` }),
+  },
   'GET /api/students/:id/sessions': {
     allow: ['parent', 'trainer', 'coordinator'],
     call: ({ student }) => ({ path: `/students/${student.id}/sessions` }),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { seedFamily } from '../support/family';
+import { homeOf, seedFamily } from '../support/family';
 import { noteItem, seedHub, sendItems } from '../support/hub';
 import { serverForFile } from '../support/use-server';
 
@@ -35,4 +35,13 @@ test('a late joiner has the sessions from their first day on, with their notes',
     { id: family.session.id },
     { id: cancelled.id, status: 'cancelled' },
   ]);
+});
+
+test('after a run of cancellations, the home screen still has the session that resumes', async () => {
+  const family = await seedFamily(server);
+  const sessions = [family.session];
+  for (let day = 1; day <= 10; day++) sessions.push(await family.sessionOn(day));
+  for (const { id } of sessions.slice(0, 9))
+    await family.coordinator.ok('PATCH', `/sessions/${id}`, { status: 'cancelled' });
+  expect((await homeOf(family.mother)).upcoming.at(-1).id).toBe(sessions[9].id);
 });

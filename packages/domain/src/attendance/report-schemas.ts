@@ -13,6 +13,15 @@ const tallySchema = z.object({
   percentage: z.int().nullable(),
 });
 
+/** A child's tally in one course, with the course's days. */
+export const termSchema = tallySchema.extend({
+  courseId: id,
+  courseTitle: z.string(),
+  startDate: day,
+  endDate: day,
+});
+export type Term = z.infer<typeof termSchema>;
+
 export const attendanceQuerySchema = z.object({
   courseId: id.optional(),
   from: day.optional(),
@@ -37,7 +46,7 @@ export const studentAttendanceSchema = tallySchema.extend({
     }),
   ),
   /** One tally for each course with a mark, the latest course first. */
-  terms: z.array(tallySchema.extend({ courseId: id, courseTitle: z.string() })),
+  terms: z.array(termSchema),
 });
 export type StudentAttendance = z.infer<typeof studentAttendanceSchema>;
 

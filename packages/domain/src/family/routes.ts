@@ -1,8 +1,15 @@
 import type { RouteTable } from '../api/declare';
 import { listOf } from '../fields';
-import { childSchema, childSessionSchema } from './schemas';
+import {
+  calendarQuerySchema,
+  childCalendarSchema,
+  childSchema,
+  childSessionSchema,
+  familyQuerySchema,
+} from './schemas';
 
 export const FAMILY_ROUTES = {
-  'GET /family': { reply: listOf(childSchema) },
+  'GET /family': { query: familyQuerySchema, reply: listOf(childSchema) },
+  'GET /students/:id/calendar': { query: calendarQuerySchema, reply: childCalendarSchema },
   'GET /students/:id/sessions': { reply: listOf(childSessionSchema) },
 } as const satisfies RouteTable;

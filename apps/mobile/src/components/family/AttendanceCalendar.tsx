@@ -1,13 +1,16 @@
 import { MARKS } from '@makerspace/domain/attendance/marks';
 import type { ChildSession } from '@makerspace/domain/family/schemas';
 import { type Day, dayOf } from '@makerspace/domain/time';
-import { type ReactElement, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { MarkBadge } from '@/components/ui/MarkBadge';
 import { type DayLook, MonthCalendar } from '@/components/ui/MonthCalendar';
+import { QueryView } from '@/components/ui/QueryView';
 import { Inline } from '@/components/ui/Stack';
+import type { CalendarQuery } from '@/hooks/useChildRecords';
 import { useNow } from '@/hooks/useNow';
 import { tones } from '@/theme/colors';
 
@@ -15,13 +18,15 @@ import { DayDetail } from './DayDetail';
 import { SESSION_LOOK, stateName, stateOf } from './session-look';
 
 interface Props {
-  sessions: ChildSession[];
+  calendar: CalendarQuery;
   /** Today, when there is none. */
   day: Day | undefined;
   onDayChange: (day: Day) => void;
 }
 
-export function AttendanceCalendar({ sessions, day: chosen, onDayChange }: Props): ReactElement {
+export function AttendanceCalendar({ calendar, day: chosen, onDayChange }: Props): ReactElement {
+  const { data, error, isFetching, isFetchNextPageError, fetchNextPage } = calendar;
+  const { items: sessions, next: firstKnownDay = '' } = data ?? {};
   const now = useNow();
   const today = dayOf(now);
   const day = chosen ?? today;
@@ -30,13 +35,20 @@ export function AttendanceCalendar({ sessions, day: chosen, onDayChange }: Props
 
   const sessionsOn = useMemo(() => {
     const days = new Map<Day, ChildSession[]>();
-    for (const session of sessions) {
+    for (const session of sessions ?? []) {
       const date = dayOf(session.startsAt);
-      days.set(date, [...(days.get(date) ?? []), session]);
+      days.set(date, [session, ...(days.get(date) ?? [])]);
     }
     return days;
   }, [sessions]);
   if (browsing.from !== day) setBrowsing({ from: day, month: day });
+  // So does leaving, since the next link may name the very same day.
+  useFocusEffect(useCallback(() => () => setBrowsing(({ from }) => ({ from, month: from })), []));
+
+  const needsEarlier = day < firstKnownDay || browsing.month < firstKnownDay;
+  useEffect(() => {
+    if (needsEarlier && !isFetching && !isFetchNextPageError) void fetchNextPage();
+  }, [needsEarlier, firstKnownDay, isFetching, isFetchNextPageError, fetchNextPage]);
 
   const describeDay = (date: Day): DayLook => {
     const states = sessionsOn.get(date)?.map((session) => stateOf(session, now)) ?? [];
@@ -66,7 +78,16 @@ export function AttendanceCalendar({ sessions, day: chosen, onDayChange }: Props
           <MarkBadge key={mark} mark={mark} />
         ))}
       </Inline>
-      <DayDetail day={day} sessions={sessionsOn.get(day) ?? []} now={now} />
+      <QueryView
+        compact
+        query={{
+          data: needsEarlier ? undefined : (sessionsOn.get(day) ?? []),
+          error: isFetching ? null : error,
+          refetch: fetchNextPage,
+        }}
+      >
+        {(onDay) => <DayDetail day={day} sessions={onDay} now={now} />}
+      </QueryView>
     </>
   );
 }

@@ -2,10 +2,12 @@ import type { Day } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Empty } from '@/components/ui/Empty';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useChildAttendance, useChildSessions } from '@/hooks/useChildRecords';
+import { useChildCalendar } from '@/hooks/useChildRecords';
 
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { TermCard } from './TermCard';
@@ -18,34 +20,31 @@ interface Props {
 
 export function ChildAttendance({ studentId, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
-  const sessions = useChildSessions(studentId);
-  const attendance = useChildAttendance(studentId);
+  const calendar = useChildCalendar(studentId);
+  // A course that runs across two pages is on both.
+  const terms = new Map(calendar.data?.terms.map((term) => [term.courseId, term]));
   return (
-    <QueryView query={sessions}>
-      {({ items }) => (
+    <QueryView query={calendar}>
+      {({ next }) => (
         <>
-          <AttendanceCalendar sessions={items} {...choice} />
+          <AttendanceCalendar calendar={calendar} {...choice} />
           <Section title={t('family.terms.title')}>
-            <QueryView
-              compact
-              query={attendance}
-              empty={{
-                icon: 'stats-chart-outline',
-                title: t('family.terms.empty'),
-                message: t('family.terms.emptyHint'),
-              }}
-            >
-              {({ terms }) => (
-                <>
-                  {terms.map((term) => (
-                    <TermCard key={term.courseId} term={term} />
-                  ))}
-                  <Text variant="caption" muted>
-                    {t('family.terms.rule')}
-                  </Text>
-                </>
-              )}
-            </QueryView>
+            {[...terms.values()].map((term) => (
+              <TermCard key={term.courseId} term={term} />
+            ))}
+            <NextPage query={calendar} />
+            {terms.size === 0 && !next ? (
+              <Empty
+                compact
+                icon="stats-chart-outline"
+                title={t('family.terms.empty')}
+                message={t('family.terms.emptyHint')}
+              />
+            ) : (
+              <Text variant="caption" muted>
+                {t('family.terms.rule')}
+              </Text>
+            )}
           </Section>
         </>
       )}

@@ -17,7 +17,7 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
   const [subject, setSubject] = useState<FeedbackSubject>();
   return (
     <>
-      <BranchHero hubName={child.hubName} sessions={child.attended.length} />
+      <BranchHero hubName={child.hubName} sessions={child.attendedCount} />
       <NextSession upcoming={child.upcoming} />
       {child.invitations.length > 0 && (
         <Section title={t('family.invitation.title')}>
@@ -27,7 +27,7 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
         </Section>
       )}
       <CourseFeedback courses={child.endedCourses} onRate={(course) => setSubject({ course })} />
-      <FeedbackCard sessions={child.attended} onRate={(session) => setSubject({ session })} />
+      <FeedbackCard child={child} onRate={(session) => setSubject({ session })} />
       <AvatarPicker student={child} />
       {subject && (
         <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />

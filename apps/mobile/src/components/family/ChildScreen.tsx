@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { useChildCalendar } from '@/hooks/useChildRecords';
 import { useSelectedChild } from '@/hooks/useSelectedChild';
 
 import { ChildChips } from './ChildChips';
@@ -12,6 +13,12 @@ interface Props {
   title: string;
   /** Mounted afresh for each child, so that no state passes from one to the next. */
   children: (child: Child) => ReactNode;
+}
+
+/** Draws nothing. It has a child's calendar and homework stored, to be read offline. */
+function CalendarKeeper({ studentId }: { studentId: string }): null {
+  useChildCalendar(studentId);
+  return null;
 }
 
 /** A family tab: the child chips, then whatever is shown of the chosen child. */
@@ -33,6 +40,9 @@ export function ChildScreen({ title, children }: Props): ReactElement {
             <>
               <ChildChips students={items} selectedId={child.id} />
               <Fragment key={child.id}>{children(child)}</Fragment>
+              {items.map(({ id }) => (
+                <CalendarKeeper key={id} studentId={id} />
+              ))}
             </>
           )
         }

@@ -8,11 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MarkBadge } from '@/components/ui/MarkBadge';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useChildSessions } from '@/hooks/useChildRecords';
+import { useChildCalendar } from '@/hooks/useChildRecords';
 import { useFormat } from '@/hooks/useFormat';
 import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
@@ -31,21 +32,28 @@ const notesOf = (session: ChildSession): NoteField[] =>
 /** Sessions with anything written, newest first. Missed ones stay, for their homework. */
 export function SessionWork({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data, error, refetch } = useChildSessions(studentId);
-  const written = data?.items.filter((session) => notesOf(session).length > 0).reverse();
+  const format = useFormat();
+  const calendar = useChildCalendar(studentId);
+  const written = calendar.data?.items.filter((session) => notesOf(session).length > 0) ?? [];
   return (
     <QueryView
-      query={{ data: written, error, refetch }}
+      query={calendar}
+      isEmpty={({ next }) => written.length === 0 && !next}
       empty={{
         icon: 'construct-outline',
         title: t('family.work.empty'),
         message: t('family.work.emptyHint'),
       }}
     >
-      {(sessions) => (
-        <ShowMore items={sessions} first={10}>
-          {(session) => <WorkCard key={session.id} session={session} />}
-        </ShowMore>
+      {({ next }) => (
+        <>
+          {written.length === 0 && next && (
+            <Notice message={t('family.work.noneSince', { day: format.day(next) })} />
+          )}
+          <ShowMore items={written} first={10} pages={calendar}>
+            {(session) => <WorkCard key={session.id} session={session} />}
+          </ShowMore>
+        </>
       )}
     </QueryView>
   );

@@ -1,5 +1,5 @@
 import { MARKS } from '@makerspace/domain/attendance/marks';
-import type { StudentAttendance } from '@makerspace/domain/attendance/report-schemas';
+import type { Term } from '@makerspace/domain/attendance/report-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,19 +9,24 @@ import { Card } from '@/components/ui/Card';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
 import { formatPercentage } from '@/lib/percentage';
 import { colors, tones } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
-export function TermCard({ term }: { term: StudentAttendance['terms'][number] }): ReactElement {
+export function TermCard({ term }: { term: Term }): ReactElement {
   const { t } = useTranslation();
-  const { courseTitle, percentage, counts } = term;
+  const format = useFormat();
+  const { courseTitle, startDate, endDate, percentage, counts } = term;
   return (
     <Card testID="term">
       <View style={styles.head}>
-        <Text variant="strong" style={styles.title}>
-          {courseTitle}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="strong">{courseTitle}</Text>
+          <Text variant="caption" muted>
+            {format.dayRange(startDate, endDate)}
+          </Text>
+        </View>
         <Text variant="title" language="en" color={colors.primary} style={styles.figure}>
           {formatPercentage(percentage)}
         </Text>

@@ -1,4 +1,5 @@
-import type { AttendedSession } from '@makerspace/domain/family/schemas';
+import type { AttendedSession, Child, ChildSession } from '@makerspace/domain/family/schemas';
+import { wasAttended } from '@makerspace/domain/feedback/rules';
 import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,19 +11,33 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
+import { useChildCalendar } from '@/hooks/useChildRecords';
 import { useFormat } from '@/hooks/useFormat';
+import { LATEST_ATTENDED } from '@/hooks/useSelectedChild';
 import { colors } from '@/theme/colors';
 
 import { Opinion } from './Opinion';
 
 interface Props {
-  sessions: AttendedSession[];
+  child: Child;
   onRate: (session: AttendedSession) => void;
 }
 
-export function FeedbackCard({ sessions, onRate }: Props): ReactElement {
+/** Whether a session was attended before those that came with the home screen. */
+function isEarlier(session: ChildSession, latest: AttendedSession[]): boolean {
+  const oldest = latest.at(-1);
+  if (!oldest || latest.some(({ id }) => id === session.id)) return false;
+  return wasAttended(session, Date.parse(oldest.startsAt));
+}
+
+export function FeedbackCard({ child, onRate }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const calendar = useChildCalendar(child.id);
+  const earlier =
+    calendar.data?.items.filter((session) => isEarlier(session, child.attended)) ?? [];
+  const sessions = [...child.attended, ...earlier];
+  const isWhole = sessions.length >= child.attendedCount;
   return (
     <Section title={t('family.rating.title')}>
       <Card flush testID="feedback-card">
@@ -34,14 +49,14 @@ export function FeedbackCard({ sessions, onRate }: Props): ReactElement {
             message={t('family.rating.emptyHint')}
           />
         )}
-        <ShowMore items={sessions} first={5}>
+        <ShowMore items={sessions} first={LATEST_ATTENDED} pages={isWhole ? undefined : calendar}>
           {(session) => (
             <Row
               flat
               key={session.id}
               testID="attended-session"
               title={session.courseTitle}
-              subtitle={format.day(dayOf(session.startsAt), 'full')}
+              subtitle={`${format.day(dayOf(session.startsAt), 'full')} · ${format.time(session.startsAt)}`}
               onPress={() => onRate(session)}
               style={session !== sessions[0] && styles.divided}
             >

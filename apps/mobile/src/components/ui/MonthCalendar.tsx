@@ -1,4 +1,5 @@
 import { weekdayNames } from '@makerspace/domain/format-date';
+import { firstOfMonth } from '@makerspace/domain/months';
 import { addDays, type Day, weekdayOf } from '@makerspace/domain/time';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
-import { firstOfMonth, firstOfNextMonth } from '@/lib/months';
 import { colors, type Tone, tones } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/layout';
 
@@ -79,7 +79,7 @@ export function MonthCalendar(props: Props): ReactElement {
           variant="plain"
           repeatable
           label={t('common.previousMonth')}
-          onPress={() => props.onMonthChange(firstOfMonth(addDays(first, -1)))}
+          onPress={() => props.onMonthChange(firstOfMonth(first, -1))}
         />
         <Text variant="heading" center aria-live="polite" growth={1.3} style={styles.cell}>
           {format.month(first)}
@@ -89,7 +89,7 @@ export function MonthCalendar(props: Props): ReactElement {
           variant="plain"
           repeatable
           label={t('common.nextMonth')}
-          onPress={() => props.onMonthChange(firstOfNextMonth(first))}
+          onPress={() => props.onMonthChange(firstOfMonth(first, 1))}
         />
       </View>
       <View aria-hidden style={styles.week}>

@@ -11,7 +11,13 @@ export type Paging = Pick<
 >;
 
 /** The button under a list from `useApiPages`, for as long as the server has more. */
-export function NextPage({ query }: { query: Paging }): ReactElement | null {
+export function NextPage({
+  query,
+  onPress,
+}: {
+  query: Paging;
+  onPress?: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
@@ -21,7 +27,10 @@ export function NextPage({ query }: { query: Paging }): ReactElement | null {
         variant="ghost"
         label={t('common.showMore')}
         loading={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
+        onPress={() => {
+          onPress?.();
+          void query.fetchNextPage();
+        }}
       />
     </>
   );

@@ -34,6 +34,7 @@ export const family = {
     homework: 'Homework',
     empty: 'No classwork yet',
     emptyHint: 'Classwork and homework appear here when the trainer records them.',
+    noneSince: 'Nothing has been recorded since {{day}}.',
   },
   rating: {
     title: 'Session feedback',

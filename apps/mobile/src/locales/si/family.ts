@@ -36,6 +36,7 @@ export const family: typeof english = {
     homework: 'ගෙදර වැඩ',
     empty: 'තවම පන්ති වැඩ නැත',
     emptyHint: 'පුහුණුකරු සටහන් කළ පසු පන්ති වැඩ සහ ගෙදර වැඩ මෙහි පෙනේ.',
+    noneSince: '{{day}} සිට කිසිවක් සටහන් කර නැත.',
   },
   rating: {
     title: 'සැසි ප්‍රතිචාර',

@@ -11,13 +11,19 @@ export async function listChildSessions<Shape extends SessionSummary>(
   ctx: Context,
   studentId: string,
   list: (ctx: Context, filter: SessionFilter) => Promise<Shape[]>,
+  starting?: { from?: number; to?: number },
 ): Promise<(Shape & { mark: Mark | null })[]> {
-  const { db } = ctx;
-  const [ids, marks] = await Promise.all([
-    rosteredSessionIds(ctx, studentId),
-    db.selectFrom('marks').selectAll().where('studentId', '=', studentId).execute(),
+  const ids = anyOf(ctx.db, await rosteredSessionIds(ctx, studentId, starting));
+  const [sessions, marks] = await Promise.all([
+    list(ctx, (eb) => eb('sessions.id', 'in', ids)),
+    ctx.db
+      .selectFrom('registerEntries')
+      .select(['sessionId', 'value'])
+      .where('sessionId', 'in', ids)
+      .where('subject', '=', studentId)
+      .$narrowType<{ value: Mark | null }>()
+      .execute(),
   ]);
-  const markAt = new Map(marks.map((row) => [row.sessionId, row.mark]));
-  const sessions = await list(ctx, (eb) => eb('sessions.id', 'in', anyOf(db, ids)));
+  const markAt = new Map(marks.map((row) => [row.sessionId, row.value]));
   return sessions.map((session) => ({ ...session, mark: markAt.get(session.id) ?? null }));
 }

@@ -1,23 +1,29 @@
+import type { AttendedSession } from '@makerspace/domain/family/schemas';
 import { wasAttended } from '@makerspace/domain/feedback/rules';
 import type { SessionFeedback, SessionRating } from '@makerspace/domain/feedback/schemas';
 import { toIso } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
-import type { SessionFeedbackRow } from '../../platform/db/tables/family';
+import { anyOf } from '../../platform/db/bulk';
 import { announceFeedback, type Author } from './author';
 import { feedbackProblems } from './problems';
 
-export async function feedbackBySession(
+/** Each session, with what this guardian said of it. */
+export async function withFeedback<Session extends { id: string }>(
   { db }: Context,
   author: Author,
-): Promise<Map<string, SessionFeedbackRow>> {
+  sessions: Session[],
+): Promise<(Session & Pick<AttendedSession, 'feedback'>)[]> {
+  const ids = sessions.map((session) => session.id);
   const rows = await db
     .selectFrom('sessionFeedback')
-    .selectAll()
+    .select(['sessionId', 'stars', 'note'])
     .where((eb) => eb.and({ ...author }))
+    .where('sessionId', 'in', anyOf(db, ids))
     .execute();
-  return new Map(rows.map((row) => [row.sessionId, row]));
+  const feedbackOn = new Map(rows.map((row) => [row.sessionId, row]));
+  return sessions.map((session) => ({ ...session, feedback: feedbackOn.get(session.id) ?? null }));
 }
 
 /** Rating a session again overwrites the guardian's earlier rating. */
