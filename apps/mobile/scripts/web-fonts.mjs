@@ -10,6 +10,7 @@ import { APP_DIR } from './expo.mjs';
 const require = createRequire(import.meta.url);
 
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const ICON_SOURCES = ['src', '../../packages/domain/src/notifications/kinds'];
 const JOINERS = [0x200c, 0x200d];
 const SCRIPTS = { Sinhala: [0x0d80, 0x0dff], Tamil: [0x0b80, 0x0bff] };
 const WEIGHTS = { '400Regular': '100 500', '700Bold': '600 900' };
@@ -17,12 +18,12 @@ const WEIGHTS = { '400Regular': '100 500', '700Bold': '600 900' };
 /** The characters of every icon whose name is a quoted string somewhere in the app. */
 async function usedIcons() {
   const glyphs = require(`${ICONS}/glyphmaps/Ionicons.json`);
-  const paths = await readdir(join(APP_DIR, 'src'), { recursive: true });
-  const sources = await Promise.all(
-    paths
-      .filter((path) => /\.tsx?$/.test(path))
-      .map((path) => readFile(join(APP_DIR, 'src', path))),
-  );
+  const sources = [];
+  for (const folder of ICON_SOURCES) {
+    for (const path of await readdir(join(APP_DIR, folder), { recursive: true })) {
+      if (/\.tsx?$/.test(path)) sources.push(await readFile(join(APP_DIR, folder, path)));
+    }
+  }
   const words = new Set(sources.join('').match(/(?<=['"])[a-z-]+(?=['"])/g));
   return Object.keys(glyphs).flatMap((name) => (words.has(name) ? [glyphs[name]] : []));
 }

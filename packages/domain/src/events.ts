@@ -21,7 +21,8 @@ export type ChangeKind =
   | 'inbox'
   | 'invitations'
   | 'projects'
-  | 'registers';
+  | 'registers'
+  | 'texts';
 
 /**
  * What the server sends on `/api/socket`, after the client's first message, `{"token": "…"}`.

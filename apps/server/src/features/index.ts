@@ -8,6 +8,7 @@ import { authRoutes } from './auth/routes';
 import { cacheRoutes } from './cache/routes';
 import { verificationPages } from './certificates/pages';
 import { certificateRoutes } from './certificates/routes';
+import { closureRoutes } from './closures/routes';
 import { courseRoutes } from './courses/routes';
 import { coverRoutes } from './covers/routes';
 import { familyRoutes } from './family/routes';
@@ -24,6 +25,7 @@ import { rosterRoutes } from './roster/routes';
 import { sessionRoutes } from './sessions/routes';
 import { staffRoutes } from './staff/routes';
 import { studentRoutes } from './students/routes';
+import { textRoutes } from './texts/routes';
 
 type Routes = (api: Api, ctx: OpenContext) => void | Promise<void>;
 
@@ -38,6 +40,8 @@ export const API_ROUTES: Routes[] = [
   studentRoutes,
   courseRoutes,
   sessionRoutes,
+  closureRoutes,
+  textRoutes,
   offlineRoutes,
   attendanceRoutes,
   attendanceReportRoutes,

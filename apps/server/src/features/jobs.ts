@@ -7,13 +7,16 @@ import { finishErasures } from './privacy/traces';
 import { removeFiles, removeProjectFolder } from './projects/discarding';
 import { drawPublicPdf } from './projects/older-files';
 import { removeAbandonedUploads } from './projects/staging';
+import { purgeOldTexts } from './texts/bulletins';
+import { sendText } from './texts/sending';
 
 /** Every kind of work that a write can leave for later. */
-export const JOBS: Job[] = [drawPublicPdf, removeFiles, removeProjectFolder];
+export const JOBS: Job[] = [sendText, drawPublicPdf, removeFiles, removeProjectFolder];
 
 /** Run each hour. Each is safe to repeat, and to run in several processes at once. */
 export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentCredentials,
+  purgeOldTexts,
   purgeExpiredRecords,
   finishErasures,
   removeAbandonedUploads,

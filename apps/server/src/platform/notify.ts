@@ -10,37 +10,40 @@ export type NewNotification = NotificationContent & {
   refId: string;
   /** The child that it is about, so that erasing the child erases it. */
   studentId?: string;
+  bulletinId?: string;
 };
 
 /** What one act tells people, by user id, so that nobody can get two notifications from it. */
 export type Notices = Map<string, NewNotification>;
 
-/** Puts each notice in its reader's inbox, and tells their open apps. Of two for a user, the last wins. */
-export async function notifyEach(tx: DataContext, ...groups: Notices[]): Promise<void> {
+/** Puts each notice in its reader's inbox, and tells their open apps. Of two for a user, the last wins. Returns their ids. */
+export async function notifyEach(tx: DataContext, ...groups: Notices[]): Promise<string[]> {
   const notices = new Map(groups.flatMap((group) => [...group]));
-  const rows = Array.from(notices, ([userId, { refId, studentId, ...content }]) => ({
+  const rows = Array.from(notices, ([userId, { refId, studentId, bulletinId, ...content }]) => ({
     id: uuid(),
     userId,
     refId,
-    studentId: studentId ?? null,
+    studentId,
+    bulletinId,
     content: JSON.stringify(content),
     createdAt: tx.now(),
   }));
-  if (rows.length === 0) return;
+  if (rows.length === 0) return [];
   await insertAll(tx.db, 'notifications', rows);
   tx.publish(Array.from(notices.keys(), topics.user), { type: 'notification' });
+  return rows.map(({ id }) => id);
 }
 
 export function sameNotice(userIds: Iterable<string>, notice: NewNotification): Notices {
   return new Map(Array.from(userIds, (userId) => [userId, notice]));
 }
 
-export function notify(
+export async function notify(
   tx: DataContext,
   userIds: Iterable<string>,
   notice: NewNotification,
 ): Promise<void> {
-  return notifyEach(tx, sameNotice(userIds, notice));
+  await notifyEach(tx, sameNotice(userIds, notice));
 }
 
 /**
@@ -59,11 +62,13 @@ export async function familyNotices<Item extends { studentId: string }>(
     .select(['studentId', 'userId', 'publicCode'])
     .where('studentId', 'in', anyOf(db, new Set(items.map((item) => item.studentId))))
     .execute();
+  const itemsOf = groupBy(items.entries(), ([, item]) => item.studentId);
   const notices: Notices = new Map();
   for (const [userId, children] of groupBy(links, (link) => link.userId)) {
-    const [first, ...rest] = items.filter((item) =>
-      children.some((child) => child.studentId === item.studentId),
-    );
+    const [first, ...rest] = children
+      .flatMap((child) => itemsOf.get(child.studentId) ?? [])
+      .sort(([a], [b]) => a - b)
+      .map(([, item]) => item);
     if (!first) continue;
     const publicCode = children.length === 1 ? children[0]?.publicCode : undefined;
     notices.set(userId, { ...compose([first, ...rest], publicCode), studentId: first.studentId });

@@ -5,6 +5,8 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { formatDay } from '@makerspace/domain/format-date';
+import { dayOf } from '@makerspace/domain/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { CODE_MESSAGES } from '../../src/features/auth/sms';
@@ -26,15 +28,15 @@ const connectWhenUp = (port: number) =>
   }, 30_000);
 
 /** Kannel with its fake SMS centre, on loopback. Returns the messages that reach that centre. */
-async function startKannel(folder: string, sendPort: number) {
+async function startKannel(folder: string, sendPort: number, parts = 1) {
   const [admin, box, centre] = [await freePort(), await freePort(), await freePort()];
   const config = join(folder, 'kannel.conf');
   const groups = [
     `core\nadmin-port = ${admin}\nadmin-interface = 127.0.0.1\nadmin-password = secret\nsmsbox-port = ${box}\nsmsbox-interface = 127.0.0.1`,
     `smsc\nsmsc = fake\nport = ${centre}\nour-host = 127.0.0.1\nconnect-allow-ip = 127.0.0.1`,
     `smsbox\nbearerbox-host = 127.0.0.1\nsendsms-port = ${sendPort}\nsendsms-interface = 127.0.0.1`,
-    // One part only, so a message that needed two would arrive cut short.
-    'sendsms-user\nusername = hub\npassword = secret\nmax-messages = 1',
+    // A message that needed more parts would arrive cut short.
+    `sendsms-user\nusername = hub\npassword = secret\nmax-messages = ${parts}\nconcatenation = true`,
   ];
   writeFileSync(config, groups.map((group) => `group = ${group}\n`).join('\n'));
   const run = (program: string) => {
@@ -46,7 +48,8 @@ async function startKannel(folder: string, sendPort: number) {
   const messages: { to: string; text: string }[] = [];
   const lines = createInterface(await connectWhenUp(centre)).on('error', () => {});
   lines.on('line', (line) => {
-    const [, to, , encoded] = line.split(' ');
+    const [, to, ...rest] = line.split(' ');
+    const encoded = rest.at(-1);
     const bytes = Buffer.from(unescape(encoded.replaceAll('+', ' ')), 'latin1');
     messages.push({ to, text: new TextDecoder('utf-16be').decode(bytes) });
   });
@@ -58,7 +61,7 @@ async function startKannel(folder: string, sendPort: number) {
 
 async function start() {
   const port = await freePort();
-  const server = await startServer({ env: { SMS_URL: smsUrl(port) } });
+  const server = await startServer({ env: { SMS_URL: smsUrl(port), SMS_OK: '^[03]:' } });
   onTestFinished(() => server.stop());
   return { port, server, world: await seedHub(server) };
 }
@@ -76,7 +79,36 @@ test.runIf(KANNEL_DIR)('Sinhala and Tamil codes arrive whole through Kannel', as
     expect(text).toBe(CODE_MESSAGES[language](code));
     await server.anonymous.ok('POST', '/auth/verify', { phone, code, deviceId: 'a phone' });
   }
-  expect((await runCommand(server.settings, 'sms-test', world.parent.phone)).status).toBe(0);
+  expect(await runCommand(server.settings, 'sms-test', world.parent.phone)).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('ta: the gateway replied "0: Accepted for delivery"'),
+  });
+});
+
+test.runIf(KANNEL_DIR)('a Tamil closure arrives whole through Kannel, in its parts', async () => {
+  const { port, server, world } = await start();
+  const { coordinator, parent, hub, student } = world;
+  const messages = await startKannel(server.settings.DATA_DIR, port, 4);
+  await parent.ok('PATCH', '/me', { language: 'ta' });
+  const day = dayOf(world.session.startsAt);
+  const closure = { from: day, to: day, reason: 'வெள்ளம் காரணமாக' };
+  const { bulletinId } = await coordinator.ok('POST', `/hubs/${hub.id}/closures`, closure);
+  await coordinator.ok('POST', `/bulletins/${bulletinId}/texts`);
+
+  const received = () =>
+    messages
+      .flatMap(({ to, text }) => (to === parent.phone ? text : []))
+      .join('')
+      .split('\n');
+  await expect
+    .poll(received, { timeout: 30_000 })
+    .toEqual([
+      hub.name,
+      'நிலையம் மூடப்படும்: அமர்வுகள் இரத்து',
+      formatDay(day, 'ta'),
+      closure.reason,
+      student.publicCode,
+    ]);
 });
 
 test('when the gateway is down, the operator can tell and the caller cannot', async () => {

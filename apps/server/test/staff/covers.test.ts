@@ -2,7 +2,7 @@ import { HOUR_MS } from '@makerspace/domain/time';
 import { beforeEach, expect, test } from 'vitest';
 
 import { seedHub, type TestHub } from '../support/hub';
-import { type Account } from '../support/server';
+import type { Account } from '../support/server';
 import { serverForFile } from '../support/use-server';
 import { titlesOf } from './support';
 
@@ -48,6 +48,8 @@ test('accepting moves the session, and tells its old trainer and the families on
   expect((await session()).trainerId).toBe(colleague.id);
   expect(await openCovers()).toEqual([]);
   expect(await titlesOf(hub.trainer)).toEqual(['Cover found']);
+  expect(await titlesOf(hub.coordinator)).toEqual(['Cover found']);
+  expect(await titlesOf(colleague)).toEqual([]);
   expect(await titlesOf(hub.parent)).toEqual(['A different trainer takes this session']);
 });
 
@@ -69,6 +71,7 @@ test('of an acceptance and a withdrawal at once, only one stands', async () => {
 
 test('after a withdrawal, asking many times at once opens one new request', async () => {
   expect((await withdraw(hub.trainer)).body.status).toBe('withdrawn');
+  expect(await titlesOf(colleague)).toEqual(['Cover is no longer needed']);
   expect((await accept(colleague)).body.code).toBe('cover_withdrawn');
 
   const replies = await Promise.all([ask(), ask(), ask(hub.coordinator), ask()]);

@@ -13,7 +13,7 @@ test("the demo's trainer has a cover request to accept, and each kind of staff n
   const trainer = await server.signIn(DEMO_PHONES.trainer);
 
   const kinds = new Set((await inboxOf(trainer)).map(({ kind }) => kind));
-  expect(kinds).toEqual(new Set(['session_change', 'cover_request', 'announcement']));
+  expect(kinds).toEqual(new Set(['session_change', 'closure', 'cover_request', 'announcement']));
   const [cover] = (await trainer.ok('GET', '/cover-requests')).items;
   expect((await trainer.post(`/cover-requests/${cover.id}/accept`)).status).toBe(200);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatDateTimeRange } from '@makerspace/domain/format-date';
 import { beforeEach, expect, test } from 'vitest';
 
 import { markItem, seedHub, sendItems, type TestHub } from '../support/hub';
@@ -21,7 +22,9 @@ test('moving a session marks it changed, and tells the guardians and the trainer
   expect(body).toMatchObject({ status: 'changed', startsAt: '2027-01-13T10:00:00.000Z' });
 
   const news = { kind: 'session_change', refId: body.id, title: 'New time for a session' };
-  const when = 'Wed 13 Jan · 3:30 – 5:00\u00a0pm';
+  const when =
+    'Wed 13 Jan · 3:30 – 5:00\u00a0pm\nWas: ' +
+    formatDateTimeRange(hub.session.startsAt, hub.session.endsAt, 'en');
   expect(await inboxOf(hub.trainer)).toMatchObject([
     { ...news, studentId: null, body: `Robotics\n${when}` },
   ]);

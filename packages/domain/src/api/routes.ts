@@ -5,6 +5,7 @@ import { ATTENDANCE_ROUTES } from '../attendance/routes';
 import { AUTH_ROUTES } from '../auth/routes';
 import { CACHE_ROUTES } from '../cache/routes';
 import { CERTIFICATE_ROUTES } from '../certificates/routes';
+import { CLOSURE_ROUTES } from '../closures/routes';
 import { COURSE_ROUTES } from '../courses/routes';
 import { COVER_ROUTES } from '../covers/routes';
 import { FAMILY_ROUTES } from '../family/routes';
@@ -17,6 +18,7 @@ import { PROJECT_ROUTES } from '../projects/routes';
 import { ROSTER_ROUTES } from '../roster/routes';
 import { SESSION_ROUTES } from '../sessions/routes';
 import { STUDENT_ROUTES } from '../students/routes';
+import { TEXT_ROUTES } from '../texts/routes';
 
 /** Every route of the API. The app imports only its types, since the schemas would slow its start. */
 export const ROUTES = {
@@ -27,6 +29,7 @@ export const ROUTES = {
   ...AUTH_ROUTES,
   ...CACHE_ROUTES,
   ...CERTIFICATE_ROUTES,
+  ...CLOSURE_ROUTES,
   ...COURSE_ROUTES,
   ...COVER_ROUTES,
   ...FAMILY_ROUTES,
@@ -39,6 +42,7 @@ export const ROUTES = {
   ...ROSTER_ROUTES,
   ...SESSION_ROUTES,
   ...STUDENT_ROUTES,
+  ...TEXT_ROUTES,
 };
 
 export type Routes = typeof ROUTES;

@@ -1,6 +1,7 @@
 import type { RouteTable } from '../api/declare';
 import { listOf } from '../fields';
-import { sessionSummarySchema } from '../sessions/schemas';
+import { askSchema, sessionSummarySchema } from '../sessions/schemas';
+import { toldSchema } from '../texts/schemas';
 import {
   courseChangeSchema,
   courseRecordSchema,
@@ -14,10 +15,12 @@ import {
 } from './schemas';
 
 export const COURSE_ROUTES = {
-  'POST /courses': { body: newCourseSchema, reply: courseSchema, creates: true },
+  'POST /courses': { query: askSchema, body: newCourseSchema, reply: courseSchema, creates: true },
   'GET /courses/:id': { reply: courseRecordSchema },
-  'PATCH /courses/:id': { body: courseChangeSchema, reply: courseSchema },
+  'PATCH /courses/:id': { body: courseChangeSchema, reply: courseSchema.extend(toldSchema.shape) },
+  'DELETE /courses/:id': {},
   'POST /courses/:id/weekly-sessions': {
+    query: askSchema,
     body: weeklySchema,
     reply: listOf(sessionSummarySchema),
     creates: true,
@@ -28,6 +31,10 @@ export const COURSE_ROUTES = {
     creates: true,
   },
   'POST /enrollments': { body: newEnrollmentSchema, reply: enrollmentSchema, creates: true },
-  'PATCH /enrollments/:id': { body: enrollmentChangeSchema, reply: enrollmentSchema },
+  'PATCH /enrollments/:id': {
+    query: askSchema,
+    body: enrollmentChangeSchema,
+    reply: enrollmentSchema,
+  },
   'DELETE /enrollments/:id': {},
 } as const satisfies RouteTable;

@@ -22,6 +22,7 @@ const studentIds = z.array(id).max(1_000);
 /** Sessions at one time of day in Colombo. Weekday 0 is Monday. */
 export const weeklySchema = z
   .object({
+    id: id.optional(),
     weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
     startTime: clockTime,
     endTime: clockTime,
@@ -39,6 +40,7 @@ const courseFields = courseSchema.omit({ id: true, hubId: true });
 
 export const newCourseSchema = courseFields
   .extend({
+    id: id.optional(),
     hubId: id,
     summary: courseSchema.shape.summary.optional(),
     certThresholdPct: courseSchema.shape.certThresholdPct.default(75),
@@ -69,12 +71,14 @@ export const enrollmentSchema = z.object({
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 
 export const newEnrollmentSchema = z.object({
+  id: id.optional(),
   studentId: id,
   courseId: id,
   startDate: day.optional(),
 });
 
 export const newEnrollmentsSchema = z.object({
+  id: id.optional(),
   studentIds: studentIds.min(1),
   startDate: day.optional(),
 });

@@ -1,4 +1,8 @@
-import { addDays, type Day, weekdayOf } from '../time';
+import { closureOn } from '../closures/rules';
+import type { SessionSummary } from '../sessions/schemas';
+import { isRegular, overlap, slotOf } from '../sessions/slots';
+import { addDays, type Day, dayOf, instantOn, timeOf, weekdayOf } from '../time';
+import type { Weekly } from './schemas';
 
 /** More than this from one weekly pattern is a mistyped year. */
 export const MAX_WEEKLY_SESSIONS = 400;
@@ -11,4 +15,46 @@ export function weeklyDays(first: Day, last: Day, weekdays: number[]): Day[] {
     for (let day = firstOne; day <= last; day = addDays(day, 7)) days.push(day);
   }
   return days.sort();
+}
+
+function slotSpanOf(session: SessionSummary): { startsAt: number; endsAt: number } {
+  const length = Date.parse(session.endsAt) - Date.parse(session.startsAt);
+  return { startsAt: slotOf(session), endsAt: slotOf(session) + length };
+}
+
+/** Those days that lack their session. One that was cancelled or moved away still counts as theirs. */
+export function vacantDays(
+  days: Day[],
+  { startTime, endTime }: Pick<Weekly, 'startTime' | 'endTime'>,
+  ofCourse: SessionSummary[],
+  closures: { from: Day; to: Day }[],
+): Day[] {
+  const taken = ofCourse.flatMap((it) => (it.isSpecial ? [] : [it, slotSpanOf(it)]));
+  return days.filter((day) => {
+    const span = { startsAt: instantOn(day, startTime), endsAt: instantOn(day, endTime) };
+    return !closureOn(closures, day) && !taken.some((other) => overlap(span, other));
+  });
+}
+
+/** The weekly pattern that a course ends with, if any of its sessions recur. */
+export function patternOf(ofCourse: SessionSummary[]): Omit<Weekly, 'from'> | undefined {
+  const slots = ofCourse.filter(isRegular).map((session) => {
+    const { startsAt, endsAt } = slotSpanOf(session);
+    const { trainerId } = session;
+    return {
+      day: dayOf(startsAt),
+      startTime: timeOf(startsAt),
+      endTime: timeOf(endsAt),
+      trainerId,
+    };
+  });
+  const starts = new Set(slots.map(({ day, startTime }) => day + startTime));
+  const recurring = slots.filter(({ day, startTime }) => starts.has(addDays(day, -7) + startTime));
+  const last = recurring.at(-1);
+  if (!last) return undefined;
+  const { day: lastDay, ...pattern } = last;
+  const weekdays = recurring
+    .filter(({ day, startTime }) => startTime === last.startTime && day > addDays(lastDay, -14))
+    .map(({ day }) => weekdayOf(day));
+  return { ...pattern, weekdays: [...new Set(weekdays)].sort() };
 }

@@ -13,4 +13,4 @@ export const coverRequestSchema = z.object({
 });
 export type CoverRequest = z.infer<typeof coverRequestSchema>;
 
-export const newCoverRequestSchema = coverRequestSchema.pick({ sessionId: true });
+export const newCoverRequestSchema = z.object({ id: id.optional(), sessionId: id });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { id, line, lineOrEmpty, phone } from '../fields';
 import { STAFF_ROLES } from '../people';
+import { askSchema } from '../sessions/schemas';
 
 export const hubSchema = z.object({
   id,
@@ -31,7 +32,8 @@ export const staffDutySchema = staffMemberSchema.extend({ upcomingSessions: z.in
 export type StaffDuty = z.infer<typeof staffDutySchema>;
 
 /** `successorId` takes over the upcoming sessions of someone who is leaving the hub. */
-export const staffRemovalSchema = z.object({ successorId: id.optional() });
+export const staffRemovalSchema = askSchema.extend({ successorId: id.optional() });
+export type StaffRemoval = z.output<typeof staffRemovalSchema>;
 
 export const hubSettingsSchema = newHubSchema
   .pick({ name: true, district: true })

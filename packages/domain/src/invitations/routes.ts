@@ -13,4 +13,6 @@ export const INVITATION_ROUTES = {
   'POST /sessions/:id/invitations': { body: newGuestsSchema, reply: listOf(invitationSchema) },
   'GET /sessions/:id/invitations': { reply: guestListSchema },
   'POST /invitations/:id/response': { body: responseSchema, reply: invitationSchema },
+  'POST /invitations/:id/renewal': { reply: invitationSchema },
+  'DELETE /invitations/:id': {},
 } as const satisfies RouteTable;

@@ -15,7 +15,7 @@ export const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
-export const newInvitationSchema = invitationSchema.pick({ sessionId: true, studentId: true });
+export const newInvitationSchema = z.object({ id: id.optional(), sessionId: id, studentId: id });
 
 export const guestListSchema = z.object({
   session: sessionSummarySchema,

@@ -1,21 +1,27 @@
 import type { Kind, Place, Subject } from './kind';
 import { announcement } from './kinds/announcement';
 import { certificate } from './kinds/certificate';
+import { closure } from './kinds/closure';
 import { coverRequest } from './kinds/cover-request';
 import { dataRequest } from './kinds/data-request';
 import { guardianAct } from './kinds/guardian-act';
 import { invitation } from './kinds/invitation';
+import { roleEnded } from './kinds/role-ended';
 import { sessionChange } from './kinds/session-change';
+import { textsFailed } from './kinds/texts-failed';
 
 /** The keys are stored, so a released one is never renamed or removed. */
 export const KINDS = {
   announcement,
   certificate,
+  closure,
   cover_request: coverRequest,
   data_request: dataRequest,
   guardian_act: guardianAct,
   invitation,
+  role_ended: roleEnded,
   session_change: sessionChange,
+  texts_failed: textsFailed,
 };
 
 export type KindName = keyof typeof KINDS;

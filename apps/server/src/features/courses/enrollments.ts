@@ -1,13 +1,19 @@
+import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
+import { type CountedSession, isCounted } from '@makerspace/domain/attendance/tally';
 import type { Course, Enrollment, EnrollmentChange } from '@makerspace/domain/courses/schemas';
-import { addDays, type Day, hasEnded, instantOn } from '@makerspace/domain/time';
+import type { TimetableAction } from '@makerspace/domain/sessions/audit';
+import { addDays, type Day, dayOf, hasEnded, instantOn } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
+import { audit, auditAll, type AuditEntry } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
 import type { EnrollmentRow } from '../../platform/db/tables/timetable';
 import { announceChange } from '../../platform/events/changes';
+import { isRepeat } from '../../platform/repeats';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import type { Act } from '../sessions/questions';
 import { courseProblems } from './problems';
 
 const LAST_POSSIBLE_DAY = '2099-12-31';
@@ -41,6 +47,38 @@ function periodsOf(
     .execute();
 }
 
+interface Enroller {
+  /** Whom the audit log names. An import has an entry of its own, and leaves this out. */
+  actorId?: string | null;
+  idFor?: (studentId: string) => string;
+}
+
+function entryFor(
+  action: TimetableAction,
+  actorId: string | null,
+  course: Course,
+  row: EnrollmentRow,
+): AuditEntry {
+  const details = { course: course.title, from: row.startDate, to: row.endDate };
+  return { action, actorId, hubId: course.hubId, subjectId: row.studentId, details };
+}
+
+/** The marks that an enrolment covers, at cancelled and special sessions too. */
+function marksWithin(
+  { db }: Context,
+  { studentId, courseId, startDate, endDate }: EnrollmentRow,
+): Promise<CountedSession[]> {
+  return db
+    .selectFrom('marks')
+    .innerJoin('sessions', 'sessions.id', 'marks.sessionId')
+    .select(['startsAt', 'status', 'isSpecial', 'extra'])
+    .where('studentId', '=', studentId)
+    .where('courseId', '=', courseId)
+    .where('startsAt', '>=', instantOn(startDate))
+    .where('startsAt', '<', instantOn(addDays(endDate ?? LAST_POSSIBLE_DAY, 1)))
+    .execute();
+}
+
 /**
  * Enrolling a student who is enrolled already changes nothing. One who comes back gets a second
  * period, unless it would start within the last, which is then opened again.
@@ -50,6 +88,7 @@ export function enrollAll(
   course: Course,
   studentIds: string[],
   startDate: Day = course.startDate,
+  { actorId, idFor = () => uuid() }: Enroller = {},
 ): Promise<Enrollment[]> {
   return writeInHub(ctx, course.hubId, ['rosters'], async (tx) => {
     if (startDate > course.endDate)
@@ -63,36 +102,80 @@ export function enrollAll(
       .execute();
     if (ours.length < ids.size) throw courseProblems.different_hub();
 
+    const earlier = await tx.db
+      .selectFrom('enrollments')
+      .selectAll()
+      .where(
+        'id',
+        'in',
+        anyOf(
+          tx.db,
+          studentIds.map((studentId) => idFor(studentId)),
+        ),
+      )
+      .execute();
+    for (const row of earlier) {
+      const studentId = studentIds.find((it) => it === row.studentId);
+      if (isRepeat(row, { courseId: course.id, studentId })) ids.delete(row.studentId);
+    }
+
     const periods = groupBy(await periodsOf(tx, course.id, ids), (period) => period.studentId);
     const kept: EnrollmentRow[] = [];
     const added: EnrollmentRow[] = [];
     for (const studentId of ids) {
       const last = periods.get(studentId)?.at(-1);
-      if (last && startDate <= (last.endDate ?? startDate)) kept.push({ ...last, endDate: null });
-      else added.push({ id: uuid(), studentId, courseId: course.id, startDate, endDate: null });
+      if (last && startDate <= (last.endDate ?? startDate)) kept.push(last);
+      else
+        added.push({
+          id: idFor(studentId),
+          studentId,
+          courseId: course.id,
+          startDate,
+          endDate: null,
+        });
     }
-    const keptIds = kept.map(({ id }) => id);
+    const open = (row: EnrollmentRow): EnrollmentRow => ({ ...row, endDate: null });
+    const reopened = kept.filter(({ endDate }) => endDate !== null).map(open);
     await tx.db
       .updateTable('enrollments')
       .set({ endDate: null })
-      .where('id', 'in', anyOf(tx.db, keptIds))
+      .where(
+        'id',
+        'in',
+        anyOf(
+          tx.db,
+          reopened.map(({ id }) => id),
+        ),
+      )
       .execute();
     await insertAll(tx.db, 'enrollments', added);
     announceChange(tx, ['rosters'], { studentIds: ids });
-    return [...kept, ...added].map((row) => toEnrollment(row, course, tx.now()));
+    if (actorId) {
+      await auditAll(
+        tx,
+        [...reopened, ...added].map((row) => entryFor('student_enrolled', actorId, course, row)),
+      );
+    }
+    return [...earlier, ...kept.map(open), ...added].map((row) =>
+      toEnrollment(row, course, tx.now()),
+    );
   });
 }
 
-/** Moves an enrolment's dates. Marks are never touched. */
+/** Moves an enrolment's dates. Marks outside them stay in the history, and stop counting. */
 export function changeEnrollment(
   ctx: Context,
+  { actorId, ask }: Act,
   course: Course,
   id: string,
   change: EnrollmentChange,
 ): Promise<Enrollment> {
   return writeInHub(ctx, course.hubId, ['rosters'], async (tx) => {
-    const row = { ...(await readEnrollment(tx, id)), ...change };
+    const old = await readEnrollment(tx, id);
+    const row = { ...old, ...change };
     const { startDate, endDate } = row;
+    if (startDate === old.startDate && endDate === old.endDate)
+      return toEnrollment(row, course, tx.now());
     const lastDay = endDate ?? LAST_POSSIBLE_DAY;
     if (lastDay < startDate) throw courseProblems.last_day_before_first({ fields: ['endDate'] });
     if (startDate > course.endDate)
@@ -102,6 +185,12 @@ export function changeEnrollment(
       other.id !== id && other.startDate <= lastDay && startDate <= (other.endDate ?? startDate);
     const periods = await periodsOf(tx, course.id, [row.studentId]);
     if (periods.some(overlaps)) throw courseProblems.enrollments_overlap();
+    if (ask?.includes('marks_left_out')) {
+      const { length: count } = (await marksWithin(tx, old)).filter(
+        (it) => isCounted(it, tx.now()) && !isEnrolledOn(row, dayOf(it.startsAt)),
+      );
+      if (count > 0) throw courseProblems.marks_left_out({ count });
+    }
 
     await tx.db
       .updateTable('enrollments')
@@ -109,25 +198,24 @@ export function changeEnrollment(
       .where('id', '=', id)
       .execute();
     announceChange(tx, ['rosters'], { studentIds: [row.studentId] });
+    const action = endDate && !old.endDate ? 'student_withdrawn' : 'enrollment_changed';
+    await audit(tx, entryFor(action, actorId, course, row));
     return toEnrollment(row, course, tx.now());
   });
 }
 
 /** Undoes an enrolment that was a mistake, which one with marks was not. */
-export function deleteEnrollment(ctx: Context, course: Course, id: string): Promise<void> {
+export function deleteEnrollment(
+  ctx: Context,
+  actorId: string,
+  course: Course,
+  id: string,
+): Promise<void> {
   return writeInHub(ctx, course.hubId, ['rosters'], async (tx) => {
-    const { studentId, startDate, endDate } = await readEnrollment(tx, id);
-    const mark = await tx.db
-      .selectFrom('marks')
-      .innerJoin('sessions', 'sessions.id', 'marks.sessionId')
-      .select('mark')
-      .where('studentId', '=', studentId)
-      .where('courseId', '=', course.id)
-      .where('startsAt', '>=', instantOn(startDate))
-      .where('startsAt', '<', instantOn(addDays(endDate ?? LAST_POSSIBLE_DAY, 1)))
-      .executeTakeFirst();
-    if (mark) throw courseProblems.enrollment_has_marks();
+    const row = await readEnrollment(tx, id);
+    if ((await marksWithin(tx, row)).length > 0) throw courseProblems.enrollment_has_marks();
     await tx.db.deleteFrom('enrollments').where('id', '=', id).execute();
-    announceChange(tx, ['rosters'], { studentIds: [studentId] });
+    announceChange(tx, ['rosters'], { studentIds: [row.studentId] });
+    await audit(tx, entryFor('enrollment_removed', actorId, course, row));
   });
 }

@@ -12,4 +12,7 @@ export const courseProblems = defineProblems({
   marked_outside_course: [409, 'A session outside the new dates has marks already.'],
   enrollments_overlap: [409, 'The student has another enrolment in this course on those days.'],
   enrollment_has_marks: [409, 'The student has marks in this course. Withdraw them instead.'],
+  marks_left_out: [409, 'Marks outside the new dates would stop counting.'],
+  course_has_marks: [409, 'A course with marks cannot be deleted.'],
+  course_has_certificates: [409, 'A course with certificates cannot be deleted.'],
 });

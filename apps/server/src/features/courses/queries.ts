@@ -1,48 +1,83 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type {
   Course,
   CourseChange,
   CourseRecord,
-  Enrollment,
   NewCourse,
 } from '@makerspace/domain/courses/schemas';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
-import { type Day, dayOf } from '@makerspace/domain/time';
+import type { Told } from '@makerspace/domain/texts/schemas';
+import { dayOf } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
+import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
+import type { CourseRow } from '../../platform/db/tables/timetable';
 import { announceChange } from '../../platform/events/changes';
+import { isRepeat } from '../../platform/repeats';
 import { requirePrintable } from '../../platform/typesetting/printable';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
-import { changeSession } from '../sessions/changes';
+import { changeSessions } from '../sessions/changes';
+import { sessionsOf } from '../sessions/queries';
+import type { Act } from '../sessions/questions';
 import { enrollAll, toEnrollment } from './enrollments';
 import { courseProblems } from './problems';
-import { addWeeklySessions, sessionsOf } from './weekly';
+import { addWeeklySessions } from './weekly';
+
+export async function readCourse({ db }: Context, id: string): Promise<CourseRow> {
+  return found(await db.selectFrom('courses').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+export function auditCourse(
+  tx: Context,
+  { actorId }: Act,
+  action: 'course_added' | 'course_changed' | 'course_deleted',
+  { id, hubId, title, startDate, endDate }: Course,
+): Promise<void> {
+  const details = { course: title, from: startDate, to: endDate };
+  return audit(tx, { action, actorId, hubId, subjectId: id, details });
+}
+
+/** To every family that sees the course's title: of the enrolled, the invited and the marked. */
+export async function announceCourse(tx: Context, courseId: string): Promise<void> {
+  const { db } = tx;
+  const guests = db
+    .selectFrom('invitations')
+    .innerJoin('sessions', 'sessions.id', 'invitations.sessionId');
+  const children = await db
+    .selectFrom('enrollments')
+    .select('studentId')
+    .where('courseId', '=', courseId)
+    .union(db.selectFrom('markedCourses').select('studentId').where('courseId', '=', courseId))
+    .union(guests.select('studentId').where('courseId', '=', courseId))
+    .execute();
+  announceChange(tx, ['courses'], { studentIds: children.map(({ studentId }) => studentId) });
+}
 
 /** The course, its weekly sessions and its enrolments are all made, or none is. */
 export function createCourse(
   ctx: Context,
-  { weekly, studentIds, ...fields }: NewCourse,
+  { id = uuid(), weekly, studentIds, ...fields }: NewCourse,
+  act: Act = { actorId: null },
 ): Promise<Course> {
   const { title, summary = '' } = fields;
   requirePrintable({ title, summary });
   return writeInHub(ctx, fields.hubId, ['courses'], async (tx) => {
-    const course = { ...fields, summary, id: uuid() };
+    const earlier = await tx.db
+      .selectFrom('courses')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (isRepeat(earlier, { hubId: fields.hubId })) return earlier;
+    const course = { ...fields, summary, id };
     await tx.db.insertInto('courses').values(course).execute();
-    if (weekly) await addWeeklySessions(tx, course, weekly);
-    if (studentIds) await enrollAll(tx, course, studentIds);
+    await auditCourse(tx, act, 'course_added', course);
+    if (studentIds) await enrollAll(tx, course, studentIds, course.startDate, act);
+    if (weekly) await addWeeklySessions(tx, act, course, weekly);
     return course;
   });
-}
-
-export async function enroll(
-  ctx: Context,
-  student: { id: string },
-  course: Course,
-  startDate?: Day,
-): Promise<Enrollment> {
-  const [enrollment] = await enrollAll(ctx, course, [student.id], startDate);
-  return found(enrollment);
 }
 
 export async function readCourseRecord(ctx: Context, course: Course): Promise<CourseRecord> {
@@ -65,38 +100,41 @@ export async function readCourseRecord(ctx: Context, course: Course): Promise<Co
 /** Sessions that new dates would strand still count towards certificates, so they cannot stay. */
 async function cancelStranded(
   tx: Context,
+  act: Act,
   before: Course,
   after: Course,
   isAgreed: boolean,
-): Promise<void> {
+): Promise<Told> {
   const covers = (course: Course, { startsAt }: SessionSummary): boolean =>
     course.startDate <= dayOf(startsAt) && dayOf(startsAt) <= course.endDate;
   const stranded = (await sessionsOf(tx, before.id)).filter(
     (it) => !it.isSpecial && it.status !== 'cancelled' && covers(before, it) && !covers(after, it),
   );
-  if (stranded.length === 0) return;
+  if (stranded.length === 0) return {};
   if (stranded.some(({ status }) => status === 'completed'))
     throw courseProblems.marked_outside_course();
   if (!isAgreed) throw courseProblems.sessions_outside_course({ count: stranded.length });
-  for (const session of stranded) await changeSession(tx, session, { status: 'cancelled' }, []);
+  return changeSessions(
+    tx,
+    act,
+    stranded.map((session) => ({ session, status: 'cancelled' })),
+  );
 }
 
 export function changeCourse(
   ctx: Context,
+  act: Act,
   { id, hubId }: Course,
   { cancelOutside = false, ...change }: CourseChange,
-): Promise<Course> {
-  return writeInHub(ctx, hubId, ['courses', 'rosters'], async (tx) => {
-    const before = await tx.db
-      .selectFrom('courses')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
+): Promise<Course & Told> {
+  return writeInHub(ctx, hubId, ['courses', 'rosters', 'sessions'], async (tx) => {
+    const before = await readCourse(tx, id);
     const after = { ...before, ...change };
+    if (isDeepStrictEqual(after, { ...before })) return before;
     if (after.endDate < after.startDate) {
       throw courseProblems.last_day_before_first({ fields: ['endDate'] });
     }
-    await cancelStranded(tx, before, after, cancelOutside);
+    const told = await cancelStranded(tx, act, before, after, cancelOutside);
 
     const { title, summary, startDate, endDate, certThresholdPct } = after;
     requirePrintable({ title, summary }, before);
@@ -113,12 +151,8 @@ export function changeCourse(
         .where((eb) => eb.and({ courseId: id, startDate: before.startDate }))
         .execute();
     }
-    const enrolled = await tx.db
-      .selectFrom('enrollments')
-      .select('studentId')
-      .where('courseId', '=', id)
-      .execute();
-    announceChange(tx, ['courses'], { studentIds: enrolled.map(({ studentId }) => studentId) });
-    return after;
+    await announceCourse(tx, id);
+    await auditCourse(tx, act, 'course_changed', after);
+    return { ...after, ...told };
   });
 }

@@ -1,22 +1,23 @@
 import type { Course, Weekly } from '@makerspace/domain/courses/schemas';
-import { MAX_WEEKLY_SESSIONS, weeklyDays } from '@makerspace/domain/courses/weekly';
+import { MAX_WEEKLY_SESSIONS, vacantDays, weeklyDays } from '@makerspace/domain/courses/weekly';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
-import { instantOn, toIso } from '@makerspace/domain/time';
+import { type Day, instantOn, toIso } from '@makerspace/domain/time';
+import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
+import { partId } from '../../platform/part-id';
 import { writeInHub } from '../../platform/write';
-import { createSession, listSessionSummaries } from '../sessions/queries';
+import { addSessions } from '../sessions/changes';
+import { closuresOf, sessionsOf, sessionsWithIds } from '../sessions/queries';
+import type { Act } from '../sessions/questions';
 import { courseProblems } from './problems';
 
-export function sessionsOf(ctx: Context, courseId: string): Promise<SessionSummary[]> {
-  return listSessionSummaries(ctx, (eb) => eb('sessions.courseId', '=', courseId));
-}
-
-/** Adds the sessions that the course does not have yet, so a repeated request adds none. */
+/** Adds the weeks that the course does not have yet, apart from days when the hub is closed. */
 export function addWeeklySessions(
   ctx: Context,
+  act: Act,
   course: Course,
-  { weekdays, startTime, endTime, trainerId, from = course.startDate }: Weekly,
+  { id = uuid(), weekdays, trainerId, from = course.startDate, ...times }: Weekly,
 ): Promise<SessionSummary[]> {
   return writeInHub(ctx, course.hubId, ['sessions'], async (tx) => {
     const days = weeklyDays(
@@ -26,19 +27,24 @@ export function addWeeklySessions(
     );
     if (days.length === 0) throw courseProblems.no_weekly_sessions();
     if (days.length > MAX_WEEKLY_SESSIONS) throw courseProblems.too_many_sessions();
+    const idOn = (day: Day): string => partId(id, course.id, day, times.startTime);
+    const earlier = await sessionsWithIds(tx, days.map(idOn));
+    const earlierIds = new Set(earlier.map((session) => session.id));
 
-    const existing = await sessionsOf(tx, course.id);
-    const taken = new Set(
-      existing.filter(({ status }) => status !== 'cancelled').map(({ startsAt }) => startsAt),
+    const vacant = vacantDays(
+      days.filter((day) => !earlierIds.has(idOn(day))),
+      times,
+      await sessionsOf(tx, course.id),
+      await closuresOf(tx, course.hubId),
     );
-    const added = [];
-    for (const day of days) {
-      const startsAt = toIso(instantOn(day, startTime));
-      if (taken.has(startsAt)) continue;
-      const endsAt = toIso(instantOn(day, endTime));
-      const fields = { courseId: course.id, trainerId, startsAt, endsAt, isSpecial: false };
-      added.push(await createSession(tx, course.hubId, fields));
-    }
-    return added;
+    const sessions = vacant.map((day) => ({
+      id: idOn(day),
+      courseId: course.id,
+      trainerId,
+      startsAt: toIso(instantOn(day, times.startTime)),
+      endsAt: toIso(instantOn(day, times.endTime)),
+      isSpecial: false,
+    }));
+    return [...earlier, ...(await addSessions(tx, act, course.hubId, sessions))];
   });
 }

@@ -28,17 +28,17 @@ export function coverRoutes(api: Api, ctx: Context): void {
   route(api, 'POST /cover-requests', async ({ actor, body }) => {
     const session = await sessionFor(ctx, actor, body.sessionId, 'staff');
     checkArranger(actor, session);
-    return askForCover(ctx, actor.userId, session);
+    return askForCover(ctx, actor.userId, session, body.id);
   });
 
-  route(api, 'POST /cover-requests/:id/accept', async ({ actor, params }) =>
-    acceptCover(ctx, actor.userId, await coverFor(ctx, actor, params.id)),
+  route(api, 'POST /cover-requests/:id/accept', async ({ actor, params, query }) =>
+    acceptCover(ctx, { actorId: actor.userId, ...query }, await coverFor(ctx, actor, params.id)),
   );
 
   route(api, 'POST /cover-requests/:id/withdraw', async ({ actor, params }) => {
     const cover = await coverFor(ctx, actor, params.id);
     // A requester whose session was just taken is told so, rather than that it is not theirs.
     if (cover.requestedBy !== actor.userId) checkArranger(actor, cover.session);
-    return withdrawCover(ctx, cover);
+    return withdrawCover(ctx, actor.userId, cover);
   });
 }

@@ -1,105 +1,80 @@
-import type { NewSession, Session, SessionChange } from '@makerspace/domain/sessions/schemas';
-import { dayOf } from '@makerspace/domain/time';
+import type {
+  NewSession,
+  Session,
+  SessionChange,
+  SessionSummary,
+} from '@makerspace/domain/sessions/schemas';
+import type { Told } from '@makerspace/domain/texts/schemas';
+import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
 import type { SessionRow } from '../../platform/db/tables/timetable';
-import { announceChange } from '../../platform/events/changes';
+import { isRepeat } from '../../platform/repeats';
 import { writeInHub } from '../../platform/write';
-import { type Change, notifyOfSessionChange, studentsConcerned } from './news';
-import { checkTimes, checkTrainer, createSession, readSession } from './queries';
+import { editSessions, type Order, withChildren } from './edits';
+import { headlineOf } from './news';
+import { insertSessions, readSession } from './queries';
+import { type Act, askAbout } from './questions';
+import { auditEdits, tellOfEdits } from './telling';
 
-type Plan = Pick<SessionRow, 'status' | 'startsAt' | 'endsAt' | 'trainerId'>;
-
-function isMoved(old: Plan, next: Plan): boolean {
-  return old.startsAt !== next.startsAt || old.endsAt !== next.endsAt;
+/** One act on any number of sessions, under their hub's lock. A repeat does nothing and notifies nobody. */
+export async function changeSessions(tx: Context, act: Act, orders: Order[]): Promise<Told> {
+  const edits = await editSessions(tx, orders);
+  await askAbout(
+    tx,
+    act,
+    edits.filter(headlineOf).map(({ after }) => after),
+  );
+  await auditEdits(tx, act, edits);
+  return tellOfEdits(tx, act, edits);
 }
 
-function applyTo(old: Plan, { status, startsAt, endsAt, trainerId }: SessionChange): Plan {
-  const next = {
-    status: old.status,
-    startsAt: startsAt ? Date.parse(startsAt) : old.startsAt,
-    endsAt: endsAt ? Date.parse(endsAt) : old.endsAt,
-    trainerId: trainerId ?? old.trainerId,
-  };
-  const differs = isMoved(old, next) || old.trainerId !== next.trainerId;
-  const implied = differs && old.status !== 'cancelled' ? 'changed' : old.status;
-  return { ...next, status: status ?? implied };
-}
-
-/** The news that matters most, if there is any. Nobody needs the details of a cancelled session. */
-function headlineOf(old: Plan, next: Plan): Change | undefined {
-  if (next.status === 'cancelled') return old.status === 'cancelled' ? undefined : 'cancelled';
-  if (old.status === 'cancelled') return 'reinstated';
-  if (isMoved(old, next)) return 'moved';
-  return old.trainerId === next.trainerId ? undefined : 'reassigned';
-}
-
-/** An open cover request ends when its session is cancelled or gets another trainer. */
-async function settleCover(tx: Context, sessionId: string, old: Plan, next: Plan): Promise<void> {
-  const cancelled = next.status === 'cancelled';
-  if (!cancelled && old.trainerId === next.trainerId) return;
-  await tx.db
-    .updateTable('coverRequests')
-    .set(cancelled ? { status: 'withdrawn' } : { status: 'filled', acceptedBy: next.trainerId })
-    .where('sessionId', '=', sessionId)
-    .where('status', '=', 'open')
-    .execute();
-}
-
-/** Repeating a change does nothing and notifies nobody. Trainers in `except` are not notified. */
 export function changeSession(
   ctx: Context,
   { id, hubId }: Pick<SessionRow, 'id' | 'hubId'>,
-  fields: SessionChange,
-  except: string[],
-): Promise<Session> {
-  return writeInHub(ctx, hubId, ['sessions', 'covers'], async (tx) => {
-    const before = await readSession(tx, id);
-    const old = await tx.db
-      .selectFrom('sessions')
-      .select(['status', 'startsAt', 'endsAt', 'trainerId'])
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    const next = applyTo(old, fields);
-    const reassigned = next.trainerId !== old.trainerId;
-    if (!reassigned && !isMoved(old, next) && next.status === old.status) return before;
-    checkTimes(next);
-    if (reassigned) await checkTrainer(tx, hubId, next.trainerId);
-
-    await tx.db
-      .updateTable('sessions')
-      .set({ ...next, updatedAt: tx.now() })
-      .$if(dayOf(old.startsAt) !== dayOf(next.startsAt), (row) => row.set({ movedAt: tx.now() }))
-      .where('id', '=', id)
-      .execute();
-    await settleCover(tx, id, old, next);
-    const after = await readSession(tx, id);
-    announceChange(tx, ['sessions'], {
-      studentIds: await studentsConcerned(tx, { before, after }),
-    });
-    const change = headlineOf(old, next);
-    if (change) await notifyOfSessionChange(tx, { change, before, after, except });
-    return after;
+  change: SessionChange,
+  act: Act,
+): Promise<Session & Told> {
+  return writeInHub(ctx, hubId, ['sessions', 'rosters', 'covers'], async (tx) => {
+    const told = await changeSessions(tx, act, [{ ...change, session: await readSession(tx, id) }]);
+    return { ...(await readSession(tx, id)), ...told };
   });
 }
 
-/** Adds one session to a timetable that people already know, and tells them if it lies ahead. */
+/** Adds to a timetable that people already know, under its hub's lock, and tells them of what lies ahead. */
+export async function addSessions(
+  tx: Context,
+  act: Act,
+  hubId: string,
+  sessions: NewSession[],
+): Promise<SessionSummary[]> {
+  const added = await insertSessions(tx, hubId, sessions);
+  await askAbout(tx, act, added);
+  const edits = await withChildren(tx, added);
+  await auditEdits(tx, act, edits);
+  await tellOfEdits(
+    tx,
+    act,
+    edits.filter(({ after }) => Date.parse(after.startsAt) > tx.now()),
+  );
+  return added;
+}
+
 export function addSession(
   ctx: Context,
-  actorId: string,
+  act: Act,
   hubId: string,
-  fields: NewSession,
+  { id = uuid(), ...fields }: NewSession,
 ): Promise<Session> {
   return writeInHub(ctx, hubId, ['sessions'], async (tx) => {
-    const session = await createSession(tx, hubId, fields);
-    if (Date.parse(session.startsAt) > tx.now()) {
-      await notifyOfSessionChange(tx, {
-        change: 'added',
-        before: session,
-        after: session,
-        except: [actorId],
-      });
+    const earlier = await tx.db
+      .selectFrom('sessions')
+      .select(['id', 'courseId'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (!isRepeat(earlier, { courseId: fields.courseId })) {
+      await addSessions(tx, act, hubId, [{ ...fields, id }]);
     }
-    return session;
+    return readSession(tx, id);
   });
 }

@@ -1,67 +1,62 @@
-import type { NotificationContent } from '@makerspace/domain/notifications/kinds';
-import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
+import type { NotificationContent, ValuesOf } from '@makerspace/domain/notifications/kinds';
+import { sessionName } from '@makerspace/domain/sessions/name';
+import { dayOf } from '@makerspace/domain/time';
 
-import type { Context } from '../../platform/context';
-import { anyOf, groupBy } from '../../platform/db/bulk';
-import { notify } from '../../platform/notify';
-import { listStaff } from '../hubs/queries';
-import { rostersOf } from './rosters';
+import { type Edit, isMoved } from './edits';
 
-export type Change = Extract<NotificationContent, { kind: 'session_change' }>['values']['change'];
+export type Change = ValuesOf<'session_change'>['change'];
 
-interface News {
-  change: Change;
-  before: SessionSummary;
-  after: SessionSummary;
-  /** Trainers who made the change, or hear of it another way. */
-  except: string[];
+/** A trainer, a guardian or, when it is empty, all families at once. */
+export interface Reader {
+  trainerId?: string;
+  studentIds?: string[];
+  publicCode?: string;
 }
 
-/** Children on the roster of the old day or the new, and those with an invitation to answer. */
-export async function studentsConcerned(
-  tx: Context,
-  { before, after }: Pick<News, 'before' | 'after'>,
-): Promise<string[]> {
-  const invited = await tx.db
-    .selectFrom('invitations')
-    .select('studentId')
-    .where('sessionId', '=', after.id)
-    .where('status', '=', 'pending')
-    .execute();
-  const studentIds = invited.map((invitation) => invitation.studentId);
-  for (const session of [before, after]) {
-    const rosters = await rostersOf(tx, [session]);
-    studentIds.push(...(rosters.get(session.id) ?? []));
-  }
-  return studentIds;
+/** Words the part of an act that concerns one reader as one notification. */
+export type Compose = (edits: [Edit, ...Edit[]], reader: Reader) => NotificationContent;
+
+/** The news that matters most, if there is any. Nobody needs the details of a cancelled session. */
+export function headlineOf({ before, after }: Edit): Change | undefined {
+  if (!before) return 'added';
+  if (after.status === 'cancelled') return before.status === 'cancelled' ? undefined : 'cancelled';
+  if (before.status === 'cancelled') return 'reinstated';
+  if (isMoved(before, after)) return 'moved';
+  return before.trainerId === after.trainerId ? undefined : 'reassigned';
 }
 
-/** Tells each child's guardians, and the session's trainers, old and new. */
-export async function notifyOfSessionChange(tx: Context, news: News): Promise<void> {
-  const { change, before, after, except } = news;
-  const { id: refId, courseTitle, startsAt, endsAt } = after;
-  const about = { kind: 'session_change', refId } as const;
-  const values = { change, courseTitle, startsAt, endsAt };
-
-  for (const { id } of await listStaff(tx, after.hubId)) {
-    const yours = id === after.trainerId;
-    if (except.includes(id) || !(yours || id === before.trainerId)) continue;
-    const handedOver = before.trainerId !== after.trainerId && change !== 'cancelled';
-    const own = { ...values, yours, change: handedOver ? 'reassigned' : change } as const;
-    await notify(tx, [id], { ...about, values: own });
-  }
-
-  const links = await tx.db
-    .selectFrom('guardianships')
-    .innerJoin('students', 'students.id', 'guardianships.studentId')
-    .select(['studentId', 'userId', 'publicCode'])
-    .where('studentId', 'in', anyOf(tx.db, await studentsConcerned(tx, news)))
-    .execute();
-  for (const [studentId, family] of groupBy(links, (link) => link.studentId)) {
-    await notify(
-      tx,
-      family.map((link) => link.userId),
-      { ...about, studentId, values: { ...values, publicCode: family[0]?.publicCode } },
-    );
-  }
+export function sessionNews(
+  edits: [Edit, ...Edit[]],
+  { trainerId, studentIds = [], publicCode }: Reader,
+): NotificationContent & { kind: 'session_change' } {
+  const cancelled = edits.filter(({ after }) => after.status === 'cancelled');
+  const isMixed = cancelled.length > 0 && cancelled.length < edits.length;
+  const [first = edits[0], ...rest] = isMixed
+    ? edits.filter((it) => !cancelled.includes(it))
+    : edits;
+  const { after, before = after } = first;
+  const last = rest.at(-1);
+  const isOn = after.status !== 'cancelled';
+  const changesHands = isOn && trainerId && before.trainerId !== after.trainerId;
+  const isOtherDay = isOn && dayOf(before.startsAt) !== dayOf(after.startsAt);
+  // A cancellation names the time that the reader knew.
+  const { startsAt, endsAt } = isOn ? after : before;
+  return {
+    kind: 'session_change',
+    values: {
+      change: changesHands ? 'reassigned' : (headlineOf(first) ?? 'moved'),
+      courseTitle: [...new Set(edits.map((edit) => sessionName(edit.after)))].join(', '),
+      startsAt,
+      endsAt,
+      was:
+        isOn && isMoved(before, after)
+          ? { startsAt: before.startsAt, endsAt: before.endsAt }
+          : undefined,
+      more: last && { count: rest.length, until: dayOf(last.after.startsAt) },
+      skipped: isMixed ? cancelled.map((edit) => dayOf(edit.after.startsAt)) : undefined,
+      publicCode,
+      askedAgain: (isOtherDay && studentIds.some((id) => first.unanswered.has(id))) || undefined,
+      yours: trainerId ? trainerId === after.trainerId : undefined,
+    },
+  };
 }

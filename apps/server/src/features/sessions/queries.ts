@@ -1,18 +1,18 @@
 import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
+import { MAX_SESSION_MS } from '@makerspace/domain/sessions/limits';
 import type { NewSession, Session, SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { toIso } from '@makerspace/domain/time';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
-import { anyOf, groupBy } from '../../platform/db/bulk';
+import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
 import type { Tables } from '../../platform/db/tables';
-import { announceChange } from '../../platform/events/changes';
+import type { ClosureRow } from '../../platform/db/tables/timetable';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { listStaff } from '../hubs/queries';
 import { sessionProblems } from './problems';
-import { rostersOf } from './rosters';
 
 /** A condition on the `sessions` table. Name its columns in full, as in `sessions.hubId`. */
 export type SessionFilter = (eb: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>;
@@ -28,6 +28,14 @@ export async function listSessionSummaries(
     .innerJoin('courses', 'courses.id', 'sessions.courseId')
     .select(['sessions.id', 'courseId', 'title as courseTitle', 'sessions.hubId', 'trainerId'])
     .select(['startsAt', 'endsAt', 'status', 'isSpecial', 'extra', 'updatedAt'])
+    .select(['specialTitle', 'specialWords', 'plannedAt'])
+    .select((eb) =>
+      eb
+        .selectFrom('closures')
+        .select('reason')
+        .whereRef('closures.id', '=', 'sessions.closureId')
+        .as('reason'),
+    )
     .select((eb) =>
       eb
         .exists(eb.selectFrom('marks').select('mark').whereRef('sessionId', '=', 'sessions.id'))
@@ -37,13 +45,17 @@ export async function listSessionSummaries(
     .orderBy('sessions.id')
     .execute();
   const now = ctx.now();
-  return rows.map(({ hasMarks, ...row }) => ({
+  return rows.map(({ hasMarks, specialTitle, specialWords, plannedAt, reason, ...row }) => ({
     ...row,
     status: row.status !== 'cancelled' && hasMarks && row.endsAt <= now ? 'completed' : row.status,
     isSpecial: Boolean(row.isSpecial),
     startsAt: toIso(row.startsAt),
     endsAt: toIso(row.endsAt),
     updatedAt: toIso(row.updatedAt),
+    title: specialTitle ?? undefined,
+    description: specialWords ?? undefined,
+    plannedAt: plannedAt === null ? undefined : toIso(plannedAt),
+    closureReason: reason ?? undefined,
   }));
 }
 
@@ -78,8 +90,30 @@ export async function readSession(ctx: Context, id: string): Promise<Session> {
   return found(session);
 }
 
+export function sessionsOf(ctx: Context, courseId: string): Promise<SessionSummary[]> {
+  return listSessionSummaries(ctx, (eb) => eb('sessions.courseId', '=', courseId));
+}
+
+export function sessionsWithIds(ctx: Context, ids: string[]): Promise<SessionSummary[]> {
+  return listSessionSummaries(ctx, (eb) => eb('sessions.id', 'in', anyOf(ctx.db, ids)));
+}
+
+export function closuresOf({ db }: Context, hubId: string): Promise<ClosureRow[]> {
+  return db.selectFrom('closures').selectAll().where('hubId', '=', hubId).orderBy('from').execute();
+}
+
+export function checkWords({
+  isSpecial,
+  title,
+  description,
+}: Pick<NewSession, 'isSpecial' | 'title' | 'description'>): void {
+  if (!isSpecial && (title || description)) throw sessionProblems.title_needs_special();
+}
+
 export function checkTimes({ startsAt, endsAt }: { startsAt: number; endsAt: number }): void {
   if (endsAt <= startsAt) throw sessionProblems.ends_before_start({ fields: ['endsAt'] });
+  if (endsAt - startsAt > MAX_SESSION_MS)
+    throw sessionProblems.session_too_long({ fields: ['endsAt'] });
 }
 
 export async function checkTrainer(tx: Context, hubId: string, trainerId: string): Promise<void> {
@@ -89,31 +123,42 @@ export async function checkTrainer(tx: Context, hubId: string, trainerId: string
   }
 }
 
+/** Stores sessions and returns them, earliest first. Notifies nobody. */
+export async function insertSessions(
+  tx: Context,
+  hubId: string,
+  sessions: NewSession[],
+): Promise<SessionSummary[]> {
+  for (const trainerId of new Set(sessions.map((it) => it.trainerId))) {
+    await checkTrainer(tx, hubId, trainerId);
+  }
+  sessions.forEach(checkWords);
+  const rows = sessions.map(({ id = uuid(), title, description, ...fields }) => ({
+    ...fields,
+    id,
+    hubId,
+    startsAt: Date.parse(fields.startsAt),
+    endsAt: Date.parse(fields.endsAt),
+    isSpecial: Number(fields.isSpecial),
+    specialTitle: title || null,
+    specialWords: description || null,
+    status: 'scheduled' as const,
+    createdAt: tx.now(),
+    updatedAt: tx.now(),
+    version: 0,
+  }));
+  rows.forEach(checkTimes);
+  await insertAll(tx.db, 'sessions', rows);
+  return sessionsWithIds(
+    tx,
+    rows.map(({ id }) => id),
+  );
+}
+
 /** Notifies nobody, so that a whole term can be laid out at once. */
 export function createSession(ctx: Context, hubId: string, fields: NewSession): Promise<Session> {
   return writeInHub(ctx, hubId, ['sessions'], async (tx) => {
-    const startsAt = Date.parse(fields.startsAt);
-    const endsAt = Date.parse(fields.endsAt);
-    checkTimes({ startsAt, endsAt });
-    await checkTrainer(tx, hubId, fields.trainerId);
-    const id = uuid();
-    await tx.db
-      .insertInto('sessions')
-      .values({
-        ...fields,
-        id,
-        hubId,
-        startsAt,
-        endsAt,
-        isSpecial: Number(fields.isSpecial),
-        status: 'scheduled',
-        createdAt: tx.now(),
-        updatedAt: tx.now(),
-        version: 0,
-      })
-      .execute();
-    const session = await readSession(tx, id);
-    announceChange(tx, ['sessions'], { studentIds: (await rostersOf(tx, [session])).get(id) });
-    return session;
+    const [session] = await insertSessions(tx, hubId, [fields]);
+    return readSession(tx, found(session).id);
   });
 }

@@ -9,9 +9,9 @@ import { addSession, changeSession } from './changes';
 import { listSessionSummaries, readSession } from './queries';
 
 export function sessionRoutes(api: Api, ctx: Context): void {
-  route(api, 'POST /sessions', async ({ actor, body }) => {
+  route(api, 'POST /sessions', async ({ actor, query, body }) => {
     const course = await courseFor(ctx, actor, body.courseId, 'coordinator');
-    return addSession(ctx, actor.userId, course.hubId, body);
+    return addSession(ctx, { actorId: actor.userId, ...query }, course.hubId, body);
   });
 
   route(api, 'GET /sessions', async ({ actor, query }) => {
@@ -33,8 +33,8 @@ export function sessionRoutes(api: Api, ctx: Context): void {
     return readSession(ctx, session.id);
   });
 
-  route(api, 'PATCH /sessions/:id', async ({ actor, params, body }) => {
+  route(api, 'PATCH /sessions/:id', async ({ actor, params, query, body }) => {
     const session = await sessionFor(ctx, actor, params.id, 'coordinator');
-    return changeSession(ctx, session, body, [actor.userId]);
+    return changeSession(ctx, session, body, { actorId: actor.userId, ...query });
   });
 }

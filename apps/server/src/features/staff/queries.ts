@@ -1,15 +1,17 @@
 import type { User } from '@makerspace/domain/auth/schemas';
-import type { StaffDuty } from '@makerspace/domain/hubs/schemas';
+import type { StaffDuty, StaffRemoval } from '@makerspace/domain/hubs/schemas';
 import type { StaffRole } from '@makerspace/domain/people';
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import { announceAccessChange } from '../../platform/notify';
+import { announceAccessChange, notify } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { readUser } from '../auth/users';
 import { listStaff } from '../hubs/queries';
-import { changeSession } from '../sessions/changes';
+import { changeSessions } from '../sessions/changes';
+import { listSessionSummaries } from '../sessions/queries';
+import type { Act } from '../sessions/questions';
 import { staffProblems } from './problems';
 
 export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty[]> {
@@ -17,7 +19,7 @@ export async function listDuties(ctx: Context, hubId: string): Promise<StaffDuty
     .selectFrom('sessions')
     .select((eb) => ['trainerId', eb.fn.countAll<number>().as('count')])
     .where('hubId', '=', hubId)
-    .where('startsAt', '>', ctx.now())
+    .where('endsAt', '>', ctx.now())
     .where('status', '!=', 'cancelled')
     .groupBy('trainerId')
     .execute();
@@ -35,17 +37,31 @@ export async function readUserInHub(ctx: Context, userId: string, hubId: string)
   return { ...user, email: null, activeDeviceId: null, staffRoles, hubIds: [hubId], roles };
 }
 
-async function handOver(tx: Context, hubId: string, fromId: string, toId: string): Promise<void> {
+/** Sessions that are not over go to the successor or, if someone leaves without one, to a coordinator. */
+async function handOver(
+  tx: Context,
+  act: Act,
+  hubId: string,
+  leaverId: string,
+  successorId?: string,
+): Promise<void> {
   const staff = await listStaff(tx, hubId);
-  if (!staff.some(({ id }) => id === toId)) throw staffProblems.successor_not_staff();
-  const sessions = await tx.db
-    .selectFrom('sessions')
-    .select(['id', 'hubId'])
-    .where('hubId', '=', hubId)
-    .where('startsAt', '>', tx.now())
-    .where('trainerId', '=', fromId)
-    .execute();
-  for (const session of sessions) await changeSession(tx, session, { trainerId: toId }, [fromId]);
+  if (!successorId && staff.some(({ id }) => id === leaverId)) return;
+  const successor = successorId
+    ? staff.find(({ id }) => id === successorId)
+    : (staff.find(({ id }) => id === act.actorId) ??
+      staff.find(({ roles }) => roles.includes('coordinator')));
+  if (!successor) throw staffProblems.successor_not_staff();
+  const sessions = await listSessionSummaries(tx, (eb) =>
+    eb('sessions.hubId', '=', hubId)
+      .and('sessions.trainerId', '=', leaverId)
+      .and('sessions.endsAt', '>', tx.now()),
+  );
+  await changeSessions(
+    tx,
+    act,
+    sessions.map((session) => ({ session, trainerId: successor.id })),
+  );
 }
 
 /** The hub's lock makes two coordinators who remove each other take turns, so one remains. */
@@ -55,9 +71,9 @@ export function removeStaff(
   hubId: string,
   userId: string,
   role: StaffRole,
-  successorId?: string,
+  { successorId, ask }: StaffRemoval = {},
 ): Promise<void> {
-  return writeInHub(ctx, hubId, ['staff'], async (tx) => {
+  return writeInHub(ctx, hubId, ['staff', 'sessions'], async (tx) => {
     const holders = (await listStaff(tx, hubId)).filter(({ roles }) => roles.includes(role));
     found(holders.find(({ id }) => id === userId));
     if (role === 'coordinator' && holders.length === 1) throw staffProblems.last_coordinator();
@@ -67,7 +83,19 @@ export function removeStaff(
       .set({ removedAt: tx.now() })
       .where((eb) => eb.and({ userId, hubId, role }))
       .execute();
-    if (successorId) await handOver(tx, hubId, userId, successorId);
+    await handOver(tx, { actorId, ask, toldApart: userId }, hubId, userId, successorId);
+    if (userId !== actorId) {
+      const hub = await tx.db
+        .selectFrom('hubs')
+        .select('name')
+        .where('id', '=', hubId)
+        .executeTakeFirstOrThrow();
+      await notify(tx, [userId], {
+        kind: 'role_ended',
+        refId: hubId,
+        values: { hubName: hub.name, role },
+      });
+    }
     const removal = { action: 'staff_removed', subjectId: userId, details: { role } } as const;
     await audit(tx, { ...removal, actorId, hubId });
     announceAccessChange(tx, [userId]);

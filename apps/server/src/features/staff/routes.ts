@@ -13,7 +13,7 @@ export function staffRoutes(api: Api, ctx: Context): void {
 
   route(api, 'DELETE /hubs/:id/staff/:userId/:role', async ({ actor, params, query }) => {
     const hub = await hubFor(ctx, actor, params.id, 'coordinator');
-    await removeStaff(ctx, actor.userId, hub.id, params.userId, params.role, query.successorId);
+    await removeStaff(ctx, actor.userId, hub.id, params.userId, params.role, query);
   });
 
   route(api, 'POST /hubs/:id/staff', async ({ actor, params, body }) => {

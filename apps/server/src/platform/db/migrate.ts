@@ -16,6 +16,7 @@ import * as certificateDetails from './migrations/013-certificate-details';
 import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
 import * as standingConsents from './migrations/015-standing-consents';
 import * as offlineManifests from './migrations/017-offline-manifests';
+import * as term from './migrations/018-term';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -36,6 +37,7 @@ export const MIGRATIONS = {
   '014-whoever-turns-up': whoeverTurnsUp,
   '015-standing-consents': standingConsents,
   '017-offline-manifests': offlineManifests,
+  '018-term': term,
 };
 
 export async function migrate(db: Database): Promise<void> {

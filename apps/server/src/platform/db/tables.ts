@@ -7,6 +7,7 @@ import type { PeopleTables } from './tables/people';
 import type { PrivacyTables } from './tables/privacy';
 import type { ProjectTables } from './tables/projects';
 import type { StaffTables } from './tables/staff';
+import type { TextTables } from './tables/texts';
 import type { TimetableTables } from './tables/timetable';
 
 export interface Tables
@@ -19,5 +20,6 @@ export interface Tables
     ProjectTables,
     FamilyTables,
     StaffTables,
+    TextTables,
     PrivacyTables,
     JobTables {}

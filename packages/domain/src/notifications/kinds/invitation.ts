@@ -7,13 +7,25 @@ const TITLE = {
   si: 'විශේෂ සැසියකට ආරාධනාවක්',
 };
 
+const WITHDRAWN = {
+  en: 'Invitation withdrawn',
+  ta: 'அழைப்பு மீளப்பெறப்பட்டது',
+  si: 'ආරාධනාව ඉවත් කර ගන්නා ලදී',
+};
+
 export const invitation = defineKind({
   values: ({ z, instant }) =>
-    z.object({ courseTitle: z.string(), startsAt: instant, publicCode: z.string().optional() }),
+    z.object({
+      courseTitle: z.string(),
+      startsAt: instant,
+      publicCode: z.string().optional(),
+      description: z.string().optional(),
+      withdrawn: z.boolean().optional(),
+    }),
   look: { icon: 'mail-open-outline', tone: 'amber' },
-  wording: ({ courseTitle, startsAt, publicCode }, language) => ({
-    title: TITLE[language],
-    body: lines(courseTitle, publicCode, formatDateTime(startsAt, language)),
+  wording: ({ courseTitle, startsAt, publicCode, description, withdrawn }, language) => ({
+    title: (withdrawn ? WITHDRAWN : TITLE)[language],
+    body: lines(courseTitle, publicCode, formatDateTime(startsAt, language), description),
   }),
   place: (_values, { studentId }) => tab(`/home?child=${studentId}`),
 });

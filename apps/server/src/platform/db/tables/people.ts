@@ -1,5 +1,6 @@
 import type { AuditAction } from '@makerspace/domain/audit';
 import type { Language, StaffRole } from '@makerspace/domain/people';
+import type { TimetableAction } from '@makerspace/domain/sessions/audit';
 
 export interface UserRow {
   id: string;
@@ -77,7 +78,7 @@ export interface AuditRow {
   at: number;
   hubId: string | null;
   actorId: string | null;
-  action: AuditAction;
+  action: AuditAction | TimetableAction;
   subjectId: string | null;
   /** JSON. */
   details: string;
@@ -88,6 +89,8 @@ export interface NotificationRow {
   userId: string;
   studentId: string | null;
   refId: string;
+  /** The bulletin through which a coordinator can also text it. */
+  bulletinId: string | null;
   /** A `NotificationContent`, as JSON. */
   content: string;
   createdAt: number;

@@ -14,6 +14,7 @@ export interface AnnouncementRow {
   authorId: string;
   title: string;
   body: string;
+  toFamilies: number;
   createdAt: number;
 }
 

@@ -35,11 +35,28 @@ export interface SessionRow {
   updatedAt: number;
   /** When it was last moved to another day. */
   movedAt: number | null;
+  /** The start that it had in its weekly pattern, if it alone was moved. */
+  plannedAt: number | null;
+  specialTitle: string | null;
+  specialWords: string | null;
+  /** The closure that cancelled it. */
+  closureId: string | null;
+  /** The bulletin with its latest news. */
+  lastBulletinId: string | null;
   /** The hub's version at the last change to this register. */
   version: number;
 }
 
+export interface ClosureRow {
+  id: string;
+  hubId: string;
+  from: string;
+  to: string;
+  reason: string;
+}
+
 export interface TimetableTables {
+  closures: ClosureRow;
   courses: CourseRow;
   enrollments: EnrollmentRow;
   sessions: SessionRow;
