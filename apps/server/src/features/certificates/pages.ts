@@ -1,11 +1,11 @@
 import { readHolderCode } from '@makerspace/domain/certificates/holder-code';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { pageAssets } from '../../platform/pages/assets';
 import { queryOf, visitorLanguage } from '../../platform/pages/language';
-import { preferencesIn } from '../../platform/pages/preferences';
 import { makePublic } from '../../platform/pages/public';
 import { sendPage } from '../../platform/pages/send';
 import { found } from '../../policy';
@@ -18,11 +18,9 @@ import type { Proof } from './page/HolderCheck';
 import { checkProof } from './proofs';
 import { toVerification, verifyUrlOf } from './queries';
 
-function wantsJson({ headers }: FastifyRequest): boolean {
-  const offered = ['text/html', 'application/json'];
-  return (
-    preferencesIn(headers.accept).find((type) => offered.includes(type)) === 'application/json'
-  );
+function wantsJson(request: FastifyRequest): boolean {
+  const json = 'application/json; charset=utf-8';
+  return new Negotiator(request).mediaType(['text/html; charset=utf-8', json]) === json;
 }
 
 type Typed = { Params: { '*'?: string } };

@@ -1,7 +1,6 @@
 import { type Language, LANGUAGES } from '@makerspace/domain/people';
 import type { FastifyRequest } from 'fastify';
-
-import { preferencesIn } from './preferences';
+import Negotiator from 'negotiator';
 
 /** Each language under its own name, so that a visitor can find theirs from any other. */
 export const OWN_NAMES: Record<Language, string> = { si: 'සිංහල', ta: 'தமிழ்', en: 'English' };
@@ -19,7 +18,7 @@ export function queryOf(request: FastifyRequest): URLSearchParams {
 export function visitorLanguage(request: FastifyRequest): Language {
   return (
     toLanguage(queryOf(request).get('lang')) ??
-    preferencesIn(request.headers['accept-language']).map(toLanguage).find(Boolean) ??
+    new Negotiator(request).languages().map(toLanguage).find(Boolean) ??
     'en'
   );
 }
