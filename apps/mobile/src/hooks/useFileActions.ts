@@ -1,59 +1,48 @@
-import { ApiError } from '@makerspace/sync/api-error';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { FileAddress, FileSource, SavedPlace } from '@/lib/file-source';
+import type { FileAddress, FileSource } from '@/lib/file-source';
 import { hasCopy } from '@/services/downloads.service';
-import { openFile, saveFile } from '@/services/files.service';
-
-const ACTIONS = { open: openFile, save: saveFile };
-export type FileAction = keyof typeof ACTIONS;
-
-export type FileState =
-  | { step: 'idle' }
-  | { step: 'working'; action: FileAction; progress: number }
-  | { step: 'saved'; where: SavedPlace }
-  | { step: 'failed'; action: FileAction; error: ApiError };
+import {
+  cancelFileAction,
+  type FileAction,
+  type FileState,
+  IDLE,
+  runFileAction,
+  useDownloadsStore,
+  watchFile,
+} from '@/store/downloads.store';
 
 export interface FileActions {
   state: FileState;
-  /** The file would open without a network. */
+  /** The file would open without a network, or the action under way needs none. */
   isKept: boolean;
   run(action: FileAction): Promise<void>;
   cancel(): void;
 }
 
-/** One action at a time on one file. Leaving the screen cancels its download. */
-export function useFileActions(source: FileSource): FileActions {
-  const [state, setState] = useState<FileState>({ step: 'idle' });
+function useIsKept(source: FileSource | undefined, step: FileState['step']): boolean {
   const [isKept, setIsKept] = useState(false);
-  const running = useRef<AbortController>(null);
-  const cancel = (): void => running.current?.abort();
-  useEffect(() => () => running.current?.abort(), []);
-
-  const { path, version }: Partial<FileAddress> = 'path' in source ? source : {};
+  const { path, version }: Partial<FileAddress> = source && 'path' in source ? source : {};
   useEffect(() => {
     if (path) void hasCopy({ path, version }).then(setIsKept);
-  }, [path, version, state.step]);
+  }, [path, version, step]);
+  return isKept && path !== undefined;
+}
 
-  async function run(action: FileAction): Promise<void> {
-    if (running.current) return;
-    const controller = new AbortController();
-    running.current = controller;
-    const onProgress = (progress: number): void => {
-      if (running.current === controller) setState({ step: 'working', action, progress });
-    };
-    onProgress(0);
-    try {
-      const where = await ACTIONS[action](source, { signal: controller.signal, onProgress });
-      setState(where ? { step: 'saved', where } : { step: 'idle' });
-    } catch (thrown) {
-      // Network failures arrive named, so anything else is the device's storage.
-      const error = thrown instanceof ApiError ? thrown : new ApiError('file_not_saved');
-      setState(error.code === 'cancelled' ? { step: 'idle' } : { step: 'failed', action, error });
-    } finally {
-      running.current = null;
-    }
-  }
+/** Open fetches `light`, a smaller copy, unless the device already has the whole file. */
+export function useFileActions(source: FileSource, light?: FileSource): FileActions {
+  const key = 'path' in source ? `${source.path} ${source.version}` : source.name;
+  const state = useDownloadsStore((states) => states[key] ?? IDLE);
+  useEffect(() => watchFile(key), [key]);
+  const isWholeKept = useIsKept(source, state.step);
+  const isLightKept = useIsKept(light, state.step);
+  const isSaving = state.step === 'working' && state.action === 'save';
 
-  return { state, isKept, run, cancel };
+  return {
+    state,
+    isKept: isWholeKept || (isLightKept && !isSaving),
+    run: (action) =>
+      runFileAction(key, action, action === 'open' && light && !isWholeKept ? light : source),
+    cancel: () => cancelFileAction(key),
+  };
 }

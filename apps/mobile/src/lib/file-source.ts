@@ -29,7 +29,11 @@ export interface FileAddress {
   version?: string;
 }
 
-export type RemoteFile = Named & FileAddress;
+export interface RemoteFile extends Named, FileAddress {
+  /** It may be too large to fetch again from its start, so a phone keeps what a cut leaves. */
+  isLarge?: boolean;
+}
+
 export type FileSource = RemoteFile | (Named & { base64: string });
 
 export interface Transfer {

@@ -6,3 +6,10 @@ export interface LocalFile {
   bytes?: number;
   blob?: Blob;
 }
+
+/** Where a picture is read from. */
+export interface PictureContent {
+  uri?: string;
+  headers?: Record<string, string>;
+  blob?: Blob;
+}

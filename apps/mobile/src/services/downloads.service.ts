@@ -11,6 +11,7 @@ import {
   type RemoteFile,
   type Transfer,
 } from '@/lib/file-source';
+import { downloadInto, type Part } from '@/lib/resumable-download';
 
 import { api, prepareTransfer } from './api.service';
 import { device } from './device.service';
@@ -69,7 +70,31 @@ async function download(source: RemoteFile, target: File, transfer: Transfer): P
       },
     }),
   ).catch(async (error: unknown) => Promise.reject(await explain(error)));
-  assertWholeFile(target, source);
+}
+
+/**
+ * The platform's own download drops what it has at a cut, and shows no ETag. This one appends to a
+ * file that outlasts a restart of the app.
+ */
+async function downloadResuming(
+  source: RemoteFile,
+  target: File,
+  transfer: Transfer,
+): Promise<void> {
+  const folder = folderOf({ path: source.path, version: 'unfinished' });
+  folder.create({ intermediates: true, idempotent: true });
+  const [content, etag] = [new File(folder, 'content'), new File(folder, 'etag')];
+  const part: Part = {
+    etag: () => (etag.exists && etag.textSync()) || undefined,
+    size: () => (content.exists ? content.size : 0),
+    restart(next = '') {
+      content.create({ overwrite: true });
+      etag.write(next);
+    },
+    append: (bytes) => content.write(bytes, { append: true }),
+  };
+  await downloadInto(part, prepareTransfer(source.path), transfer);
+  content.moveSync(new File(target.uri), { overwrite: true });
 }
 
 /** A whole copy in the app's cache, under the name that a viewer or a share sheet should show. */
@@ -85,8 +110,10 @@ export async function localCopy(source: FileSource, transfer: Transfer): Promise
   root().create({ idempotent: true });
   const part = new File(root(), `${++partsMade}.part`);
   try {
-    if ('path' in source) await download(source, part, transfer);
-    else part.write(source.base64, { encoding: 'base64' });
+    if ('path' in source) {
+      await (source.isLarge ? downloadResuming : download)(source, part, transfer);
+      assertWholeFile(part, source);
+    } else part.write(source.base64, { encoding: 'base64' });
     transfer.onProgress(1);
     if (everyVersion.exists) everyVersion.delete();
     folder.create({ intermediates: true });

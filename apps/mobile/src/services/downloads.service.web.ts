@@ -1,8 +1,5 @@
-import { ApiError } from '@makerspace/sync/api-error';
 import { bestEffort } from '@makerspace/sync/best-effort';
-import { unlessStalled } from '@makerspace/sync/stall';
-import axios, { isAxiosError } from 'axios';
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import {
   assertWhole,
@@ -14,6 +11,7 @@ import {
   type RemoteFile,
   type Transfer,
 } from '@/lib/file-source';
+import { downloadInto, type Part } from '@/lib/resumable-download';
 
 import { prepareTransfer } from './api.service';
 import { device } from './device.service';
@@ -21,50 +19,90 @@ import { device } from './device.service';
 /** Apart from the queue's database, so that a large file never delays a mark. */
 const downloads = createStore('makerspace-downloads', 'files');
 
+/** How often a download under way is stored, for a tab that is closed in the middle of it. */
+const STORE_PART_MS = 5000;
+
 type Bytes = Uint8Array<ArrayBuffer>;
+
+interface Kept {
+  /** For a part of a file, its ETag. */
+  version: string;
+  bytes: Bytes;
+}
+
+/** Counts the times that files were dropped, so that a download under way puts none back. */
+let forgettings = 0;
 
 const keyOf = ({ path }: FileAddress): string =>
   `${device.account.store.getState().user?.id}${path}`;
 
-async function keptCopy(source: FileAddress): Promise<Bytes | undefined> {
-  const reading = get<{ version: string; bytes: Bytes }>(keyOf(source), downloads);
-  const kept = await reading.catch(() => undefined);
-  return kept && kept.version === source.version ? kept.bytes : undefined;
+const read = (key: string): Promise<Kept | undefined> =>
+  get<Kept>(key, downloads).catch(() => undefined);
+
+async function keptCopy(address: FileAddress): Promise<Bytes | undefined> {
+  const kept = await read(keyOf(address));
+  return kept && kept.version === address.version ? kept.bytes : undefined;
 }
 
-async function download(source: RemoteFile, transfer: Transfer): Promise<Bytes> {
-  const { url, headers, failureOf } = prepareTransfer(source.path);
+async function download(source: FileAddress | RemoteFile, transfer: Transfer): Promise<Bytes> {
   const key = keyOf(source);
-  const { status, data } = await unlessStalled(transfer.signal, (signal, moved) =>
-    axios.get<ArrayBuffer>(url, {
-      headers,
-      signal,
-      responseType: 'arraybuffer',
-      validateStatus: null,
-      onDownloadProgress({ progress = 0 }) {
-        moved();
-        transfer.onProgress(progress);
-      },
-    }),
-  ).catch((error: unknown) =>
-    Promise.reject(isAxiosError(error) ? new ApiError('offline') : error),
-  );
-  if (status !== 200) {
-    const body: unknown = await new Response(data).json().catch(() => null);
-    throw failureOf({ status, body }) ?? new ApiError('download_incomplete');
+  const partKey = `${key}#part`;
+  const forgettingsBefore = forgettings;
+  const earlier = await read(partKey);
+  let etag = earlier?.version;
+  let chunks = earlier ? [earlier.bytes] : [];
+  let size = earlier?.bytes.length ?? 0;
+  let storedAt = Date.now();
+  let storing: Promise<unknown> = Promise.resolve();
+
+  const joined = async (): Promise<Bytes> => new Uint8Array(await new Blob(chunks).arrayBuffer());
+  async function store(
+    name: string,
+    version: string | undefined,
+    content: Promise<Bytes>,
+  ): Promise<void> {
+    const bytes = await content;
+    const isWanted = source.version && key === keyOf(source) && forgettings === forgettingsBefore;
+    if (version && isWanted) await bestEffort(set(name, { version, bytes }, downloads));
   }
 
-  const bytes = new Uint8Array(data);
-  assertWhole(source.type, bytes.subarray(0, EDGE_BYTES), bytes.subarray(-EDGE_BYTES));
-  const { version } = source;
-  if (version && key === keyOf(source)) await bestEffort(set(key, { version, bytes }, downloads));
+  const part: Part = {
+    etag: () => etag,
+    size: () => size,
+    restart: (next) => void ([etag, chunks, size] = [next, [], 0]),
+    append(bytes) {
+      chunks.push(bytes);
+      size += bytes.length;
+      if (Date.now() - storedAt < STORE_PART_MS) return;
+      storedAt = Date.now();
+      storing = store(partKey, etag, joined());
+    },
+  };
+  try {
+    await downloadInto(part, prepareTransfer(source.path), transfer).finally(() => storing);
+  } catch (error) {
+    await store(partKey, etag, joined());
+    throw error;
+  }
+
+  void bestEffort(del(partKey, downloads));
+  const whole = joined();
+  const bytes = await whole;
+  if ('type' in source)
+    assertWhole(source.type, bytes.subarray(0, EDGE_BYTES), bytes.subarray(-EDGE_BYTES));
+  await store(key, source.version, whole);
   return bytes;
+}
+
+/** A file's content, from the device if it is kept there. */
+export async function contentOf(address: FileAddress, transfer: Transfer): Promise<Bytes> {
+  return (await keptCopy(address)) ?? download(address, transfer);
 }
 
 export async function localCopy(source: FileSource, transfer: Transfer): Promise<File> {
   const bytes =
     'path' in source
-      ? ((await keptCopy(source)) ?? (await download(source, transfer)))
+      ? await contentOf(source, transfer)
       : Uint8Array.from(atob(source.base64), (byte) => byte.charCodeAt(0));
   transfer.onProgress(1);
   return new File([bytes], fileNameOf(source), { type: FILE_TYPES[source.type].mimeType });
@@ -75,6 +113,7 @@ export async function hasCopy(address: FileAddress): Promise<boolean> {
 }
 
 export async function forgetDownloads(keptUserId?: string): Promise<void> {
+  if (!keptUserId) forgettings += 1;
   const all = await keys<string>(downloads);
   const foreign = all.filter((key) => !keptUserId || !key.startsWith(keptUserId));
   await delMany(foreign, downloads);

@@ -24,9 +24,15 @@ async function showShareSheet(file: File, source: FileSource): Promise<void> {
   if (!(await bestEffort(shareAsync(file.uri, { mimeType, UTI })))) throw new ApiError('no_viewer');
 }
 
-/** On Android expo-sharing can only send a file, so a viewer is tried first. */
-export async function openFile(source: FileSource, transfer: Transfer): Promise<void> {
+/** Fetches a file, and shows it if it is then still wanted. Resolves with whether it was. */
+export async function openFile(
+  source: FileSource,
+  transfer: Transfer,
+  isWanted = (): boolean => true,
+): Promise<boolean> {
   const file = await localCopy(source, transfer);
+  if (!isWanted()) return false;
+  // On Android expo-sharing can only send a file, so a viewer is tried first.
   const wasViewed =
     Platform.OS === 'android' &&
     (await bestEffort(
@@ -37,6 +43,7 @@ export async function openFile(source: FileSource, transfer: Transfer): Promise<
       }),
     ));
   if (!wasViewed) await showShareSheet(file, source);
+  return true;
 }
 
 /** Never replaces a file, never adds a second of the same, and leaves nothing behind on failure. */

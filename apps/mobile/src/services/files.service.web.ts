@@ -29,10 +29,16 @@ async function offer(data: ShareData): Promise<boolean> {
 }
 
 /** After a long download the browser blocks the tab. A second tap finds the file kept, in time. */
-export async function openFile(source: FileSource, transfer: Transfer): Promise<void> {
+export async function openFile(
+  source: FileSource,
+  transfer: Transfer,
+  isWanted = (): boolean => true,
+): Promise<boolean> {
   const file = await localCopy(source, transfer);
+  if (!isWanted()) return false;
   if (source.type !== 'pdf' || !navigator.pdfViewerEnabled) download(file);
   else if (!window.open(addressOf(file))) throw new ApiError('tab_blocked');
+  return true;
 }
 
 export async function saveFile(source: FileSource, transfer: Transfer): Promise<SavedPlace> {

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/Stack';
-import { type FileAction, useFileActions } from '@/hooks/useFileActions';
+import { useFileActions } from '@/hooks/useFileActions';
 import type { FileSource } from '@/lib/file-source';
+import type { FileAction } from '@/store/downloads.store';
 
 import { FileStatus } from './FileStatus';
 
@@ -13,6 +14,8 @@ const ICONS: Record<FileAction, IconName> = { open: 'open-outline', save: 'downl
 
 interface Props {
   source: FileSource;
+  /** A smaller copy, for Open. */
+  light?: FileSource;
   /** The first is the main button. */
   actions?: FileAction[];
   labels?: Partial<Record<FileAction, string>>;
@@ -22,9 +25,9 @@ interface Props {
 
 /** A file's buttons, with its progress, outcome and retry under them. */
 export function FileButtons(props: Props): ReactElement {
-  const { source, actions = ['open', 'save'], labels, children } = props;
+  const { source, light, actions = ['open', 'save'], labels, children } = props;
   const { t } = useTranslation();
-  const file = useFileActions(source);
+  const file = useFileActions(source, light);
   const busyWith = file.state.step === 'working' ? file.state.action : undefined;
   return (
     <Stack>

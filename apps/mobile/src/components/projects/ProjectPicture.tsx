@@ -1,21 +1,69 @@
-import { pathOf } from '@makerspace/domain/api/address';
-import type { PictureSize } from '@makerspace/domain/projects/limits';
+import { type ApiPath, pathOf } from '@makerspace/domain/api/address';
+import { PICTURE_SIZES, type PictureSize } from '@makerspace/domain/projects/limits';
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { useOnline } from '@/hooks/useOnline';
-import { prepareTransfer } from '@/services/api.service';
+import { usePicture } from '@/hooks/usePicture';
+import { loadPicture } from '@/services/pictures.service';
 import { colors } from '@/theme/colors';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'contentPosition'> {
+type Fit = Pick<ImageProps, 'contentFit' | 'contentPosition'>;
+
+export interface PictureAddress {
   projectId: string;
   fileId: string;
-  size: PictureSize;
+  /** A number asks for that page of a PDF's public copy. */
+  size: PictureSize | number;
+}
+
+interface Props extends PictureAddress, Fit {
   /** Left out when the picture only decorates something that has a label. */
   label?: string;
   style: StyleProp<ViewStyle>;
+}
+
+/** The size asked for, and then the smaller ones, which the device may have seen before. */
+function pathsOf({ projectId: id, fileId, size }: PictureAddress): ApiPath[] {
+  if (typeof size === 'number')
+    return [
+      pathOf('GET /projects/:id/files/:fileId/pages/:page', { params: { id, fileId, page: size } }),
+    ];
+  return PICTURE_SIZES.slice(0, PICTURE_SIZES.indexOf(size) + 1)
+    .reverse()
+    .map((size) =>
+      pathOf('GET /projects/:id/files/:fileId/:size', { params: { id, fileId, size } }),
+    );
+}
+
+interface AttemptProps extends Fit {
+  path: ApiPath;
+  fallback: ReactElement;
+  /** The fallback also shows while this loads. */
+  isSlow: boolean;
+}
+
+function Attempt({ path, fallback, isSlow, ...fit }: AttemptProps): ReactElement {
+  const source = usePicture(path, loadPicture);
+  const [outcome, setOutcome] = useState<'shown' | 'failed'>();
+  const hasFailed = source === null || outcome === 'failed';
+  return (
+    <>
+      {(hasFailed || (isSlow && !outcome)) && fallback}
+      {source && !hasFailed && (
+        <Image
+          source={source}
+          accessibilityLabel=""
+          onLoad={() => setOutcome('shown')}
+          onError={() => setOutcome('failed')}
+          style={StyleSheet.absoluteFill}
+          {...fit}
+        />
+      )}
+    </>
+  );
 }
 
 /** A stored picture. One that could not be fetched is tried again when the network returns. */
@@ -27,36 +75,27 @@ export function ProjectPicture({
   style,
   ...fit
 }: Props): ReactElement {
-  const path = pathOf('GET /projects/:id/files/:fileId/:size', {
-    params: { id: projectId, fileId, size },
-  });
-  const attempt = `${path} ${useOnline()}`;
-  const [failed, setFailed] = useState<string>();
-  // On the web, expo-image fetches again whenever it is given a new object.
-  const source = useMemo(() => {
-    const { url, headers } = prepareTransfer(path);
-    return { uri: url, headers };
-  }, [path]);
-
+  const isOnline = useOnline();
   return (
     <View
       accessible={Boolean(label)}
       role="img"
       aria-label={label}
       aria-hidden={!label}
+      testID="project-picture"
       style={[styles.frame, style]}
     >
-      {failed === attempt ? (
-        <Icon name="image-outline" size={28} color={colors.text.muted} />
-      ) : (
-        <Image
-          key={path}
-          source={source}
-          accessibilityLabel=""
-          onError={() => setFailed(attempt)}
-          style={StyleSheet.absoluteFill}
-          {...fit}
-        />
+      {pathsOf({ projectId, fileId, size }).reduceRight(
+        (fallback, path, index) => (
+          <Attempt
+            key={`${path} ${isOnline}`}
+            path={path}
+            fallback={fallback}
+            isSlow={size === 'full' && index === 0}
+            {...fit}
+          />
+        ),
+        <Icon name="image-outline" size={28} color={colors.text.muted} />,
       )}
     </View>
   );

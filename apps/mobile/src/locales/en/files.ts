@@ -4,6 +4,9 @@ export const files = {
   downloading: 'Downloading',
   progress: 'Downloading: {{percent}}%',
   kept: 'Opens offline',
+  ready: '“{{name}}” is ready to open.',
+  savedNamed: '“{{name}}” is saved.',
+  failedNamed: '“{{name}}” was not downloaded.',
   linkCopied: 'Link copied. Paste it anywhere.',
   saved: {
     appFolder: 'Find it in the Files app, in the Makerspace folder.',

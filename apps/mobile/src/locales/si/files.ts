@@ -6,6 +6,9 @@ export const files: typeof english = {
   downloading: 'බාගත වෙමින්',
   progress: 'බාගත වෙමින්: {{percent}}%',
   kept: 'අන්තර්ජාලය නැතිවත් විවෘත වේ',
+  ready: '“{{name}}” විවෘත කිරීමට සූදානම්.',
+  savedNamed: '“{{name}}” සුරැකුණා.',
+  failedNamed: '“{{name}}” බාගත වුණේ නැත.',
   linkCopied: 'සබැඳිය පිටපත් විය. ඕනෑම තැනක අලවන්න.',
   saved: {
     appFolder: 'Files යෙදුමේ Makerspace ෆෝල්ඩරයේ ඇත.',

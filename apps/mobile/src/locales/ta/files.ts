@@ -6,6 +6,9 @@ export const files: typeof english = {
   downloading: 'பதிவிறக்குகிறது',
   progress: 'பதிவிறக்குகிறது: {{percent}}%',
   kept: 'இணையம் இன்றியும் திறக்கும்',
+  ready: '“{{name}}” திறக்கத் தயாராக உள்ளது.',
+  savedNamed: '“{{name}}” சேமிக்கப்பட்டது.',
+  failedNamed: '“{{name}}” பதிவிறக்கப்படவில்லை.',
   linkCopied: 'இணைப்பு நகலெடுக்கப்பட்டது. எங்கும் ஒட்டலாம்.',
   saved: {
     appFolder: 'Files செயலியில், Makerspace கோப்புறையில் உள்ளது.',
