@@ -1,114 +1,170 @@
-import { MAX_IMAGES } from '@makerspace/domain/projects/limits';
+import { type FileKind, MAX_IMAGES } from '@makerspace/domain/projects/limits';
 import {
   type Project,
   type ProjectForm,
   projectFormSchema,
 } from '@makerspace/domain/projects/schemas';
-import { ApiError } from '@makerspace/sync/api-error';
-import { getRandomValues } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
-import { v4 } from 'uuid';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { LocalFile } from '@/lib/local-file';
 import {
   type Draft,
-  hasChanges,
+  draftFrom,
+  editedFields,
+  hasLostPdf,
+  hasNewContent,
   imagesOf,
-  type NewFile,
-  newFiles,
-  startDraft,
+  withFile,
   withoutFile,
+  withRefusal,
 } from '@/lib/project-draft';
-import { type PickedPhotos, pickPhotos } from '@/services/photos.service';
-import { discardPickedCopy } from '@/services/picked-copy.service';
-import { sendDraft, type UploadProgress } from '@/services/projects.service';
-import { refreshQueries } from '@/services/queries.service';
+import { type LeftOut, type PhotoSource, pickPhotos } from '@/services/photos.service';
+import { discardPickedCopy, sizeOfPicked } from '@/services/picked-copy.service';
+import {
+  changeDraft,
+  discardDraft,
+  newFileId,
+  type PendingProject,
+  saveDraft,
+} from '@/services/projects.service';
 import { pickFile } from '@/services/upload.service';
+import { confirm } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 
-import { useApiMutation } from './useApi';
 import { type Form, useForm } from './useForm';
 
-export interface ProjectEditor {
-  form: Form<ProjectForm, ProjectForm>;
-  draft: Draft;
-  isDirty: boolean;
-  /** The file that is being sent. */
-  progress: UploadProgress | null;
-  change(changes: Partial<Pick<Draft, 'isPublic' | 'coverId'>>): void;
-  addPhotos(): Promise<PickedPhotos>;
-  choosePdf(): Promise<void>;
-  removeFile(id: string): void;
-  /** Calls `onSaved` only when nothing is left to send. */
-  save(onSaved: (project: Project) => void): Promise<void>;
-  cancel(): void;
+/** Typing reaches the disk once it pauses for this long. */
+const TYPING_MS = 300;
+
+type FileSource = PhotoSource | 'pdf';
+
+export interface EditorSubject {
+  /** What the editor opened with. */
+  start: Draft;
+  saved: Project | undefined;
+  pending: PendingProject | undefined;
 }
 
-/** Plain HTTP has no `randomUUID`. The clock's ids would put a date into a public photo's address. */
-const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+export interface ProjectEditor extends Omit<EditorSubject, 'start'> {
+  form: Form<ProjectForm, ProjectForm>;
+  draft: Draft;
+  /** The pickers whose files are not yet on the disk. */
+  adding: FileSource[];
+  /** With no changes it only holds a queued save back. */
+  change(changes?: Pick<Draft, 'isPublic' | 'coverId'>): void;
+  addPhotos(source: PhotoSource): Promise<LeftOut>;
+  choosePdf(): Promise<void>;
+  removeFile(id: string): void;
+  /** Calls `onQueued` once the save is on the disk, to be sent by itself. */
+  save(onQueued: () => void): Promise<void>;
+  discard(): Promise<unknown>;
+}
 
-/** Leaving the screen cancels the upload. Whatever had been sent by then stays in the project. */
-export function useProjectEditor(studentId: string, project: Project | null): ProjectEditor {
-  const [rest, setDraft] = useState(() => startDraft(project?.id ?? newId(), studentId, project));
-  const form = useForm(projectFormSchema, { title: rest.title, description: rest.description });
-  const draft = { ...rest, ...form.values };
+export function useProjectEditor({ saved, pending, ...subject }: EditorSubject): ProjectEditor {
+  const { t } = useTranslation();
+  const [opened] = useState(pending?.item ?? subject.start);
+  const { title, description, studentIds } = opened;
+  const form = useForm(
+    projectFormSchema,
+    { title, description, studentIds },
+    { studentIds: t('projects.makers.tooMany') },
+  );
+  // Once a save has been sent, the next change starts from what the server made of it.
+  const [wasQueued, setWasQueued] = useState(false);
+  if (pending?.isQueued && !wasQueued) setWasQueued(true);
+  const start = !wasQueued ? opened : saved ? draftFrom(saved) : { ...opened, isRevised: true };
+  const draft = { ...withRefusal(pending?.item ?? start, pending?.failure), ...form.values };
 
-  const [progress, setProgress] = useState<UploadProgress | null>(null);
-  const transfer = useRef<AbortController>(null);
-  useEffect(() => () => transfer.current?.abort(), []);
+  const typed = useRef(form.values);
+  const written = useRef(form.values);
+  const write = (change: (current: Draft) => Draft, files?: Record<string, LocalFile>): Promise<unknown> =>
+    changeDraft(start, (current) => change({ ...current, ...(written.current = typed.current) }), files);
+  const writeTyped = useEffectEvent(() => {
+    if (typed.current !== written.current) write((current) => current).catch(showFailure);
+  });
+  useEffect(() => {
+    typed.current = form.values;
+    const timer = setTimeout(() => writeTyped(), TYPING_MS);
+    return () => clearTimeout(timer);
+  }, [form.values]);
+  useEffect(() => () => writeTyped(), []);
 
-  const copies = useRef<LocalFile[]>([]);
-  useEffect(() => () => copies.current.forEach(discardPickedCopy), []);
-  function adopt(file: LocalFile): NewFile {
-    copies.current.push(file);
-    return { id: newId(), file };
+  const [adding, setAdding] = useState<FileSource[]>([]);
+  function whileAdding<Result>(source: FileSource, work: Promise<Result>): Promise<Result> {
+    setAdding((others) => [...others, source]);
+    return work.finally(() => setAdding((all) => all.filter((other) => other !== source)));
   }
 
-  const sending = useApiMutation(
-    (start: Draft) => {
-      transfer.current = new AbortController();
-      const { signal } = transfer.current;
-      return sendDraft(start, { signal, onDraft: setDraft, onProgress: setProgress });
-    },
-    // A failed save may have got part of the way.
-    { onError: refreshQueries },
-  );
+  async function keep(kind: FileKind, file: LocalFile): Promise<void> {
+    const id = newFileId();
+    try {
+      const added = { id, kind, name: file.name, bytes: sizeOfPicked(file) };
+      await write((current) => withFile(current, added), { [id]: file });
+    } finally {
+      discardPickedCopy(file);
+    }
+  }
+
+  function agreesToChangePublicPage(): Promise<boolean> {
+    return confirm({
+      title: t('projects.meanwhile.title'),
+      message: t(
+        hasNewContent(draft) ? 'projects.editor.takesPageDown' : 'projects.meanwhile.shows',
+      ),
+      confirmLabel: t('projects.meanwhile.confirm'),
+    });
+  }
 
   return {
     form,
     draft,
-    isDirty: hasChanges(draft),
-    progress: form.busy ? progress : null,
-    change: (changes) => setDraft((current) => ({ ...current, ...changes })),
+    saved,
+    pending,
+    adding,
+    change: (changes) =>
+      void write((current) => ({ ...current, ...changes })).catch(showFailure),
+    removeFile: (id) =>
+      void write((current) => withoutFile(current, id)).catch(showFailure),
 
-    async addPhotos() {
-      const picked = await pickPhotos(MAX_IMAGES - imagesOf(draft).length);
-      const added = picked.files.map(adopt);
-      setDraft((current) => ({ ...current, newImages: [...current.newImages, ...added] }));
-      return picked;
+    addPhotos(source) {
+      const room = MAX_IMAGES - imagesOf(draft, saved).length;
+      return whileAdding(
+        source,
+        pickPhotos(source, room, (file) => keep('image', file)),
+      );
     },
 
-    async choosePdf() {
-      const file = await pickFile('application/pdf');
-      if (!file) return;
-      const newPdf = adopt(file);
-      setDraft((current) => ({ ...current, newPdf }));
-      form.set({});
-    },
+    choosePdf: () =>
+      whileAdding(
+        'pdf',
+        pickFile('application/pdf').then((file) => (file ? keep('pdf', file) : undefined)),
+      ),
 
-    removeFile(id) {
-      setDraft((current) => withoutFile(current, id));
-      form.set({});
-    },
-
-    save: (onSaved) =>
+    save: (onQueued) =>
       form.submit(async (fields) => {
-        setProgress(null);
-        const left = await sending.mutateAsync({ ...draft, ...fields });
-        if (!left.saved || newFiles(left).length > 0) throw new ApiError('files_refused');
-        form.reset(fields);
-        onSaved(left.saved);
+        if (draft.newFiles.some((file) => file.refusal)) return;
+        const isPublic = !!saved?.isPublic || pending?.failure?.lastError === 'published_meanwhile';
+        const isNews = isPublic && !draft.base?.isPublic && draft.isPublic !== false;
+        if (isNews && !(await agreesToChangePublicPage())) return;
+
+        const found = draft.base ?? (saved ? draftFrom(saved).base : null);
+        const base = found && {
+          ...found,
+          isPublic: found.isPublic || isPublic,
+          pdfId: hasLostPdf(draft, saved, pending?.failure) ? null : found.pdfId,
+        };
+        written.current = form.values;
+        await saveDraft(start, (current) => {
+          const last = { ...current, ...fields, base };
+          return { ...last, edited: editedFields(last) };
+        });
+        onQueued();
       }),
 
-    cancel: () => transfer.current?.abort(),
+    discard() {
+      written.current = form.values;
+      return discardDraft(draft.projectId, !!saved);
+    },
   };
 }

@@ -1,56 +1,127 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import type { AvatarKey } from '@makerspace/domain/avatars/keys';
 import type { ChangeKind } from '@makerspace/domain/events';
 import type { Portfolio, Project, PublicConsentState } from '@makerspace/domain/projects/schemas';
-import type { ApiError } from '@makerspace/sync/api-error';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { HubStudent } from '@makerspace/domain/students/schemas';
+import { bestEffort } from '@makerspace/sync/best-effort';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { api } from '@/services/api.service';
+import { forgetDownloadsUnder } from '@/services/downloads.service';
+import { forgetPictures } from '@/services/pictures.service';
+import { type PendingProject, pendingProjects, showProject } from '@/services/projects.service';
+import { updateReplies } from '@/services/queries.service';
+import { useOfflineStore } from '@/store/offline.store';
+import { useQueueStore } from '@/store/queue.store';
+import { useSessionStore } from '@/store/session.store';
 
 import { type Mutation, useApiMutation, useApiQuery } from './useApi';
+import { type PagedQuery, useApiPages } from './useApiPages';
 
 const PROJECT_KINDS: ChangeKind[] = ['projects', 'consents', 'guardians', 'students'];
 
-export function usePortfolio(studentId: string): UseQueryResult<Portfolio, ApiError> {
-  return useApiQuery('GET /students/:id/projects', {
+const PAGE_SIZE = 20;
+/** About a term's work, since families pay for their data. */
+const FAMILY_FIRST_PAGE = 4;
+
+function forgetFilesOf(id: string): void {
+  void bestEffort(forgetDownloadsUnder(pathOf('GET /projects/:id', { params: { id } })));
+  void forgetPictures();
+}
+
+/** A project that is missing from among the older ones has only moved to a later page. */
+function removedFrom({ items, next }: Portfolio, earlier: Project[]): Project[] {
+  const oldest = (next && items.at(-1)?.createdAt) || '';
+  return earlier.filter(
+    ({ id, createdAt }) => createdAt > oldest && !items.some((it) => it.id === id),
+  );
+}
+
+export function usePortfolio(studentId: string): PagedQuery<'GET /students/:id/projects'> {
+  const isFamily = useSessionStore(({ activeRole }) => activeRole === 'parent');
+  const portfolio = useApiPages('GET /students/:id/projects', {
     params: { id: studentId },
+    query: { limit: PAGE_SIZE, first: isFamily ? FAMILY_FIRST_PAGE : undefined },
+    cursor: 'before',
     reads: PROJECT_KINDS,
     enabled: studentId !== '',
   });
+
+  const { data } = portfolio;
+  const previous = useRef(data);
+  useEffect(() => {
+    if (data && previous.current?.student.id === data.student.id)
+      for (const { id } of removedFrom(data, previous.current.items)) forgetFilesOf(id);
+    previous.current = data;
+  }, [data]);
+  return portfolio;
+}
+
+export interface ProjectQuery {
+  /** Null once the server has said that there is none. */
+  data: Project | null | undefined;
+  error: unknown;
+  refetch: () => unknown;
 }
 
 /** Given its student, a project is read from their list, and so opens at once and offline. */
-export function useProject(
-  id: string,
-  studentId: string | undefined,
-): { data: Project | null | undefined; error: unknown; refetch: () => unknown } {
-  const listed = usePortfolio(studentId ?? '');
-  const single = useApiQuery('GET /projects/:id', {
-    params: { id },
+export function useProject(id: string | undefined, studentId = ''): ProjectQuery {
+  const listed = usePortfolio(id ? studentId : '');
+  const project = listed.data?.items.find((it) => it.id === id);
+  const { data, error, refetch } = useApiQuery('GET /projects/:id', {
+    params: { id: id ?? '' },
     reads: PROJECT_KINDS,
-    enabled: !studentId,
+    enabled: !!id && !project && !listed.isLoading,
   });
-  const { data, error, refetch } = studentId ? listed : single;
-  if (error?.code === 'not_found') return { data: null, error, refetch };
-  const project = data && 'items' in data ? (data.items.find((it) => it.id === id) ?? null) : data;
-  return { data: project, error, refetch };
+  return { data: project ?? (error?.code === 'not_found' ? null : data), error, refetch };
 }
 
-export function usePublishProject(id: string): Mutation {
-  return useApiMutation(() =>
-    api.call('PATCH /projects/:id', { params: { id }, body: { isPublic: true } }),
+/** The drafts and the saves that are still on this device. */
+export function usePendingProjects(): PendingProject[] {
+  const contents = useQueueStore();
+  return useMemo(() => pendingProjects(contents), [contents]);
+}
+
+/** From the device's own copy of its hubs, so it knows newcomers too. An erased child is left out. */
+export function useMakers(studentIds: string[]): HubStudent[] {
+  const students = useOfflineStore(({ hubs }) => hubs).flatMap((hub) => hub.students);
+  const find = (id: string): HubStudent | undefined =>
+    students.find((it) => it.id === id || it.formerly?.some((former) => former.id === id));
+  return [...new Set(studentIds.flatMap((id) => find(id) ?? []))];
+}
+
+/** Takes the version that was shown in the preview. */
+export function usePublishProject(id: string): Mutation<string, Project> {
+  return useApiMutation(
+    (version) =>
+      api.call('PATCH /projects/:id', { params: { id }, body: { isPublic: true, version } }),
+    { onSuccess: showProject },
   );
 }
 
 export function useDeleteProject(id: string): Mutation {
-  return useApiMutation(() => api.call('DELETE /projects/:id', { params: { id } }));
+  return useApiMutation(() => api.call('DELETE /projects/:id', { params: { id } }), {
+    onSuccess: () => forgetFilesOf(id),
+  });
 }
 
 export function usePublicConsent(studentId: string): Mutation<boolean, PublicConsentState> {
-  return useApiMutation((granted) =>
-    api.call('PUT /students/:id/consents/public-projects', {
-      params: { id: studentId },
-      body: { granted },
-    }),
+  const params = { id: studentId };
+  return useApiMutation(
+    (granted) =>
+      api.call('PUT /students/:id/consents/public-projects', { params, body: { granted } }),
+    {
+      onSuccess: (answer) =>
+        updateReplies(
+          'GET /students/:id/projects',
+          (old) => ({
+            ...old,
+            ...answer,
+            items: old.items.map((item) => ({ ...item, ...answer })),
+          }),
+          params,
+        ),
+    },
   );
 }
 

@@ -1,8 +1,10 @@
+import { ofKind } from '@makerspace/sync/kinds/index';
 import { latestOnly } from '@makerspace/sync/queue-items';
 import { withDependents } from '@makerspace/sync/queue-order';
 import { useTranslation } from 'react-i18next';
 
 import { device } from '@/services/device.service';
+import { discardDraft } from '@/services/projects.service';
 import { confirm } from '@/store/confirm.store';
 import { showFailure } from '@/store/show-failure';
 
@@ -31,7 +33,9 @@ export function useSyncActions(): SyncActions {
         confirmLabel: t('sync.discard'),
         destructive: true,
       });
-      if (isSure) await queue.discard(ids).catch(showFailure);
+      if (!isSure) return;
+      const project = ofKind(items, 'project').find(({ id }) => ids.includes(id));
+      await (project ? discardDraft(project.projectId) : queue.discard(ids)).catch(showFailure);
     },
   };
 }

@@ -1,95 +1,109 @@
-import type { Project, ProjectForm } from '@makerspace/domain/projects/schemas';
-import type { ApiError } from '@makerspace/sync/api-error';
+// The editor's rules. A draft is what is still to be done to a project, and `saved` is that project
+// as the server has it, if it does.
+import type { Project } from '@makerspace/domain/projects/schemas';
+import type { Envelope } from '@makerspace/sync/kinds/handler';
+import type { NewFile, ProjectFields, ProjectItem } from '@makerspace/sync/kinds/project';
+import type { Failure } from '@makerspace/sync/queue-items';
 
-import type { LocalFile } from './local-file';
+export type Draft = Omit<ProjectItem, keyof Envelope>;
 
-/** A file that is still only on this device. An image keeps its id on the server. */
-export interface NewFile {
-  id: string;
-  file: LocalFile;
-  /** Why the server refused it. */
-  refusal?: ApiError;
+const FIELDS = ['title', 'description', 'studentIds'] as const;
+
+export function newDraft(projectId: string, studentIds: string[], sessionId: string | null): Draft {
+  const nothingToDo = { edited: [], newFiles: [], removedIds: [], isRevised: false };
+  const fields = { title: '', description: '', studentIds };
+  return { kind: 'project', projectId, sessionId, base: null, ...fields, ...nothingToDo };
 }
 
-/**
- * The editor's state: the project as the server last returned it, and what is still to be done to
- * it. Each finished step leaves the draft, so saving again repeats none of them.
- */
-export interface Draft extends ProjectForm {
-  id: string;
-  studentId: string;
-  isPublic: boolean;
-  saved: Project | null;
-  newImages: NewFile[];
-  newPdf: NewFile | null;
-  removedIds: string[];
-  coverId: string | null;
+export function draftFrom({
+  id,
+  title,
+  description,
+  students,
+  sessionId,
+  isPublic,
+  pdf,
+}: Project): Draft {
+  const fields = { title, description, studentIds: students.map((student) => student.id) };
+  return {
+    ...newDraft(id, [], sessionId),
+    ...fields,
+    base: { ...fields, isPublic, pdfId: pdf?.id ?? null },
+  };
 }
 
-export function startDraft(id: string, studentId: string, saved: Project | null): Draft {
-  const { title = '', description = '', isPublic = false } = saved ?? {};
-  const nothingToDo = { newImages: [], newPdf: null, removedIds: [], coverId: null };
-  return { id, studentId, title, description, isPublic, saved, ...nothingToDo };
+/** A field that an earlier save carried stays among them, even if it has been changed back. */
+export function editedFields(draft: Draft): (keyof ProjectFields)[] {
+  const { base, edited } = draft;
+  return FIELDS.filter(
+    (field) => edited.includes(field) || !base || `${draft[field]}` !== `${base[field]}`,
+  );
 }
 
-export function newFiles({ newImages, newPdf }: Draft): NewFile[] {
-  return newPdf ? [...newImages, newPdf] : newImages;
+export function newPdfOf({ newFiles }: Draft): NewFile | undefined {
+  return newFiles.find(({ kind }) => kind === 'pdf');
 }
 
 /** The images as they will be once saved, the cover first. */
-export function imagesOf(draft: Draft): (Partial<NewFile> & { id: string })[] {
-  const { saved, newImages, removedIds, coverId } = draft;
+export function imagesOf(
+  { newFiles, removedIds, coverId }: Draft,
+  saved?: Project,
+): (Partial<NewFile> & { id: string })[] {
+  const added = newFiles.filter(({ kind }) => kind === 'image');
   const kept = (saved?.images ?? []).filter(
-    ({ id }) => !removedIds.includes(id) && !newImages.some((image) => image.id === id),
+    ({ id }) => !removedIds.includes(id) && !added.some((image) => image.id === id),
   );
-  return [...kept, ...newImages].sort(
-    (a, b) => Number(b.id === coverId) - Number(a.id === coverId),
-  );
+  return [...kept, ...added].sort((a, b) => Number(b.id === coverId) - Number(a.id === coverId));
 }
 
 /** The stored PDF, unless it is to be removed. A new one replaces it only once it is accepted. */
-export function keptPdf({ saved, removedIds }: Draft): Project['pdf'] {
-  return saved?.pdf && !removedIds.includes(saved.pdf.id) ? saved.pdf : null;
+export function keptPdf(draft: Draft, saved?: Project): Project['pdf'] {
+  const leftOut = [...draft.removedIds, newPdfOf(draft)?.id];
+  return saved?.pdf && !leftOut.includes(saved.pdf.id) ? saved.pdf : null;
 }
 
-export function withoutNewFile(draft: Draft, id: string): Draft {
-  return {
-    ...draft,
-    newImages: draft.newImages.filter((image) => image.id !== id),
-    newPdf: draft.newPdf?.id === id ? null : draft.newPdf,
-  };
+/** Whether a PDF was taken back only after it had replaced the earlier one. */
+export function hasLostPdf(draft: Draft, saved?: Project, failure?: Failure): boolean {
+  const { base, removedIds } = draft;
+  if (!base?.pdfId || removedIds.includes(base.pdfId) || newPdfOf(draft)) return false;
+  return failure?.lastError === 'pdf_replaced' || removedIds.includes(saved?.pdf?.id ?? '');
 }
 
-/** A new image is removed from the server too, since an upload whose reply was lost may be there. */
+/** A new file is removed from the server too if a save whose reply was lost may have put it there. */
 export function withoutFile(draft: Draft, id: string): Draft {
+  const newFiles = draft.newFiles.filter((file) => file.id !== id);
+  const mayBeStored = draft.isRevised || newFiles.length === draft.newFiles.length;
   return {
-    ...withoutNewFile(draft, id),
-    removedIds:
-      draft.saved && id !== draft.newPdf?.id ? [...draft.removedIds, id] : draft.removedIds,
-    coverId: draft.coverId === id ? null : draft.coverId,
+    ...draft,
+    newFiles,
+    removedIds: mayBeStored ? [...draft.removedIds, id] : draft.removedIds,
+    coverId: draft.coverId === id ? undefined : draft.coverId,
   };
 }
 
-export function withRefusal(draft: Draft, id: string, refusal: ApiError): Draft {
-  const mark = (file: NewFile): NewFile => (file.id === id ? { ...file, refusal } : file);
-  return {
-    ...draft,
-    newImages: draft.newImages.map(mark),
-    newPdf: draft.newPdf && mark(draft.newPdf),
-  };
+export function withFile(draft: Draft, file: NewFile): Draft {
+  const replaced = file.kind === 'pdf' && newPdfOf(draft);
+  const rest = replaced ? withoutFile(draft, replaced.id) : draft;
+  return { ...rest, newFiles: [...rest.newFiles, file] };
+}
+
+/** Marks the file that a failure names, so that the mark outlasts further edits. */
+export function withRefusal(draft: Draft, failure?: Failure): Draft {
+  const mark = (file: NewFile): NewFile =>
+    file.id === failure?.problem?.fileId ? { ...file, refusal: failure.lastError } : file;
+  return { ...draft, newFiles: draft.newFiles.map(mark) };
 }
 
 /** Words or files that nobody has yet checked for names and faces. */
 export function hasNewContent(draft: Draft): boolean {
-  const { title = '', description = '' } = draft.saved ?? {};
-  return draft.title !== title || draft.description !== description || newFiles(draft).length > 0;
+  const { title = '', description = '' } = draft.base ?? {};
+  return draft.title !== title || draft.description !== description || draft.newFiles.length > 0;
 }
 
-export function hasChanges(draft: Draft): boolean {
-  return (
-    hasNewContent(draft) ||
-    draft.isPublic !== (draft.saved?.isPublic ?? false) ||
-    draft.removedIds.length > 0 ||
-    draft.coverId !== null
-  );
+export function isToBePublic(draft: Draft, saved?: Project): boolean {
+  return draft.isPublic ?? saved?.isPublic ?? draft.base?.isPublic ?? false;
+}
+
+export function needsPreview(draft: Draft, saved?: Project): boolean {
+  return isToBePublic(draft, saved) && (!saved?.isPublic || hasNewContent(draft));
 }

@@ -1,3 +1,4 @@
+import type { ApiPath } from '@makerspace/domain/api/address';
 import { ApiError } from '@makerspace/sync/api-error';
 import { unlessStalled } from '@makerspace/sync/stall';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
@@ -134,4 +135,11 @@ export async function hasCopy(address: FileAddress): Promise<boolean> {
 export async function forgetDownloads(keptUserId?: string): Promise<void> {
   if (!root().exists) return;
   for (const entry of root().list()) if (entry.name !== keptUserId) entry.delete();
+}
+
+/** Removes the files of a record that has been deleted. */
+export async function forgetDownloadsUnder(path: ApiPath): Promise<void> {
+  const own = folderOf({ path }).parentDirectory.parentDirectory;
+  if (!own.exists) return;
+  for (const entry of own.list()) if (entry.name.startsWith(asFolderName(path))) entry.delete();
 }

@@ -1,3 +1,4 @@
+import type { ApiPath } from '@makerspace/domain/api/address';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
@@ -117,4 +118,12 @@ export async function forgetDownloads(keptUserId?: string): Promise<void> {
   const all = await keys<string>(downloads);
   const foreign = all.filter((key) => !keptUserId || !key.startsWith(keptUserId));
   await delMany(foreign, downloads);
+}
+
+export async function forgetDownloadsUnder(path: ApiPath): Promise<void> {
+  const all = await keys<string>(downloads);
+  await delMany(
+    all.filter((key) => key.startsWith(keyOf({ path }))),
+    downloads,
+  );
 }

@@ -1,39 +1,56 @@
-import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
+import { ApiError } from '@makerspace/sync/api-error';
+import {
+  CameraType,
+  type ImagePickerAsset,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import type { LocalFile } from '@/lib/local-file';
 
+import { choosePhotos } from './photo-picker.service';
 import { discardPickedCopy } from './picked-copy.service';
 import { shrinkPhoto } from './shrink.service';
 
-export interface PickedPhotos {
-  files: LocalFile[];
-  /** How many this device could not read as pictures. */
-  unreadable: number;
+export type PhotoSource = 'camera' | 'library';
+
+export interface LeftOut {
+  /** The names of the files that this device could not read as pictures. */
+  unreadable: string[];
   /** How many were chosen beyond the room left, which a browser cannot prevent. */
   surplus: number;
 }
 
-/** The system's picker hands over only what the user chooses, so it needs no wider permission. */
-export async function pickPhotos(room: number): Promise<PickedPhotos> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: true,
-    selectionLimit: room,
-    orderedSelection: true,
-  });
-  const chosen: ImagePickerAsset[] = assets?.slice(0, room) ?? [];
+async function takePhoto(): Promise<ImagePickerAsset[]> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new ApiError('camera_not_allowed');
+  const { assets } = await launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back });
+  return assets ?? [];
+}
 
-  // One at a time, because a decoded photo takes 50 MB of a small phone's memory.
-  const files: LocalFile[] = [];
-  for (const asset of chosen) {
-    const file = await shrinkPhoto(asset).catch(() => null);
-    if (file) files.push(file);
+/** Hands each photo to `keep` as soon as it has been shrunk. */
+export async function pickPhotos(
+  source: PhotoSource,
+  room: number,
+  keep: (file: LocalFile) => Promise<unknown>,
+): Promise<LeftOut> {
+  const assets = await (source === 'camera' ? takePhoto() : choosePhotos(room)).catch(
+    (error: unknown) => {
+      throw error instanceof ApiError ? error : new ApiError('photos_unavailable');
+    },
+  );
+  const leftOut: LeftOut = { unreadable: [], surplus: 0 };
+  try {
+    // One at a time, because a decoded photo takes 50 MB of a small phone's memory.
+    for (const [index, asset] of assets.entries()) {
+      if (index - leftOut.unreadable.length === room)
+        return { ...leftOut, surplus: assets.length - index };
+      const file = await shrinkPhoto(asset).catch(() => null);
+      if (file) await keep({ ...file, name: source === 'camera' ? '' : (asset.fileName ?? '') });
+      else leftOut.unreadable.push(asset.fileName ?? `#${index + 1}`);
+    }
+    return leftOut;
+  } finally {
+    // These are full-sized, and still say where they were taken.
+    assets.forEach(discardPickedCopy);
   }
-  // These are full-sized, and still say where they were taken.
-  assets?.forEach(discardPickedCopy);
-  return {
-    files,
-    unreadable: chosen.length - files.length,
-    surplus: (assets?.length ?? 0) - chosen.length,
-  };
 }

@@ -1,88 +1,131 @@
-import { ApiError } from '@makerspace/sync/api-error';
+// A project's draft is an item of the outbox, which each change replaces. Saving releases it.
+import type { Project } from '@makerspace/domain/projects/schemas';
+import { ofKind } from '@makerspace/sync/kinds/index';
+import type { ProjectItem } from '@makerspace/sync/kinds/project';
+import type { FileContent } from '@makerspace/sync/ports';
+import { type Failure, idsOf, latestOnly } from '@makerspace/sync/queue-items';
+import type { QueueContents } from '@makerspace/sync/queue-records';
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
 
-import {
-  type Draft,
-  hasNewContent,
-  newFiles,
-  withoutNewFile,
-  withRefusal,
-} from '@/lib/project-draft';
+import { type Draft, withRefusal } from '@/lib/project-draft';
 
-import { api } from './api.service';
-import { uploadFile } from './upload.service';
+import { device } from './device.service';
+import { refreshQueriesOf, updateReplies } from './queries.service';
 
-export interface UploadProgress {
-  fileId: string;
-  /** Which file this is, from 1, and of how many. */
-  number: number;
-  count: number;
-  fraction: number;
+const { clock, queue, sync, transfers } = device;
+
+export interface PendingProject {
+  item: ProjectItem;
+  /** Save was pressed, so it is sent by itself. */
+  isQueued: boolean;
+  failure?: Failure;
 }
 
-interface Watchers {
-  signal: AbortSignal;
-  /** Called after each step, with what is then left to do. */
-  onDraft: (draft: Draft) => void;
-  onProgress: (progress: UploadProgress) => void;
+/** Plain HTTP has no `randomUUID`. The clock's ids would put a date into a public photo's address. */
+export const newFileId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+
+export function pendingProjects({ items, unsaved, failures }: QueueContents): PendingProject[] {
+  const queued = ofKind(items, 'project');
+  return latestOnly([...queued, ...ofKind(unsaved, 'project')]).map((item) => ({
+    item,
+    isQueued: queued.includes(item),
+    failure: failures[item.id],
+  }));
 }
 
-/** Statuses that fault one file, and say nothing of the next. */
-const REFUSALS = [409, 413, 415, 422];
+const itemsOf = (all: QueueContents['items'], projectId: string): ProjectItem[] =>
+  ofKind(all, 'project').filter((item) => item.projectId === projectId);
 
-/**
- * Sends a draft step by step, and resolves with what is left of it: the files that were refused.
- * It never makes anything public. New content takes a public project off its page, until the
- * trainer has confirmed the preview.
- */
-export async function sendDraft(start: Draft, watchers: Watchers): Promise<Draft> {
-  const { signal, onDraft, onProgress } = watchers;
-  const { id, studentId, title, description } = start;
-  const params = { id };
-  let draft = start;
-  const advance = (next: Draft): void => onDraft((draft = next));
+let lastChange: Promise<unknown> = Promise.resolve();
 
-  const staysPublic = start.isPublic && !hasNewContent(start);
-  const saved = await (start.saved
-    ? // What is unchanged is left out, so that it cannot undo a colleague's edit.
-      api.call('PATCH /projects/:id', {
-        params,
-        body: {
-          ...(title !== start.saved.title && { title }),
-          ...(description !== start.saved.description && { description }),
-          ...(!staysPublic && { isPublic: false }),
-        },
-      })
-    : api.call('POST /projects', { body: { id, studentId, title, description, isPublic: false } }));
-  advance({ ...draft, saved });
-
-  for (const fileId of start.removedIds) {
-    const saved = await api.call('DELETE /projects/:id/files/:fileId', { params: { id, fileId } });
-    advance({ ...draft, saved, removedIds: draft.removedIds.slice(1) });
-  }
-
-  const files = newFiles(start);
-  for (const [index, { id: fileId, file }] of files.entries()) {
-    const report = (fraction: number): void =>
-      onProgress({ fileId, number: index + 1, count: files.length, fraction });
-    report(0);
-    try {
-      const route =
-        fileId === start.newPdf?.id ? 'PUT /projects/:id/pdf' : 'PUT /projects/:id/images/:fileId';
-      const upload = { params: { id, fileId }, file, signal, onProgress: report };
-      const saved = await uploadFile(route, upload);
-      advance({ ...withoutNewFile(draft, fileId), saved });
-    } catch (error) {
-      if (!(error instanceof ApiError && REFUSALS.includes(error.status))) throw error;
-      advance(withRefusal(draft, fileId, error));
-    }
-  }
-
-  const { coverId } = draft;
-  if (coverId && draft.saved?.images.some((image) => image.id === coverId))
-    advance({
-      ...draft,
-      saved: await api.call('PATCH /projects/:id', { params, body: { coverId } }),
-      coverId: null,
-    });
-  return draft;
+/** A change takes several of the queue's turns, and the next must not come between them. */
+function inOrder(work: () => Promise<unknown>): Promise<unknown> {
+  return (lastChange = lastChange.then(work, work));
 }
+
+async function replaceDraft(
+  start: Draft,
+  change: (draft: Draft) => Draft,
+  files?: Record<string, FileContent>,
+): Promise<void> {
+  const { items, failures } = queue.store.getState();
+  const queued = itemsOf(items, start.projectId).at(-1);
+  if (queued) await queue.takeBack(start.projectId);
+  await queue.edit(({ unsaved }) => {
+    const replaces = itemsOf(unsaved, start.projectId);
+    const current = replaces.at(-1) ?? start;
+    const next = change(
+      queued ? { ...withRefusal(current, failures[queued.id]), isRevised: true } : current,
+    );
+    const item: ProjectItem = {
+      ...next,
+      ...clock.stamp(),
+      isDraft: true,
+      files: next.newFiles.map(({ id }) => id),
+    };
+    return { add: [item], replaces, files };
+  });
+}
+
+/** Puts a change on the disk, from `start` if there is no draft yet. A queued save is held back. */
+export function changeDraft(...change: Parameters<typeof replaceDraft>): Promise<unknown> {
+  return inOrder(() => replaceDraft(...change));
+}
+
+/** Makes a last change, and lets the draft be sent. */
+export function saveDraft(start: Draft, change: (draft: Draft) => Draft): Promise<unknown> {
+  return inOrder(async () => {
+    await replaceDraft(start, change);
+    await queue.release(start.projectId);
+    void sync.send();
+  });
+}
+
+/** A project that the trainer has seen stored stays. Only the changes to it go. */
+export function discardDraft(projectId: string, isKnownStored = false): Promise<unknown> {
+  return inOrder(async () => {
+    const contents = queue.store.getState();
+    const pending = pendingProjects(contents).find(({ item }) => item.projectId === projectId);
+    if (!pending) return;
+    const { item, isQueued, failure } = pending;
+    await queue.discard(idsOf(itemsOf([...contents.items, ...contents.unsaved], projectId)));
+    const mayHaveArrived = isQueued ? !failure?.rejected : item.isRevised;
+    if (item.base || isKnownStored || !mayHaveArrived) return;
+
+    const retraction = { kind: 'projectRetraction', projectId, title: item.title } as const;
+    await queue.edit(() => ({ add: [{ ...clock.stamp(), ...retraction }] }));
+    await queue.save(projectId);
+    void sync.send();
+  });
+}
+
+/** Puts the server's answer on screen at once. A portfolio keeps what is about its own child. */
+export function showProject(project: Project): void {
+  const { student, studentId, consent, ownConsent, othersAgreed, takesPart, ...shared } = project;
+  updateReplies('GET /projects/:id', () => project, { id: project.id });
+  updateReplies('GET /students/:id/projects', (portfolio) => {
+    const { items, student } = portfolio;
+    if (!project.students.some(({ id }) => id === student.id))
+      return { ...portfolio, items: items.filter(({ id }) => id !== project.id) };
+    const isNewest = items.every(({ createdAt }) => createdAt < project.createdAt);
+    return {
+      ...portfolio,
+      items: isNewest
+        ? [{ ...project, student, studentId: student.id }, ...items]
+        : items.map((item) => (item.id === project.id ? { ...item, ...shared } : item)),
+    };
+  });
+}
+
+/** Hears each save that reaches the server. Returns the function that stops it. */
+export function onProjectSent(listener: (project: Project, item: ProjectItem) => void): () => void {
+  return transfers.onSent((item, reply) => {
+    if (item.kind === 'project') listener(reply as Project, item);
+  });
+}
+
+onProjectSent((project) => {
+  showProject(project);
+  refreshQueriesOf(['projects']);
+});

@@ -1,12 +1,14 @@
 import type { Project } from './schemas';
 
-/** Only a `live` project has a public page. */
-export type Publicity = 'private' | 'waiting' | 'refused' | 'live';
+/** Only a `live` project has a public page. `group` waits for another child's family. */
+export type Publicity = 'private' | 'waiting' | 'refused' | 'group' | 'live';
 
 export function publicityOf({
   isPublic,
   consent,
-}: Pick<Project, 'isPublic' | 'consent'>): Publicity {
+  othersAgreed,
+}: Pick<Project, 'isPublic' | 'consent' | 'othersAgreed'>): Publicity {
   if (!isPublic) return 'private';
-  return consent === 'granted' ? 'live' : consent;
+  if (consent !== 'granted') return consent;
+  return othersAgreed ? 'live' : 'group';
 }

@@ -8,6 +8,7 @@ import {
   newProjectSchema,
   pdfQuerySchema,
   pieceSchema,
+  portfolioQuerySchema,
   portfolioSchema,
   projectChangeSchema,
   projectSchema,
@@ -42,7 +43,7 @@ export const PROJECT_ROUTES = {
     params: { offset: z.coerce.number().int().min(0) },
     body: pieceSchema,
   },
-  'GET /students/:id/projects': { reply: portfolioSchema },
+  'GET /students/:id/projects': { query: portfolioQuerySchema, reply: portfolioSchema },
   'PUT /students/:id/consents/public-projects': {
     body: publicConsentChoiceSchema,
     reply: publicConsentStateSchema,

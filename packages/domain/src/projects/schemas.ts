@@ -55,6 +55,8 @@ export const projectSchema = z.object({
   consent: publicConsentSchema,
   /** The caller's own answer, if they are a guardian who has given one. */
   ownConsent: z.boolean().nullable(),
+  /** False while a refusal of taking part stands for `student`, which also stops public pages. */
+  takesPart: z.boolean(),
   /** Whether public pages are allowed for every child in it other than `student`. */
   othersAgreed: z.boolean(),
   createdAt: instant,
@@ -64,10 +66,9 @@ export type Project = z.infer<typeof projectSchema>;
 export const projectFormSchema = z.object({
   title: line(MAX_TITLE_LENGTH),
   description: text(MAX_DESCRIPTION_LENGTH),
+  studentIds: z.array(id).min(1).max(MAX_MAKERS),
 });
 export type ProjectForm = z.infer<typeof projectFormSchema>;
-
-const studentIds = z.array(id).min(1).max(MAX_MAKERS);
 
 /** A file that was sent in pieces, under this child. It keeps its id in the project. */
 const uploadRefSchema = z.object({ studentId: id, id });
@@ -79,7 +80,7 @@ export const newProjectSchema = projectFormSchema.extend({
   id: id.optional(),
   studentId: id,
   /** Further children, for a group's project. */
-  studentIds: studentIds.optional(),
+  studentIds: projectFormSchema.shape.studentIds.optional(),
   sessionId: id.nullish(),
   description: projectFormSchema.shape.description.default(''),
   isPublic: z.boolean().default(false),
@@ -90,7 +91,6 @@ export type NewProject = z.output<typeof newProjectSchema>;
 /** It is made wholly or not at all. */
 export const projectChangeSchema = projectFormSchema
   .extend({
-    studentIds,
     sessionId: id.nullable(),
     isPublic: z.boolean(),
     /** The image to show first. */
@@ -133,9 +133,23 @@ export const publicConsentChoiceSchema = z.object({ granted: z.boolean() });
 export const publicConsentStateSchema = projectSchema.pick({ consent: true, ownConsent: true });
 export type PublicConsentState = z.infer<typeof publicConsentStateSchema>;
 
+const pageSize = z.coerce.number().int().min(1).max(100).optional();
+
+/** With no `limit` the list is whole. `first` is a smaller limit for the first page. */
+export const portfolioQuerySchema = z.object({
+  limit: pageSize,
+  first: pageSize,
+  before: z
+    .string()
+    .regex(/^\d{1,15}_[\da-f-]{36}$/)
+    .optional(),
+});
+export type PortfolioQuery = z.output<typeof portfolioQuerySchema>;
+
 export const portfolioSchema = publicConsentStateSchema.extend({
   student: studentBadgeSchema,
   items: z.array(projectSchema),
+  next: z.string().optional(),
 });
 export type Portfolio = z.infer<typeof portfolioSchema>;
 

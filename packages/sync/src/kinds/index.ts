@@ -2,6 +2,8 @@ import type { Handler } from './handler';
 import { mark } from './mark';
 import { newcomer } from './newcomer';
 import { note } from './note';
+import { project } from './project';
+import { projectRetraction } from './project-retraction';
 import { session } from './session';
 import { withdrawal } from './withdrawal';
 
@@ -12,6 +14,8 @@ export const HANDLERS = {
   session,
   newcomer,
   withdrawal,
+  project,
+  projectRetraction,
 };
 
 export type Kind = keyof typeof HANDLERS;

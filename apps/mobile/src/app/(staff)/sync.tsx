@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProjectDrafts } from '@/components/projects/PendingProjects';
 import { SyncGroupCard } from '@/components/sync/SyncGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { UnknownNotice } from '@/components/sync/UnknownNotice';
@@ -28,6 +29,7 @@ export default function SyncScreen(): ReactElement {
       <SyncSummary />
       <UnreadableNotice />
       <UnknownNotice />
+      <ProjectDrafts />
       {MOST_URGENT_FIRST.map((status) => {
         const shown = groups.filter((group) => group.status === status);
         return (

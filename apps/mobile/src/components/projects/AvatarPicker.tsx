@@ -7,11 +7,14 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Inline } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
+import { useAvatarOffer } from '@/hooks/useAvatarOffer';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useChooseAvatar } from '@/hooks/useProjects';
 import { colors } from '@/theme/colors';
@@ -43,6 +46,7 @@ function AvatarSheet({ student, onClose }: Props & { onClose: () => void }): Rea
         </>
       }
     >
+      <Notice icon="card-outline" message={t('projects.avatar.reprint')} />
       <Inline
         role="radiogroup"
         aria-label={t('projects.avatar.title')}
@@ -66,6 +70,32 @@ function AvatarSheet({ student, onClose }: Props & { onClose: () => void }): Rea
   );
 }
 
+/** Shown to a family until they have opened the chooser for this child, or have declined to. */
+export function AvatarOffer({ student }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isDue, end] = useAvatarOffer(student.id);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isDue) return null;
+  const name = avatarName(student.avatarKey, language);
+  return (
+    <Card>
+      <Row
+        flat
+        title={t('projects.avatar.offerTitle', { name })}
+        subtitle={`${t('projects.avatar.offer')} ${t('projects.avatar.reprint')}`}
+        leading={<Avatar avatarKey={student.avatarKey} size={48} />}
+        style={styles.offer}
+      />
+      <Inline>
+        <Button grow label={t('projects.avatar.keep')} variant="outline" onPress={end} />
+        <Button grow label={t('projects.avatar.another')} onPress={() => setIsOpen(true)} />
+      </Inline>
+      {isOpen && <AvatarSheet student={student} onClose={end} />}
+    </Card>
+  );
+}
+
 /** A row with the child's avatar, which opens the sheet to choose another. */
 export function AvatarPicker({ student }: Props): ReactElement {
   const { t } = useTranslation();
@@ -85,6 +115,7 @@ export function AvatarPicker({ student }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  offer: { paddingHorizontal: 0, paddingVertical: 0 },
   grid: { justifyContent: 'center' },
   choice: { padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radius.pill },
   chosen: { borderColor: colors.primary },

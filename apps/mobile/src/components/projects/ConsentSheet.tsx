@@ -25,8 +25,9 @@ export function ConsentSheet({ project, onGranted, onClose }: Props): ReactEleme
     answer.mutate(true, {
       async onSuccess({ consent }) {
         // iOS shows its share sheet from this one, which cannot close until that has.
-        if (consent === 'granted') await onGranted();
-        else toast.info(t('projects.sharing.otherRefused'));
+        if (consent !== 'granted') toast.info(t('projects.sharing.otherRefused'));
+        else if (project.othersAgreed) await onGranted();
+        else toast.info(t('projects.sharing.group'));
         onClose();
       },
     });

@@ -1,103 +1,120 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@makerspace/domain/projects/limits';
-import type { Portfolio, Project } from '@makerspace/domain/projects/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Toggle } from '@/components/ui/Toggle';
+import { useCanWake } from '@/hooks/useCanWake';
 import { goBack } from '@/hooks/useGoBack';
-import { useProjectEditor } from '@/hooks/useProjectEditor';
+import { useOnline } from '@/hooks/useOnline';
+import { type EditorSubject, type ProjectEditor, useProjectEditor } from '@/hooks/useProjectEditor';
+import { isToBePublic, needsPreview } from '@/lib/project-draft';
+import { confirmDiscard } from '@/store/confirm.store';
+import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
+import { MakersField } from './MakersField';
 import { PdfField } from './PdfField';
 import { PhotosField } from './PhotosField';
-import { PUBLICITY_LOOK } from './PublicityBadge';
 import { PublishSheet } from './PublishSheet';
-import { SaveBar } from './SaveBar';
+import { SaveBar, SendingBar } from './SaveBar';
 
-interface Props {
-  portfolio: Portfolio;
-  /** Left out for a new project. */
-  project: Project | undefined;
+function PublicField({
+  editor: { draft, saved, change },
+}: {
+  editor: ProjectEditor;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const isPublic = isToBePublic(draft, saved);
+  const mustBeChecked = needsPreview(draft, saved);
+  return (
+    <Card>
+      <Toggle
+        label={t('projects.editor.public')}
+        hint={t('projects.editor.publicHint')}
+        value={isPublic}
+        onChange={(value) => change({ isPublic: value })}
+      />
+      {mustBeChecked && saved?.isPublic && <Notice message={t('projects.editor.takesPageDown')} />}
+      {mustBeChecked && !isOnline && (
+        <Notice tone="warning" message={t('projects.editor.publishOffline')} />
+      )}
+      {!isPublic && saved?.isPublic && (
+        <Notice tone="warning" message={t('projects.editor.staysUp')} />
+      )}
+    </Card>
+  );
 }
 
-export function EditorScreen({ portfolio: { student, consent }, project }: Props): ReactElement {
+export function EditorScreen(subject: EditorSubject): ReactElement {
   const { t } = useTranslation();
-  const editor = useProjectEditor(student.id, project ?? null);
-  const { form, draft } = editor;
-  const [isPreparing, setIsPreparing] = useState(false);
-  const [toReview, setToReview] = useState<Project>();
+  const isOnline = useOnline();
+  const canWake = useCanWake();
+  const editor = useProjectEditor(subject);
+  const { form, draft, saved, pending } = editor;
+  const [awaitsPreview, setAwaitsPreview] = useState(false);
+  const isOnItsWay = pending?.isQueued && !pending.failure?.rejected;
 
-  function leave(message: string): void {
-    setToReview(undefined);
-    toast.success(message);
+  function leaveQueued(): void {
+    toast.success(t(isOnline || canWake ? 'projects.editor.queued' : 'sync.savedOpenToSend'));
     goBack();
   }
 
   const save = (): Promise<void> =>
-    editor.save((saved) =>
-      draft.isPublic && !saved.isPublic ? setToReview(saved) : leave(t('common.saved')),
+    editor.save(() =>
+      isOnline && needsPreview(draft, saved) ? setAwaitsPreview(true) : leaveQueued(),
     );
+
+  async function discard(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    setAwaitsPreview(false);
+    await editor.discard().then(goBack, showFailure);
+  }
 
   return (
     <Screen
-      title={project ? t('projects.editor.editTitle') : t('projects.editor.newTitle')}
-      subtitle={student.publicCode}
-      dirty={editor.isDirty}
-      footer={<SaveBar editor={editor} disabled={isPreparing} onSave={save} />}
+      title={draft.base ? t('projects.editor.editTitle') : t('projects.editor.newTitle')}
+      subtitle={pending?.isQueued === false ? t('projects.editor.draftKept') : undefined}
+      footer={
+        awaitsPreview && isOnItsWay ? (
+          <SendingBar editor={editor} onLeave={leaveQueued} />
+        ) : (
+          <SaveBar editor={editor} onSave={save} />
+        )
+      }
     >
       <Card>
+        <MakersField editor={editor} />
         <Input
           {...form.field('title')}
           label={t('projects.editor.name')}
           limit={MAX_TITLE_LENGTH}
-          editable={!form.busy}
         />
         <Input
           {...form.field('description')}
           label={t('projects.editor.description')}
           hint={t('projects.editor.descriptionHint')}
           limit={MAX_DESCRIPTION_LENGTH}
-          editable={!form.busy}
           multiline
         />
       </Card>
-      <PhotosField editor={editor} isPreparing={isPreparing} setIsPreparing={setIsPreparing} />
+      <PhotosField editor={editor} />
       <PdfField editor={editor} />
-      <Card>
-        <Toggle
-          label={t('projects.editor.public')}
-          hint={t('projects.editor.publicHint')}
-          value={draft.isPublic}
-          disabled={form.busy}
-          onChange={(isPublic) => editor.change({ isPublic })}
-        />
-        {draft.isPublic && consent !== 'granted' && (
-          <Notice
-            {...PUBLICITY_LOOK[consent]}
-            title={t(`projects.publicity.${consent}`)}
-            message={t(`projects.sharing.staff.${consent}`)}
-          />
-        )}
-      </Card>
-      {toReview && (
-        <PublishSheet
-          project={toReview}
-          onPublished={() =>
-            leave(
-              consent === 'granted' ? t('projects.publish.live') : t('projects.publish.waiting'),
-            )
-          }
-          onClose={() => {
-            setToReview(undefined);
-            editor.change({ isPublic: false });
-            toast.info(t('projects.publish.keptPrivate'));
-          }}
+      <PublicField editor={editor} />
+      {pending && (
+        <Button
+          label={t('projects.editor.discard')}
+          icon="trash-outline"
+          variant="danger"
+          onPress={discard}
         />
       )}
+      {awaitsPreview && !pending && saved && <PublishSheet project={saved} onClose={goBack} />}
     </Screen>
   );
 }

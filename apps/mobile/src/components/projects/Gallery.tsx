@@ -61,6 +61,7 @@ export function Gallery({ project }: { project: Project }): ReactElement | null 
         <PhotoViewer
           projectId={id}
           fileId={shown.id}
+          size="full"
           label={describe(index)}
           onStep={
             images.length > 1
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingTop: space.sm,
+    paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
   choice: {

@@ -6,36 +6,34 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { ProjectEditor } from '@/hooks/useProjectEditor';
-import { keptPdf } from '@/lib/project-draft';
+import { keptPdf, newPdfOf } from '@/lib/project-draft';
 
-import { FileLine, filePicture } from './FileLine';
-import { ProjectPicture } from './ProjectPicture';
+import { FileLine } from './FileLine';
 import { describePdf } from './ProjectWork';
 
 export function PdfField({ editor }: { editor: ProjectEditor }): ReactElement {
   const { t } = useTranslation();
-  const { draft, progress, form } = editor;
+  const { draft, saved, adding } = editor;
   const [failure, setFailure] = useState<unknown>();
-  const { newPdf } = draft;
-  const stored = keptPdf(draft);
-  const storedName = newPdf ? t('projects.pdf.earlier') : t('projects.pdf.badge');
+  const newPdf = newPdfOf(draft);
+  const stored = keptPdf(draft, saved);
 
   function choose(): void {
     setFailure(undefined);
     editor.choosePdf().catch(setFailure);
   }
 
-  const removeButton = (id: string, name: string): ReactElement => (
-    <IconButton
-      icon="trash-outline"
-      variant="plain"
-      label={t('projects.editor.remove', { name })}
-      disabled={form.busy}
-      onPress={() => editor.removeFile(id)}
-    />
+  const line = (file: { id: string }, name: string, subtitle: string): ReactElement => (
+    <FileLine projectId={draft.projectId} file={file} title={name} subtitle={subtitle}>
+      <IconButton
+        icon="trash-outline"
+        variant="plain"
+        label={t('projects.editor.remove', { name })}
+        onPress={() => editor.removeFile(file.id)}
+      />
+    </FileLine>
   );
 
   return (
@@ -46,41 +44,19 @@ export function PdfField({ editor }: { editor: ProjectEditor }): ReactElement {
       <Text variant="small" muted>
         {t('projects.pdf.hint')}
       </Text>
-      {stored && (
-        <FileLine
-          entry={stored}
-          title={storedName}
-          subtitle={describePdf(stored, t)}
-          picture={
-            <ProjectPicture
-              projectId={draft.id}
-              fileId={stored.id}
-              size="thumb"
-              style={filePicture}
-            />
-          }
-          progress={progress}
-        >
-          {removeButton(stored.id, storedName)}
-        </FileLine>
-      )}
-      {newPdf && (
-        <FileLine
-          entry={newPdf}
-          title={t('projects.pdf.chosen')}
-          subtitle={newPdf.file.bytes ? formatFileSize(newPdf.file.bytes) : undefined}
-          picture={<IconTile icon="document-text" size={filePicture.width} />}
-          progress={progress}
-        >
-          {removeButton(newPdf.id, t('projects.pdf.chosen'))}
-        </FileLine>
-      )}
+      {stored &&
+        line(
+          stored,
+          t(newPdf ? 'projects.pdf.earlier' : 'projects.pdf.badge'),
+          describePdf(stored, t),
+        )}
+      {newPdf && line(newPdf, newPdf.name, formatFileSize(newPdf.bytes))}
       <FailureNotice error={failure} />
       <Button
         label={stored || newPdf ? t('projects.pdf.replace') : t('projects.pdf.choose')}
         icon="document-attach-outline"
         variant="secondary"
-        disabled={form.busy}
+        loading={adding.includes('pdf')}
         onPress={choose}
       />
     </Card>

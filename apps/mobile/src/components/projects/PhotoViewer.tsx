@@ -9,11 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
-import { ProjectPicture } from './ProjectPicture';
+import { type PictureAddress, ProjectPicture } from './ProjectPicture';
 
-interface Props {
-  projectId: string;
-  fileId: string;
+interface Props extends PictureAddress {
   label: string;
   /** Left out when there is no other photo. */
   onStep?: (step: 1 | -1) => void;
@@ -33,7 +31,7 @@ export function PhotoViewer({ onStep, onClose, ...picture }: Props): ReactElemen
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ProjectPicture {...picture} size="full" contentFit="contain" style={styles.photo} />
+          <ProjectPicture {...picture} contentFit="contain" style={styles.photo} />
           {onStep && (
             <View style={styles.bar}>
               <IconButton

@@ -1,5 +1,5 @@
 import { MAX_IMAGES } from '@makerspace/domain/projects/limits';
-import { Image } from 'expo-image';
+import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,39 +7,43 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ProjectEditor } from '@/hooks/useProjectEditor';
+import { errorText } from '@/lib/error-text';
 import { imagesOf } from '@/lib/project-draft';
+import type { LeftOut, PhotoSource } from '@/services/photos.service';
 
-import { FileLine, filePicture } from './FileLine';
-import { ProjectPicture } from './ProjectPicture';
+import { FileLine } from './FileLine';
 
-interface Props {
-  editor: ProjectEditor;
-  isPreparing: boolean;
-  setIsPreparing: (isPreparing: boolean) => void;
+const SOURCES = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'images-outline' },
+] as const;
+
+function explain({ unreadable, surplus }: LeftOut, t: TFunction): string {
+  const lines: string[] = unreadable.map((name) =>
+    t(/\.hei[cf]$/i.test(name) ? 'projects.photos.heic' : 'projects.photos.unreadable', { name }),
+  );
+  if (surplus) lines.push(t('projects.photos.surplus', { count: surplus }));
+  return lines.join('\n');
 }
 
-export function PhotosField({ editor, isPreparing, setIsPreparing }: Props): ReactElement {
+export function PhotosField({ editor }: { editor: ProjectEditor }): ReactElement {
   const { t } = useTranslation();
-  const { draft, progress, form } = editor;
+  const { draft, saved, adding } = editor;
   const [problem, setProblem] = useState<string>();
-  const images = imagesOf(draft);
+  const images = imagesOf(draft, saved);
 
-  async function add(): Promise<void> {
+  function add(source: PhotoSource): Promise<void> {
     setProblem(undefined);
-    setIsPreparing(true);
-    try {
-      const { unreadable, surplus } = await editor.addPhotos();
-      if (unreadable) setProblem(t('projects.photos.unreadable', { count: unreadable }));
-      else if (surplus) setProblem(t('projects.photos.surplus', { count: surplus }));
-    } catch {
-      setProblem(t('projects.photos.unavailable'));
-    } finally {
-      setIsPreparing(false);
-    }
+    return editor
+      .addPhotos(source)
+      .then((leftOut) => explain(leftOut, t), errorText)
+      .then(setProblem);
   }
 
+  // The buttons and their message come before the photos, which would push them out of view.
   return (
     <Card>
       <Text variant="strong" heading={2}>
@@ -51,32 +55,37 @@ export function PhotosField({ editor, isPreparing, setIsPreparing }: Props): Rea
         title={t('projects.photos.reminderTitle')}
         message={t('projects.photos.reminder')}
       />
+      {images.length < MAX_IMAGES && (
+        <Inline>
+          {SOURCES.map(({ source, icon }) => (
+            <Button
+              key={source}
+              grow
+              label={t(`projects.photos.${source}`)}
+              icon={icon}
+              variant="secondary"
+              loading={adding.includes(source)}
+              disabled={adding.some((other) => other !== source && other !== 'pdf')}
+              onPress={() => add(source)}
+            />
+          ))}
+        </Inline>
+      )}
+      <Notice tone="danger" message={problem} />
       {images.map((image, index) => {
         const name = t('projects.photos.one', { number: index + 1 });
-        const picture = image.file ? (
-          <Image
-            source={image.file.uri}
-            accessibilityLabel=""
-            cachePolicy="none"
-            style={filePicture}
-          />
-        ) : (
-          <ProjectPicture projectId={draft.id} fileId={image.id} size="thumb" style={filePicture} />
-        );
         return (
           <FileLine
             key={image.id}
-            entry={image}
+            projectId={draft.projectId}
+            file={image}
             title={index === 0 ? t('projects.photos.cover') : name}
-            picture={picture}
-            progress={progress}
           >
             {index > 0 && (
               <IconButton
                 icon="star-outline"
                 variant="plain"
                 label={t('projects.photos.makeCover', { name })}
-                disabled={form.busy}
                 onPress={() => editor.change({ coverId: image.id })}
               />
             )}
@@ -84,23 +93,11 @@ export function PhotosField({ editor, isPreparing, setIsPreparing }: Props): Rea
               icon="trash-outline"
               variant="plain"
               label={t('projects.editor.remove', { name })}
-              disabled={form.busy}
               onPress={() => editor.removeFile(image.id)}
             />
           </FileLine>
         );
       })}
-      <Notice tone="danger" message={problem} />
-      {images.length < MAX_IMAGES && (
-        <Button
-          label={t('projects.photos.add')}
-          icon="images-outline"
-          variant="secondary"
-          loading={isPreparing}
-          disabled={form.busy}
-          onPress={add}
-        />
-      )}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Inline, Stack } from '@/components/ui/Stack';
@@ -53,6 +54,12 @@ function ProjectCard({ project, isNewest }: { project: Project; isNewest: boolea
           <Inline gap="xs" style={styles.badges}>
             <PublicityBadge project={project} />
             {pdf && <Badge label={t('projects.pdf.badge')} icon="document-text" />}
+            {project.avatarKeys.length > 1 && (
+              <Badge
+                label={t('projects.list.group', { total: project.avatarKeys.length })}
+                icon="people-outline"
+              />
+            )}
           </Inline>
         </Row>
       </Card>
@@ -64,22 +71,32 @@ function ProjectCard({ project, isNewest }: { project: Project; isNewest: boolea
 export function ProjectList({
   studentId,
   emptyMessage,
+  hasPending = false,
 }: {
   studentId: string;
   emptyMessage?: string;
+  /** Projects that are still on this device are shown above it. */
+  hasPending?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const message = emptyMessage ?? t('projects.list.emptyForFamily');
+  const portfolio = usePortfolio(studentId);
   return (
     <QueryView
-      query={usePortfolio(studentId)}
-      empty={{ icon: 'construct-outline', title: t('projects.list.empty'), message }}
+      query={portfolio}
+      compact={hasPending}
+      empty={
+        hasPending
+          ? undefined
+          : { icon: 'construct-outline', title: t('projects.list.empty'), message }
+      }
     >
       {({ items }) => (
         <Stack>
           {items.map((project, index) => (
             <ProjectCard key={project.id} project={project} isNewest={index === 0} />
           ))}
+          <NextPage query={portfolio} />
         </Stack>
       )}
     </QueryView>

@@ -10,10 +10,11 @@ import { StyleSheet, View } from 'react-native';
 import { FileButtons } from '@/components/files/FileButtons';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Stack } from '@/components/ui/Stack';
+import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { useLanguage } from '@/hooks/useLanguage';
+import type { RemoteFile } from '@/lib/file-source';
 import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
@@ -24,74 +25,94 @@ export function describePdf({ pages, bytes }: ProjectPdf, t: TFunction): string 
   return `${t('projects.pdf.pages', { count: pages })} · ${formatFileSize(bytes)}`;
 }
 
-function PdfCard({ project: { id, title, pdf } }: { project: Project }): ReactElement | null {
+/** It comes first, so that Open and Download need no scrolling on a small phone. */
+function PdfCard({
+  project: { id, title },
+  pdf,
+}: {
+  project: Project;
+  pdf: ProjectPdf;
+}): ReactElement {
   const { t } = useTranslation();
   const cramped = useCramped();
-  if (!pdf) return null;
+  const copy = (query?: { copy: 'light' }): RemoteFile => ({
+    path: pathOf('GET /projects/:id/pdf', { params: { id }, query }),
+    version: pdf.id,
+    name: title,
+    type: 'pdf',
+    isLarge: true,
+  });
   return (
     <Card>
-      <View style={cramped ? styles.stacked : styles.line}>
-        <ProjectPicture
-          projectId={id}
-          fileId={pdf.id}
-          size="medium"
-          label={t('projects.pdf.firstPage')}
-          contentPosition="top"
-          style={[
-            styles.page,
-            { aspectRatio: Math.min(Math.max(pdf.width / pdf.height, 0.7), 1.5) },
-          ]}
-        />
+      <View style={styles.line}>
+        {!cramped && (
+          <ProjectPicture
+            projectId={id}
+            fileId={pdf.id}
+            size="thumb"
+            label={t('projects.pdf.firstPage')}
+            style={styles.page}
+          />
+        )}
         <View style={styles.words}>
           <Text variant="strong" heading={3}>
             {t('projects.pdf.title')}
           </Text>
           <Text variant="small" muted>
-            {describePdf(pdf, t)}
+            {t('projects.pdf.pages', { count: pdf.pages })}
           </Text>
         </View>
       </View>
       <FileButtons
-        source={{
-          path: pathOf('GET /projects/:id/pdf', { params: { id } }),
-          version: pdf.id,
-          name: title,
-          type: 'pdf',
-        }}
-        labels={{ save: t('projects.pdf.download') }}
+        source={copy()}
+        light={pdf.lightBytes < pdf.bytes ? copy({ copy: 'light' }) : undefined}
+        labels={{ save: t('projects.pdf.download', { size: formatFileSize(pdf.bytes) }) }}
       />
     </Card>
   );
 }
 
-/** The work, credited to the avatar: exactly what its public page would show. */
-export function ProjectWork({ project }: { project: Project }): ReactElement {
+export function Credit({ project: { avatarKeys } }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { title, description, student } = project;
+  const isGroup = avatarKeys.length > 1;
+  return (
+    <View style={[isGroup ? styles.stacked : styles.line, styles.credit]}>
+      <Inline gap="xs">
+        {avatarKeys.map((avatarKey, index) => (
+          <Avatar key={index} avatarKey={avatarKey} />
+        ))}
+      </Inline>
+      <View style={styles.words}>
+        <Text variant="caption" color={colors.teal[700]}>
+          {t(isGroup ? 'projects.madeTogether' : 'projects.madeBy')}
+        </Text>
+        <Text variant="strong" color={colors.teal[700]}>
+          {avatarKeys.map((avatarKey) => avatarName(avatarKey, language)).join(', ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The work, credited to its children's avatars. */
+export function ProjectWork({ project }: { project: Project }): ReactElement {
+  const { title, description, pdf } = project;
   return (
     <Stack>
+      <Text variant="heading" heading={2}>
+        {title}
+      </Text>
+      {pdf && <PdfCard project={project} pdf={pdf} />}
       <Card flush style={styles.hero}>
         <Gallery project={project} />
-        <Stack gap="sm" style={styles.story}>
-          <Text variant="title" heading={2}>
-            {title}
+        {description ? (
+          <Text muted style={styles.story}>
+            {description}
           </Text>
-          {description ? <Text muted>{description}</Text> : null}
-        </Stack>
-        <View style={[styles.line, styles.credit]}>
-          <Avatar avatarKey={student.avatarKey} />
-          <View style={styles.words}>
-            <Text variant="caption" color={colors.teal[700]}>
-              {t('projects.madeBy')}
-            </Text>
-            <Text variant="strong" color={colors.teal[700]}>
-              {avatarName(student.avatarKey, language)}
-            </Text>
-          </View>
-        </View>
+        ) : null}
+        <Credit project={project} />
       </Card>
-      <PdfCard project={project} />
     </Stack>
   );
 }
@@ -107,5 +128,11 @@ const styles = StyleSheet.create({
   },
   stacked: { gap: space.sm },
   words: { flexShrink: 1 },
-  page: { width: 84, borderWidth: 1, borderColor: colors.border, borderRadius: radius.small },
+  page: {
+    width: 56,
+    aspectRatio: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.small,
+  },
 });

@@ -10,6 +10,7 @@ import type { Tone } from '@/theme/colors';
 export const PUBLICITY_LOOK: Record<Publicity, { tone: Tone; icon: IconName }> = {
   private: { tone: 'neutral', icon: 'lock-closed' },
   waiting: { tone: 'warning', icon: 'hourglass' },
+  group: { tone: 'warning', icon: 'hourglass' },
   refused: { tone: 'neutral', icon: 'eye-off' },
   live: { tone: 'success', icon: 'globe-outline' },
 };

@@ -28,7 +28,14 @@ export function PublicityCard({
   const language = useLanguage();
   const answer = usePublicConsent(project.studentId);
   const publicity = publicityOf(project);
-  const otherRefused = isFamily && publicity === 'refused' && project.ownConsent !== false;
+
+  function explanation(): string {
+    if (publicity === 'refused' && !project.takesPart) return t('projects.sharing.notTakingPart');
+    if (publicity === 'refused' && isFamily && project.ownConsent !== false)
+      return t('projects.sharing.otherRefused');
+    if (publicity === 'group') return t('projects.sharing.group');
+    return t(`projects.sharing.${isFamily ? 'family' : 'staff'}.${publicity}`);
+  }
 
   async function withdraw(): Promise<void> {
     const isSure = await confirm({
@@ -50,9 +57,7 @@ export function PublicityCard({
         <PublicityBadge project={project} />
       </Inline>
       <Text variant="small" muted>
-        {otherRefused
-          ? t('projects.sharing.otherRefused')
-          : t(`projects.sharing.${isFamily ? 'family' : 'staff'}.${publicity}`)}
+        {explanation()}
       </Text>
       {publicity === 'live' && (
         <Button

@@ -1,52 +1,74 @@
+import { ApiError } from '@makerspace/sync/api-error';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TransferProgress } from '@/components/sync/TransferProgress';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ProjectEditor } from '@/hooks/useProjectEditor';
+import { errorText } from '@/lib/error-text';
+import { hasLostPdf } from '@/lib/project-draft';
 
-interface Props {
-  editor: ProjectEditor;
-  disabled: boolean;
-  onSave: () => unknown;
+/** What stands in the way of a save. Its cause may be scrolled out of view. */
+function obstacleOf(
+  { form, draft, saved, pending }: ProjectEditor,
+  t: TFunction,
+): string | undefined {
+  const failure = pending?.failure;
+  if (Object.keys(form.errors).length > 0) return t('projects.editor.invalid');
+  if (draft.newFiles.some((file) => file.refusal)) return t('projects.errors.files_refused');
+  if (hasLostPdf(draft, saved, failure)) return t('projects.errors.pdf_replaced');
+  return form.failure ?? (failure?.problem && errorText(new ApiError(failure.problem)));
 }
 
 export function SaveBar({
-  editor: { form, progress, cancel },
-  disabled,
+  editor,
   onSave,
-}: Props): ReactElement {
+}: {
+  editor: ProjectEditor;
+  onSave: () => unknown;
+}): ReactElement {
   const { t } = useTranslation();
-  if (progress) {
-    const { number, count, fraction } = progress;
-    const label = t(fraction < 1 ? 'projects.editor.sending' : 'projects.editor.checking', {
-      number,
-      total: count,
-    });
-    return (
-      <>
-        <Text variant="label" aria-live="polite">
-          {label}
-        </Text>
-        <ProgressBar value={(number - 1 + fraction) / count} label={label} />
-        <Button label={t('common.cancel')} variant="outline" onPress={cancel} />
-      </>
-    );
-  }
-
-  // The field that is wrong may be scrolled out of view.
-  const isInvalid = Object.keys(form.errors).length > 0;
   return (
     <>
-      <Notice tone="danger" message={isInvalid ? t('projects.editor.invalid') : form.failure} />
+      <Notice tone="danger" message={obstacleOf(editor, t)} />
       <Button
-        label={form.failure ? t('common.retry') : t('common.save')}
-        loading={form.busy}
-        disabled={disabled}
+        label={t('common.save')}
+        loading={editor.form.busy}
+        disabled={editor.adding.length > 0}
         onPress={onSave}
       />
+    </>
+  );
+}
+
+/** While the editor waits for a save to arrive, so that it can show the preview. */
+export function SendingBar({
+  editor,
+  onLeave,
+}: {
+  editor: ProjectEditor;
+  onLeave: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="small" aria-live="polite">
+        {t('projects.editor.previewFollows')}
+      </Text>
+      <TransferProgress itemId={editor.pending?.item.id ?? ''} />
+      <Inline>
+        <Button grow label={t('common.cancel')} variant="outline" onPress={() => editor.change()} />
+        <Button
+          grow
+          label={t('projects.editor.publishLater')}
+          variant="secondary"
+          onPress={onLeave}
+        />
+      </Inline>
     </>
   );
 }

@@ -3,17 +3,20 @@ export const projects = {
   portfolio: 'Portfolio',
   gone: 'This project is no longer here',
   madeBy: 'Made by',
+  madeTogether: 'Made together by',
   list: {
     empty: 'No projects yet',
     emptyForFamily: 'What your child makes at the hub appears here once a trainer adds it.',
-    emptyForStaff: 'Add photos of something this student has made. Their family sees it at once.',
+    emptyForStaff: 'Add photos of something this student has made, for their family to see.',
     add: 'Add a project',
+    group: 'Group of {{total}}',
   },
   publicity: {
     private: 'Private',
     waiting: 'Waiting for consent',
     refused: 'No consent',
     live: 'Public',
+    group: 'Waiting for other families',
   },
   sharing: {
     family: {
@@ -35,6 +38,9 @@ export const projects = {
     otherRefused:
       'Another guardian has said no to public pages for this child, so there is no link to share.',
     viewPage: 'View the public page',
+    group: 'A group’s page appears only once every child’s family has agreed.',
+    notTakingPart:
+      'Consent for this child to take part has been refused, so there is no public page.',
   },
   consent: {
     title: 'Allow public pages?',
@@ -62,17 +68,14 @@ export const projects = {
     enlarge: 'Show full screen',
     previous: 'Previous photo',
     next: 'Next photo',
-    add: 'Add photos',
     reminderTitle: 'No faces, no names',
     reminder: 'Show only the work. Look out for name labels, school badges and reflections.',
-    unreadable_one:
-      '{{count}} file could not be read as a picture. Save it as a JPEG and add it again.',
-    unreadable_other:
-      '{{count}} files could not be read as pictures. Save them as JPEGs and add them again.',
     surplus_one: 'A project holds 10 photos, so {{count}} was left out.',
     surplus_other: 'A project holds 10 photos, so {{count}} were left out.',
-    unavailable:
-      'The photos could not be opened. Choose only pictures, and check that this app may see them.',
+    camera: 'Camera',
+    library: 'Add photos',
+    unreadable: '{{name}} could not be read as a picture. Save it as a JPEG and add it again.',
+    heic: '{{name}} is in HEIC format, which this device cannot read. Save it as a JPEG and add it again.',
   },
   pdf: {
     title: 'Project PDF',
@@ -83,9 +86,9 @@ export const projects = {
     pages_other: '{{count}} pages',
     choose: 'Choose a PDF',
     replace: 'Choose another PDF',
-    chosen: 'New PDF',
-    earlier: 'Earlier PDF',
-    download: 'Download',
+    earlier: 'Earlier PDF, to be replaced',
+    download: 'Download {{size}}',
+    page: 'PDF page {{number}} of {{total}}',
   },
   editor: {
     newTitle: 'New project',
@@ -98,18 +101,37 @@ export const projects = {
     remove: 'Remove: {{name}}',
     notSent: 'Not sent yet',
     sent: 'Saved',
-    sending: 'Sending file {{number}} of {{total}}',
-    checking: 'Checking file {{number}} of {{total}}',
-    invalid: 'Check the title and the description.',
+    invalid: 'Check who made it, the title and the description.',
+    draftKept: 'Draft kept on this device',
+    discard: 'Discard changes',
+    queued: 'Saved on this device. It is sent by itself.',
+    previewFollows: 'Saved on this device. The preview opens once it has been sent.',
+    publishLater: 'Publish later',
+    publishOffline:
+      'Publishing needs a connection. Once you have one, open the project and tap Publish.',
+    takesPageDown:
+      'New words or files take the public page down until you have checked the preview.',
+    staysUp: 'The page stays up until this change has reached the server.',
   },
   publish: {
     title: 'Check before publishing',
-    hint: 'Look at every photo, and open the PDF.',
+    hint: 'Look at every photo and every page.',
     checked: 'I have checked: this work shows no name and no face',
     confirm: 'Make public',
-    live: 'Saved. The page is public.',
-    waiting: 'Saved. The page appears once a guardian agrees.',
-    keptPrivate: 'Saved as a private project',
+    start: 'Publish',
+    unknown:
+      'The server did not answer, so the page may or may not be public. Check again when you are connected.',
+    pdf: {
+      pending: 'The PDF’s pages are still being prepared. They appear here when they are ready.',
+      none: 'The PDF has over {{limit}} pages or is too complex, so the public page leaves it out. The family still has it.',
+    },
+    outcome: {
+      private: 'The project stays private.',
+      live: 'The page is public.',
+      waiting: 'The page appears once a guardian agrees.',
+      group: 'The page appears once every family agrees.',
+      refused: 'The page stays hidden, because consent has been refused.',
+    },
   },
   delete: {
     action: 'Delete project',
@@ -117,17 +139,45 @@ export const projects = {
     message: 'Its photos, PDF and public page are deleted too. This cannot be undone.',
     confirm: 'Delete',
     done: 'Project deleted',
+    groupMessage:
+      'It leaves the portfolio of every student in the group, with its photos, PDF and public page. This cannot be undone.',
   },
   avatar: {
     title: 'Choose an avatar',
     hint: 'Let the child pick. It stands for them here and on public pages.',
     current: 'Now: {{name}}',
     use: 'Use: {{name}}',
+    offerTitle: 'Your child’s avatar: {{name}}',
+    offer: 'Let them pick their own.',
+    reprint: 'After a change, the hub needs to reprint the ID card.',
+    keep: 'Keep it',
+    another: 'Pick another',
+  },
+  makers: {
+    title: 'Who made it?',
+    hint: 'Tick several for a group project.',
+    choose: 'Add others',
+    done: 'Done',
+    tooMany: 'A project can have up to 40 students.',
+  },
+  pending: {
+    unsaved: 'Draft. It is not sent until you open it and save.',
+    waiting: 'On this device, waiting to be sent',
+    attention: 'Not sent. {{reason}}',
+    refusedFile: 'The server refused this file.',
+    files_one: 'Project with {{count}} new file, {{size}}',
+    files_other: 'Project with {{count}} new files, {{size}}',
+    noFiles: 'Project with no new files',
+    retraction: 'Discarded. It is deleted from the server too, in case it had arrived.',
+  },
+  meanwhile: {
+    title: 'A colleague has made this project public',
+    shows: 'Your changes will show on its public page.',
+    confirm: 'Save anyway',
   },
   errors: {
     files_refused:
-      'The project is saved, but a file was refused. Remove or replace the one marked in red.',
-    file_missing: 'No file arrived. Choose it again.',
+      'A file was refused, so nothing has been changed. Remove or replace the one marked in red.',
     file_incomplete: 'The file did not arrive whole. Try again.',
     file_too_large: 'This file is larger than {{limitMb}} MB. Choose a smaller one.',
     file_empty: 'This file is empty. Choose another.',
@@ -150,5 +200,8 @@ export const projects = {
     pdf_replaced:
       'The PDF that you removed had already replaced the earlier one. Choose the earlier file again, or save without a PDF.',
     too_many_images: 'A project holds up to 10 photos. Remove one first.',
+    camera_not_allowed:
+      'This app may not use the camera. Allow it in the phone’s settings, or add photos instead.',
+    photos_unavailable: 'The camera or the photos could not be opened. Try again.',
   },
 };

@@ -1,13 +1,15 @@
 import { hash } from 'node:crypto';
 
-import type { Project, PublicConsentState } from '@makerspace/domain/projects/schemas';
+import type { List } from '@makerspace/domain/fields';
+import type { PortfolioQuery, Project } from '@makerspace/domain/projects/schemas';
 import { toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import { groupBy } from '../../platform/db/bulk';
+import { readPage } from '../../platform/db/page';
 import type { ProjectRow } from '../../platform/db/tables/projects';
 import { type Actor, found, isGuardian, isStaff, type Need, studentFor } from '../../policy';
-import { publicConsentOf } from '../consent/public-pages';
+import { readConsents } from '../consent/standing';
 import { describeFiles, filesOf, type StoredFile } from './files';
 import { type Maker, makersOf } from './makers';
 
@@ -53,8 +55,12 @@ export async function publishedProject(
     .executeTakeFirst();
   if (!project) return undefined;
   const makers = await makersOf(ctx, project.id);
-  for (const { id } of makers)
-    if ((await publicConsentOf(ctx, id)).consent !== 'granted') return undefined;
+  const consentsOf = await readConsents(
+    ctx,
+    makers.map(({ id }) => id),
+  );
+  if (makers.some(({ id }) => consentsOf(id).publicProjects.consent !== 'granted'))
+    return undefined;
   return makers[0] && { ...project, avatarKeys: makers.map(({ avatarKey }) => avatarKey) };
 }
 
@@ -79,9 +85,11 @@ async function describeProjects(
   const everyMaker = await makersOf(ctx, ...ids);
   const makersByProject = groupBy(everyMaker, ({ projectId }) => projectId);
   const filesByProject = groupBy(await filesOf(ctx, ...ids), ({ projectId }) => projectId);
-  const consents = new Map<string, PublicConsentState>();
-  for (const id of new Set(everyMaker.map(({ id }) => id)))
-    consents.set(id, await publicConsentOf(ctx, id, actor.userId));
+  const consentsOf = await readConsents(
+    ctx,
+    everyMaker.map(({ id }) => id),
+    actor.userId,
+  );
 
   return rows.map((row) => {
     const makers = makersByProject.get(row.id) ?? [];
@@ -94,9 +102,10 @@ async function describeProjects(
     const path = `/api/projects/${row.id}`;
     return {
       ...row,
-      ...found(consents.get(student.id)),
+      ...consentsOf(student.id).publicProjects,
+      takesPart: consentsOf(student.id).takingPart.consent !== 'refused',
       othersAgreed: makers.every(
-        (it) => it === student || consents.get(it.id)?.consent === 'granted',
+        (it) => it === student || consentsOf(it.id).publicProjects.consent === 'granted',
       ),
       studentId: student.id,
       student,
@@ -119,16 +128,24 @@ export async function listProjects(
   ctx: Context,
   actor: Actor,
   studentId: string,
-): Promise<Project[]> {
-  const rows = await ctx.db
+  { limit, first = limit, before }: PortfolioQuery,
+): Promise<List<Project>> {
+  const [time, lastId = ''] = before?.split('_') ?? [];
+  const rows = ctx.db
     .selectFrom('projectMakers')
     .innerJoin('projects', 'projects.id', 'projectMakers.projectId')
     .selectAll('projects')
     .where('studentId', '=', studentId)
+    .$if(before !== undefined, (all) =>
+      all.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(Number(time), lastId))),
+    )
     .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
-  return describeProjects(ctx, actor, rows, studentId);
+    .orderBy('id', 'desc');
+  const size = before ? limit : first;
+  const page: List<ProjectRow> = size
+    ? await readPage(rows, size, (last) => `${last.createdAt}_${last.id}`)
+    : { items: await rows.execute() };
+  return { ...page, items: await describeProjects(ctx, actor, page.items, studentId) };
 }
 
 export async function readProject(ctx: Context, actor: Actor, id: string): Promise<Project> {

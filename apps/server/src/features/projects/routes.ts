@@ -1,13 +1,16 @@
+import type { PublicConsentState } from '@makerspace/domain/projects/schemas';
+
 import type { Context } from '../../platform/context';
 import { announceChange } from '../../platform/events/changes';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
 import { writeInHub } from '../../platform/write';
 import { isGuardian, staffHubIds, studentFor } from '../../policy';
-import { publicConsentOf } from '../consent/public-pages';
 import { recordConsent } from '../consent/record';
+import { readConsents } from '../consent/standing';
 import { changeProject, createProject, deleteProject } from './changes';
 import { fileRoutes } from './file-routes';
+import { withCurrentIds } from './former-ids';
 import { announceProjects, projectIdsOf } from './makers';
 import { listProjects, projectFor, readProject } from './queries';
 
@@ -21,7 +24,12 @@ function recordRoutes(api: Api, ctx: Context): void {
   route(api, 'POST /projects', async ({ actor, body }) => {
     // A guardian may read their child, and so is told that this is forbidden.
     if (isGuardian(actor, body.studentId)) await studentFor(ctx, actor, body.studentId, 'staff');
-    const id = await createProject(ctx, actor.userId, staffHubIds(actor), body);
+    const id = await createProject(
+      ctx,
+      actor.userId,
+      staffHubIds(actor),
+      await withCurrentIds(ctx, body),
+    );
     return readProject(ctx, actor, id);
   });
 
@@ -31,7 +39,8 @@ function recordRoutes(api: Api, ctx: Context): void {
   });
 
   route(api, 'PATCH /projects/:id', async ({ actor, params, body }) => {
-    await changeProject(ctx, actor.userId, await projectFor(ctx, actor, params.id, 'staff'), body);
+    const project = await projectFor(ctx, actor, params.id, 'staff');
+    await changeProject(ctx, actor.userId, project, await withCurrentIds(ctx, body));
     return readProject(ctx, actor, params.id);
   });
 
@@ -42,10 +51,13 @@ function recordRoutes(api: Api, ctx: Context): void {
 }
 
 function childRoutes(api: Api, ctx: Context): void {
-  route(api, 'GET /students/:id/projects', async ({ actor, params }) => {
+  const publicConsentOf = async (studentId: string, userId: string): Promise<PublicConsentState> =>
+    (await readConsents(ctx, [studentId], userId))(studentId).publicProjects;
+
+  route(api, 'GET /students/:id/projects', async ({ actor, params, query }) => {
     const student = await studentFor(ctx, actor, params.id, 'read');
-    const consent = await publicConsentOf(ctx, student.id, actor.userId);
-    return { student, ...consent, items: await listProjects(ctx, actor, student.id) };
+    const consent = await publicConsentOf(student.id, actor.userId);
+    return { student, ...consent, ...(await listProjects(ctx, actor, student.id, query)) };
   });
 
   route(api, 'PUT /students/:id/consents/public-projects', async ({ actor, params, body }) => {
@@ -56,7 +68,7 @@ function childRoutes(api: Api, ctx: Context): void {
       ...body,
     });
     await announceProjects(ctx, ...(await projectIdsOf(ctx, student.id)));
-    return publicConsentOf(ctx, student.id, actor.userId);
+    return publicConsentOf(student.id, actor.userId);
   });
 
   route(api, 'PUT /students/:id/avatar', async ({ actor, params, body }) => {

@@ -1,26 +1,33 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddProjectButton } from '@/components/projects/AddProjectButton';
 import { AvatarPicker } from '@/components/projects/AvatarPicker';
+import { PendingProjects } from '@/components/projects/PendingProjects';
 import { ProjectList } from '@/components/projects/ProjectList';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { usePortfolio } from '@/hooks/useProjects';
+import { useMakers, usePendingProjects, usePortfolio } from '@/hooks/useProjects';
 
 export default function PortfolioScreen(): ReactElement {
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   const { t } = useTranslation();
-  const student = usePortfolio(studentId).data?.student;
-  const add = (): void => router.push({ pathname: '/project-editor', params: { studentId } });
+  const stored = usePortfolio(studentId).data?.student;
+  const [student = stored] = useMakers([studentId]);
+  const pending = usePendingProjects().filter(({ item }) => item.studentIds.includes(studentId));
   return (
     <Screen
       title={t('projects.portfolio')}
       subtitle={student?.publicCode}
-      footer={student && <Button label={t('projects.list.add')} icon="add" onPress={add} />}
+      footer={student && <AddProjectButton studentId={studentId} />}
     >
-      <ProjectList studentId={studentId} emptyMessage={t('projects.list.emptyForStaff')} />
-      {student && <AvatarPicker student={student} />}
+      <PendingProjects projects={pending} />
+      <ProjectList
+        studentId={studentId}
+        emptyMessage={t('projects.list.emptyForStaff')}
+        hasPending={pending.length > 0}
+      />
+      {stored && <AvatarPicker student={stored} />}
     </Screen>
   );
 }

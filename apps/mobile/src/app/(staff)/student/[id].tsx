@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StudentPrivacy } from '@/components/privacy/StudentPrivacy';
+import { AddProjectButton } from '@/components/projects/AddProjectButton';
 import { Guardians } from '@/components/students/Guardians';
 import { IdCardButtons } from '@/components/students/IdCardButtons';
 import { IdCardPreview } from '@/components/students/IdCardPreview';
@@ -12,18 +13,21 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useActiveHub } from '@/hooks/useActiveHub';
+import { useMakers } from '@/hooks/useProjects';
 import { useStudentRecord } from '@/hooks/useStudents';
 
 export default function StudentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   const record = useStudentRecord(id);
+  // From the device's own copy, so that a project can be added with no signal.
+  const isHeld = useMakers([id]).length > 0;
   const { isCoordinator, hubs } = useActiveHub();
   const hub = hubs.find(({ hubId }) => hubId === record.data?.hubId);
   const canChange = isCoordinator && hub !== undefined;
 
   return (
-    <Screen title={t('hub.students.one')}>
+    <Screen title={t('hub.students.one')} footer={isHeld && <AddProjectButton studentId={id} />}>
       <QueryView query={record}>
         {(student) => (
           <>

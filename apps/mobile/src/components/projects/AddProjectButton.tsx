@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { device } from '@/services/device.service';
+
+/** Opens the editor, with no network, for one child or for a session's children. */
+export function AddProjectButton(
+  about: { studentId: string } | { sessionId: string },
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('projects.list.add')}
+      icon="add"
+      variant={'studentId' in about ? 'primary' : 'secondary'}
+      onPress={() =>
+        router.push({
+          pathname: '/project-editor',
+          params: { ...about, draft: device.clock.newId() },
+        })
+      }
+    />
+  );
+}
