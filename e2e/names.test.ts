@@ -1,20 +1,26 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { PDFName, PDFString } from '@cantoo/pdf-lib';
 import { addDays, DAY_MS, dayOf } from '@makerspace/domain/time';
 import { sql } from 'kysely';
 import type { Page } from 'playwright-core';
 import { readSheet } from 'read-excel-file/node';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { recordConsent } from '../apps/server/src/features/consent/record';
 import { packagePath } from '../apps/server/src/platform/paths';
+import { makePdf, makePhoto } from '../apps/server/test/projects/files';
 import { csv } from '../apps/server/test/roster/files';
+import { fileBody } from '../apps/server/test/support/client';
 import { markItem, seedHub, sendItems, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { settled, shown } from './support/actions';
 import { chooseFile, importRoster } from './support/coordinator';
 import { openPhone } from './support/phone';
+import { picturesLoaded } from './support/projects';
 
 const MARKER = /zqmarker|ඤඞඪළුෆ|ஙஞஷொஜ/i;
 const GUARDIAN = '0770000101';
@@ -78,6 +84,19 @@ async function liveATerm(world: TestHub, student: { id: string; hubId: string })
   const { results } = await coordinator.ok('POST', `/courses/${ended.id}/certificates`, issue);
   const kite = { studentId, title: 'Kite', description: 'It flew', isPublic: false };
   const project = await trainer.ok('POST', '/projects', kite);
+  const photo = await sharp(await makePhoto())
+    .withExif({ IFD0: { Artist: 'Zqmarker One' } })
+    .toBuffer();
+  const report = await makePdf((pdf) =>
+    pdf.catalog.set(PDFName.of('Owner'), PDFString.of('Zqmarker One')),
+  );
+  for (const [place, content] of [
+    [`images/${randomUUID()}`, photo],
+    ['pdf', report],
+  ]) {
+    expect(content.toString()).toMatch(MARKER);
+    await trainer.ok('PUT', `/projects/${project.id}/${place}`, fileBody(content, 'Zqmarker One'));
+  }
   const ids = {
     student: studentId,
     portfolio: studentId,
@@ -129,21 +148,26 @@ test('acceptance check 11: no name or photo of a student appears anywhere', asyn
   const { parent, ids } = await liveATerm(world, student);
 
   const tours = [
-    { as: parent, groups: ['(family)', '(account)'] },
-    { as: world.trainer, groups: ['(staff)', '(account)'] },
+    { as: parent, groups: ['(family)', '(account)'], photosOn: ['project'] },
+    { as: world.trainer, groups: ['(staff)', '(account)'], photosOn: ['portfolio', 'project'] },
   ];
-  for (const { as, groups } of tours) {
+  for (const { as, groups, photosOn } of tours) {
     const page = await watch({ as });
     let screensWithId = 0;
+    const screensWithPhotos = new Set();
     for (const path of screensOf(groups, ids)) {
       await page.goto(path, { waitUntil: 'networkidle' });
       await settled(page);
+      if (photosOn.includes(path.split('/')[1])) await picturesLoaded(page);
       const content = await page.content();
       expect(content, path).not.toMatch(MARKER);
       // Avatars are drawings, so any other picture would be a photograph.
-      expect(await page.locator('img:not([src^="data:image/svg"])').count(), path).toBe(0);
+      const photos = await page.locator('img:not([src^="data:image/svg"])').count();
+      expect(await page.getByTestId('project-picture').locator('img').count(), path).toBe(photos);
+      if (photos > 0) screensWithPhotos.add(path.split('/')[1]);
       if (content.includes(student.publicCode)) screensWithId++;
     }
+    expect([...screensWithPhotos]).toEqual(photosOn);
     expect(screensWithId).toBeGreaterThanOrEqual(4);
   }
 

@@ -42,7 +42,7 @@ test('a project is added, with a photo', async () => {
   await chooseFiles(page, 'Add photos', { name: 'kite.jpg', mimeType: 'image/jpeg', buffer });
   await shown(page, 'Photos (1 of 10)').waitFor();
   await button(page, 'Save').click();
-  await button(page, 'Add a project').waitFor({ timeout: 120_000 });
+  await page.getByTestId('project').waitFor({ timeout: 120_000 });
   const { items } = await world.parent.ok('GET', `/students/${world.student.id}/projects`);
   expect(items).toMatchObject([{ title: 'Kite', images: [expect.anything()] }]);
 });

@@ -16,7 +16,11 @@ async function openPortfolio(fields?) {
   const world = await seedHub(server, { studentCount: 1 });
   await answerConsent(world.parent, world.student, true);
   const project = fields && (await addProject(world, fields));
-  const page = await openPhone(server, { ...SMALL_PHONE, as: world.trainer, path: `/portfolio/${world.student.id}` });
+  const page = await openPhone(server, {
+    ...SMALL_PHONE,
+    as: world.trainer,
+    path: `/portfolio/${world.student.id}`,
+  });
   return { world, project, page };
 }
 
@@ -27,10 +31,18 @@ async function discard(page) {
 
 test('photos as phones make them are kept or named, and a discarded project is never left', async () => {
   const { world, page } = await openPortfolio();
-  const picked = (name, mimeType = 'image/jpeg', buffer = fixture(name)) => ({ name, mimeType, buffer });
+  const picked = (name, mimeType = 'image/jpeg', buffer = fixture(name)) => ({
+    name,
+    mimeType,
+    buffer,
+  });
   await button(page, 'Add a project').click();
   await page.getByLabel('Title').fill('Kite');
-  await chooseFiles(page, 'Add photos', [picked('IMG_0001.HEIC', ''), picked('photo-beside.jpg'), picked('panorama.jpg')]);
+  await chooseFiles(page, 'Add photos', [
+    picked('IMG_0001.HEIC', ''),
+    picked('photo-beside.jpg'),
+    picked('panorama.jpg'),
+  ]);
   await shown(page, 'IMG_0001.HEIC is in HEIC format').waitFor();
   await shown(page, 'Photos (2 of 10)').waitFor();
   const small = await makePhoto('red', 40, 30);
@@ -81,7 +93,9 @@ test('a refused PDF is named and leaves the page up, and new content waits for t
   await page.getByRole('checkbox').click();
   await button(page, 'Make public').click();
   await shown(page, 'The page is public').waitFor();
-  expect(await projectsOf(world)).toMatchObject([{ title: 'Maze solver', isPublic: true, images: [project.images[1]] }]);
+  expect(await projectsOf(world)).toMatchObject([
+    { title: 'Maze solver', isPublic: true, images: [project.images[1]] },
+  ]);
 
   await page.goto(`/portfolio/${world.student.id}`);
   await page.getByTestId('project').click();
@@ -124,7 +138,10 @@ test('stale screens publish nothing unchecked, unpublish nothing unasked, and te
   await button(page, 'Make the cover: Photo 2').click();
   await colleague({ isPublic: true });
   await button(page, 'Save').click();
-  await page.getByTestId('pending-project').getByText('A colleague made this project public').click();
+  await page
+    .getByTestId('pending-project')
+    .getByText('A colleague made this project public')
+    .click();
   await button(page, 'Save').click();
   await button(page, 'Save anyway').click();
   await expect

@@ -26,7 +26,12 @@ test('a group project made with no signal reaches each family over a link that k
   const link = await openDroppingLink(server.url);
   onTestFinished(link.close);
   const profileDir = newProfile();
-  let page = await openPhone(link, { ...SMALL_PHONE, as: world.trainer, profileDir, path: `/session/${world.session.id}` });
+  let page = await openPhone(link, {
+    ...SMALL_PHONE,
+    as: world.trainer,
+    profileDir,
+    path: `/session/${world.session.id}`,
+  });
   async function restart(path) {
     await page.context().close();
     page = await openPhone(link, { ...SMALL_PHONE, profileDir, offline: true, path });
@@ -62,7 +67,10 @@ test('a group project made with no signal reaches each family over a link that k
   await shown(page, 'All synced').waitFor({ timeout: 120_000 });
   expect(link.cuts).toBeGreaterThan(2);
   const [project, ...others] = await projectsOf(world);
-  expect([project, others]).toMatchObject([{ sessionId: world.session.id, images: [{}], isPublic: false }, []]);
+  expect([project, others]).toMatchObject([
+    { sessionId: world.session.id, images: [{}], isPublic: false },
+    [],
+  ]);
 
   const pdfPath = `/projects/${project.id}/pdf`;
   for (const child of team) {
@@ -70,7 +78,9 @@ test('a group project made with no signal reaches each family over a link that k
     link.cutEveryBytes = Infinity;
     page = await openPhone(link, { ...SMALL_PHONE, as: parent, path: null });
     // Without a viewer, Open hands its file over as a download, which can be read here.
-    await page.addInitScript(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }),
+    );
     await page.goto('/work');
     await page.getByRole('radio', { name: 'Projects' }).click();
     await page.getByTestId('project').getByText('Group of 2').click();

@@ -19,7 +19,10 @@ afterAll(() => server.stop());
 
 test("a trainer's upload reaches a parent and a visitor, until consent is withdrawn", async () => {
   const world = await seedHub(server);
-  const trainer = await openPhone(server, { as: world.trainer, path: `/portfolio/${world.student.id}` });
+  const trainer = await openPhone(server, {
+    as: world.trainer,
+    path: `/portfolio/${world.student.id}`,
+  });
   await button(trainer, 'Add a project').click();
   await trainer.getByLabel('Title').fill('Line follower');
   await trainer.getByLabel('Description').fill('It follows a black line.');

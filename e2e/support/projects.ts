@@ -17,5 +17,6 @@ export const projectsOf = async ({ trainer, student }) =>
 
 export const picturesLoaded = (page) =>
   page.waitForFunction(
-    () => document.images.length > 0 && [...document.images].every((image) => image.naturalWidth > 0),
+    () =>
+      document.images.length > 0 && [...document.images].every((image) => image.naturalWidth > 0),
   );

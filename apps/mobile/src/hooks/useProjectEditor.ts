@@ -78,8 +78,15 @@ export function useProjectEditor({ saved, pending, ...subject }: EditorSubject):
 
   const typed = useRef(form.values);
   const written = useRef(form.values);
-  const write = (change: (current: Draft) => Draft, files?: Record<string, LocalFile>): Promise<unknown> =>
-    changeDraft(start, (current) => change({ ...current, ...(written.current = typed.current) }), files);
+  const write = (
+    change: (current: Draft) => Draft,
+    files?: Record<string, LocalFile>,
+  ): Promise<unknown> =>
+    changeDraft(
+      start,
+      (current) => change({ ...current, ...(written.current = typed.current) }),
+      files,
+    );
   const writeTyped = useEffectEvent(() => {
     if (typed.current !== written.current) write((current) => current).catch(showFailure);
   });
@@ -122,10 +129,8 @@ export function useProjectEditor({ saved, pending, ...subject }: EditorSubject):
     saved,
     pending,
     adding,
-    change: (changes) =>
-      void write((current) => ({ ...current, ...changes })).catch(showFailure),
-    removeFile: (id) =>
-      void write((current) => withoutFile(current, id)).catch(showFailure),
+    change: (changes) => void write((current) => ({ ...current, ...changes })).catch(showFailure),
+    removeFile: (id) => void write((current) => withoutFile(current, id)).catch(showFailure),
 
     addPhotos(source) {
       const room = MAX_IMAGES - imagesOf(draft, saved).length;

@@ -96,6 +96,7 @@ async function downloadResuming(
   };
   await downloadInto(part, prepareTransfer(source.path), transfer);
   content.moveSync(new File(target.uri), { overwrite: true });
+  folder.delete();
 }
 
 /** A whole copy in the app's cache, under the name that a viewer or a share sheet should show. */

@@ -24,8 +24,12 @@ beforeEach(async () => {
   await phone.signIn(world.trainer);
 });
 
-const kite = (studentIds = ids, sessionId = null) => ({ ...newDraft(randomUUID(), studentIds, sessionId), title: 'Kite' });
-const stored = async ({ projectId }) => (await world.coordinator.get(`/projects/${projectId}`)).body;
+const kite = (studentIds = ids, sessionId = null) => ({
+  ...newDraft(randomUUID(), studentIds, sessionId),
+  title: 'Kite',
+});
+const stored = async ({ projectId }) =>
+  (await world.coordinator.get(`/projects/${projectId}`)).body;
 const send = () => phone.app.transfers.run();
 
 const losingFinalReply = async (request, deliver) => {
@@ -36,24 +40,30 @@ const losingFinalReply = async (request, deliver) => {
 test('whichever requests and replies are lost, across restarts, one whole project arrives', async () => {
   const photo = fixture('panorama.jpg');
   const fate = fc.constantFrom('arrives', 'arrives', 'arrives', 'lost', 'reply lost');
-  const converges = fc.asyncProperty(fc.array(fate, { minLength: 15, maxLength: 40 }), async (given) => {
-    const fates = [...given];
-    phone.network = async (request, deliver) => {
-      const next = fates.shift() ?? 'arrives';
-      const reply = next !== 'lost' && (await deliver(request));
-      if (next !== 'arrives') throw new ApiError('offline');
-      return reply;
-    };
-    const item = await queueSave(phone, kite(), [['image', photo], ['image', await makePhoto()]]);
-    while (phone.queue().items.length > 0) {
-      expect((await stored(item)).images?.length ?? 2).toBe(2);
-      expect(phone.queue().failures).toEqual({});
-      await send();
-      await phone.restart();
-    }
-    expect((await stored(item)).images.map(({ id }) => id)).toEqual(item.files);
-    expect(phone.files.blobs.size).toBe(0);
-  });
+  const converges = fc.asyncProperty(
+    fc.array(fate, { minLength: 15, maxLength: 40 }),
+    async (given) => {
+      const fates = [...given];
+      phone.network = async (request, deliver) => {
+        const next = fates.shift() ?? 'arrives';
+        const reply = next !== 'lost' && (await deliver(request));
+        if (next !== 'arrives') throw new ApiError('offline');
+        return reply;
+      };
+      const item = await queueSave(phone, kite(), [
+        ['image', photo],
+        ['image', await makePhoto()],
+      ]);
+      while (phone.queue().items.length > 0) {
+        expect((await stored(item)).images?.length ?? 2).toBe(2);
+        expect(phone.queue().failures).toEqual({});
+        await send();
+        await phone.restart();
+      }
+      expect((await stored(item)).images.map(({ id }) => id)).toEqual(item.files);
+      expect(phone.files.blobs.size).toBe(0);
+    },
+  );
   await fc.assert(converges, { seed: 2, numRuns: 6 });
   expect(JSON.stringify(phone.requests)).not.toContain(CANARY);
 });
@@ -62,10 +72,16 @@ test("a newcomer's project in an extra class follows both, after a sign-out", as
   const { turnUps, queue } = phone.app;
   phone.network = offline;
   const startsAt = server.clock.now() - 30 * HOUR_MS;
-  const sessionId = await turnUps.startClass({ courseId: world.course.id, startsAt, endsAt: startsAt + HOUR_MS });
+  const sessionId = await turnUps.startClass({
+    courseId: world.course.id,
+    startsAt,
+    endsAt: startsAt + HOUR_MS,
+  });
   const newcomer = await turnUps.addNewcomer(sessionId, 'present');
   await queue.save();
-  const item = await queueSave(phone, kite([newcomer.id], sessionId), [['image', await makePhoto()]]);
+  const item = await queueSave(phone, kite([newcomer.id], sessionId), [
+    ['image', await makePhoto()],
+  ]);
   await phone.app.signOut();
 
   phone.network = online;
@@ -83,19 +99,31 @@ test('a child who is erased before or during the upload leaves the project to th
     return deliver(request);
   };
   await send();
-  expect(await stored(item)).toMatchObject({ students: [{ id: ids[2] }], sessionId: null, images: [{}] });
+  expect(await stored(item)).toMatchObject({
+    students: [{ id: ids[2] }],
+    sessionId: null,
+    images: [{}],
+  });
 
   const alone = await queueSave(phone, kite([ids[0]]));
   await send();
-  expect(phone.queue().failures[alone.id]).toMatchObject({ rejected: true, lastError: 'not_found' });
+  expect(phone.queue().failures[alone.id]).toMatchObject({
+    rejected: true,
+    lastError: 'not_found',
+  });
 });
 
 test('a refused file is named and changes nothing, except that a page asked down goes down', async () => {
   await answerConsent(world.parent, world.student, true);
   const project = await addProject(world);
-  const item = await queueSave(phone, { ...draftFrom(project), title: 'New' }, [['pdf', fixture('needs-password.pdf')]]);
+  const item = await queueSave(phone, { ...draftFrom(project), title: 'New' }, [
+    ['pdf', fixture('needs-password.pdf')],
+  ]);
   await send();
-  expect(phone.queue().failures[item.id].problem).toMatchObject({ code: 'pdf_password', fileId: item.files[0] });
+  expect(phone.queue().failures[item.id].problem).toMatchObject({
+    code: 'pdf_password',
+    fileId: item.files[0],
+  });
   expect(await (await fetch(project.publicUrl)).text()).toContain('Line follower');
 
   await queueSave(phone, { ...item, isPublic: false });
@@ -106,9 +134,16 @@ test('a refused file is named and changes nothing, except that a page asked down
 test("an edit undoes nothing of a colleague's", async () => {
   const project = await addProject(world, { isPublic: false });
   const item = await queueSave(phone, { ...draftFrom(project), description: 'Mine' });
-  await world.coordinator.ok('PATCH', `/projects/${project.id}`, { title: 'Theirs', studentIds: ids });
+  await world.coordinator.ok('PATCH', `/projects/${project.id}`, {
+    title: 'Theirs',
+    studentIds: ids,
+  });
   await send();
-  expect(await stored(item)).toMatchObject({ title: 'Theirs', description: 'Mine', students: [{}, {}, {}] });
+  expect(await stored(item)).toMatchObject({
+    title: 'Theirs',
+    description: 'Mine',
+    students: [{}, {}, {}],
+  });
 });
 
 test('a new project that is changed after its reply was lost ends as it was last saved', async () => {
@@ -116,7 +151,10 @@ test('a new project that is changed after its reply was lost ends as it was last
   const item = await queueSave(phone, kite(), [['image', await makePhoto()]]);
   await send();
   phone.network = online;
-  await queueSave(phone, { ...withoutFile({ ...item, isRevised: true }, item.files[0]), title: 'Boat' });
+  await queueSave(phone, {
+    ...withoutFile({ ...item, isRevised: true }, item.files[0]),
+    title: 'Boat',
+  });
   await send();
   expect(await stored(item)).toMatchObject({ title: 'Boat', images: [] });
 });
@@ -130,5 +168,8 @@ test('taking back a PDF whose reply was lost brings word that the earlier one wa
   const item = await queueSave(phone, withoutFile({ ...wrong, isRevised: true }, wrong.files[0]));
   expect([hasLostPdf(item, project), hasLostPdf(item, await stored(item))]).toEqual([false, true]);
   await send();
-  expect(phone.queue().failures[item.id]).toMatchObject({ rejected: true, lastError: 'pdf_replaced' });
+  expect(phone.queue().failures[item.id]).toMatchObject({
+    rejected: true,
+    lastError: 'pdf_replaced',
+  });
 });

@@ -24,7 +24,10 @@ function download(part, { url }, stopAt = Infinity) {
   return downloadInto(
     part,
     { url: `${url}/api${path}`, headers, failureOf },
-    { signal: controller.signal, onProgress: (fraction) => fraction > stopAt && controller.abort() },
+    {
+      signal: controller.signal,
+      onProgress: (fraction) => fraction > stopAt && controller.abort(),
+    },
   );
 }
 

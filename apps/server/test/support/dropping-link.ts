@@ -30,7 +30,8 @@ export async function openDroppingLink(
       for await (const chunk of from) {
         for (let at = 0; at < chunk.length && !to.destroyed; at += PACKET_BYTES) {
           const packet = chunk.subarray(at, at + PACKET_BYTES);
-          freeAt = Math.max(freeAt, notBefore, performance.now()) + (packet.length * 8) / kbitPerSecond;
+          freeAt =
+            Math.max(freeAt, notBefore, performance.now()) + (packet.length * 8) / kbitPerSecond;
           await pause(freeAt - performance.now());
           link.bytes += packet.length;
           if ((sinceCut += packet.length) > link.cutEveryBytes) cut();

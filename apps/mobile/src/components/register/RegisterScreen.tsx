@@ -6,6 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { AddProjectButton } from '@/components/projects/AddProjectButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -102,6 +103,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
         search={search}
         onSearch={setSearch}
       />
+      {!isSearching && <AddProjectButton sessionId={session.id} />}
       {!isSearching && <SessionNotes sessionId={session.id} firstInput={firstNote} />}
     </Screen>
   );

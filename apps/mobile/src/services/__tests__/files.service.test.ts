@@ -11,7 +11,15 @@ import { api } from '../api.service';
 import { device } from '../device.service';
 import { forgetDownloads, hasCopy } from '../downloads.service';
 import { openFile, saveFile } from '../files.service';
-import { answerWith, CHOSEN_FOLDER, filesIn, hang, PDF, preparePhoneFiles } from './phone-files';
+import {
+  answerWith,
+  CHOSEN_FOLDER,
+  filesIn,
+  hang,
+  PDF,
+  preparePhoneFiles,
+  streamOf,
+} from './phone-files';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -129,6 +137,28 @@ test('a download times out after 15 s without progress, and not while it moves',
   expect(failed).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(15_000);
   expect(failed.mock.calls).toMatchObject([[{ code: 'timeout' }]]);
+});
+
+test.each([
+  ['asks only for the rest', PDF],
+  ['starts again if the file has changed', PDF.replace('whole', 'different')],
+])('a large download that ran out of tries %s', async (_, later) => {
+  jest.useFakeTimers();
+  const large = { ...source, isLarge: true };
+  const signInPage = {
+    status: 200,
+    headers: new Map([['content-type', 'text/html']]),
+    json: () => Promise.reject(),
+  };
+  phone.fetch.mockImplementationOnce(streamOf(PDF, 20)).mockResolvedValue(signInPage);
+  const failure = saveFile(large, transfer()).catch(({ code }) => code);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([await failure, await hasCopy(large), visibleFiles()]).toEqual(['offline', false, {}]);
+
+  phone.fetch.mockImplementation(streamOf(later));
+  await saveFile(large, transfer());
+  expect(phone.fetch.mock.lastCall[1].headers.Range).toBe('bytes=20-');
+  expect([filesIn(Paths.cache), visibleFiles()]).toEqual(Array(2).fill({ 'Robot.pdf': later }));
 });
 
 test('Save never replaces a file that has the same name', async () => {

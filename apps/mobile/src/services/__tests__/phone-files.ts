@@ -33,6 +33,26 @@ export const hang: typeof File.downloadFileAsync = (_, target, options) => {
   );
 };
 
+/** Streams `content` from where the request asks. The connection drops at `cutAt`, if that is given. */
+export function streamOf(content: string, cutAt?: number): typeof fetch {
+  const etag = `"${content.length}"`;
+  return async (_, { headers }) => {
+    const start = headers['If-Range'] === etag ? Number(/\d+/.exec(headers.Range)) : 0;
+    const chunks = [Buffer.from(content.slice(start, cutAt))];
+    const read = async () =>
+      chunks.length || !cutAt ? { value: chunks.shift() } : Promise.reject();
+    return {
+      status: start ? 206 : 200,
+      headers: new Map([
+        ['etag', etag],
+        ['content-range', `bytes ${start}-`],
+        ['content-length', content.length - start],
+      ]),
+      body: { getReader: () => ({ read }) },
+    };
+  };
+}
+
 /** Empties the phone. Every download gives `PDF`, and the user picks `CHOSEN_FOLDER` when asked. */
 export function preparePhoneFiles() {
   for (const folder of [Paths.cache, Paths.document, new Directory(CHOSEN_FOLDER)]) {
@@ -43,6 +63,7 @@ export function preparePhoneFiles() {
   });
   return {
     download: jest.spyOn(File, 'downloadFileAsync').mockImplementation(answerWith(PDF)),
+    fetch: (globalThis.fetch = jest.fn(streamOf(PDF))),
     pickFolder: jest.spyOn(Directory, 'pickDirectoryAsync').mockImplementation(async () => {
       const folder = new Directory(CHOSEN_FOLDER);
       folder.create({ idempotent: true });

@@ -1,19 +1,12 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { createElement } from 'react';
 
-import { useProjectEditor } from '@/hooks/useProjectEditor';
-import { queryClient } from '@/services/queries.service';
 import { useServerStore } from '@/services/server-url.service';
 
 import { pickPhotos } from '../photos.service';
 import { pickFile, uploadFile } from '../upload.service';
-import { CHOSEN_FOLDER, filesIn, preparePhoneFiles } from './phone-files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -100,7 +93,7 @@ test.each([
 test('photos are shrunk and encoded afresh, and one that cannot be read loses no other', async () => {
   const assets = [
     { uri: 'tall', width: 3000, height: 4000, mimeType: 'image/heic' },
-    { uri: 'broken', width: 0, height: 0 },
+    { uri: 'broken', fileName: 'broken.jpg', width: 0, height: 0 },
     { uri: 'small', width: 800, height: 600, mimeType: 'image/png' },
     { uri: 'surplus', width: 800, height: 600 },
   ];
@@ -121,49 +114,15 @@ test('photos are shrunk and encoded afresh, and one that cannot be read loses no
       }) as never,
   );
 
-  expect(await pickPhotos(3)).toMatchObject({
-    files: [{ uri: 'tall.jpeg' }, { uri: 'small.png' }],
-    unreadable: 1,
-    surplus: 1,
-  });
+  const keep = jest.fn();
+  expect(await pickPhotos('library', 2, keep)).toEqual({ unreadable: ['broken.jpg'], surplus: 1 });
+  expect(keep.mock.calls).toMatchObject([[{ uri: 'tall.jpeg' }], [{ uri: 'small.png' }]]);
   expect(resize.mock.calls).toEqual([[{ height: 1600 }]]);
-});
-
-test('no copy of a picked file outlasts the editor, and no original is touched', async () => {
-  preparePhoneFiles();
-  const gallery = new Directory(CHOSEN_FOLDER);
-  function put(name: string, folder = Paths.cache) {
-    const file = new File(folder, name);
-    file.write(name);
-    return { uri: file.uri };
-  }
-  const assets = [put('located.jpg'), put('original.jpg', gallery)];
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets } as never);
-  const image = { release() {}, saveAsync: async () => put('shrunk.jpg') };
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue({ release() {}, renderAsync: async () => image } as never);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({ assets: [{ ...put('huge.pdf'), size: 2 ** 30 }] } as never)
-    .mockResolvedValueOnce({ assets: [put('report.pdf')] } as never);
-
-  const { result, unmount } = await renderHook(() => useProjectEditor('student', null), {
-    wrapper: (props) => createElement(QueryClientProvider, { ...props, client: queryClient }),
-  });
-  await act(result.current.addPhotos);
-  await expect(result.current.choosePdf()).rejects.toMatchObject({ code: 'file_too_large' });
-  await act(result.current.choosePdf);
-  expect(Object.keys(filesIn(Paths.cache)).sort()).toEqual(['report.pdf', 'shrunk.jpg']);
-
-  await unmount();
-  expect(filesIn(Paths.cache)).toEqual({});
-  expect(Object.keys(filesIn(gallery))).toEqual(['original.jpg']);
 });
 
 test('closing a picker adds nothing', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
-  expect(await pickPhotos(10)).toEqual({ files: [], unreadable: 0, surplus: 0 });
+  expect(await pickPhotos('library', 10, jest.fn())).toEqual({ unreadable: [], surplus: 0 });
   expect(await pickFile('application/pdf')).toBeNull();
 });

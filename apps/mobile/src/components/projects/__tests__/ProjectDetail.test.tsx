@@ -11,11 +11,11 @@ import { Platform, Share } from 'react-native';
 
 import { ApiError } from '@makerspace/sync/api-error';
 import {
-  answerWith,
   CHOSEN_FOLDER,
   filesIn,
   PDF,
   preparePhoneFiles,
+  streamOf,
 } from '@/services/__tests__/phone-files';
 import { api } from '@/services/api.service';
 import { device } from '@/services/device.service';
@@ -34,9 +34,12 @@ async function show(fields: Partial<Project> = {}) {
     id: 'p1',
     studentId: 's1',
     student: { id: 's1', publicCode: 'DS-4K7Q2', avatarKey: 'owl' },
+    avatarKeys: ['owl'],
+    othersAgreed: true,
+    takesPart: true,
     title: 'Line follower',
     images: [{ id: 'i1', width: 1600, height: 1200 }],
-    pdf: { id: 'f1', width: 1131, height: 1600, pages: 2, bytes: 90_000 },
+    pdf: { id: 'f1', width: 1131, height: 1600, pages: 2, bytes: 90_000, lightBytes: 9000 },
     isPublic: true,
     publicUrl: 'https://hub.example/p/slug',
     consent: 'granted',
@@ -53,7 +56,7 @@ async function show(fields: Partial<Project> = {}) {
   await act(async () => {});
 }
 
-const press = async (name: string) => {
+const press = async (name: string | RegExp) => {
   await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 };
@@ -76,15 +79,28 @@ beforeEach(async () => {
 
 test("Open shows the PDF in the device's viewer, and again with no network", async () => {
   await show();
-  expect(screen.getByText(/^2 pages · 88.kB$/)).toBeVisible();
+  expect(screen.getByText(/^Download 88.kB$/)).toBeVisible();
   await press('Open');
   await waitFor(() => expect(viewer).toHaveBeenCalledTimes(1));
-  expect(phone.download.mock.lastCall?.[0]).toBe('/api/projects/p1/pdf');
+  expect(phone.fetch.mock.lastCall?.[0]).toBe('/api/projects/p1/pdf?copy=light');
 
-  phone.download.mockImplementation(answerWith('', 'Unable to resolve host'));
+  phone.fetch.mockRejectedValue(new Error('Unable to resolve host'));
   await press('Open');
   await waitFor(() => expect(viewer).toHaveBeenCalledTimes(2));
   expect(decodeURI(JSON.stringify(viewer.mock.lastCall))).toContain('/Line follower.pdf');
+});
+
+test('a download goes on when the screen is left, and then opens no viewer', async () => {
+  let arrive;
+  phone.fetch.mockImplementation(
+    (...request) => new Promise((resolve) => (arrive = () => resolve(streamOf(PDF)(...request)))),
+  );
+  await show();
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Open' })));
+  screen.unmount();
+  arrive();
+  await toastSays(/“Line follower” is ready/);
+  expect([viewer.mock.calls, filesIn(Paths.cache)]).toEqual([[], { 'Line follower.pdf': PDF }]);
 });
 
 test('Open says so when no app can show a PDF', async () => {
@@ -96,15 +112,22 @@ test('Open says so when no app can show a PDF', async () => {
 });
 
 test.each([
-  [/no longer exists/, answerWith('', 'response has status 404')],
-  [/did not arrive whole/, answerWith(PDF.slice(0, 12))],
+  [
+    /no longer exists/,
+    async () => ({
+      status: 404,
+      headers: new Map(),
+      json: async () => ({ code: 'not_found', message: '' }),
+    }),
+  ],
+  [/did not arrive whole/, streamOf(PDF.slice(0, 12))],
 ])(
   'a Download that fails with %s leaves no file, and its retry lands in the file app',
   async (message, failure) => {
     const visibleFiles = () => filesIn(isAndroid ? new Directory(CHOSEN_FOLDER) : Paths.document);
-    phone.download.mockImplementationOnce(failure);
+    phone.fetch.mockImplementationOnce(failure);
     await show();
-    await press('Download');
+    await press(/^Download/);
     await screen.findByText(message);
     expect({ ...visibleFiles(), ...filesIn(Paths.cache) }).toEqual({});
 
@@ -167,6 +190,8 @@ test('no dead link is shared when another guardian has said no meanwhile', async
 test.each<[Partial<Project>, RegExp]>([
   [{ isPublic: false }, /ask the trainer to make it public/],
   [{ consent: 'refused', ownConsent: true }, /Another guardian has said no/],
+  [{ consent: 'refused', ownConsent: false, takesPart: false }, /take part has been refused/],
+  [{ othersAgreed: false }, /every child’s family/],
 ])('with %j there is no Share, and the reason is given', async (fields, reason) => {
   await show(fields);
   expect(await screen.findByText(reason)).toBeVisible();
