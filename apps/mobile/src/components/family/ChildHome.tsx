@@ -7,7 +7,7 @@ import { CourseFeedback } from '@/components/feedback/CourseFeedback';
 import { FeedbackCard } from '@/components/feedback/FeedbackCard';
 import { FeedbackSheet, type FeedbackSubject } from '@/components/feedback/FeedbackSheet';
 import { InvitationCard } from '@/components/invitations/InvitationCard';
-import { AvatarPicker } from '@/components/projects/AvatarPicker';
+import { AvatarOffer, AvatarPicker } from '@/components/projects/AvatarPicker';
 import { Section } from '@/components/ui/Section';
 
 import { NextSession } from './NextSession';
@@ -18,6 +18,7 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
   return (
     <>
       <BranchHero hubName={child.hubName} sessions={child.attendedCount} />
+      <AvatarOffer student={child} />
       <NextSession upcoming={child.upcoming} />
       {child.invitations.length > 0 && (
         <Section title={t('family.invitation.title')}>
