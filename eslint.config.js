@@ -36,6 +36,7 @@ const FEATURES = [
   'roster',
   'account',
   'privacy',
+  'merging',
   'backup',
 ];
 for (const name of readdirSync(new URL(`${SERVER}/features`, import.meta.url))) {

@@ -68,6 +68,7 @@ export async function demoScreens(
       '(coordinator)/courses/[id]': `/courses/${running.course.id}`,
       '(coordinator)/data-requests': '/data-requests',
       '(coordinator)/edit-session': `/edit-session?id=${future.id}`,
+      '(coordinator)/extra-classes': '/extra-classes',
       '(coordinator)/held-marks': '/held-marks',
       '(coordinator)/id-cards': '/id-cards',
       '(coordinator)/import-roster': '/import-roster',
@@ -75,6 +76,7 @@ export async function demoScreens(
       '(coordinator)/issue-certificates/index': '/issue-certificates',
       '(coordinator)/issue-certificates/[courseId]': `/issue-certificates/${ended.course.id}`,
       '(coordinator)/missing-registers': '/missing-registers',
+      '(coordinator)/newcomers': '/newcomers',
       '(coordinator)/staff': '/staff',
     },
   };

@@ -104,7 +104,10 @@ export async function hubFor(ctx: Context, actor: Actor, id: string, need: Need)
   return ctx.db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-/** The id of a child who was merged finds the child who was kept, so use the row's own. */
+/**
+ * The id of a child who was merged finds the child who was kept, so use the row's own. A
+ * coordinator's act is the exception: erasing a duplicate must not erase the child it has become.
+ */
 export async function studentFor(
   ctx: Context,
   actor: Actor,
@@ -119,6 +122,7 @@ export async function studentFor(
       .where('id', '=', (eb) => eb.fn.coalesce(keptId, eb.val(id)))
       .executeTakeFirst(),
   );
+  if (need === 'coordinator' && student.id !== id) throw problems.not_found();
   authorize(actor, need, student.hubId, isGuardian(actor, student.id));
   return student;
 }

@@ -10,7 +10,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
 
-import { type Mutation, useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
 
 export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiError> {
   return useApiQuery('GET /students/:id', {
@@ -20,7 +20,7 @@ export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiE
 }
 
 export function useAddStudent(): Mutation<NewStudent, Student> {
-  return useApiMutation((student) => api.call('POST /students', { body: student }));
+  return useCreation((student, id) => api.call('POST /students', { body: { ...student, id } }));
 }
 
 export function useGuardians(studentId: string): UseQueryResult<List<Guardian>, ApiError> {

@@ -16,6 +16,7 @@ import { feedbackRoutes } from './feedback/routes';
 import { hubRoutes } from './hubs/routes';
 import { inboxRoutes } from './inbox/routes';
 import { invitationRoutes } from './invitations/routes';
+import { mergingRoutes } from './merging/routes';
 import { offlineRoutes } from './offline/routes';
 import { privacyRoutes } from './privacy/routes';
 import { projectPages } from './projects/pages';
@@ -55,6 +56,7 @@ export const API_ROUTES: Routes[] = [
   announcementRoutes,
   inboxRoutes,
   privacyRoutes,
+  mergingRoutes,
 ];
 
 /** Served at the root, to anyone. */

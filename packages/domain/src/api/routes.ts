@@ -12,6 +12,7 @@ import { FAMILY_ROUTES } from '../family/routes';
 import { FEEDBACK_ROUTES } from '../feedback/routes';
 import { HUB_ROUTES } from '../hubs/routes';
 import { INVITATION_ROUTES } from '../invitations/routes';
+import { MERGING_ROUTES } from '../merging/routes';
 import { NOTIFICATION_ROUTES } from '../notifications/routes';
 import { PRIVACY_ROUTES } from '../privacy/routes';
 import { PROJECT_ROUTES } from '../projects/routes';
@@ -36,6 +37,7 @@ export const ROUTES = {
   ...FEEDBACK_ROUTES,
   ...HUB_ROUTES,
   ...INVITATION_ROUTES,
+  ...MERGING_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PRIVACY_ROUTES,
   ...PROJECT_ROUTES,

@@ -48,6 +48,20 @@ function decisionOf(item: StoredItem, all: StoredItem[], winner?: StoredItem): D
   return later.length > 0 || undoesNothing ? 'withdrawn' : null;
 }
 
+/** What each device said last. */
+function lastWordsOf(items: StoredItem[]): StoredItem[] {
+  const latest = new Map<string, StoredItem>();
+  for (const item of items) {
+    const key = item.markedBy + item.device + item.doubtful;
+    const other = latest.get(key);
+    if (!other || isSaidAfter(item, other)) latest.set(key, item);
+  }
+  return [...latest.values()].filter(
+    (item, _, all) =>
+      !all.some((other) => other.device === item.device && isSaidAfter(other, item)),
+  );
+}
+
 /** The fate of each of `items`, in their order. */
 export function fatesOf(items: StoredItem[]): Fate[] {
   const winner = winnerOf(items.filter(competes));
@@ -55,10 +69,7 @@ export function fatesOf(items: StoredItem[]): Fate[] {
   const said = items.filter(
     ({ act }, index) => act === null && [null, 'accepted'].includes(decisions[index] ?? null),
   );
-  const sourceOf = ({ markedBy, device }: StoredItem): string => markedBy + device;
-  const lastWords = [...new Set(said.map(sourceOf))].map((source) =>
-    winnerOf(said.filter((item) => sourceOf(item) === source)),
-  );
+  const lastWords = lastWordsOf(said);
 
   return items.map((item, index) => {
     const decision = decisions[index] ?? null;

@@ -26,6 +26,7 @@ export const ATTENDANCE_REPORT_ROUTES = {
   },
   'GET /hubs/:id/missing-registers': { reply: listOf(missingRegisterSchema) },
   'GET /courses/:id/register': { reply: courseRegisterSchema },
+  'GET /courses/:id/blank-register': { reply: 'file' },
   'GET /courses/:id/register.xlsx': {
     query: z.object({ language: z.enum(LANGUAGES).default('en') }),
     reply: 'file',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeldSessionCard } from '@/components/reports/HeldSessionCard';
+import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveHub } from '@/hooks/useActiveHub';
@@ -16,13 +17,21 @@ export default function HeldMarksScreen(): ReactElement {
     <Screen title={t('reports.held.title')} subtitle={hubName}>
       <QueryView
         query={query}
+        isEmpty={({ items, next }) => items.length === 0 && !next}
         empty={{
           icon: 'checkmark-done',
           title: t('reports.held.none'),
           message: t('reports.held.noneHint'),
         }}
       >
-        {({ items }) => items.map((item) => <HeldSessionCard key={item.session.id} {...item} />)}
+        {({ items }) => (
+          <>
+            {items.map((item) => (
+              <HeldSessionCard key={item.session.id} {...item} />
+            ))}
+            <NextPage query={query} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -23,7 +23,9 @@ interface Props {
 export function HeldItem({ item, disabled, onDecide }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = item.field ? t(`attendance.notes.${item.field}`) : item.student?.publicCode;
+  const name = item.field
+    ? t(`attendance.notes.${item.field}`)
+    : (item.student?.publicCode ?? t('reports.extra.one'));
   const author = item.markedByPhone
     ? t('attendance.history.by', { phone: formatPhone(item.markedByPhone) })
     : t('attendance.history.byFormer');
@@ -60,10 +62,12 @@ export function HeldItem({ item, disabled, onDecide }: Props): ReactElement {
         {item.student && <Avatar avatarKey={item.student.avatarKey} size={40} />}
         <Text variant="strong">{name}</Text>
       </Inline>
-      <Inline gap="md">
-        {value(t('reports.held.now'), item.current)}
-        {value(t('reports.held.asked'), item.mark ?? item.text)}
-      </Inline>
+      {item.kind !== 'session' && (
+        <Inline gap="md">
+          {value(t('reports.held.now'), item.current)}
+          {value(t('reports.held.asked'), item.mark ?? item.text)}
+        </Inline>
+      )}
       {item.reason && <Text variant="small">{t(`attendance.reasons.${item.reason}`)}</Text>}
       <Text variant="caption" muted>
         {[author, made].join(' · ')}

@@ -1,9 +1,14 @@
-import type { HeldDecision, HeldSession } from '@makerspace/domain/attendance/report-schemas';
+import type {
+  HeldDecision,
+  HeldDecisionReply,
+  HeldSession,
+} from '@makerspace/domain/attendance/report-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDecideHeld } from '@/hooks/useAttendanceReports';
@@ -21,11 +26,22 @@ export function HeldSessionCard({ session, held }: HeldSession): ReactElement {
   const format = useFormat();
   const { mutateAsync, isPending } = useDecideHeld(session.hubId);
 
+  /** A colleague may have decided first, or the author may have thought again. */
+  function report({ results }: HeldDecisionReply, asked: Decision): void {
+    const others = results.filter(({ decision }) => decision !== asked);
+    if (!others[0]) toast.success(t(`reports.held.${asked}.done`));
+    else if (results.length === 1) toast.info(t(`reports.held.already.${others[0].decision}`));
+    else
+      toast.info(
+        t(`reports.held.${asked}.partly`, {
+          done: results.length - others.length,
+          total: results.length,
+        }),
+      );
+  }
+
   const decide = (itemIds: string[], decision: Decision): Promise<void> =>
-    mutateAsync({ itemIds, decision }).then(
-      () => toast.success(t(`attendance.history.${decision}`)),
-      showFailure,
-    );
+    mutateAsync({ itemIds, decision }).then((reply) => report(reply, decision), showFailure);
 
   async function decideAll(decision: Decision): Promise<void> {
     const confirmed = await confirm({
@@ -67,14 +83,16 @@ export function HeldSessionCard({ session, held }: HeldSession): ReactElement {
           />
         </Inline>
       )}
-      {held.map((item) => (
-        <HeldItem
-          key={item.id}
-          item={item}
-          disabled={isPending}
-          onDecide={(decision) => decide([item.id], decision)}
-        />
-      ))}
+      <ShowMore items={held} first={3}>
+        {(item) => (
+          <HeldItem
+            key={item.id}
+            item={item}
+            disabled={isPending}
+            onDecide={(decision) => decide([item.id], decision)}
+          />
+        )}
+      </ShowMore>
     </Card>
   );
 }

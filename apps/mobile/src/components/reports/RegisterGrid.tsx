@@ -2,7 +2,7 @@ import { MARKS } from '@makerspace/domain/attendance/marks';
 import type { CourseRegister } from '@makerspace/domain/attendance/report-schemas';
 import { dayOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -63,6 +63,23 @@ function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
   );
 }
 
+function VisitorCell({ student }: Pick<GridRow, 'student'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, styles.student]}>
+      <Avatar avatarKey={student.avatarKey} size={28} />
+      <View>
+        <Text variant="badge" growth={GROWTH}>
+          {student.publicCode}
+        </Text>
+        <Text variant="caption" growth={GROWTH} muted>
+          {t('reports.grid.visitor')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 function MarkCell({
   cell,
   about,
@@ -84,25 +101,32 @@ function MarkCell({
 }
 
 /** Students stay in view while the sessions, the latest first, scroll sideways. */
-export function RegisterGrid({ sessions, rows }: CourseRegister): ReactElement {
+export function RegisterGrid({ sessions, rows, visitors }: CourseRegister): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { shown, more } = useShowMore(rows);
+  const { shown, more } = useShowMore<GridRow | CourseRegister['visitors'][number]>([
+    ...rows,
+    ...visitors,
+  ]);
 
   const columns = sessions.map(({ id, startsAt }, index) => {
     const day = format.day(dayOf(startsAt), 'short');
+    const time = format.time(startsAt);
     return (
       <View key={id} style={styles.column}>
         <Tappable role="link" style={styles.heading} onPress={() => router.push(`/session/${id}`)}>
           <Text variant="badge" growth={GROWTH} color={colors.primary} center>
             {day}
           </Text>
+          <Text variant="caption" growth={GROWTH} muted center>
+            {time}
+          </Text>
         </Tappable>
-        {shown.map(({ student, cells }) => (
+        {shown.map(({ student, cells }, place) => (
           <MarkCell
-            key={student.id}
+            key={place}
             cell={cells[index] ?? null}
-            about={`${student.publicCode}, ${day}`}
+            about={`${student.publicCode}, ${day} ${time}`}
           />
         ))}
       </View>
@@ -118,9 +142,13 @@ export function RegisterGrid({ sessions, rows }: CourseRegister): ReactElement {
               {t('attendance.session.students', { count: rows.length })}
             </Text>
           </View>
-          {shown.map((row) => (
-            <StudentCell key={row.student.id} {...row} />
-          ))}
+          {shown.map((row, place) =>
+            'counts' in row ? (
+              <StudentCell key={place} {...row} />
+            ) : (
+              <VisitorCell key={place} {...row} />
+            ),
+          )}
         </View>
         <ScrollView horizontal>{columns.reverse()}</ScrollView>
       </Card>
@@ -133,7 +161,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', overflow: 'hidden' },
   students: { borderRightWidth: 1, borderColor: colors.border },
   column: { minWidth: TARGET },
-  heading: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+  heading: { minHeight: 56, justifyContent: 'center', paddingHorizontal: space.sm },
   row: { minHeight: 56, borderTopWidth: 1, borderColor: colors.border },
   student: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { XLSX_TYPE } from '../../platform/files/spreadsheet';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
 import { courseFor, hubFor, sessionFor } from '../../policy';
+import { printBlankRegister } from './blank-register';
 import { readCourseRegister } from './course-register';
 import { decideHeld } from './decisions';
 import { countExtraClass, listExtraClasses } from './extra-classes';
@@ -45,6 +46,14 @@ export function attendanceReportRoutes(api: Api, ctx: Context): void {
   route(api, 'GET /courses/:id/register', async ({ actor, params }) =>
     readCourseRegister(ctx, await courseFor(ctx, actor, params.id, 'staff')),
   );
+
+  route(api, 'GET /courses/:id/blank-register', async ({ actor, params }, reply) => {
+    const pdf = await printBlankRegister(ctx, await courseFor(ctx, actor, params.id, 'staff'));
+    return reply
+      .type('application/pdf')
+      .header('content-disposition', 'inline; filename="blank-register.pdf"')
+      .send(pdf);
+  });
 
   route(api, 'GET /courses/:id/register.xlsx', async ({ actor, params, query }, reply) => {
     const course = await courseFor(ctx, actor, params.id, 'coordinator');

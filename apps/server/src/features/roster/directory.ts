@@ -4,6 +4,8 @@ import { type Hasher, isNameKey, type KeyedEntry } from './keys';
 export interface Known {
   id: string;
   publicCode: string;
+  /** The IDs of children who were merged into this one. */
+  formerCodes?: string[];
   /** Hashes of every name and phone number that a roster has given for this child. */
   keys: string[];
   phones: string[];
@@ -41,7 +43,8 @@ export class Directory {
   ) {
     for (const known of students) {
       const child = this.newChild(known);
-      this.byCode.set(known.publicCode, child);
+      for (const code of [known.publicCode, ...(known.formerCodes ?? [])])
+        this.byCode.set(code, child);
       for (const phoneKey of this.guardianKeys(child)) {
         file(this.byPhone, phoneKey, child);
         for (const nameKey of known.keys.filter(isNameKey)) {

@@ -20,12 +20,18 @@ export async function knownStudents({ db }: Context, hubId: string): Promise<Kno
     .innerJoin('enrollments', 'enrollments.studentId', 'students.id')
     .select(['studentId', 'courseId'])
     .execute();
+  const aliases = await inHub
+    .innerJoin('studentAliases', 'studentAliases.studentId', 'students.id')
+    .select(['studentId', 'studentAliases.publicCode'])
+    .execute();
 
+  const aliasesOf = groupBy(aliases, (row) => row.studentId);
   const guardiansOf = groupBy(guardians, (row) => row.studentId);
   const enrollmentsOf = groupBy(enrollments, (row) => row.studentId);
   return students.map(({ id, publicCode, rosterKey }) => ({
     id,
     publicCode,
+    formerCodes: aliasesOf.get(id)?.map((alias) => alias.publicCode),
     keys: rosterKey?.split(' ') ?? [],
     phones: guardiansOf.get(id)?.flatMap(({ phone }) => phone ?? []) ?? [],
     courseIds: enrollmentsOf.get(id)?.map(({ courseId }) => courseId) ?? [],

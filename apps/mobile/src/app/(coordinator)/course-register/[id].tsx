@@ -22,9 +22,22 @@ export default function CourseRegisterScreen(): ReactElement {
 
   return (
     <Screen title={t('reports.grid.title')} subtitle={query.data?.course.title}>
+      {query.data && (
+        <FileButtons
+          source={{
+            type: 'pdf',
+            name: query.data.course.title,
+            path: pathOf('GET /courses/:id/blank-register', { params: { id } }),
+          }}
+          actions={['open']}
+          labels={{ open: t('reports.grid.print') }}
+        />
+      )}
       <QueryView
         query={query}
-        isEmpty={({ rows, sessions }) => rows.length === 0 || sessions.length === 0}
+        isEmpty={({ rows, visitors, sessions }) =>
+          rows.length + visitors.length === 0 || sessions.length === 0
+        }
         empty={{
           icon: 'grid-outline',
           title: t('reports.grid.none'),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HubChooser } from '@/components/hub/HubChooser';
 import { HubMenu } from '@/components/hub/HubMenu';
 import { HubSettings } from '@/components/hub/HubSettings';
+import { ReviewNotices } from '@/components/reports/ReviewNotices';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +22,7 @@ export default function HubScreen(): ReactElement {
       {details.data?.courses.length === 0 && (
         <Notice tone="amber" title={t('hub.menu.start')} message={t('hub.menu.startHint')} />
       )}
+      <ReviewNotices />
       <HubMenu />
       <Section title={t('hub.settings.title')}>
         <QueryView compact query={details}>

@@ -16,7 +16,7 @@ async function extendHistory(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
-async function mendHistory(db: Kysely<unknown>): Promise<void> {
+export async function mendHistory(db: Kysely<unknown>): Promise<void> {
   // An offset could carry a stamp into the year 0 or 9999, which no reply can hold.
   const earliest = sql.lit(Date.parse('0001-01-01T00:00:00Z'));
   const latest = sql.lit(Date.parse('9998-12-31T23:59:59.999Z'));
@@ -66,7 +66,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('studentAliases')
     .addColumn('id', 'text', primaryKey)
     .addColumn('publicCode', 'text', (column) => column.notNull().unique())
-    .addColumn('rosterKey', 'text')
     .addColumn('studentId', 'text', ownedBy('students'))
     .execute();
   await db.schema

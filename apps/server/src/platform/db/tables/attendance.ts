@@ -44,7 +44,7 @@ export interface AttendanceTables {
   /** The ids that devices chose for an extra class which a colleague had already started. */
   sessionAliases: { id: string; sessionId: string };
   /** The children who were merged into another. */
-  studentAliases: { id: string; publicCode: string; rosterKey: string | null; studentId: string };
+  studentAliases: { id: string; publicCode: string; studentId: string };
   /** The children who were added in a register, until a coordinator has reviewed them. */
   newcomers: { studentId: string };
   /** A keyed hash of each newcomer's id. It outlives an erasure, so no upload can undo one. */
