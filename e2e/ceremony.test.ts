@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { dayOf, MINUTE_MS } from '@makerspace/domain/time';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { VERIFY_WORDS } from '../apps/server/src/features/certificates/page/words';
 import {
@@ -95,13 +95,16 @@ test("from issuing a course to its one PDF, each QR code's page, and a holder's 
   await button(plain, 'தமிழ்').click();
   await shown(plain, VERIFY_WORDS.ta.holderConfirmed).waitFor();
 
+  onTestFinished(() => server.clock.set(Date.now()));
   server.clock.advance(15 * MINUTE_MS);
-  await parent.clock.setSystemTime(server.clock.now());
+  await parent.evaluate((ms) => {
+    const { now } = Date;
+    Date.now = () => now() + ms;
+  }, 15 * MINUTE_MS);
   await enter(principal, code, 'holderRefused');
   await shown(parent, 'The code has expired.').waitFor();
   await button(parent, 'Get a new code').click();
   await enter(plain, await readCode(), 'holderConfirmed');
-  server.clock.set(Date.now());
 });
 
 test('a late joiner and an unticked child are left out, and a lost reply leaves the true count', async () => {

@@ -196,7 +196,7 @@ test.each(LANGUAGES)('every state of the screens is sound in %s', async (languag
   await sendItems(world.coordinator, [markItem(sessions[0], students[1], 'absent', later)]);
   await world.coordinator.ok('PATCH', `/courses/${course.id}`, { summary: SAMPLE_JOB.summary });
   const words = { en, si, ta }[language];
-  const phone = { language, ...(language === 'ta' && { width: 320, textScale: 2 }) };
+  const phone = { language, width: 360, ...(language === 'ta' && { width: 320, textScale: 2 }) };
   async function check(page: Page, name: string) {
     await expectSoundScreen(page);
     await screenshot(page, `${name}-${language}`, { whole: true });

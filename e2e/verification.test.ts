@@ -4,7 +4,7 @@ import { LANGUAGES } from '@makerspace/domain/people';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { VERIFY_WORDS } from '../apps/server/src/features/certificates/page/words';
-import { issuedCertificate, readPdf } from '../apps/server/test/certificates/support';
+import { issuedCertificate, readPdf, SAMPLE_JOB } from '../apps/server/test/certificates/support';
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, shown } from './support/actions';
@@ -16,9 +16,15 @@ let world: TestHub;
 let valid;
 let revoked;
 beforeAll(async () => {
-  server = await startServer({ env: { PUBLIC_URL: 'https://hub.example' } });
+  server = await startServer({
+    env: { PUBLIC_URL: 'https://hub.example', OPERATOR_NAME: 'Lanka Makers Trust' },
+  });
   world = await seedHub(server);
-  valid = await issuedCertificate(server, world, { title: 'Robotics and Electronics' });
+  valid = await issuedCertificate(server, world, {
+    title: 'Robotics and Electronics',
+    summary: SAMPLE_JOB.summary,
+  });
+  await world.coordinator.ok('PATCH', `/hubs/${world.hub.id}`, { contact: '081 222 3344' });
   revoked = await issuedCertificate(server, world, { title: 'ත්‍රිමාණ මුද්‍රණය' });
   await world.coordinator.ok('POST', `/certificates/${revoked.id}/revoke`, { reason: 'Mistake' });
 });

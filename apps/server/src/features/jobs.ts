@@ -2,6 +2,7 @@ import type { Context } from '../platform/context';
 import { removeAbandonedScratch } from '../platform/files/scratch';
 import type { Job } from '../platform/jobs/job';
 import { purgeSpentCredentials } from './auth/purge';
+import { purgeSpentProofs } from './certificates/proofs';
 import { purgeExpiredRecords } from './privacy/retention';
 import { finishErasures } from './privacy/traces';
 import { removeFiles, removeProjectFolder } from './projects/discarding';
@@ -16,6 +17,7 @@ export const JOBS: Job[] = [sendText, drawPublicPdf, removeFiles, removeProjectF
 /** Run each hour. Each is safe to repeat, and to run in several processes at once. */
 export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentCredentials,
+  purgeSpentProofs,
   purgeOldTexts,
   purgeExpiredRecords,
   finishErasures,

@@ -106,7 +106,9 @@ export function CandidateList({ roll, ticks }: { roll: Candidates; ticks: Ticks 
       <CandidateGroup name="issued" candidates={having('issued')}>
         {row}
       </CandidateGroup>
-      {holderCount > 0 && !items.some(needsReplacing) && <CorrectButton courseId={course.id} />}
+      {holderCount > 0 && (
+        <CorrectButton courseId={course.id} isHidden={items.some(needsReplacing)} />
+      )}
       <CandidateGroup name="ineligible" candidates={having('ineligible')}>
         {row}
       </CandidateGroup>

@@ -30,7 +30,9 @@ export function CorrectionSheet({ roll, only, onClose }: Props): ReactElement {
   // A second try after a lost reply must name the same certificates, and not their replacements.
   const [{ course, items }] = useState(roll);
   const replacement = useReplacement(course.id);
-  const stored = { title: course.title, summary: course.summary };
+  // A stored reply may be from before courses had a summary.
+  const { title, summary = '' } = course;
+  const stored = { title, summary };
   const form = useForm(wordingSchema, stored);
 
   const isEdited = Object.keys(changesOf(stored, form.values)).length > 0;

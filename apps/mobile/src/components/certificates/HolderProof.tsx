@@ -22,7 +22,7 @@ export function HolderProof({ certificate }: { certificate: Certificate }): Reac
   const [isOpen, setIsOpen] = useState(false);
   const proof = useHolderProof(certificate.id);
   const countdown = useCountdown();
-  const address = certificate.verifyUrl.replace(/^https:\/\/|\/\w+$/g, '');
+  const address = certificate.verifyUrl.replace(/\/\w+$/, '');
 
   function ask(): void {
     setIsOpen(true);

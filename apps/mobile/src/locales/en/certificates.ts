@@ -130,7 +130,7 @@ export const certificates = {
   revoke: {
     title: 'Revoke certificate',
     explanation:
-      'Its page will say “revoked” from now on, for every printed copy too. This cannot be undone, but you can issue a new one.',
+      'Its page will say “revoked” from now on, for every printed copy too, and the family is notified. This cannot be undone, but you can issue a new one.',
     confirm: 'Revoke',
     done: 'Certificate revoked',
   },

@@ -92,7 +92,7 @@ export async function readRoll(ctx: Context, course: Course): Promise<CourseRoll
             id: shown.id,
             source: shown.source,
             status: shown.revokedAt ? 'revoked' : 'valid',
-            isOutdated: !shown.revokedAt && isOutdated(shown, details),
+            isOutdated: !shown.revokedAt && isOutdated(shown, { ...details, ...student }),
           }
         : null,
     };

@@ -30,9 +30,12 @@ export async function readCourseDetails(
   return { ...hub, courseTitle: title, summary, startDate, endDate, minutesTaught };
 }
 
-/** One that prints no hours says nothing wrong about them. */
-export function isOutdated(printed: CourseDetails, current: CourseDetails): boolean {
+type Printed = CourseDetails & Pick<CertificateRow, 'publicCode'>;
+
+/** A student ID changes in a merge. A certificate that prints no hours says nothing wrong of them. */
+export function isOutdated(printed: Printed, current: Printed): boolean {
   return (
+    printed.publicCode !== current.publicCode ||
     WORDED.some((field) => printed[field] !== current[field]) ||
     (printed.minutesTaught !== null && printed.minutesTaught !== current.minutesTaught)
   );

@@ -28,7 +28,7 @@ export const certificate = defineKind({
       /** How many of the reader's children it is about. */
       count: z.int().optional(),
     }),
-  look: { icon: 'ribbon-outline', tone: 'success' },
+  look: { icon: 'ribbon-outline', tone: 'amber' },
   wording: ({ courseTitle, publicCode, change = 'issued', count = 1 }, language) => ({
     title: TITLES[change][language],
     body: lines(

@@ -27,7 +27,7 @@ export const VERIFY_STYLES = compactCss(`
   .void .avatar { filter: grayscale(1) }
   .void h2 { color: var(--soft) }
   dl { display: grid; grid-template-columns: repeat(auto-fit,minmax(min(15rem,100%),1fr)); gap: .6rem }
-  dl > div { padding: .7rem .9rem; border-radius: 12px; background: var(--well) }
+  dl > div, dl.card > div { margin: 0; padding: .7rem .9rem; border-radius: 12px; background: var(--well) }
   dt, .hint { font-size: .85rem; color: var(--soft) }
   dd { font-weight: 700 }
   code, .code { font-family: ui-monospace, monospace }
@@ -54,6 +54,7 @@ export const VERIFY_STYLES = compactCss(`
   @media print {
     .verdict { background: none; color: var(--tone) }
     .print-only { display: block }
+    body:lang(ta) { font-size: 9pt }
     main { gap: .5rem }
     .card, .verdict { padding: .7rem 1rem }
     .award { padding-top: .5rem }

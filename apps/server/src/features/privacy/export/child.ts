@@ -113,6 +113,12 @@ export async function childEntries(
       .orderBy('startsAt')
       .execute(),
     certificates: certificates.records,
+    certificatesHeldBack: await db
+      .selectFrom('certificateHolds')
+      .innerJoin('courses', 'courses.id', 'certificateHolds.courseId')
+      .select('title as course')
+      .where('studentId', '=', id)
+      .execute(),
     projects: projects.records,
   };
   return [{ name: 'record.json', record }, ...certificates.files, ...projects.files].map(
