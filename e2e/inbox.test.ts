@@ -44,11 +44,11 @@ async function seedReader() {
   await hub.coordinator.ok('POST', '/invitations', { sessionId: special.id, studentId: guest.id });
   await hub.trainer.ok('POST', '/cover-requests', { sessionId: special.id });
   await announce('Staff meeting');
-  return { reader: await server.signIn(phone), guest, special };
+  return { reader: await server.signIn(phone), guest };
 }
 
 test('a tap on each kind leads to its item in the right role, and marks it read', async () => {
-  const { reader, guest, special } = await seedReader();
+  const { reader, guest } = await seedReader();
   const page = await openPhone(server, { as: reader, role: 'trainer', path: '/timetable' });
   async function follow(title: string, address: string | RegExp) {
     await bell(page).click();
@@ -63,9 +63,8 @@ test('a tap on each kind leads to its item in the right role, and marks it read'
   await shown(page, guest.publicCode).waitFor();
   await follow('Session cancelled', '/attendance');
   await page.getByTestId('day-detail').getByText('Cancelled').waitFor();
-  await follow('Cover needed', `/session/${special.id}`);
+  await follow('Cover needed', '/today');
   await button(page, 'Accept').waitFor();
-  await button(page, 'Back').click();
   await follow('New certificate', /\/certificate\//);
   await shown(page, 'Weaving').waitFor();
   await button(page, 'Back').click();

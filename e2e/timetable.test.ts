@@ -8,6 +8,7 @@ import { button, screenshot, shown } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { readyForOffline } from './support/device';
 import { newProfile, openPhone } from './support/phone';
+import { openSessionMenu } from './support/register';
 
 let server: TestServer;
 let hub: TestHub;
@@ -114,6 +115,7 @@ test('a coordinator adds a special session from a day, and goes on to invite', a
   await pickTime(page, 'Ends', 'pm', '2');
   await choose(page, 'You');
   await page.getByRole('switch').click();
+  await page.getByLabel('Title').fill('Robot fair');
   await button(page, 'Save').click();
   await shown(page, 'A session must end after it starts.').waitFor();
   await expectSoundScreen(page);
@@ -123,6 +125,7 @@ test('a coordinator adds a special session from a day, and goes on to invite', a
   await page.waitForURL(/\/invite\//);
   expect(await hub.trainer.ok('GET', `/sessions/${page.url().split('/').at(-1)}`)).toMatchObject({
     isSpecial: true,
+    title: 'Robot fair',
     trainerId: hub.coordinator.id,
     startsAt: toIso(instantOn(inDays(4), '15:00')),
     endsAt: toIso(instantOn(inDays(4), '17:00')),
@@ -132,19 +135,27 @@ test('a coordinator adds a special session from a day, and goes on to invite', a
 test("a coordinator moves, cancels and reinstates a session, keeping a colleague's change", async () => {
   const { id } = await hub.addSession(instantOn(inDays(2), '09:00'));
   const page = await openPhone(server, { as: hub.coordinator, path: `/session/${id}` });
+  await openSessionMenu(page);
   await button(page, 'Change session').click();
   await pickTime(page, 'Starts', 'am', '10');
   const successor = await hub.addStaff();
   await hub.coordinator.ok('PATCH', `/sessions/${id}`, { trainerId: successor.id });
   await button(page, 'Save').click();
+  await shown(page, /Was: .* 9:00 - 11:00 am/).waitFor();
+  await button(page, 'Back').click();
   await page.waitForURL(`/session/${id}`);
   await shown(page, /10:00 – 11:00/).waitFor();
 
-  await button(page, 'Cancel session').click();
-  await button(page, 'Yes, cancel it').click();
-  await button(page, 'Reinstate session').click();
-  await button(page, 'Yes, reinstate it').click();
-  await button(page, 'Cancel session').waitFor();
+  for (const [action, yes] of [
+    ['Cancel session', 'Yes, cancel it'],
+    ['Reinstate session', 'Yes, reinstate it'],
+  ]) {
+    await openSessionMenu(page);
+    await button(page, action).click();
+    await button(page, yes).click();
+    await shown(page, 'This server sends no texts').waitFor();
+    await button(page, 'Back').click();
+  }
   const session = await hub.trainer.ok('GET', `/sessions/${id}`);
   expect(session).toMatchObject({ status: 'scheduled', trainerId: successor.id });
 });
@@ -156,6 +167,7 @@ test('a trainer asks for cover, withdraws and asks again, and a colleague takes 
   const taker = await openPhone(server, { as: colleague, path: '/today' });
   const request = taker.getByTestId('cover-request');
 
+  await openSessionMenu(asker);
   await button(asker, 'Ask for cover').click();
   await request.waitFor();
   await button(asker, 'Withdraw request').click();
@@ -189,6 +201,7 @@ test.each([
   await screenshot(page, `day-panel-${language}`);
 
   await page.goto(`/session/${session.id}`);
+  await openSessionMenu(page);
   await shown(page, /075\s/).waitFor();
   await expectSoundScreen(page);
   await screenshot(page, `session-actions-${language}`, { whole: true });

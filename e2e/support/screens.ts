@@ -26,6 +26,10 @@ export async function demoScreens(
     .select('sessionId')
     .where('studentId', '=', child)
     .executeTakeFirstOrThrow();
+  const bulletin = await server.ctx.db
+    .selectFrom('bulletins')
+    .select('id')
+    .executeTakeFirstOrThrow();
   const future = running.sessions.at(-1)!;
 
   return {
@@ -62,6 +66,7 @@ export async function demoScreens(
       '(staff)/feedback': '/feedback',
       '(coordinator)/announce': '/announce',
       '(coordinator)/audit-log': '/audit-log',
+      '(coordinator)/closures': '/closures',
       '(coordinator)/course-register/[id]': `/course-register/${running.course.id}`,
       '(coordinator)/courses/index': '/courses',
       '(coordinator)/courses/new': '/courses/new',
@@ -69,6 +74,8 @@ export async function demoScreens(
       '(coordinator)/data-requests': '/data-requests',
       '(coordinator)/edit-session': `/edit-session?id=${future.id}`,
       '(coordinator)/extra-classes': '/extra-classes',
+      '(coordinator)/family-notices/index': '/family-notices',
+      '(coordinator)/family-notices/[id]': `/family-notices/${bulletin.id}`,
       '(coordinator)/held-marks': '/held-marks',
       '(coordinator)/id-cards': '/id-cards',
       '(coordinator)/import-roster': '/import-roster',

@@ -6,10 +6,11 @@ import { t } from 'i18next';
 
 import { api } from '@/services/api.service';
 import { refreshQueries } from '@/services/queries.service';
+import { withQuestions } from '@/store/questions';
 import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { useApiQuery, useCreation } from './useApi';
 
 export function useOpenCovers(): UseQueryResult<List<CoverRequest>, ApiError> {
   return useApiQuery('GET /cover-requests', { reads: ['covers', 'courses'] });
@@ -17,15 +18,20 @@ export function useOpenCovers(): UseQueryResult<List<CoverRequest>, ApiError> {
 
 /** Each takes an id: a session's to ask, and otherwise a request's. */
 const STEPS = {
-  ask: (sessionId: string) => api.call('POST /cover-requests', { body: { sessionId } }),
-  accept: (id: string) => api.call('POST /cover-requests/:id/accept', { params: { id } }),
+  ask: (sessionId: string, id: string) =>
+    api.call('POST /cover-requests', { body: { id, sessionId } }),
+  accept: (id: string) =>
+    withQuestions(
+      (query) => api.call('POST /cover-requests/:id/accept', { params: { id }, query }),
+      ['trainer_busy'],
+    ),
   withdraw: (id: string) => api.call('POST /cover-requests/:id/withdraw', { params: { id } }),
 };
 
 export function useCoverStep(
   step: keyof typeof STEPS,
 ): UseMutationResult<CoverRequest, ApiError, string> {
-  return useApiMutation(STEPS[step], {
+  return useCreation(STEPS[step], {
     onSuccess: () => toast.success(t(`staff.cover.done.${step}`)),
     onError(error) {
       showFailure(error);

@@ -6,6 +6,7 @@ import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
+import { withQuestions } from '@/store/questions';
 import { useSyncStore } from '@/store/queue.store';
 
 import { type Mutation, useApiMutation, useApiQuery } from './useApi';
@@ -48,9 +49,13 @@ export function useRemoveStaff(
   userId: string,
 ): Mutation<{ role: StaffRole; successorId?: string }> {
   return useApiMutation(({ role, successorId }) =>
-    api.call('DELETE /hubs/:id/staff/:userId/:role', {
-      params: { id: hubId, userId, role },
-      query: { successorId },
-    }),
+    withQuestions(
+      (query) =>
+        api.call('DELETE /hubs/:id/staff/:userId/:role', {
+          params: { id: hubId, userId, role },
+          query: { ...query, successorId },
+        }),
+      ['trainer_busy'],
+    ),
   );
 }

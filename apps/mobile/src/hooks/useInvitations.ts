@@ -5,7 +5,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery } from './useApi';
 
 /** The reply holds whichever guardian's answer came first. */
 export function useRespond(invitationId: string): UseMutationResult<Invitation, ApiError, Answer> {
@@ -25,4 +25,12 @@ export function useInvite(sessionId: string): UseMutationResult<unknown, ApiErro
   return useApiMutation((studentIds: string[]) =>
     api.call('POST /sessions/:id/invitations', { params: { id: sessionId }, body: { studentIds } }),
   );
+}
+
+export function useRenewInvitation(id: string): Mutation<void, Invitation> {
+  return useApiMutation(() => api.call('POST /invitations/:id/renewal', { params: { id } }));
+}
+
+export function useWithdrawInvitation(id: string): Mutation {
+  return useApiMutation(() => api.call('DELETE /invitations/:id', { params: { id } }));
 }

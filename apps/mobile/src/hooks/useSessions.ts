@@ -1,10 +1,12 @@
 import type { NewSession, Session, SessionChange } from '@makerspace/domain/sessions/schemas';
+import type { Told } from '@makerspace/domain/texts/schemas';
 import type { ApiError } from '@makerspace/sync/api-error';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
+import { withQuestions } from '@/store/questions';
 
-import { useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
 
 export function useSession(id = ''): UseQueryResult<Session, ApiError> {
   return useApiQuery('GET /sessions/:id', {
@@ -14,14 +16,18 @@ export function useSession(id = ''): UseQueryResult<Session, ApiError> {
   });
 }
 
-export function useAddSession(): UseMutationResult<Session, ApiError, NewSession> {
-  return useApiMutation((fields: NewSession) => api.call('POST /sessions', { body: fields }));
+export function useAddSession(): Mutation<NewSession, Session> {
+  return useCreation((fields, id) =>
+    withQuestions((query) => api.call('POST /sessions', { query, body: { ...fields, id } })),
+  );
 }
 
-type Change = SessionChange & { id: string };
+/** `andLater` also changes the later sessions in its weekly slot. */
+type Change = SessionChange & { id: string; andLater?: boolean };
 
-export function useChangeSession(): UseMutationResult<Session, ApiError, Change> {
-  return useApiMutation(({ id, ...change }: Change) =>
-    api.call('PATCH /sessions/:id', { params: { id }, body: change }),
-  );
+export function useChangeSession(): Mutation<Change, Session & Told> {
+  return useApiMutation(({ id, andLater, ...body }) => {
+    const route = andLater ? 'PATCH /sessions/:id/series' : 'PATCH /sessions/:id';
+    return withQuestions((query) => api.call(route, { params: { id }, query, body }));
+  });
 }

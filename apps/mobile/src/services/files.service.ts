@@ -110,3 +110,8 @@ export async function shareLink(url: string, title: string): Promise<'shared' | 
   await Share.share({ title, message: `${title}\n${url}` });
   return 'shared';
 }
+
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message });
+  return 'shared';
+}

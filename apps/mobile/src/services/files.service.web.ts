@@ -46,8 +46,16 @@ export async function saveFile(source: FileSource, transfer: Transfer): Promise<
   return { place: 'downloads' };
 }
 
-export async function shareLink(url: string, title: string): Promise<'shared' | 'copied'> {
-  if (await offer({ title, text: title, url })) return 'shared';
-  if (!(await setStringAsync(url))) throw new ApiError('not_shared');
+async function shareOrCopy(data: ShareData, copy: string): Promise<'shared' | 'copied'> {
+  if (await offer(data)) return 'shared';
+  if (!(await setStringAsync(copy))) throw new ApiError('not_shared');
   return 'copied';
+}
+
+export function shareLink(url: string, title: string): Promise<'shared' | 'copied'> {
+  return shareOrCopy({ title, text: title, url }, url);
+}
+
+export function shareText(text: string): Promise<'shared' | 'copied'> {
+  return shareOrCopy({ text }, text);
 }

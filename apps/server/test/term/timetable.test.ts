@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { patternOf } from '@makerspace/domain/courses/weekly';
+import { weeklyOf } from '@makerspace/domain/courses/weekly';
 import { HOUR_MS } from '@makerspace/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -89,7 +89,7 @@ describe('weekly sessions', () => {
     const notice = 'New session | Pottery | Tue 9 Feb · 3:00 – 5:00 pm | And 1 more, until 16 Feb';
     expect(news).toEqual([[notice], [notice]]);
     expect(await term.timetable()).toHaveLength(6);
-    expect(patternOf((await term.read()).sessions)).toEqual(term.weekly);
+    expect(weeklyOf((await term.read()).sessions)).toEqual(term.weekly);
   });
 
   test('skip days when the hub is closed', async () => {

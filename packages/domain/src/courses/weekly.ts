@@ -37,7 +37,7 @@ export function vacantDays(
 }
 
 /** The weekly pattern that a course ends with, if any of its sessions recur. */
-export function patternOf(ofCourse: SessionSummary[]): Omit<Weekly, 'from'> | undefined {
+export function weeklyOf(ofCourse: SessionSummary[]): Omit<Weekly, 'from'> | undefined {
   const slots = ofCourse.filter(isRegular).map((session) => {
     const { startsAt, endsAt } = slotSpanOf(session);
     const { trainerId } = session;

@@ -1,14 +1,15 @@
 import type { Role } from '@makerspace/domain/people';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ROLE_ICONS } from '@/components/auth/role-icons';
 import { SignOutButton } from '@/components/auth/SignOutButton';
+import { NoRole } from '@/components/hub/NoRole';
 import { Badge } from '@/components/ui/Badge';
-import { Empty } from '@/components/ui/Empty';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { hubNames } from '@/lib/hub-names';
 import { switchRole } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
@@ -18,17 +19,12 @@ export default function ChooseRoleScreen(): ReactElement {
   if (!user || user.roles.length === 1) return <Redirect href="/" />;
 
   const hubsOf = (role: Role): string =>
-    user.staffRoles.flatMap((held) => (held.role === role ? held.hubName : [])).join(', ');
+    hubNames(user.staffRoles.filter((held) => held.role === role)).join(', ');
 
   if (user.roles.length === 0) {
     return (
       <Screen title={t('common.appName')} noBack>
-        <Empty
-          icon="people-outline"
-          title={t('common.chooseRole.noneTitle')}
-          message={t('common.chooseRole.noneMessage')}
-          action={{ label: t('common.profile.title'), onPress: () => router.push('/profile') }}
-        />
+        <NoRole />
         <SignOutButton />
       </Screen>
     );

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { LanguageChoice } from '@/components/auth/LanguageChoice';
 import { ROLE_ICONS } from '@/components/auth/role-icons';
 import { SignOutButton } from '@/components/auth/SignOutButton';
+import { TextSwitch } from '@/components/texts/TextSwitch';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -38,6 +39,7 @@ export default function ProfileScreen(): ReactElement | null {
         <LanguageChoice />
       </Section>
       <Section title={t('common.profile.section')}>
+        {user.roles.includes('parent') && <TextSwitch />}
         <Card flush style={styles.menu}>
           {user.roles.length > 1 && (
             <Row

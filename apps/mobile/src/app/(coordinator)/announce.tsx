@@ -11,9 +11,11 @@ import { Card } from '@/components/ui/Card';
 import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Toggle } from '@/components/ui/Toggle';
 import { useActiveHub } from '@/hooks/useActiveHub';
 import { useAnnounce } from '@/hooks/useAnnouncements';
 import { useForm } from '@/hooks/useForm';
+import { offerToTell } from '@/hooks/useTexts';
 import { toast } from '@/store/toast.store';
 
 const wordsSchema = newAnnouncementSchema.omit({ hubId: true });
@@ -22,13 +24,14 @@ export default function AnnounceScreen(): ReactElement {
   const { t } = useTranslation();
   const { hubId, hubName } = useActiveHub();
   const announce = useAnnounce();
-  const form = useForm(wordsSchema, { title: '', body: '' });
+  const form = useForm(wordsSchema, { title: '', body: '', toFamilies: false });
 
   const send = (): Promise<void> =>
     form.submit(async (words) => {
-      await announce.mutateAsync({ ...words, hubId });
+      const told = await announce.mutateAsync({ ...words, hubId });
       form.reset();
       toast.success(t('staff.announce.sent'));
+      offerToTell(told);
     });
   return (
     <Screen title={t('staff.announce.title')} subtitle={hubName} dirty={form.dirty}>
@@ -44,6 +47,11 @@ export default function AnnounceScreen(): ReactElement {
           label={t('staff.announce.message')}
           hint={t('staff.announce.hint')}
           limit={ANNOUNCEMENT_LIMITS.body}
+        />
+        <Toggle
+          {...form.field('toFamilies')}
+          label={t('term.announce.toFamilies')}
+          hint={t('term.announce.toFamiliesHint')}
         />
         <Notice tone="danger" message={form.failure} />
         <Button label={t('staff.announce.send')} icon="send" loading={form.busy} onPress={send} />

@@ -20,13 +20,19 @@ export function Announcements(): ReactElement | null {
     hubs.length > 1 ? hubs.find(({ hub }) => hub.id === hubId)?.hub.name : undefined;
   return (
     <Section title={t('staff.announce.section')}>
-      {announcements.map(({ id, hubId, title, body, createdAt }) => (
+      {announcements.map(({ id, hubId, title, body, createdAt, toFamilies }) => (
         <Row
           key={id}
           testID="announcement"
           icon="megaphone-outline"
           title={title}
-          subtitle={[format.dateTime(createdAt), hubName(hubId)].filter(Boolean).join(' · ')}
+          subtitle={[
+            format.dateTime(createdAt),
+            hubName(hubId),
+            toFamilies && t('term.announce.toFamilies'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         >
           <Text variant="small" selectable>
             {body}

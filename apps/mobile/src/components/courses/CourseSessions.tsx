@@ -1,4 +1,5 @@
-import { type CourseRecord, weeklySchema } from '@makerspace/domain/courses/schemas';
+import { type CourseRecord, type Weekly, weeklySchema } from '@makerspace/domain/courses/schemas';
+import { weeklyOf } from '@makerspace/domain/courses/weekly';
 import { dayOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -13,11 +14,13 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { ShowMore } from '@/components/ui/ShowMore';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useAddWeeklySessions } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { joiningDay } from '@/lib/courses';
+import { toast } from '@/store/toast.store';
 
 import { BLANK_WEEKLY, WeeklyFields } from './WeeklyFields';
 
@@ -28,15 +31,26 @@ interface Props {
 function WeeklySheet({ course, onClose }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const add = useAddWeeklySessions(course.id);
-  const form = useForm(weeklySchema, { ...BLANK_WEEKLY, from: joiningDay(course, useNow()) });
+  const form = useForm(weeklySchema, {
+    ...BLANK_WEEKLY,
+    ...weeklyOf(course.sessions),
+    from: joiningDay(course, useNow()),
+  });
   const { from } = form.values;
+  const labelOf = useCourseLabel();
+
+  async function save(weekly: Weekly): Promise<void> {
+    const { items } = await add.mutateAsync(weekly);
+    toast.success(t('term.weekly.added', { total: items.length }));
+  }
+
   return (
     <FormSheet
       title={t('hub.weekly.add')}
-      subtitle={course.title}
+      subtitle={labelOf(course)}
       action={t('common.add')}
       form={form}
-      onSave={add.mutateAsync}
+      onSave={save}
       onClose={onClose}
     >
       <DateField label={t('hub.courses.firstDay')} {...form.field('from')} />
@@ -45,6 +59,7 @@ function WeeklySheet({ course, onClose }: Props & { onClose: () => void }): Reac
         hubId={course.hubId}
         first={from < course.startDate ? course.startDate : from}
         last={course.endDate}
+        planned={course.sessions}
       />
     </FormSheet>
   );
@@ -82,7 +97,13 @@ export function CourseSessions({ course }: Props): ReactElement {
                 icon={session.isSpecial ? 'star-outline' : 'calendar-outline'}
                 tone={isOver(session) ? 'neutral' : 'brand'}
                 title={format.day(dayOf(session.startsAt), 'full')}
-                subtitle={format.timeRange(session.startsAt, session.endsAt)}
+                subtitle={[
+                  format.timeRange(session.startsAt, session.endsAt),
+                  session.title,
+                  session.closureReason,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
                 onPress={() => router.push(`/edit-session?id=${session.id}`)}
               >
                 {session.status === 'cancelled' && (

@@ -11,6 +11,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { ShowMore } from '@/components/ui/ShowMore';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useEnroll } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useHubDetails } from '@/hooks/useHub';
@@ -30,6 +31,7 @@ function EnrollSheet({ course, onClose }: Props & { onClose: () => void }): Reac
   const { t } = useTranslation();
   const details = useHubDetails(course.hubId);
   const enroll = useEnroll();
+  const labelOf = useCourseLabel();
   const startDate = joiningDay(course, useNow());
   const form = useForm(newEnrollmentsSchema, { studentIds: NOBODY, startDate });
   const enrolled = new Set(course.enrollments.flatMap((it) => (it.endDate ? [] : it.studentId)));
@@ -37,7 +39,7 @@ function EnrollSheet({ course, onClose }: Props & { onClose: () => void }): Reac
   return (
     <FormSheet
       title={t('hub.enrollment.addStudents')}
-      subtitle={course.title}
+      subtitle={labelOf(course)}
       action={t('hub.enrollment.action')}
       form={form}
       onSave={(fields) => enroll.mutateAsync({ ...fields, courseId: course.id })}
@@ -59,6 +61,7 @@ function EnrollSheet({ course, onClose }: Props & { onClose: () => void }): Reac
 export function CourseStudents({ course }: Props): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
+  const labelOf = useCourseLabel();
   const [openId, setOpenId] = useState<string>();
   const open = course.enrollments.find(({ id }) => id === openId);
 
@@ -90,7 +93,7 @@ export function CourseStudents({ course }: Props): ReactElement {
         <EnrollmentSheet
           enrollment={open}
           publicCode={open.publicCode}
-          courseTitle={course.title}
+          courseTitle={labelOf(course)}
           onClose={() => setOpenId(undefined)}
         />
       )}

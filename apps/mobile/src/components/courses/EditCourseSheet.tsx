@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useChangeCourse } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
+import { offerToTell } from '@/hooks/useTexts';
 import { errorText } from '@/lib/error-text';
 import { confirm } from '@/store/confirm.store';
 
@@ -46,7 +47,7 @@ export function EditCourseSheet({ course, onClose }: Props): ReactElement {
         destructive: true,
       });
       if (!isAgreed) throw error;
-      await change.mutateAsync({ ...fields, cancelOutside: true });
+      offerToTell(await change.mutateAsync({ ...fields, cancelOutside: true }));
     }
   }
 

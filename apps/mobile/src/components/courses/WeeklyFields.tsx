@@ -1,5 +1,6 @@
-import { weeklyDays } from '@makerspace/domain/courses/weekly';
+import { vacantDays, weeklyDays } from '@makerspace/domain/courses/weekly';
 import { weekdayNames } from '@makerspace/domain/format-date';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import type { Day } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Inline } from '@/components/ui/Stack';
 import { TimeField } from '@/components/ui/TimeField';
+import { useClosures } from '@/hooks/useClosures';
 import type { Form } from '@/hooks/useForm';
 import { useHubDetails } from '@/hooks/useHub';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -32,21 +34,30 @@ interface Props extends Pick<Form<WeeklyValues, unknown>, 'field'> {
   /** The days that the sessions will span, for counting them. Either may still be empty. */
   first: Day;
   last: Day;
+  /** The sessions that the course has already. */
+  planned?: SessionSummary[];
 }
 
-export function WeeklyFields({ field, hubId, first, last }: Props): ReactElement {
+export function WeeklyFields({ field, hubId, first, last, planned = [] }: Props): ReactElement {
   const { t } = useTranslation();
   const names = weekdayNames(useLanguage());
   const staff = useHubDetails(hubId).data?.staff ?? [];
   const { value: weekdays, onChange, error } = field('weekdays');
   const endTime = field('endTime');
-  const count = first && last ? weeklyDays(first, last, weekdays).length : 0;
+  const closures = useClosures(hubId).data?.items ?? [];
+  const days = first && last ? weeklyDays(first, last, weekdays) : [];
+  const times = { startTime: field('startTime').value, endTime: endTime.value };
+  const total = vacantDays(days, times, planned, closures).length;
+  const counts = [
+    t('term.weekly.toAdd', { total }),
+    total < days.length && t('term.weekly.skipped', { total: days.length - total }),
+  ];
 
   return (
     <>
       <Field
         label={t('hub.weekly.days')}
-        hint={count > 0 ? t('hub.courses.sessionCount', { count }) : undefined}
+        hint={days.length > 0 ? counts.filter(Boolean).join('\n') : undefined}
         error={error && t('hub.weekly.chooseDay')}
       >
         <Inline role="group" aria-label={t('hub.weekly.days')}>

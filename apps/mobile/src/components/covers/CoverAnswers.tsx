@@ -1,5 +1,6 @@
 import { mayArrangeCover } from '@makerspace/domain/covers/rules';
 import type { CoverRequest } from '@makerspace/domain/covers/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ export function CoverAnswers({ cover: { id, session } }: { cover: CoverRequest }
   const take = async (): Promise<void> => {
     const question = {
       title: t('staff.cover.acceptTitle'),
-      message: `${session.courseTitle}\n${format.dateTimeRange(session.startsAt, session.endsAt)}`,
+      message: `${sessionName(session)}\n${format.dateTimeRange(session.startsAt, session.endsAt)}`,
       confirmLabel: t('staff.cover.acceptConfirm'),
     };
     if (await confirm(question)) accept.mutate(id);

@@ -1,5 +1,6 @@
 import { canBeCovered } from '@makerspace/domain/covers/rules';
 import type { CoverRequest } from '@makerspace/domain/covers/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ function CoverCard({ cover }: { cover: CoverRequest }): ReactElement {
       buttons={<CoverAnswers cover={cover} />}
       icon="swap-horizontal"
       tone="warning"
-      title={session.courseTitle}
+      title={sessionName(session)}
       subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
       onPress={() => router.push(`/session/${session.id}`)}
     >

@@ -1,4 +1,5 @@
 import type { ChildSession } from '@makerspace/domain/family/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { Day } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export function DayDetail({ day, sessions, now }: Props): ReactElement {
               key={session.id}
               icon={icon}
               tone={tone}
-              title={session.courseTitle}
+              title={sessionName(session)}
               subtitle={format.timeRange(session.startsAt, session.endsAt)}
             >
               <SessionFlags session={session}>

@@ -1,3 +1,4 @@
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { DAY_MS, dayOf, instantOn } from '@makerspace/domain/time';
 import { router } from 'expo-router';
@@ -42,7 +43,7 @@ export function NextSession({ upcoming }: { upcoming: SessionSummary[] }): React
           testID="next-session"
           icon={session === next ? 'calendar-outline' : 'ban-outline'}
           tone={session === next ? 'brand' : 'neutral'}
-          title={session.courseTitle}
+          title={sessionName(session)}
           subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
           onPress={() => router.navigate(`/attendance?day=${dayOf(session.startsAt)}`)}
         >

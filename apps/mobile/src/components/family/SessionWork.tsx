@@ -1,5 +1,6 @@
 import { NOTE_FIELDS, type NoteField } from '@makerspace/domain/attendance/marks';
 import type { ChildSession } from '@makerspace/domain/family/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +71,7 @@ function WorkCard({ session }: { session: ChildSession }): ReactElement {
             {format.day(dayOf(session.startsAt), 'full')}
           </Text>
           <Text variant="caption" muted>
-            {session.courseTitle}
+            {sessionName(session)}
           </Text>
         </View>
         <SessionFlags session={session}>

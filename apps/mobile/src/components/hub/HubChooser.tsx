@@ -2,20 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/Choice';
+import { PickerField } from '@/components/ui/PickerField';
 import { useActiveHub } from '@/hooks/useActiveHub';
+
+const MOST_CHIPS = 2;
 
 export function HubChooser(): ReactElement | null {
   const { t } = useTranslation();
-  const { hubId, hubs, choose } = useActiveHub();
+  const { hubId, hubName, hubs, choose } = useActiveHub();
   if (hubs.length < 2) return null;
-  const options = hubs.map((hub) => ({ value: hub.hubId, label: hub.hubName }));
-  return (
+  const label = t('common.tabs.hub');
+  const chips = (close?: () => void): ReactElement => (
     <Choice
       hideLabel
-      label={t('common.tabs.hub')}
-      options={options}
+      label={label}
+      options={hubs.map((hub) => ({ value: hub.hubId, label: hub.hubName }))}
       value={hubId}
-      onChange={choose}
+      onChange={(chosen) => {
+        choose(chosen);
+        close?.();
+      }}
     />
+  );
+  if (hubs.length <= MOST_CHIPS) return chips();
+  return (
+    <PickerField icon="business-outline" label={label} shown={hubName}>
+      {chips}
+    </PickerField>
   );
 }

@@ -33,6 +33,8 @@ const MENU = [
       { name: 'feedback', icon: 'star-outline', href: '/feedback' },
       { name: 'session', icon: 'sparkles-outline', href: '/edit-session' },
       { name: 'announce', icon: 'megaphone-outline', href: '/announce' },
+      { name: 'closures', icon: 'lock-closed-outline', href: '/closures' },
+      { name: 'notices', icon: 'chatbubble-outline', href: '/family-notices' },
     ],
   },
   {

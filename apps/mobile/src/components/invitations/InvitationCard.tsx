@@ -1,5 +1,6 @@
 import type { ChildInvitation } from '@makerspace/domain/family/schemas';
 import { type Answer, statusAt } from '@makerspace/domain/invitations/status';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,9 +46,10 @@ export function InvitationCard({ invitation }: { invitation: ChildInvitation }):
         flat
         icon="sparkles"
         tone="amber"
-        title={session.courseTitle}
+        title={sessionName(session)}
         subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
       >
+        {session.description !== undefined && <Text variant="small">{session.description}</Text>}
         <SessionFlags session={session}>
           {status !== 'pending' && session.status !== 'cancelled' && (
             <StatusBadge status={status} />

@@ -1,4 +1,5 @@
 import type { Mark } from '@makerspace/domain/attendance/marks';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { dayOf } from '@makerspace/domain/time';
 import type { MarkItem } from '@makerspace/sync/kinds/register-item';
 import type { Register } from '@makerspace/sync/offline-data';
@@ -68,7 +69,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
 
   return (
     <Screen
-      title={session.courseTitle}
+      title={sessionName(session)}
       subtitle={(isToday ? format.timeRange : format.dateTimeRange)(
         session.startsAt,
         session.endsAt,

@@ -1,3 +1,4 @@
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
@@ -26,7 +27,7 @@ export function SessionMenu({ session }: { session: SessionSummary }): ReactElem
       {isOpen && (
         <OnTeal value={false}>
           <Sheet
-            title={session.courseTitle}
+            title={sessionName(session)}
             subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
             onClose={() => setOpen(false)}
           >

@@ -1,3 +1,4 @@
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { dayOf } from '@makerspace/domain/time';
 import { findSession } from '@makerspace/sync/offline-data';
@@ -46,7 +47,7 @@ export function SessionRow({ session, showDay = false, onOpen }: Props): ReactEl
   return (
     <Row
       testID="session-row"
-      title={session.courseTitle}
+      title={sessionName(session)}
       subtitle={[when, hubName].filter(Boolean).join(' · ')}
       icon={isCancelled ? 'close-circle-outline' : isTaken ? 'checkmark-done' : 'construct-outline'}
       tone={isCancelled ? 'neutral' : isTaken ? 'success' : 'brand'}

@@ -10,6 +10,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Empty } from '@/components/ui/Empty';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Section } from '@/components/ui/Section';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useEnroll } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useHubDetails } from '@/hooks/useHub';
@@ -25,6 +26,7 @@ function JoinCourseSheet({ student, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const enroll = useEnroll();
+  const labelOf = useCourseLabel();
   const form = useForm(newEnrollmentSchema, { studentId: student.id, courseId: '', startDate: '' });
 
   const isJoined = ({ id }: Course): boolean =>
@@ -50,7 +52,7 @@ function JoinCourseSheet({ student, onClose }: SheetProps): ReactElement {
       <Choice
         label={t('hub.courses.one')}
         hint={courses.length === 0 ? t('hub.enrollment.noCourses') : undefined}
-        options={courses.map(({ id, title }) => ({ value: id, label: title }))}
+        options={courses.map((course) => ({ value: course.id, label: labelOf(course) }))}
         {...form.field('courseId')}
         onChange={choose}
       />

@@ -32,9 +32,21 @@ export function SessionActions({ session }: { session: SessionSummary }): ReactE
   return (
     <Section title={t('staff.session.arrangements')}>
       <Card>
+        {session.description !== undefined && <Text variant="small">{session.description}</Text>}
         <Text variant="label">
           {t('staff.session.taughtBy', { trainer: labelOf(session.trainerId) })}
         </Text>
+        {me.isCoordinator && (
+          <>
+            <Button
+              label={t('staff.session.change')}
+              icon="create-outline"
+              variant="secondary"
+              onPress={() => router.push(`/edit-session?id=${id}`)}
+            />
+            <CancelButton session={session} />
+          </>
+        )}
         {cover && <Notice tone="warning" icon="swap-horizontal" message={t('staff.cover.open')} />}
         {cover && (
           <Inline>
@@ -57,17 +69,6 @@ export function SessionActions({ session }: { session: SessionSummary }): ReactE
             variant="secondary"
             onPress={() => router.push(`/invite/${id}`)}
           />
-        )}
-        {me.isCoordinator && (
-          <>
-            <Button
-              label={t('staff.session.change')}
-              icon="create-outline"
-              variant="secondary"
-              onPress={() => router.push(`/edit-session?id=${id}`)}
-            />
-            <CancelButton session={session} />
-          </>
         )}
       </Card>
     </Section>

@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import type { Day } from '@makerspace/domain/time';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useOnline } from '@/hooks/useOnline';
 import { useMonthSessions } from '@/hooks/useTimetable';
 import { errorText } from '@/lib/error-text';
+import { isDay } from '@/lib/is-day';
 import { colors } from '@/theme/colors';
 import { radius } from '@/theme/layout';
 
@@ -28,6 +30,21 @@ export function SessionCalendar({ today, isShown }: Props): ReactElement {
   const [month, setMonth] = useState(today);
   const [opened, setOpened] = useState<Day | null>(null);
   const { on, error, refetch } = useMonthSessions(month);
+
+  // A link's day is dropped once it is shown, so that the same link works a second time.
+  const linked = useLocalSearchParams<{ day?: string }>().day;
+  const [followed, setFollowed] = useState<string>();
+  if (linked !== followed) {
+    setFollowed(linked);
+    if (isDay(linked)) {
+      setMonth(linked);
+      setOpened(linked);
+    }
+  }
+  const close = (): void => {
+    if (linked) router.setParams({ day: undefined });
+    setOpened(null);
+  };
 
   const describeDay = (day: Day): DayLook | undefined => {
     const sessions = on(day)?.filter(isShown);
@@ -62,7 +79,7 @@ export function SessionCalendar({ today, isShown }: Props): ReactElement {
         <DayPanel
           day={opened}
           sessions={{ data: on(opened)?.filter(isShown), error, refetch }}
-          onClose={() => setOpened(null)}
+          onClose={close}
         />
       )}
     </>

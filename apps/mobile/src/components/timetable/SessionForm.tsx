@@ -1,10 +1,12 @@
 import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
 import type { Course } from '@makerspace/domain/courses/schemas';
+import { SPECIAL_LIMITS } from '@makerspace/domain/sessions/limits';
 import {
   type NewSession,
   sessionFormSchema,
   type SessionSummary,
 } from '@makerspace/domain/sessions/schemas';
+import { laterInSlot } from '@makerspace/domain/sessions/slots';
 import { type Day, dayOf, timeOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -14,11 +16,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { DateField } from '@/components/ui/DateField';
+import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TimeField } from '@/components/ui/TimeField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useColleagues } from '@/hooks/useColleagues';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
+import { useCourseRecord } from '@/hooks/useCourses';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { goBack } from '@/hooks/useGoBack';
@@ -27,6 +32,7 @@ import { useAddSession, useChangeSession } from '@/hooks/useSessions';
 import { toast } from '@/store/toast.store';
 
 import { CancelButton } from './CancelButton';
+import { SeriesChoice } from './SeriesChoice';
 
 interface Props {
   hubId: string;
@@ -44,6 +50,10 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
   const { staffIds, labelOf } = useColleagues(hubId);
   const add = useAddSession();
   const change = useChangeSession();
+  const courseLabel = useCourseLabel();
+  const ofCourse = useCourseRecord(session?.courseId).data?.sessions ?? [];
+  const later = session ? laterInSlot(session, ofCourse) : [];
+  const [andLater, setAndLater] = useState(false);
   const onlyCourse = courses.length === 1 ? courses[0] : undefined;
   const [initial] = useState({
     courseId: onlyCourse?.id ?? '',
@@ -51,7 +61,9 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
     day: session ? dayOf(session.startsAt) : day,
     startsAt: session ? timeOf(session.startsAt) : '',
     endsAt: session ? timeOf(session.endsAt) : '',
-    isSpecial: false,
+    isSpecial: session?.isSpecial ?? false,
+    title: session?.title ?? '',
+    description: session?.description ?? '',
   });
   const form = useForm(sessionFormSchema, initial, {
     endsAt: t('staff.errors.ends_before_start'),
@@ -62,18 +74,24 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
 
   // Only what was edited is sent, so a colleague's change to the rest is not undone.
   async function saveChange(id: string, fields: NewSession): Promise<void> {
-    const { startsAt, endsAt, trainerId } = fields;
+    const { startsAt, endsAt, trainerId, title, description } = fields;
     const moved = (['day', 'startsAt', 'endsAt'] as const).some((it) => values[it] !== initial[it]);
-    await change.mutateAsync({
+    const { bulletinId } = await change.mutateAsync({
       id,
+      andLater,
       ...(moved && { startsAt, endsAt }),
       ...(trainerId !== initial.trainerId && { trainerId }),
+      ...(title !== initial.title && { title }),
+      ...(description !== initial.description && { description }),
     });
-    goBack();
+    if (bulletinId) router.replace(`/family-notices/${bulletinId}`);
+    else goBack();
   }
 
-  async function saveNew(fields: NewSession): Promise<void> {
-    const { id, isSpecial, startsAt } = await add.mutateAsync(fields);
+  async function saveNew({ title, description, ...fields }: NewSession): Promise<void> {
+    const { id, isSpecial, startsAt } = await add.mutateAsync(
+      fields.isSpecial ? { ...fields, title, description } : fields,
+    );
     if (isSpecial && Date.parse(startsAt) > now) router.replace(`/invite/${id}`);
     else goBack();
   }
@@ -86,19 +104,20 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
   return (
     <Screen
       title={t(session ? 'staff.session.change' : 'staff.session.add')}
-      subtitle={onlyCourse?.title}
+      subtitle={onlyCourse && courseLabel(onlyCourse)}
       dirty={form.dirty}
     >
       <Card>
+        <SeriesChoice later={later} andLater={andLater} onChange={setAndLater} />
         {!onlyCourse && (
           <Choice
             {...form.field('courseId')}
             label={t('staff.session.course')}
-            options={courses.map(({ id, title }) => ({ value: id, label: title }))}
+            options={courses.map((it) => ({ value: it.id, label: courseLabel(it) }))}
           />
         )}
         <DateField {...form.field('day')} label={t('staff.session.day')} />
-        {course && values.day && !isEnrolledOn(course, values.day) ? (
+        {course && values.day && !andLater && !isEnrolledOn(course, values.day) ? (
           <Notice
             tone="warning"
             message={t('staff.session.outsideCourse', {
@@ -119,6 +138,22 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
             label={t('staff.session.special')}
             hint={t('staff.session.specialHint')}
           />
+        )}
+        {values.isSpecial && (
+          <>
+            <Input
+              {...form.field('title')}
+              label={t('term.special.title')}
+              limit={SPECIAL_LIMITS.title}
+            />
+            <Input
+              {...form.field('description')}
+              multiline
+              label={t('term.special.description')}
+              hint={t('term.special.hint')}
+              limit={SPECIAL_LIMITS.description}
+            />
+          </>
         )}
       </Card>
       <Notice message={t(session ? 'staff.session.notifies' : 'staff.session.notifiesNew')} />

@@ -18,6 +18,8 @@ export const hub = {
     feedback: 'Feedback',
     session: 'Add a session',
     announce: 'Announcement',
+    closures: 'Closed days',
+    notices: 'Notices to families',
     requests: 'Data requests',
     audit: 'Audit log',
     hints: {
@@ -31,6 +33,8 @@ export const hub = {
       feedback: 'Stars and notes from families',
       session: 'An extra one, or a special one by invitation',
       announce: 'Send news from the hub',
+      closures: 'Holidays and other days without sessions',
+      notices: 'Text or share them, and see what failed',
       requests: 'Corrections and erasures, with due dates',
       audit: 'Who changed what, and when',
     },

@@ -10,6 +10,7 @@ import { projects } from './projects';
 import { reports } from './reports';
 import { staff } from './staff';
 import { sync } from './sync';
+import { term } from './term';
 
 export const bundle = {
   account,
@@ -24,4 +25,5 @@ export const bundle = {
   reports,
   staff,
   sync,
+  term,
 };

@@ -26,22 +26,24 @@ export const staff = {
     special: 'Special session',
     specialHint: 'Other students can be invited. It does not count towards attendance.',
     outsideCourse: "This day is outside the course's dates, {{dates}}.",
-    notifies: 'Guardians and the trainer are told of a change.',
-    notifiesNew: 'Guardians and the trainer are told of a session that is yet to start.',
+    notifies: 'Guardians and the trainer get a notice in the app of a change.',
+    notifiesNew:
+      'Guardians and the trainer get a notice in the app of a session that is yet to start.',
     noCourse: 'No course to add it to',
     noCourseMessage: 'Add a course from the Hub tab first.',
   },
   cancel: {
     action: 'Cancel session',
     title: 'Cancel this session?',
-    message: 'Guardians and the trainer will be told. Its marks are kept, but do not count.',
+    message:
+      'Guardians and the trainer get a notice in the app. Its marks are kept, but do not count.',
     confirm: 'Yes, cancel it',
     done: 'The session is cancelled',
   },
   reinstate: {
     action: 'Reinstate session',
     title: 'Hold this session after all?',
-    message: 'Guardians and the trainer will be told. Its marks count again.',
+    message: 'Guardians and the trainer get a notice in the app. Its marks count again.',
     confirm: 'Yes, reinstate it',
     done: 'The session is back on',
   },

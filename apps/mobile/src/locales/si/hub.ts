@@ -20,6 +20,8 @@ export const hub: typeof english = {
     feedback: 'ප්‍රතිචාර',
     session: 'සැසියක් එක් කරන්න',
     announce: 'නිවේදනය',
+    closures: 'වසා තබන දින',
+    notices: 'පවුල්වලට දැනුම්දීම්',
     requests: 'දත්ත ඉල්ලීම්',
     audit: 'විගණන සටහන',
     hints: {
@@ -33,6 +35,8 @@ export const hub: typeof english = {
       feedback: 'පවුල්වලින් ලැබුණු තරු සහ සටහන්',
       session: 'අමතර සැසියක් හෝ ආරාධිත විශේෂ සැසියක්',
       announce: 'මධ්‍යස්ථානයේ පුවතක් යවන්න',
+      closures: 'නිවාඩු සහ සැසි නැති දින',
+      notices: 'SMS යවන්න, බෙදාගන්න, නොයැවුණු ඒවා බලන්න',
       requests: 'නිවැරදි කිරීම් සහ මකා දැමීම්, නියමිත දින සමඟ',
       audit: 'කවුරුන් කුමක් කවදා වෙනස් කළාද',
     },

@@ -1,5 +1,5 @@
 import { formatDateTime } from '../../format-date';
-import { defineKind, lines, screen } from '../kind';
+import { defineKind, lines, screen, tab } from '../kind';
 
 const TITLES = {
   wanted: { en: 'Cover needed', ta: 'பதிலாள் தேவை', si: 'ආදේශකයෙක් අවශ්‍යයි' },
@@ -25,5 +25,5 @@ export const coverRequest = defineKind({
     title: TITLES[filled ? 'found' : withdrawn ? 'withdrawn' : 'wanted'][language],
     body: lines(courseTitle, formatDateTime(startsAt, language)),
   }),
-  place: ({ sessionId }) => screen(`/session/${sessionId}`),
+  place: ({ sessionId, filled }) => (filled ? screen(`/session/${sessionId}`) : tab('/today')),
 });

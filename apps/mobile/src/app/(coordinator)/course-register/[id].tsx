@@ -12,16 +12,18 @@ import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCourseRegister } from '@/hooks/useAttendanceReports';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useLanguage } from '@/hooks/useLanguage';
 
 export default function CourseRegisterScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   const language = useLanguage();
+  const courseLabel = useCourseLabel();
   const query = useCourseRegister(id);
 
   return (
-    <Screen title={t('reports.grid.title')} subtitle={query.data?.course.title}>
+    <Screen title={t('reports.grid.title')} subtitle={query.data && courseLabel(query.data.course)}>
       {query.data && (
         <FileButtons
           source={{

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { OutdatedNotice } from '@/components/certificates/OutdatedNotice';
 import { CourseSessions } from '@/components/courses/CourseSessions';
 import { CourseStudents } from '@/components/courses/CourseStudents';
+import { DeleteCourseButton } from '@/components/courses/DeleteCourseButton';
 import { EditCourseSheet } from '@/components/courses/EditCourseSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -74,9 +75,18 @@ export default function CourseScreen(): ReactElement {
                 subtitle={t('hub.courses.needs', { percent: course.certThresholdPct })}
                 onPress={() => router.push(`/issue-certificates/${id}`)}
               />
+              <Row
+                flat
+                icon="repeat"
+                tone="info"
+                title={t('term.course.repeat')}
+                subtitle={t('term.course.repeatHint')}
+                onPress={() => router.push(`/courses/new?repeat=${id}`)}
+              />
             </Card>
             <CourseSessions course={course} />
             <CourseStudents course={course} />
+            <DeleteCourseButton course={course} />
             {isEditing && <EditCourseSheet course={course} onClose={() => setIsEditing(false)} />}
           </>
         )}

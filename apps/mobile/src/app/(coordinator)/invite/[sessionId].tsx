@@ -1,4 +1,5 @@
 import { isOpen } from '@makerspace/domain/invitations/status';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ export default function InviteScreen(): ReactElement {
             <Row
               icon="sparkles"
               tone="amber"
-              title={session.courseTitle}
+              title={sessionName(session)}
               subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
             />
             {!canInvite && (
@@ -53,7 +54,7 @@ export default function InviteScreen(): ReactElement {
               />
             )}
             {invitations.length > 0 ? (
-              <Answers invitations={invitations} students={students} />
+              <Answers invitations={invitations} students={students} isOpen={Boolean(canInvite)} />
             ) : (
               <Empty icon="mail-outline" title={t('family.invite.none')} />
             )}

@@ -9,11 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useCandidates, useIssuing } from '@/hooks/useCertificates';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useTicks } from '@/hooks/useTicks';
 
 export default function IssueCertificatesScreen(): ReactElement {
   const { t } = useTranslation();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
+  const courseLabel = useCourseLabel();
   const query = useCandidates(courseId);
   const candidates = query.data?.items ?? [];
   const issuing = useIssuing(courseId);
@@ -43,7 +45,7 @@ export default function IssueCertificatesScreen(): ReactElement {
   return (
     <Screen
       title={t('certificates.issue.title')}
-      subtitle={query.data?.course.title}
+      subtitle={query.data && courseLabel(query.data.course)}
       footer={footer}
     >
       <QueryView

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ChildAttendance } from '@/components/family/ChildAttendance';
 import { ChildScreen } from '@/components/family/ChildScreen';
+import { isDay } from '@/lib/is-day';
 
 export default function AttendanceScreen(): ReactElement {
   const { t } = useTranslation();
   const { day } = useLocalSearchParams<{ day?: string }>();
-  const isDay = new Date(`${day}T00:00:00Z`).toJSON()?.slice(0, 10) === day;
   return (
     <ChildScreen title={t('common.tabs.attendance')}>
       {(child) => (
         <ChildAttendance
           studentId={child.id}
-          day={isDay ? day : undefined}
+          day={isDay(day) ? day : undefined}
           onDayChange={(chosen) => router.setParams({ day: chosen })}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoverCount } from '@/components/covers/CoverCount';
 import { HubChooser } from '@/components/hub/HubChooser';
 import { HubMenu } from '@/components/hub/HubMenu';
 import { HubSettings } from '@/components/hub/HubSettings';
@@ -23,6 +24,7 @@ export default function HubScreen(): ReactElement {
         <Notice tone="amber" title={t('hub.menu.start')} message={t('hub.menu.startHint')} />
       )}
       <ReviewNotices />
+      <CoverCount hubId={hubId} />
       <HubMenu />
       <Section title={t('hub.settings.title')}>
         <QueryView compact query={details}>
