@@ -38,10 +38,13 @@ test('a draft and its file outlast a restart and a sign-out, and go only when re
   const parcel = await draft('parcel', { text: 'A robot arm' });
   await phone.restart();
   await phone.app.signOut();
+  await phone.restart();
+  expect(phone.session().ended).toMatchObject({ reason: 'signed_out', unsynced: 1 });
   await phone.signIn(world.coordinator);
   await phone.app.queue.sweepFiles();
   await expect(phone.app.queue.openFile(parcel.files[0])).rejects.toThrow('file_missing');
   await phone.app.signOut();
+  expect(phone.session().ended).toBeNull();
   await phone.signIn(world.trainer);
   await sendAll();
   expect(send).not.toHaveBeenCalled();

@@ -1,0 +1,105 @@
+import { once } from 'node:events';
+import { connect, createServer, type Socket } from 'node:net';
+
+import type { BrowserContext, Page } from 'playwright-core';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { seedHub } from '../apps/server/test/support/hub';
+import { serverForFile } from '../apps/server/test/support/use-server';
+import { button, shown } from './support/actions';
+import { readyForOffline } from './support/device';
+import { newProfile, openPhone } from './support/phone';
+import { expectBadge, queueBadge, tapMark } from './support/register';
+
+const server = await serverForFile();
+
+/** A way to the server that can be cut, for the service worker as well as for the page. */
+async function openLink() {
+  const sockets = new Set<Socket>();
+  let isUp = true;
+  const proxy = createServer((client) => {
+    if (!isUp) return client.destroy();
+    const upstream = connect(Number(new URL(server.url).port), '127.0.0.1');
+    for (const socket of [client, upstream])
+      sockets.add(socket.on('error', () => client.destroy()));
+    client.pipe(upstream).pipe(client);
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void proxy.close());
+  return {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    setUp(next: boolean) {
+      isUp = next;
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+}
+
+const syncTags = (page: Page) =>
+  page.evaluate(async () => (await navigator.serviceWorker.ready).sync.getTags());
+
+/** Does what the browser does when the network returns. */
+async function fireSync(context: BrowserContext, origin: string) {
+  const devtools = await context.newCDPSession(context.pages()[0]);
+  const known = once(devtools, 'ServiceWorker.workerRegistrationUpdated');
+  await devtools.send('ServiceWorker.enable');
+  const [{ registrationId }] = (await known)[0].registrations;
+  await devtools.send('ServiceWorker.stopAllWorkers');
+  const event = { origin, registrationId, tag: 'outbox', lastChance: false };
+  await devtools.send('ServiceWorker.dispatchSyncEvent', event);
+}
+
+test('marks, saved or not, reach the server with no page open', async () => {
+  const { trainer, coordinator, session, students } = await seedHub(server);
+  const link = await openLink();
+  const path = `/session/${session.id}`;
+  const page = await openPhone(link, { as: trainer, path, profileDir: newProfile() });
+  const context = page.context();
+  await expectBadge(page, 'All synced');
+  await readyForOffline(page);
+
+  link.setUp(false);
+  await tapMark(page, students[0], 'Late');
+  await button(page, 'Save').click();
+  await expectBadge(page, '1 mark');
+  await tapMark(page, students[1], 'Absent');
+  await expect.poll(() => syncTags(page), { timeout: 30_000 }).toEqual(['outbox']);
+  const blank = await context.newPage();
+  await page.close();
+  const stored = async () => {
+    const { items } = await coordinator.ok('GET', `/sessions/${session.id}/attendance/history`);
+    return items.map(({ mark }) => mark).sort();
+  };
+  expect(await stored()).toEqual([]);
+
+  link.setUp(true);
+  await fireSync(context, link.url);
+  await expect.poll(stored, { timeout: 30_000 }).toEqual(['absent', 'late']);
+  expect(context.pages().map((each) => each.url())).toEqual(['about:blank']);
+
+  await blank.goto(path);
+  await expectBadge(blank, 'All synced');
+  link.setUp(false);
+  await tapMark(blank, students[2], 'Late');
+  await queueBadge(blank).click();
+  await shown(blank, /With the app closed that can take a while/).waitFor();
+});
+
+test('where nothing can wake the app it says so, and signing out warns and keeps count', async () => {
+  const { trainer, students } = await seedHub(server);
+  const page = await openPhone(server, { as: trainer });
+  await page.getByTestId('session-row').click();
+  await tapMark(page, students[0], 'Late');
+  await page.context().setOffline(true);
+  await queueBadge(page).click();
+  await shown(page, /open the app when you have signal/).waitFor();
+
+  await page.evaluate(() => history.go(-2));
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await shown(page, /Signing in again needs signal/).waitFor();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByLabel('Mobile number').waitFor();
+  await shown(page, /^1 entry has not been sent yet/).waitFor();
+  expect(await page.getByRole('alert').count()).toBe(0);
+});
