@@ -46,10 +46,8 @@ export function QueueBadge({ compact = false }: { compact?: boolean }): ReactEle
     pills.push({ tone: 'neutral', icon: 'create-outline', label: t('attendance.state.unsaved') });
   if (!pills.length && !(compact && outcomes))
     pills.push({ tone: 'success', icon: 'cloud-done-outline', label: t('sync.done') });
-  if (outcomes) {
-    const label = t('sync.review', { count: outcomes });
-    pills.push({ tone: 'info', icon: 'eye-outline', label, count: outcomes });
-  }
+  if (outcomes)
+    pills.push({ tone: 'info', icon: 'eye-outline', label: t('sync.review', { count: outcomes }) });
   const isTerse = compact && pills.length > 2;
   return (
     <Tappable
@@ -58,8 +56,8 @@ export function QueueBadge({ compact = false }: { compact?: boolean }): ReactEle
       style={[styles.pills, compact && styles.compact]}
       onPress={() => router.push('/sync')}
     >
-      {pills.map(({ label, count = '!', ...look }) => (
-        <Badge key={label} {...look} label={isTerse ? String(count) : label} />
+      {pills.map(({ label, count, ...look }, index) => (
+        <Badge key={label} {...look} label={isTerse ? String(index ? '' : count) : label} />
       ))}
     </Tappable>
   );
