@@ -98,6 +98,7 @@ test('a student is added, linked, enrolled, withdrawn and unlinked', async () =>
   await page.getByLabel("Guardian's mobile number").fill(second);
   await button(page, 'Link').click();
   await button(page, `Unlink ${formatPhone(first)}`).click();
+  await page.getByRole('radio', { name: 'Wrong number' }).click();
   await button(page, 'Unlink').click();
   await gone(page, formatPhone(first));
   const childrenOf = async (phone) => (await (await server.signIn(phone)).get('/students')).body;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { LANGUAGES } from '@makerspace/domain/people';
+import { formatPhone } from '@makerspace/domain/phone';
 import { DAY_MS } from '@makerspace/domain/time';
 import { unzipSync } from 'fflate';
 import type { Page } from 'playwright-core';
@@ -62,6 +63,7 @@ test('a child goes from import to erasure, and leaves only an audit entry', asyn
   const [student] = (await parent.ok('GET', '/students')).items;
   const home = await openPhone(server);
   await signIn(home, server, phone);
+  await sheetAbout(home, student).getByText('Robotics').waitFor();
   await button(home, 'I agree').click();
   await sheetAbout(home, student).waitFor({ state: 'detached' });
   expect((await parent.ok('GET', '/me/consents')).items[0].takingPart.consent).toBe('granted');
@@ -209,14 +211,19 @@ test('consent given on paper can be withdrawn in the app', async () => {
   await shown(classroom, 'Refused or withdrawn').waitFor();
 });
 
-test('a correction is answered, and the parent reads the answer', async () => {
+test('one request is taken back, and another is counted on Hub and answered', async () => {
   const { parent, coordinator } = await seedHub(server, { studentCount: 1 });
   const page = await openPhone(server, { as: parent, path: '/my-data' });
+  await button(page, 'Ask for erasure').click();
+  await button(page, 'Send request').click();
+  await button(page, 'Take back').click();
+  await shown(page, 'Taken back').waitFor();
   await button(page, 'Ask for a correction').click();
   await page.getByLabel('What is wrong?').fill('She was there on Monday');
   await button(page, 'Send request').click();
 
-  const office = await openPhone(server, { as: coordinator, path: '/data-requests' });
+  const office = await openPhone(server, { as: coordinator, path: '/hub' });
+  await office.getByTestId('menu-requests').getByText('1', { exact: true }).click();
   await button(office, 'Answer').click();
   await office.getByLabel('Message to the guardian').fill('Changed to present');
   await button(office, 'Send answer').click();
@@ -272,6 +279,10 @@ test.each([
   await check(office, 'paper', words.paper.record);
   await office.reload();
   await check(office, 'erase', words.erase.open);
+  await office.reload();
+  await office.getByRole('button', { name: formatPhone(parent.phone) }).click();
+  await office.getByRole('radio', { name: words.unlink.wrongNumber.label }).click();
+  await check(office, 'unlink');
   await office.goto('/audit-log');
   await check(office, 'audit-log');
 });

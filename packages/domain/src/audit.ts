@@ -20,6 +20,7 @@ export type AuditAction =
   | 'request_declined'
   | 'request_done'
   | 'request_made'
+  | 'request_withdrawn'
   | 'roster_imported'
   | 'staff_added'
   | 'staff_removed'

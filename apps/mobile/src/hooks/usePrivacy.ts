@@ -15,7 +15,7 @@ import { api } from '@/services/api.service';
 import { signOut } from '@/services/auth.service';
 import { useServerStore } from '@/services/server-url.service';
 
-import { type Mutation, useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
 import { type PagedQuery, useApiPages } from './useApiPages';
 
 type Read<Reply> = UseQueryResult<Reply, ApiError>;
@@ -26,7 +26,9 @@ export function useNoticeFacts(): Read<NoticeFacts> {
 }
 
 export function useOwnConsents(): Read<List<ChildConsents>> {
-  return useApiQuery('GET /me/consents', { reads: ['consents', 'guardians', 'hub', 'students'] });
+  return useApiQuery('GET /me/consents', {
+    reads: ['consents', 'guardians', 'hub', 'students', 'rosters', 'courses'],
+  });
 }
 
 export function useConsentSummary(studentId: string): Read<ConsentSummary> {
@@ -58,9 +60,16 @@ export function useHubRequests(hubId: string): Read<List<DataRequest>> {
 }
 
 export function useMakeRequest(studentId: string): Mutation<NewDataRequest> {
-  return useApiMutation((request) =>
-    api.call('POST /students/:id/data-requests', { params: { id: studentId }, body: request }),
+  return useCreation((request, id) =>
+    api.call('POST /students/:id/data-requests', {
+      params: { id: studentId },
+      body: { ...request, id },
+    }),
   );
+}
+
+export function useWithdrawRequest(id: string): Mutation {
+  return useApiMutation(() => api.call('POST /data-requests/:id/withdraw', { params: { id } }));
 }
 
 export function useAnswerRequest(id: string): Mutation<RequestAnswer> {
@@ -69,8 +78,10 @@ export function useAnswerRequest(id: string): Mutation<RequestAnswer> {
   );
 }
 
-export function useEraseChild(studentId: string): Mutation {
-  return useApiMutation(() => api.call('DELETE /students/:id', { params: { id: studentId } }));
+export function useEraseChild(studentId: string, requestId?: string): Mutation {
+  return useApiMutation(() =>
+    api.call('DELETE /students/:id', { params: { id: studentId }, query: { requestId } }),
+  );
 }
 
 export function useCloseAccount(): Mutation {

@@ -4,6 +4,7 @@ import type {
   NewStudent,
   Student,
   StudentRecord,
+  Unlinking,
 } from '@makerspace/domain/students/schemas';
 import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -36,8 +37,11 @@ export function useLinkGuardian(studentId: string): Mutation<{ phone: string }> 
   );
 }
 
-export function useUnlinkGuardian(studentId: string): Mutation<string> {
-  return useApiMutation((userId) =>
-    api.call('DELETE /students/:id/guardians/:userId', { params: { id: studentId, userId } }),
+export function useUnlinkGuardian(studentId: string, userId: string): Mutation<Unlinking> {
+  return useApiMutation((query) =>
+    api.call('DELETE /students/:id/guardians/:userId', {
+      params: { id: studentId, userId },
+      query,
+    }),
   );
 }

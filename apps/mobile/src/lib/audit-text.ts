@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { unbrokenPhone } from '@/lib/phone-text';
 
 /** The details whose values have a wording of their own. */
-const WORDED = ['purpose', 'method', 'kind', 'decision', 'trainersSeeFeedback'];
+const WORDED = ['purpose', 'method', 'kind', 'decision', 'trainersSeeFeedback', 'wrongNumber'];
 
 export function personText(t: TFunction, { phone }: { phone: string | null }): string {
   return phone ? unbrokenPhone(phone) : t('privacy.closedAccount');

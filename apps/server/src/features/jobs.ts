@@ -4,7 +4,7 @@ import type { Job } from '../platform/jobs/job';
 import { purgeSpentCredentials } from './auth/purge';
 import { purgeSpentProofs } from './certificates/proofs';
 import { purgeExpiredRecords } from './privacy/retention';
-import { finishErasures } from './privacy/traces';
+import { emptyLog, finishErasure } from './privacy/traces';
 import { removeFiles, removeProjectFolder } from './projects/discarding';
 import { drawPublicPdf } from './projects/older-files';
 import { removeAbandonedUploads } from './projects/staging';
@@ -12,7 +12,13 @@ import { purgeOldTexts } from './texts/bulletins';
 import { sendText } from './texts/sending';
 
 /** Every kind of work that a write can leave for later. */
-export const JOBS: Job[] = [sendText, drawPublicPdf, removeFiles, removeProjectFolder];
+export const JOBS: Job[] = [
+  sendText,
+  drawPublicPdf,
+  finishErasure,
+  removeFiles,
+  removeProjectFolder,
+];
 
 /** Run each hour. Each is safe to repeat, and to run in several processes at once. */
 export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
@@ -20,7 +26,7 @@ export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentProofs,
   purgeOldTexts,
   purgeExpiredRecords,
-  finishErasures,
+  emptyLog,
   removeAbandonedUploads,
   removeAbandonedScratch,
 ];

@@ -9,11 +9,18 @@ import { migrate } from './db/migrate';
 import { type Database, openDatabase } from './db/open';
 import { createLocalBus, type EventBus } from './events/bus';
 import { createPostgresBus } from './events/postgres-bus';
+import { makePrivate } from './files/private';
 import { FileStore } from './files/store';
 import { createLog } from './log';
-import { loadSecret } from './secret';
+import { loadSecret, SECRET_FILE } from './secret';
 
 export const SQLITE_FILE = 'makerspace.sqlite';
+
+/** SQLite gives the files that it makes later the database's own mode. */
+export function makeDataPrivate(dataDir: string): void {
+  const names = ['files', SECRET_FILE, SQLITE_FILE, `${SQLITE_FILE}-wal`, `${SQLITE_FILE}-shm`];
+  makePrivate(dataDir, ...names.map((name) => join(dataDir, name)));
+}
 
 /** What every query and action is given. Inside `write`, `db` is the transaction. */
 export interface Context {
@@ -55,6 +62,7 @@ export async function openContext(
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
   const secret = loadSecret(config.DATA_DIR);
   const db = openDatabase({ postgresUrl: config.DATABASE_URL, sqliteFile }, log);
+  makeDataPrivate(config.DATA_DIR);
   await migrate(db).catch(async (error: unknown) => {
     await db.destroy();
     throw error;

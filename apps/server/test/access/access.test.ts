@@ -1,25 +1,41 @@
+import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { loadAccessTable } from '../support/access';
+import type { Reply } from '../support/client';
+import { startGateway } from '../support/gateway';
 import { seedHub, type TestHub } from '../support/hub';
-import { startServer, type TestServer } from '../support/server';
+import type { Account } from '../support/server';
+import { serverForFile } from '../support/use-server';
 
 const rules = await loadAccessTable();
 
-let server: TestServer;
-let otherHub: TestHub;
-beforeAll(async () => {
-  server = await startServer({ env: { PUBLIC_URL: 'https://hub.example' } });
-  otherHub = await seedHub(server);
+const gateway = await startGateway();
+afterAll(() => gateway.stop());
+const server = await serverForFile({
+  env: { PUBLIC_URL: 'https://hub.example', SMS_URL: gateway.url },
 });
-afterAll(() => server.stop());
+const otherHub = await seedHub(server);
 
 async function everyRow() {
   const { db } = server.ctx;
   const names = (await db.introspection.getTables()).map((table) => table.name);
   const read = (name: string) => sql`select * from ${sql.table(name)}`.execute(db);
   return (await Promise.all(names.map(read))).map(({ rows }) => rows);
+}
+
+const familySecrets = ({ student, parent }: TestHub) => [
+  student.id,
+  student.publicCode,
+  parent.id,
+  parent.phone,
+];
+const hubSecrets = (world: TestHub) => [...familySecrets(world), world.hub.id, world.trainer.id];
+
+function textOf({ headers, bytes }: Reply) {
+  if (headers.get('content-type') !== 'application/zip') return bytes.toString();
+  return Buffer.concat(Object.values(unzipSync(bytes))).toString();
 }
 
 test('the table has exactly the routes that the server has', () => {
@@ -36,17 +52,43 @@ describe.each(Object.entries(rules))('%s', (route, rule) => {
       expect(status).toBeLessThan(500);
     });
   } else if (rule.allow === 'own') {
-    test("refuses a stranger, and shows an outsider nothing of another's child", async () => {
+    async function callAs(choose: (world: TestHub) => Account | Promise<Account>) {
       const world = await seedHub(server, { studentCount: 2 });
       const { path, body } = await rule.call(world, server);
+      const caller = await choose(world);
       expect((await server.anonymous.request(method, path, body)).status).toBe(401);
+      const before = await everyRow();
+      const reply = await caller.request(method, path, body);
+      if (rule.refusal) expect(reply.body.code).toBe(rule.refusal);
+      else expect(reply.status, `${reply.bytes.subarray(0, 200)}`).toBeLessThan(300);
+      return { world, reply, before };
+    }
 
-      const otherParent = await server.signIn(world.students[1].guardianPhones[0]);
-      for (const outsider of [otherParent, await otherHub.addStaff()]) {
-        const reply = await outsider.request(method, path, body);
-        expect(reply.status).toBeLessThan(500);
-        expect(reply.bytes.toString()).not.toContain(world.student.id);
-        expect(reply.bytes.toString()).not.toContain(world.student.publicCode);
+    test('serves its owners', async () => {
+      const shown = [];
+      for (const member of ['parent', 'trainer'] as const) {
+        const { world, reply } = await callAs((hub) => hub[member]);
+        shown.push(...hubSecrets(world).filter((secret) => textOf(reply).includes(secret)));
+      }
+      // Otherwise there would be nothing for an outsider's reply to give away.
+      if (method === 'GET') expect(shown).not.toEqual([]);
+    });
+
+    test("shows an outsider nothing of another's, and changes nothing of it", async () => {
+      for (const [outsider, secretsOf] of [
+        [({ students }) => server.signIn(students[1].guardianPhones[0]), familySecrets],
+        [() => otherHub.addStaff(), hubSecrets],
+      ]) {
+        const { world, reply, before } = await callAs(outsider);
+        const tells = (text: string) => secretsOf(world).some((secret) => text.includes(secret));
+        const theirs = (tables) =>
+          tables
+            .flat()
+            .map((row) => JSON.stringify(row))
+            .filter(tells)
+            .sort();
+        expect(tells(textOf(reply))).toBe(false);
+        expect(theirs(await everyRow())).toEqual(theirs(before));
         rule.outsider?.(reply);
       }
     });

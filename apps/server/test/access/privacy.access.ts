@@ -12,6 +12,10 @@ export default {
   'GET /api/me/consents': { allow: 'own', call: () => ({ path: '/me/consents' }) },
   'GET /api/me/export': { allow: 'own', call: () => ({ path: '/me/export' }) },
   'DELETE /api/me': { allow: 'own', call: () => ({ path: '/me' }) },
+  'POST /api/data-requests/:id/withdraw': {
+    allow: ['parent'],
+    call: async (world) => ({ path: `/data-requests/${(await ask(world)).id}/withdraw` }),
+  },
   'GET /api/me/data-requests': {
     allow: 'own',
     async call(world) {

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { issueCode } from '../../src/features/auth/codes';
 import type { AccessTable } from '../support/access';
 import type { Reply } from '../support/client';
 import { newPhone, type TestHub } from '../support/hub';
@@ -83,7 +84,15 @@ export default {
   },
   'PUT /api/me/phone': {
     allow: 'own',
-    call: () => ({ path: '/me/phone', body: { phone: newPhone(), code: '123456' } }),
+    async call(_, { ctx }) {
+      const phone = newPhone();
+      const code = await issueCode(ctx, phone, 'change_phone');
+      return { path: '/me/phone', body: { phone, code } };
+    },
   },
-  'DELETE /api/me/phone': { allow: 'own', call: () => ({ path: '/me/phone' }) },
+  'DELETE /api/me/phone': {
+    allow: 'own',
+    call: () => ({ path: '/me/phone' }),
+    refusal: 'phone_required',
+  },
 } satisfies AccessTable;

@@ -31,7 +31,7 @@ const consentsOf = async (guardian) => (await guardian.ok('GET', '/me/consents')
 
 test("the notice's details are readable before sign-in", async () => {
   expect(await server.anonymous.ok('GET', '/privacy-notice')).toEqual({
-    version: 1,
+    version: 2,
     operatorName: 'Makers Lanka',
     operatorContact: 'privacy@hub.example',
     retentionMonths: null,
@@ -42,6 +42,7 @@ test('a consent records who, when, and which notice in which language', async ()
   const { mother, father, student, answer } = await newFamily();
   expect(await consentsOf(mother)).toMatchObject({
     needsAnswer: true,
+    courseTitles: ['Robotics'],
     takingPart: { consent: 'waiting', ownConsent: null },
   });
   await answer(mother, true, 'si');
@@ -54,9 +55,17 @@ test('a consent records who, when, and which notice in which language', async ()
   expect(await rowsMentioning(server, [student.id])).toContainEqual(
     expect.objectContaining({
       ...{ table: 'consents', purpose: 'taking_part', granted: 1, method: 'app' },
-      ...{ recordedBy: mother.id, noticeVersion: 1, language: 'si', at: expect.any(Number) },
+      ...{ recordedBy: mother.id, noticeVersion: 2, language: 'si', at: expect.any(Number) },
     }),
   );
+});
+
+test('an answer that is sent twice is stored and audited once', async () => {
+  const { mother, trainer, student, answer, onPaper } = await newFamily();
+  await Promise.all([1, 2].flatMap(() => [answer(mother, true), onPaper(trainer, true)]));
+  const rows = await rowsMentioning(server, [student.id]);
+  expect(rows.filter(({ table }) => table === 'consents')).toHaveLength(2);
+  expect(rows.filter(({ action }) => action === 'consent_given')).toHaveLength(2);
 });
 
 test('a form answers for taking part, and never for public pages', async () => {

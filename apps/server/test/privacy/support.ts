@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
-import { DAY_MS } from '@makerspace/domain/time';
+import { DAY_MS, MINUTE_MS } from '@makerspace/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../src/platform/db/open';
@@ -92,3 +92,9 @@ export function tracesOnDisk({ ctx }: TestServer, word: string) {
 
 export const statusOf = async ({ url }: TestServer, path: string) =>
   (await fetch(url + path)).status;
+
+/** Runs the job that follows an erasure by a minute. */
+export async function finishErasures(server: TestServer) {
+  server.clock.advance(MINUTE_MS);
+  await server.runDueJobs();
+}

@@ -12,6 +12,10 @@ export const DIFFERENCES = {
     for (const member of body.items ?? [])
       if (member.phone === '+94750000002') member.upcomingSessions += 1;
   },
+  // The notice has changed, so guardians are asked again.
+  '/api/me/consents': ({ body }) => {
+    for (const child of body.items) child.needsAnswer = true;
+  },
   // Notifications are worded afresh from their values.
   '/api/notifications': ({ body }) => {
     for (const item of body.items) {

@@ -20,10 +20,11 @@ export type Rule =
   /** Only these members of the hub succeed. Everyone else is refused, and nothing changes. */
   | { allow: Member[]; call: Prepare }
   /**
-   * Anyone signed in may call it, and gets only what is their own: no outsider's reply mentions the
-   * hub's `student`, and `outsider` can say more about that reply.
+   * Anyone signed in succeeds, and reads or changes only what is their own. A GET must show the hub's
+   * parent or trainer something of theirs. `outsider` can say more about an outsider's reply, and
+   * `refusal` is the code of a route that refuses everyone.
    */
-  | { allow: 'own'; call: Prepare; outsider?: (reply: Reply) => void };
+  | { allow: 'own'; call: Prepare; outsider?: (reply: Reply) => void; refusal?: string };
 
 /** By route, as in `GET /api/sessions/:id`. Paths in `call` are relative to /api. */
 export type AccessTable = Record<string, Rule>;

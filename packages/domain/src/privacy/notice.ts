@@ -1,2 +1,2 @@
 /** Raise it when the notice's meaning changes: guardians are then asked again. */
-export const NOTICE_VERSION = 1;
+export const NOTICE_VERSION = 2;

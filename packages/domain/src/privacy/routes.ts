@@ -7,6 +7,7 @@ import {
   consentChoiceSchema,
   consentSummarySchema,
   dataRequestSchema,
+  erasureQuerySchema,
   newDataRequestSchema,
   noticeFactsSchema,
   requestAnswerSchema,
@@ -29,8 +30,9 @@ export const PRIVACY_ROUTES = {
   },
   'GET /hubs/:id/data-requests': { reply: listOf(dataRequestSchema) },
   'POST /data-requests/:id/answer': { body: requestAnswerSchema, reply: dataRequestSchema },
+  'POST /data-requests/:id/withdraw': { reply: dataRequestSchema },
   'GET /me/export': { reply: 'file' },
   'DELETE /me': {},
-  'DELETE /students/:id': {},
+  'DELETE /students/:id': { query: erasureQuerySchema },
   'GET /hubs/:id/audit-log': { query: auditQuerySchema, reply: listOf(auditLineSchema) },
 } as const satisfies RouteTable;

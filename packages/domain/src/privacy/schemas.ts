@@ -56,13 +56,18 @@ export const dataRequestSchema = z.object({
   phone: z.string().nullable(),
   createdAt: instant,
   dueDate: day,
-  status: z.enum(['open', 'done', 'declined']),
+  /** Its asker can withdraw it, and it lapses when they are unlinked. */
+  status: z.enum(['open', 'done', 'declined', 'withdrawn', 'lapsed']),
   answer: z.string(),
 });
 export type DataRequest = z.infer<typeof dataRequestSchema>;
 
 export const newDataRequestSchema = z
-  .object({ kind: z.enum(['correction', 'erasure']), note: text(MAX_REQUEST_TEXT).default('') })
+  .object({
+    id: id.optional(),
+    kind: z.enum(['correction', 'erasure']),
+    note: text(MAX_REQUEST_TEXT).default(''),
+  })
   .refine(({ kind, note }) => kind === 'erasure' || note !== '', {
     path: ['note'],
     message: 'Say what should be corrected',
@@ -76,6 +81,9 @@ export const requestAnswerSchema = z
     message: 'Give the reason',
   });
 export type RequestAnswer = z.output<typeof requestAnswerSchema>;
+
+/** With `requestId`, the child is erased only if that request is still open. */
+export const erasureQuerySchema = z.object({ requestId: id.optional() });
 
 export const auditDetailsSchema = z.record(
   z.string(),

@@ -9,6 +9,7 @@ import {
   newStudentSchema,
   studentRecordSchema,
   studentSchema,
+  unlinkingSchema,
 } from './schemas';
 
 export const STUDENT_ROUTES = {
@@ -18,6 +19,6 @@ export const STUDENT_ROUTES = {
   'GET /students/:id': { reply: studentRecordSchema },
   'GET /students/:id/guardians': { reply: listOf(guardianSchema) },
   'POST /students/:id/guardians': { body: newGuardianSchema, reply: guardianSchema, creates: true },
-  'DELETE /students/:id/guardians/:userId': {},
+  'DELETE /students/:id/guardians/:userId': { query: unlinkingSchema },
   'GET /hubs/:id/id-cards': { query: idCardsQuerySchema, reply: 'file' },
 } as const satisfies RouteTable;

@@ -32,6 +32,10 @@ export type Guardian = z.infer<typeof guardianSchema>;
 
 export const newGuardianSchema = z.object({ phone });
 
+/** A wrong number never was the child's guardian, so its ratings and consents go too. */
+export const unlinkingSchema = z.object({ wrongNumber: z.stringbool().default(false) });
+export type Unlinking = z.infer<typeof unlinkingSchema>;
+
 export const studentRecordSchema = studentSchema.extend({
   enrollments: z.array(enrollmentSchema.extend({ courseTitle: z.string() })),
 });

@@ -1,4 +1,5 @@
 import { pathOf } from '@makerspace/domain/api/address';
+import { canTakeBack } from '@makerspace/domain/privacy/rules';
 import { dayOf } from '@makerspace/domain/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { FileButtons } from '@/components/files/FileButtons';
 import { ChildRights } from '@/components/privacy/ChildRights';
 import { CloseAccount } from '@/components/privacy/CloseAccount';
 import { RequestCard } from '@/components/privacy/RequestCard';
+import { TakeBackButton } from '@/components/privacy/TakeBackButton';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
@@ -37,7 +39,11 @@ export default function MyDataScreen(): ReactElement {
       {requests.length > 0 && (
         <Section title={t('privacy.requests.mine')}>
           {[...requests].reverse().map((request) => (
-            <RequestCard key={request.id} request={request} />
+            <RequestCard key={request.id} request={request}>
+              {request.status === 'open' && canTakeBack(request) && (
+                <TakeBackButton requestId={request.id} />
+              )}
+            </RequestCard>
           ))}
         </Section>
       )}

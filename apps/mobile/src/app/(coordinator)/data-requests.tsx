@@ -18,7 +18,7 @@ export default function DataRequestsScreen(): ReactElement {
   const { hubId, hubName } = useActiveHub();
   const requests = useHubRequests(hubId);
   const [answering, setAnswering] = useState<DataRequest>();
-  const [erasing, setErasing] = useState<DataRequest['student']>();
+  const [erasing, setErasing] = useState<DataRequest>();
 
   return (
     <Screen title={t('hub.menu.requests')} subtitle={hubName}>
@@ -40,7 +40,7 @@ export default function DataRequestsScreen(): ReactElement {
                   <RequestActions
                     request={request}
                     onAnswer={() => setAnswering(request)}
-                    onErase={() => setErasing(request.student)}
+                    onErase={() => setErasing(request)}
                   />
                 </RequestCard>
               ))}
@@ -56,7 +56,13 @@ export default function DataRequestsScreen(): ReactElement {
         }}
       </QueryView>
       {answering && <AnswerSheet request={answering} onClose={() => setAnswering(undefined)} />}
-      {erasing && <EraseSheet student={erasing} onClose={() => setErasing(undefined)} />}
+      {erasing && (
+        <EraseSheet
+          student={erasing.student}
+          requestId={erasing.id}
+          onClose={() => setErasing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

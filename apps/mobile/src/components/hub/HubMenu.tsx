@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenRequestCount } from '@/components/privacy/OpenRequestCount';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -61,6 +62,7 @@ export function HubMenu(): ReactElement[] {
             tone={tone}
             title={t(`hub.menu.${name}`)}
             subtitle={t(`hub.menu.hints.${name}`)}
+            trailing={name === 'requests' ? <OpenRequestCount /> : undefined}
             onPress={() => router.push(href)}
           />
         ))}

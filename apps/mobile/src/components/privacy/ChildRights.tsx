@@ -67,7 +67,11 @@ export function ChildRights({ child }: { child: ChildConsents }): ReactElement {
       />
       <Toggle
         label={t('privacy.purpose.public_projects')}
-        hint={hintOf(publicProjects)}
+        hint={
+          takingPart.consent === 'refused'
+            ? t('privacy.standing.notTakingPart')
+            : hintOf(publicProjects)
+        }
         value={isOn(publicProjects)}
         disabled={answerPublic.isPending}
         onChange={(on) => (on ? allowPages() : answerPublic.mutate(false))}

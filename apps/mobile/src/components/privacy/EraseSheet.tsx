@@ -12,15 +12,17 @@ import { toast } from '@/store/toast.store';
 
 interface Props {
   student: StudentBadge;
+  /** The request that this meets, if any. */
+  requestId?: string;
   onErased?: () => void;
   onClose: () => void;
 }
 
 /** Nothing undoes an erasure, so it takes typing the child's ID. */
-export function EraseSheet({ student, onErased, onClose }: Props): ReactElement {
+export function EraseSheet({ student, requestId, onErased, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, publicCode } = student;
-  const { mutateAsync } = useEraseChild(id);
+  const { mutateAsync } = useEraseChild(id, requestId);
   const form = useForm(
     z.object({ typed: z.string().trim().toUpperCase().pipe(z.literal(publicCode)) }),
     { typed: '' },

@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useNoticeFacts } from '@/hooks/usePrivacy';
 
-const PARTS = ['who', 'what', 'why', 'seen', 'kept', 'rights', 'complaints'] as const;
+const PARTS = ['who', 'what', 'why', 'refusal', 'seen', 'kept', 'rights', 'complaints'] as const;
 
 /** The wording ships with the app. Only the operator's details and period need the server. */
 export function NoticeText({ level }: { level: 2 | 3 }): ReactElement {

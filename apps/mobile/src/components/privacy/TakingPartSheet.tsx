@@ -54,9 +54,15 @@ export function TakingPartSheet({ child, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={t('privacy.consent.title')} onClose={onClose} footer={!cramped && choices}>
-      <ChildLine student={child.student} subtitle={child.hubName} />
+      <ChildLine
+        student={child.student}
+        subtitle={[...child.courseTitles, child.hubName].join('\n')}
+      />
       <Text>{t('privacy.consent.question')}</Text>
       <Notice tone="brand" icon="shield-checkmark" message={t('privacy.consent.promise')} />
+      <Text variant="small" muted>
+        {t('privacy.consent.ifRefused')}
+      </Text>
       {reading ? (
         <NoticeText level={3} />
       ) : (

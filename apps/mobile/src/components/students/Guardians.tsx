@@ -3,7 +3,7 @@ import { type Guardian, newGuardianSchema } from '@makerspace/domain/students/sc
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '@/components/ui/FailureNotice';
+import { UnlinkSheet } from '@/components/privacy/UnlinkSheet';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { PhoneInput } from '@/components/ui/PhoneInput';
@@ -11,8 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useForm } from '@/hooks/useForm';
-import { useGuardians, useLinkGuardian, useUnlinkGuardian } from '@/hooks/useStudents';
-import { confirm } from '@/store/confirm.store';
+import { useGuardians, useLinkGuardian } from '@/hooks/useStudents';
 import { colors } from '@/theme/colors';
 
 interface Props {
@@ -45,18 +44,8 @@ function LinkSheet({ studentId, onClose }: Props & { onClose: () => void }): Rea
 export function Guardians({ studentId }: Props): ReactElement {
   const { t } = useTranslation();
   const guardians = useGuardians(studentId);
-  const unlink = useUnlinkGuardian(studentId);
   const [isLinking, setIsLinking] = useState(false);
-
-  async function askToUnlink(guardian: Guardian): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('hub.guardians.unlinkNumber', { phone: shownPhone(guardian) }),
-      message: t('hub.guardians.unlinkMessage'),
-      confirmLabel: t('hub.guardians.unlink'),
-      destructive: true,
-    });
-    if (isConfirmed) unlink.mutate(guardian.id);
-  }
+  const [unlinking, setUnlinking] = useState<Guardian>();
 
   return (
     <Section
@@ -79,15 +68,20 @@ export function Guardians({ studentId }: Props): ReactElement {
                   icon="person-remove-outline"
                   color={colors.danger.text}
                   label={t('hub.guardians.unlinkNumber', { phone: shownPhone(guardian) })}
-                  disabled={unlink.isPending}
-                  onPress={() => askToUnlink(guardian)}
+                  onPress={() => setUnlinking(guardian)}
                 />
               }
             />
           ))
         }
       </QueryView>
-      <FailureNotice error={unlink.error} />
+      {unlinking && (
+        <UnlinkSheet
+          studentId={studentId}
+          guardian={unlinking}
+          onClose={() => setUnlinking(undefined)}
+        />
+      )}
       {isLinking && <LinkSheet studentId={studentId} onClose={() => setIsLinking(false)} />}
     </Section>
   );

@@ -31,6 +31,7 @@ export const account = {
     same_phone: 'That is already your number.',
     phone_taken: 'Another account has this number. Sign in with it, or ask your hub for help.',
     phone_required: 'It is the only way to sign in. You can change it, or close your account.',
+    account_unused: 'You can add an email once a hub has linked a child or a role to your number.',
     no_sms: 'Text messages are not set up here. Ask your hub to link your new number.',
   },
 };

@@ -139,7 +139,8 @@ export const common = {
     too_large: 'That is too large to send.',
     unsupported_type: 'This kind of file cannot be used here.',
     invalid_input: 'Some details are not valid. Check them and try again.',
-    unauthorized: 'You were signed out. Sign in again to carry on.',
+    unauthorized:
+      'You were signed out. Sign in again to carry on. A new code may be needed when a child or a role is added to your number.',
     device_changed: 'This account was signed in on another phone, so you were signed out here.',
     rate_limited: 'Too many requests. Wait a moment and try again.',
     wrong_code: 'That code is wrong or has expired.',

@@ -160,7 +160,8 @@ export const hub = {
       course: 'Optional. Enrols the child in a course that you have added.',
       studentId: 'Optional. From an earlier import.',
     },
-    privacy: "Names are never stored. You get your sheet back with each child's student ID.",
+    privacy:
+      "Names are never stored. Only keyed hashes (scrambled codes) of each name and its numbers are kept, so that nobody is added twice. You get your sheet back with each child's student ID.",
     limits: 'Excel (.xlsx) or CSV, up to {{rows}} rows and {{megabytes}} MB.',
     choose: 'Choose a file',
     chooseAnother: 'Another file',

@@ -12,10 +12,12 @@ export const privacy = {
   },
   decision: { accepted: 'Accepted', declined: 'Declined' },
   trainersSeeFeedback: { true: 'Trainers see feedback', false: 'Trainers see no feedback' },
+  wrongNumber: { true: 'Wrong number' },
   standing: {
     granted: 'Agreed',
     waiting: 'No answer yet',
     refused: 'Refused or withdrawn',
+    notTakingPart: 'Off while taking part is refused',
     overruled: 'You agreed, but someone else has refused',
   },
   notice: {
@@ -31,15 +33,19 @@ export const privacy = {
     },
     what: {
       title: 'What is kept',
-      text: 'About a child: a student ID, an avatar, courses, attendance, invitations, project work and certificates. No name, birth date or photo of the child is kept.\nAbout you: your mobile number, your email if you add one, your language, signed-in devices, and your feedback, consents and requests. Your hub gave us your number. For staff, also roles and the work that they record.',
+      text: 'About a child: a student ID, an avatar, courses, attendance, invitations, project work and certificates. No name, birth date or photo of the child is kept. If the hub imported a list, a scrambled code made from the name (a keyed hash) is kept, so that the child is not added twice.\nAbout you: your mobile number, your email if you add one, your language, signed-in devices, and your feedback, consents and requests. Your hub gave us your number. For staff, also roles and the work that they record.',
     },
     why: {
       title: 'Why',
-      text: 'To run sessions, show you your child’s progress and issue certificates. This rests on a guardian’s consent. Without it the hub cannot go on keeping attendance or issue certificates. Nothing is sold or used for advertising. Attendance decides who is eligible for a certificate, and a coordinator confirms each one.',
+      text: 'To run sessions, show you your child’s progress and issue certificates. This rests on a guardian’s consent. Nothing is sold or used for advertising. Attendance decides who is eligible for a certificate, and a coordinator confirms each one.',
+    },
+    refusal: {
+      title: 'If you do not agree',
+      text: 'While any guardian’s refusal stands, the child has no public project page and gets no new certificate. Earlier certificates stay valid. The coordinator is told. Staff can still record attendance and work until the coordinator withdraws the child or erases the records.',
     },
     seen: {
       title: 'Who sees it',
-      text: 'The child’s guardians, the hub’s staff and those who run the server. Trainers and other guardians do not see your number. An SMS provider gets it to send your sign-in code.\nA project is public only with your separate consent. Anyone with a certificate’s code can see what is printed on it.',
+      text: 'The child’s guardians, the hub’s staff and those who run the server. Trainers and other guardians do not see your number. An SMS provider gets it to send your sign-in code and the hub’s texts. Other guardians are told when you download the child’s data or allow public pages.\nA project is public only with your separate consent. Anyone with a certificate’s code can see what is printed on it.',
     },
     kept: {
       title: 'For how long',
@@ -60,6 +66,8 @@ export const privacy = {
     question: 'May the hub keep this child’s attendance, project work and certificates?',
     promise:
       'No name or photo of your child is kept. You can change your answer at any time in your profile.',
+    ifRefused:
+      'If you do not agree, the child gets no public page or new certificate, and the coordinator is told.',
     read: 'Read the privacy notice',
     agree: 'I agree',
     refuse: 'I do not agree',
@@ -68,7 +76,7 @@ export const privacy = {
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw your consent?',
     withdrawMessage:
-      'Public project pages go at once, and your hub’s coordinator is asked to stop keeping this child’s records. To remove what is already kept, ask for erasure too.',
+      'Public project pages go at once, and no new certificate is issued. Attendance can still be taken until your hub’s coordinator acts on this. To remove what is already kept, ask for erasure too.',
   },
   paper: {
     record: 'Record a paper form',
@@ -105,12 +113,15 @@ export const privacy = {
     mine: 'Your requests',
     none: 'No open requests',
     noneMessage: 'Guardians’ requests and refusals of consent appear here, each with a due date.',
-    answered: 'Answered lately',
+    answered: 'Closed lately',
     due: 'Due {{day}}',
     overdue: 'Overdue since {{day}}',
     done: 'Done',
     declined: 'Declined',
     from: 'From {{who}}',
+    takeBack: 'Take back',
+    withdrawn: 'Taken back',
+    lapsed: 'Lapsed: guardian unlinked',
     openStudent: 'Open student',
     answer: 'Answer',
     decline: 'Decline',
@@ -125,6 +136,21 @@ export const privacy = {
         'Speak to the family, then withdraw the child from courses or erase the child’s data.',
       guardian_left:
         'The last guardian closed their account. Link another, or erase the child’s data.',
+    },
+  },
+  unlink: {
+    title: 'Unlink a guardian',
+    why: 'Why?',
+    choose: 'Choose a reason.',
+    lapses: 'Their open requests and their answers to coming invitations lapse.',
+    left: {
+      label: 'No longer a guardian',
+      effect: 'Their ratings stay. If they refused consent, that stands until it is given again.',
+    },
+    wrongNumber: {
+      label: 'Wrong number',
+      effect:
+        'This was never the child’s guardian. Their ratings and their answers about consent are deleted.',
     },
   },
   erase: {
@@ -174,6 +200,7 @@ export const privacy = {
       request_declined: 'Request declined',
       request_done: 'Request met',
       request_made: 'Request made',
+      request_withdrawn: 'Request taken back',
       roster_imported: 'Roster imported. New students: {{created}}',
       staff_added: 'Staff role given',
       staff_removed: 'Staff role removed',
@@ -184,6 +211,7 @@ export const privacy = {
   errors: {
     too_many_data_requests: 'Wait for an answer to your earlier requests about this child.',
     request_answered: 'This request has been answered already.',
+    request_withdrawn: 'This request was taken back, or has lapsed. Nothing was changed.',
     erasure_not_done: 'To meet this request, erase the child’s data.',
   },
 };

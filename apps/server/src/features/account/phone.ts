@@ -7,8 +7,10 @@ import { announceAccessChange } from '../../platform/notify';
 import { write, writeInHub } from '../../platform/write';
 import { type Actor, staffHubIds } from '../../policy';
 import { issueCode, redeemCode } from '../auth/codes';
+import { distrustSignIns, hasNothing, lockUser, TRUSTED_MS } from '../auth/holders';
 import { sendCode } from '../auth/sms';
 import { findUser, readUser } from '../auth/users';
+import { emptyAccount } from './empty';
 import { accountProblems } from './problems';
 
 /** A number that has an account is treated like any other until its code is proved. */
@@ -31,6 +33,15 @@ function keepSignedIn(error: unknown): never {
   throw new Problem(400, error.code, error.message, error.details);
 }
 
+/** An account that has no child or role gives its number up to whoever proves that they hold it. */
+async function freeNumber(tx: Context, phone: string): Promise<void> {
+  const holder = await findUser(tx, phone);
+  if (!holder) return;
+  await lockUser(tx, holder.id);
+  if (!(await hasNothing(tx, holder.id))) throw accountProblems.phone_taken();
+  await emptyAccount(tx, holder);
+}
+
 export async function changePhone(
   ctx: Context,
   actor: Actor,
@@ -46,8 +57,15 @@ export async function changePhone(
     for (const hubId of staffHubIds(actor).sort()) {
       await writeInHub(tx, hubId, ['staff', 'guardians'], () => audit(tx, { ...entry, hubId }));
     }
-    if (await findUser(tx, phone)) throw accountProblems.phone_taken();
+    await freeNumber(tx, phone);
     await tx.db.updateTable('users').set({ phone }).where('id', '=', userId).execute();
+    // Only this sign-in has proved that it holds the new number.
+    await distrustSignIns(tx, userId);
+    await tx.db
+      .updateTable('tokens')
+      .set({ trustedUntil: tx.now() + TRUSTED_MS })
+      .where('hash', '=', actor.tokenHash)
+      .execute();
     await audit(tx, { ...entry, hubId: null });
     announceAccessChange(tx, [userId]);
   });

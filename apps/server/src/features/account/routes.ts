@@ -3,6 +3,7 @@ import type { RateLimitOptions } from '@fastify/rate-limit';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
+import { hasNothing } from '../auth/holders';
 import { readUser } from '../auth/users';
 import { changePhone, sendPhoneCode } from './phone';
 import { accountProblems } from './problems';
@@ -19,6 +20,8 @@ export function accountRoutes(api: Api, ctx: Context): void {
   route(api, 'GET /me', ({ actor }) => readUser(ctx, actor.userId));
 
   route(api, 'PATCH /me', async ({ actor, body }) => {
+    // The number's next holder would see it.
+    if (body.email && (await hasNothing(ctx, actor.userId))) throw accountProblems.account_unused();
     await ctx.db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
     return readUser(ctx, actor.userId);
   });

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { announceAccessChange } from '../../platform/notify';
 import { write } from '../../platform/write';
 import type { Actor } from '../../policy';
+import { TRUSTED_MS } from './holders';
 
 export const TOKEN_IDLE_MS = 90 * DAY_MS;
 
@@ -37,9 +38,10 @@ export function issueToken(
       announceAccessChange(tx, [userId]);
     }
     const token = randomBytes(32).toString('base64url');
+    const times = { lastUsedAt: tx.now(), trustedUntil: tx.now() + TRUSTED_MS };
     await tx.db
       .insertInto('tokens')
-      .values({ hash: hashOf(token), userId, deviceId, platform, lastUsedAt: tx.now() })
+      .values({ hash: hashOf(token), userId, deviceId, platform, ...times })
       .execute();
     return token;
   });

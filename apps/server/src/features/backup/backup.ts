@@ -7,6 +7,7 @@ import { toIso } from '@makerspace/domain/time';
 import type { Config } from '../../platform/config';
 import { SQLITE_FILE } from '../../platform/context';
 import type { Database } from '../../platform/db/open';
+import { makePrivate } from '../../platform/files/private';
 import { FileStore, syncFolder } from '../../platform/files/store';
 import { SECRET_FILE } from '../../platform/secret';
 import { allTables, appliedMigrations, dataTables } from './catalog';
@@ -79,6 +80,7 @@ export async function backup(config: Config, dir: string): Promise<string> {
       throw new Error('There is nothing to back up: the database is empty');
     }
     await mkdir(dir, { recursive: true, mode: 0o700 });
+    makePrivate(dir);
     // Making this folder claims `dir`: a second backup into it stops here, and removes nothing.
     await mkdir(join(dir, 'tables'), { mode: 0o700 });
     return writeBackup(db, DATA_DIR, dir).catch(async (error: unknown) => {

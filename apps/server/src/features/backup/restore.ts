@@ -4,7 +4,7 @@ import { join, relative } from 'node:path';
 import { Migrator, sql } from 'kysely';
 
 import type { Config } from '../../platform/config';
-import { SQLITE_FILE } from '../../platform/context';
+import { makeDataPrivate, SQLITE_FILE } from '../../platform/context';
 import { MIGRATIONS } from '../../platform/db/migrate';
 import type { Database } from '../../platform/db/open';
 import { isSqlite } from '../../platform/db/sqlite';
@@ -85,6 +85,7 @@ function inOneTransaction(db: Database, work: (own: Database) => Promise<void>):
 /** Adds each name to `placed`, so that a failure takes back only what this restore put there. */
 async function moveIntoPlace(dataDir: string, placed: string[]): Promise<void> {
   const staging = join(dataDir, STAGING);
+  for (const folder of [staging, dataDir]) makeDataPrivate(folder);
   // The database comes last, so it is never there without its files.
   const names = await contentsOf(staging);
   for (const name of ['files', SECRET_FILE, SQLITE_FILE].filter((it) => names.includes(it))) {

@@ -23,7 +23,7 @@ export function writeAboutChild<Result>(
   work: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
   return write(ctx, async (tx) => {
-    const lock = tx.db.updateTable('students').set({ hubId }).where('id', '=', id);
+    const lock = tx.db.updateTable('students').set({ activeAt: tx.now() }).where('id', '=', id);
     found(await lock.returning('id').executeTakeFirst());
     announceChange(tx, ['consents', 'data_requests'], { hubId, studentIds: [id] });
     return work(tx);

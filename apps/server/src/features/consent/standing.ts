@@ -54,4 +54,15 @@ export async function moveConsents(
   for (const table of ['consents', 'dataRequests'] as const) {
     await db.updateTable(table).set({ studentId }).where('studentId', '=', fromId).execute();
   }
+  await db
+    .insertInto('formerGuardians')
+    .columns(['studentId', 'userId'])
+    .expression((eb) =>
+      eb
+        .selectFrom('formerGuardians')
+        .select([eb.val(studentId).as('studentId'), 'userId'])
+        .where('studentId', '=', fromId),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

@@ -11,9 +11,9 @@ import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import type { HubRow } from '../../platform/db/tables/people';
 import { announceChange } from '../../platform/events/changes';
-import { announceAccessChange } from '../../platform/notify';
 import { requirePrintable } from '../../platform/typesetting/printable';
 import { write, writeInHub } from '../../platform/write';
+import { prepareToGive } from '../auth/holders';
 import { ensureUser } from '../auth/users';
 
 export function toHub({ id, name, district, contact, trainersSeeFeedback }: HubRow): Hub {
@@ -75,6 +75,9 @@ export function addStaff(
 ): Promise<string> {
   return writeInHub(ctx, hubId, ['staff'], async (tx) => {
     const userId = await ensureUser(tx, phone);
+    const member = (await listStaff(tx, hubId)).find(({ id }) => id === userId);
+    if (member?.roles.includes(role)) return userId;
+    await prepareToGive(tx, [userId]);
     await tx.db
       .insertInto('staffRoles')
       .values({ userId, hubId, role })
@@ -89,7 +92,6 @@ export function addStaff(
       subjectId: userId,
       details: { role },
     });
-    announceAccessChange(tx, [userId]);
     return userId;
   });
 }

@@ -2,27 +2,16 @@ import { GRACE_MS } from '@makerspace/domain/attendance/windows';
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import type { UserRow } from '../../platform/db/tables/people';
-import { guardianIdsOf } from '../../platform/notify';
-import { keyedHash } from '../../platform/secret';
+import { guardianIdsOf, type Notices, notifyEach } from '../../platform/notify';
 import { write, writeInHub } from '../../platform/write';
 import type { Actor } from '../../policy';
-import { revokeTokens } from '../auth/tokens';
-import { type Child, writeAboutChild } from '../consent/record';
+import { emptyAccount } from '../account/empty';
+import { lockUser } from '../auth/holders';
+import type { Child } from '../consent/record';
 import { removeStaff } from '../staff/queries';
-import { unlinkGuardian } from '../students/guardians';
+import { removeGuardian } from '../students/unlinking';
 import { openRequest } from './requests';
-import { wipeDeletedRows } from './traces';
-
-/** Linking a number writes its row too, so no link can be made while this lock is held. */
-function lockUser({ db }: Context, id: string): Promise<UserRow> {
-  return db
-    .updateTable('users')
-    .set((eb) => ({ language: eb.ref('language') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
+import { scheduleFinish, wipeDeletedRows } from './traces';
 
 function childrenOf({ db }: Context, userId: string): Promise<Child[]> {
   return db
@@ -30,32 +19,6 @@ function childrenOf({ db }: Context, userId: string): Promise<Child[]> {
     .innerJoin('students', 'students.id', 'guardianships.studentId')
     .select(['students.id', 'hubId'])
     .where('userId', '=', userId)
-    .execute();
-}
-
-/** The row stays, since marks and consents refer to it, but nothing in it leads to a person. */
-async function emptyAccount(tx: Context, { id, phone }: UserRow): Promise<void> {
-  const { db } = tx;
-  await revokeTokens(tx, id);
-  await db.deleteFrom('notifications').where('userId', '=', id).execute();
-  for (const table of ['sessionFeedback', 'courseFeedback'] as const) {
-    await db.deleteFrom(table).where('parentId', '=', id).execute();
-  }
-  await db
-    .deleteFrom('dataRequests')
-    .where('userId', '=', id)
-    .where('status', '!=', 'open')
-    .execute();
-  if (phone) {
-    await db
-      .deleteFrom('signInCodes')
-      .where('phoneKey', '=', keyedHash(tx.secret, phone))
-      .execute();
-  }
-  await db
-    .updateTable('users')
-    .set({ phone: null, email: null, language: 'en' })
-    .where('id', '=', id)
     .execute();
 }
 
@@ -73,12 +36,10 @@ export async function emptyUnusedAccounts(tx: Context, userIds: Iterable<string>
   }
 }
 
-async function leaveChild(tx: Context, userId: string, child: Child): Promise<void> {
-  await unlinkGuardian(tx, userId, child, userId);
-  if ((await guardianIdsOf(tx, [child.id])).length > 0) return;
-  await writeAboutChild(tx, child, () =>
-    openRequest(tx, userId, child, { kind: 'guardian_left', note: '' }),
-  );
+async function leaveChild(tx: Context, userId: string, child: Child): Promise<Notices> {
+  await removeGuardian(tx, userId, child, userId);
+  if ((await guardianIdsOf(tx, [child.id])).length > 0) return new Map();
+  return (await openRequest(tx, userId, child, { kind: 'guardian_left', note: '' })).notices;
 }
 
 /** A child's records outlast a guardian's account. A hub's last coordinator is refused. */
@@ -94,6 +55,8 @@ export async function closeAccount(ctx: Context, actor: Actor): Promise<void> {
       );
     }
     const user = await lockUser(tx, userId);
+    // With no number it can have no next holder, so what it wrote stays its own, to be deleted.
+    await tx.db.updateTable('users').set({ phone: null }).where('id', '=', userId).execute();
     const roles = await tx.db
       .selectFrom('staffRoles')
       .select(['hubId', 'role'])
@@ -101,8 +64,12 @@ export async function closeAccount(ctx: Context, actor: Actor): Promise<void> {
       .where('removedAt', 'is', null)
       .execute();
     for (const { hubId, role } of roles) await removeStaff(tx, userId, hubId, userId, role);
-    for (const child of await childrenOf(tx, userId)) await leaveChild(tx, userId, child);
+    const notices: Notices[] = [];
+    for (const child of await childrenOf(tx, userId))
+      notices.push(await leaveChild(tx, userId, child));
+    await notifyEach(tx, ...notices);
     await emptyAccount(tx, user);
+    await scheduleFinish(tx);
   });
   await wipeDeletedRows(ctx);
 }

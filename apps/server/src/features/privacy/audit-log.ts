@@ -8,7 +8,7 @@ import { readPage } from '../../platform/db/page';
 
 const PAGE_SIZE = 50;
 
-export function parseDetails(json: string): AuditLine['details'] {
+function parseDetails(json: string): AuditLine['details'] {
   return auditDetailsSchema.parse(JSON.parse(json));
 }
 

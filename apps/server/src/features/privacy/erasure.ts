@@ -1,18 +1,36 @@
+import type { ChangeKind } from '@makerspace/domain/events';
+
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
 import { isSqlite } from '../../platform/db/sqlite';
 import type { StudentRow } from '../../platform/db/tables/people';
-import { announceAccessChange, guardianIdsOf } from '../../platform/notify';
+import { guardianIdsOf, notifyEach } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { eraseAttendance } from '../attendance/history';
+import { hasNothing, recordLoss } from '../auth/holders';
 import { certificatesOf } from '../certificates/queries';
 import { removeDiscarded } from '../projects/discarding';
 import { leaveProjects } from '../projects/makers';
 import { emptyUnusedAccounts } from './accounts';
-import { parseDetails } from './audit-log';
-import { removeErasedFiles, wipeDeletedRows } from './traces';
+import { erasureNotices } from './request-notices';
+import { requireOpenRequest } from './requests';
+import { removeErasedFiles, scheduleFinish, wipeDeletedRows } from './traces';
+
+/** Every kind of record in which staff can see a child. */
+export const ERASED_KINDS: ChangeKind[] = [
+  'students',
+  'rosters',
+  'registers',
+  'guardians',
+  'consents',
+  'data_requests',
+  'certificates',
+  'feedback',
+  'invitations',
+  'projects',
+];
 
 /** Waits for rows that are being added about the child, and lets no more in. SQLite has one writer. */
 export async function freezeChild({ db }: Context, id: string): Promise<void> {
@@ -22,28 +40,37 @@ export async function freezeChild({ db }: Context, id: string): Promise<void> {
 
 /**
  * Deletes every row about a child, and empties the accounts of the child's guardians, past and
- * present, that then have no other use. Call it inside `writeInHub`, after `freezeChild`.
+ * present, that then have no other use. Call it inside `writeInHub`, after `freezeChild`. Returns
+ * the child's id with those of the records merged into it, since each may have a folder.
  */
-export async function deleteChildRows(tx: Context, student: StudentRow): Promise<void> {
+export async function deleteChildRows(tx: Context, student: StudentRow): Promise<string[]> {
   const { db } = tx;
-  const guardianIds = await guardianIdsOf(tx, [student.id]);
-  const certificates = await certificatesOf(tx, [student.id]);
+  const { id } = student;
+  const guardianIds = await guardianIdsOf(tx, [id]);
+  const certificates = await certificatesOf(tx, [id]);
+  const former = await db
+    .selectFrom('formerGuardians')
+    .select('userId')
+    .where('studentId', '=', id)
+    .execute();
+  const merged = await db
+    .selectFrom('studentAliases')
+    .select('id')
+    .where('studentId', '=', id)
+    .execute();
+  const ids = [id, ...merged.map((alias) => alias.id)];
+
   await eraseAttendance(tx, student);
   await leaveProjects(tx, student);
-  found(
-    await db.deleteFrom('students').where('id', '=', student.id).returning('id').executeTakeFirst(),
-  );
+  found(await db.deleteFrom('students').where('id', '=', id).returning('id').executeTakeFirst());
   // This comes after the cascade, which waits for edits under way and so for their audit entries.
-  const trail = await db
+  await db
     .deleteFrom('auditLog')
-    .where('subjectId', 'in', anyOf(db, [student.id, ...certificates.map(({ id }) => id)]))
-    .returning('details')
+    .where('subjectId', 'in', anyOf(db, [...ids, ...certificates.map((it) => it.id)]))
     .execute();
-  const everLinked = trail
-    .map(({ details }) => parseDetails(details).userId)
-    .filter((userId) => typeof userId === 'string');
-  await emptyUnusedAccounts(tx, [...guardianIds, ...everLinked]);
-  announceAccessChange(tx, guardianIds);
+  await emptyUnusedAccounts(tx, [...guardianIds, ...former.map(({ userId }) => userId)]);
+  await recordLoss(tx, guardianIds);
+  return ids;
 }
 
 /** The audit entry keeps the student ID, which no longer leads to anything, to show what was done. */
@@ -51,23 +78,31 @@ export async function eraseChildRows(
   tx: Context,
   actorId: string | null,
   student: StudentRow,
-): Promise<void> {
+): Promise<string[]> {
   const { id, hubId, publicCode } = student;
-  await deleteChildRows(tx, student);
+  const ids = await deleteChildRows(tx, student);
   const details = { publicCode };
   await audit(tx, { action: 'student_erased', actorId, hubId, subjectId: id, details });
+  await scheduleFinish(tx, ids);
+  return ids;
 }
 
 export async function eraseChild(
   ctx: Context,
   actorId: string,
   student: StudentRow,
+  requestId?: string,
 ): Promise<void> {
-  await writeInHub(ctx, student.hubId, ['students', 'rosters', 'registers'], async (tx) => {
+  const ids = await writeInHub(ctx, student.hubId, ERASED_KINDS, async (tx) => {
     await freezeChild(tx, student.id);
-    await eraseChildRows(tx, actorId, student);
+    if (requestId) await requireOpenRequest(tx, student, requestId);
+    const notices = await erasureNotices(tx, student.id);
+    const erased = await eraseChildRows(tx, actorId, student);
+    for (const userId of notices.keys()) if (await hasNothing(tx, userId)) notices.delete(userId);
+    await notifyEach(tx, notices);
+    return erased;
   });
-  await removeErasedFiles(ctx, student.id);
+  await removeErasedFiles(ctx, ids);
   await removeDiscarded(ctx);
   await wipeDeletedRows(ctx);
 }

@@ -1,4 +1,4 @@
-import { dueDateOf, MAX_OPEN_REQUESTS } from '@makerspace/domain/privacy/rules';
+import { canTakeBack, dueDateOf, MAX_OPEN_REQUESTS } from '@makerspace/domain/privacy/rules';
 import type {
   DataRequest,
   NewDataRequest,
@@ -13,9 +13,13 @@ import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
 import type { Tables } from '../../platform/db/tables';
 import type { DataRequestRow } from '../../platform/db/tables/privacy';
+import { problems } from '../../platform/http/problems';
+import { familyNotices, type Notices, notifyEach } from '../../platform/notify';
+import { isRepeat } from '../../platform/repeats';
 import { type Actor, childIds, found, studentFor } from '../../policy';
 import { type Child, writeAboutChild } from '../consent/record';
 import { privacyProblems } from './problems';
+import { coordinatorNotices, takeBackNotices } from './request-notices';
 
 const ANSWERED_LISTED_MS = 90 * DAY_MS;
 
@@ -30,6 +34,7 @@ async function listRequests(
     .innerJoin('users', 'users.id', 'request.userId')
     .selectAll('request')
     .select(['publicCode', 'avatarKey', 'phone'])
+    .orderBy('request.createdAt')
     .orderBy('request.id')
     .execute();
   return rows.map(({ id, studentId, publicCode, avatarKey, createdAt, ...row }) => ({
@@ -72,23 +77,28 @@ function openRequestsOf({ db }: Context, userId: string, child: Child): Promise<
     .execute();
 }
 
-/** Returns its id. Repeating an open request adds nothing. Call it inside `writeAboutChild`. */
+function findRequest({ db }: Context, id: string): Promise<DataRequestRow | undefined> {
+  return db.selectFrom('dataRequests').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Repeating an open request adds nothing. Call it inside `writeAboutChild`, and send the notices. */
 export async function openRequest(
   tx: Context,
   userId: string,
   child: Child,
-  { kind, note }: Pick<DataRequest, 'kind' | 'note'>,
-): Promise<string> {
+  { id = uuid(), kind, note }: Pick<DataRequest, 'kind' | 'note'> & { id?: string },
+): Promise<{ id: string; notices: Notices }> {
   const open = await openRequestsOf(tx, userId, child);
   const same = open.find((request) => request.kind === kind && request.note === note);
-  if (same) return same.id;
+  if (same) return { id: same.id, notices: new Map() };
 
-  const about = { id: uuid(), hubId: child.hubId, studentId: child.id, userId };
-  await tx.db
+  const about = { id, hubId: child.hubId, studentId: child.id, userId };
+  const request = await tx.db
     .insertInto('dataRequests')
     .values({ ...about, kind, note, createdAt: tx.now(), status: 'open', answer: '' })
-    .execute();
-  return about.id;
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { id, notices: await coordinatorNotices(tx, request, 'open') };
 }
 
 export function makeRequest(
@@ -98,8 +108,11 @@ export function makeRequest(
   request: NewDataRequest,
 ): Promise<DataRequest> {
   return writeAboutChild(ctx, child, async (tx) => {
+    const first = request.id === undefined ? undefined : await findRequest(tx, request.id);
+    if (isRepeat(first, { userId, studentId: child.id })) return readRequest(tx, first.id);
+
     const earlier = await openRequestsOf(tx, userId, child);
-    const id = await openRequest(tx, userId, child, request);
+    const { id, notices } = await openRequest(tx, userId, child, request);
     if (earlier.some((it) => it.id === id)) return readRequest(tx, id);
     // Corrections cannot use up the room for a request to erase.
     if (earlier.filter(({ kind }) => kind === request.kind).length >= MAX_OPEN_REQUESTS) {
@@ -107,34 +120,80 @@ export function makeRequest(
     }
     const about = { hubId: child.hubId, subjectId: child.id, details: { kind: request.kind } };
     await audit(tx, { action: 'request_made', actorId: userId, ...about });
+    await notifyEach(tx, notices);
     return readRequest(tx, id);
   });
 }
 
-export async function requestFor(ctx: Context, actor: Actor, id: string): Promise<DataRequestRow> {
-  const request = found(
-    await ctx.db.selectFrom('dataRequests').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
-  await studentFor(ctx, actor, request.studentId, 'coordinator');
+/** A guardian can read only their own. */
+export async function requestFor(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  need: 'coordinator' | 'guardian',
+): Promise<DataRequestRow> {
+  const request = found(await findRequest(ctx, id));
+  await studentFor(ctx, actor, request.studentId, need);
+  if (need === 'guardian' && request.userId !== actor.userId) throw problems.not_found();
   return request;
 }
 
-export function answerRequest(
+function requireOpen({ status }: Pick<DataRequest, 'status'>): void {
+  if (status === 'done' || status === 'declined') throw privacyProblems.request_answered();
+  if (status !== 'open') throw privacyProblems.request_withdrawn();
+}
+
+/** Keeps a stale screen from erasing a child for a request that no longer stands. */
+export async function requireOpenRequest(tx: Context, child: Child, id: string): Promise<void> {
+  const request = await findRequest(tx, id);
+  if (request?.studentId !== child.id) throw problems.not_found();
+  requireOpen(request);
+}
+
+type Ending = RequestAnswer | { status: 'withdrawn'; answer: '' };
+
+async function tellOfEnding(
+  tx: Context,
+  request: DataRequestRow,
+  { status }: Ending,
+): Promise<void> {
+  const { id, hubId, userId, kind } = request;
+  if (status === 'withdrawn') {
+    await takeBackNotices(tx, hubId, [id]);
+    await notifyEach(tx, await coordinatorNotices(tx, request, status));
+    return;
+  }
+  const notices = await familyNotices(tx, [request], (_, publicCode) => ({
+    kind: 'data_request',
+    refId: id,
+    values: { status, about: kind, publicCode },
+  }));
+  await notifyEach(tx, new Map([...notices].filter(([reader]) => reader === userId)));
+}
+
+/** Answers a request, or takes it back. Repeating that after a lost reply changes nothing. */
+export function endRequest(
   ctx: Context,
   actorId: string,
-  { id, hubId, studentId, kind }: DataRequestRow,
-  { status, answer }: RequestAnswer,
+  request: DataRequestRow,
+  ending: Ending,
 ): Promise<DataRequest> {
+  const { id, hubId, studentId, kind } = request;
+  const { status, answer } = ending;
   if (kind === 'erasure' && status === 'done') throw privacyProblems.erasure_not_done();
+  if (status === 'withdrawn' && !canTakeBack(request)) throw problems.forbidden();
   return writeAboutChild(ctx, { id: studentId, hubId }, async (tx) => {
-    if ((await readRequest(tx, id)).status !== 'open') throw privacyProblems.request_answered();
+    const current = await readRequest(tx, id);
+    if (current.status === status && current.answer === answer) return current;
+    requireOpen(current);
     await tx.db
       .updateTable('dataRequests')
       .set({ status, answer, answeredAt: tx.now() })
       .where('id', '=', id)
       .execute();
-    const action = status === 'done' ? 'request_done' : 'request_declined';
-    await audit(tx, { action, actorId, hubId, subjectId: studentId, details: { kind } });
+    const about = { hubId, subjectId: studentId, details: { kind } };
+    await audit(tx, { action: `request_${status}`, actorId, ...about });
+    await tellOfEnding(tx, request, ending);
     return readRequest(tx, id);
   });
 }

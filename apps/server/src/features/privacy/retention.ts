@@ -6,15 +6,15 @@ import type { Expression } from 'kysely';
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import { anyOf, insertAll } from '../../platform/db/bulk';
+import { insertAll } from '../../platform/db/bulk';
 import type { StudentRow } from '../../platform/db/tables/people';
 import { write, writeInHub } from '../../platform/write';
+import { isVacant } from '../auth/holders';
 import { certificatesOf } from '../certificates/queries';
 import { removeDiscarded } from '../projects/discarding';
 import { emptyUnusedAccounts } from './accounts';
-import { parseDetails } from './audit-log';
-import { deleteChildRows, eraseChildRows, freezeChild } from './erasure';
-import { removeErasedFiles, wipeDeletedRows } from './traces';
+import { deleteChildRows, eraseChildRows, ERASED_KINDS, freezeChild } from './erasure';
+import { removeErasedFiles, scheduleFinish, wipeDeletedRows } from './traces';
 
 /** Children with no open request, about whom nothing is dated `since` or later. */
 function listExpired(
@@ -27,7 +27,7 @@ function listExpired(
     .selectFrom('students')
     .selectAll()
     .where((eb) => eb.and(scope))
-    .where('createdAt', '<', cutoff)
+    .where((eb) => eb(eb.fn.coalesce('activeAt', 'createdAt'), '<', cutoff))
     .where(({ and, not, exists, ref, selectFrom }) => {
       const child = ref('students.id');
       const recentSessions = selectFrom('sessions')
@@ -39,10 +39,6 @@ function listExpired(
           .select('courseId')
           .where('studentId', '=', child)
           .where((eb) => eb(eb.fn.coalesce('enrollments.endDate', 'courses.endDate'), '>=', since)),
-        selectFrom('auditLog')
-          .select('at')
-          .where('subjectId', '=', child)
-          .where('at', '>=', cutoff),
         selectFrom('dataRequests')
           .select('status')
           .where('studentId', '=', child)
@@ -69,43 +65,38 @@ function listExpired(
 }
 
 /**
- * Returns whether the child is gone altogether. One with certificates keeps those and a bare
- * student ID. Deleting the child and putting them back spares no table that is added later.
+ * Returns the ids whose folders go too. A child with certificates keeps those and a bare student
+ * ID. Deleting the child and putting them back spares no table that is added later.
  */
-async function purgeChild(tx: Context, student: StudentRow): Promise<boolean> {
+async function purgeChild(tx: Context, student: StudentRow): Promise<string[]> {
   const { db } = tx;
   const { id, hubId } = student;
   const certificates = await certificatesOf(tx, [id]);
-  if (certificates.length === 0) {
-    await eraseChildRows(tx, null, student);
-    return true;
-  }
+  if (certificates.length === 0) return eraseChildRows(tx, null, student);
+
+  // A certificate may have been issued under an ID that was later merged into this one.
+  const merged = await db
+    .selectFrom('studentAliases')
+    .selectAll()
+    .where('studentId', '=', id)
+    .execute();
   await deleteChildRows(tx, student);
-  await insertAll(db, 'students', [{ ...student, rosterKey: null }]);
+  await insertAll(db, 'students', [{ ...student, rosterKey: null, activeAt: tx.now() }]);
+  await insertAll(db, 'studentAliases', merged);
   await insertAll(db, 'certificates', certificates);
   await audit(tx, { action: 'student_purged', actorId: null, hubId, subjectId: id });
-  return false;
+  await scheduleFinish(tx);
+  return [];
 }
 
 /** Accounts whose last child or role was taken from them before `since`. */
 async function purgeIdleAccounts(ctx: Context, since: Day): Promise<number> {
-  const departures = await ctx.db
-    .selectFrom('auditLog')
-    .select(['at', 'subjectId', 'details'])
-    .where('action', 'in', ['guardian_unlinked', 'staff_removed'])
-    .orderBy('at')
-    .execute();
-  const leftAt = new Map(
-    departures.map((row) => [String(parseDetails(row.details).userId ?? row.subjectId), row.at]),
-  );
-  const longGone = [...leftAt].filter(([, at]) => at < instantOn(since)).map(([id]) => id);
   const idle = await ctx.db
     .selectFrom('users')
     .select('id')
-    .where('id', 'in', anyOf(ctx.db, longGone))
+    .where('vacatedAt', '<', instantOn(since))
     .where('phone', 'is not', null)
-    .except(ctx.db.selectFrom('guardianships').select('userId as id'))
-    .except(ctx.db.selectFrom('staffRoles').select('userId as id').where('removedAt', 'is', null))
+    .where(isVacant)
     .execute();
   for (const { id } of idle) await write(ctx, (tx) => emptyUnusedAccounts(tx, [id]));
   return idle.length;
@@ -121,18 +112,13 @@ export async function purgeExpiredRecords(ctx: Context): Promise<void> {
     await nextTurn();
     for (const { id } of await listExpired(ctx, since, { hubId })) {
       await nextTurn();
-      const isGone = await writeInHub(
-        ctx,
-        hubId,
-        ['students', 'rosters', 'registers'],
-        async (tx) => {
-          // The child may have come back, or another process may have been quicker.
-          await freezeChild(tx, id);
-          const [student] = await listExpired(tx, since, { hubId, id });
-          return student && purgeChild(tx, student);
-        },
-      );
-      if (isGone) await removeErasedFiles(ctx, id);
+      const gone = await writeInHub(ctx, hubId, ERASED_KINDS, async (tx) => {
+        // The child may have come back, or another process may have been quicker.
+        await freezeChild(tx, id);
+        const [student] = await listExpired(tx, since, { hubId, id });
+        return student ? purgeChild(tx, student) : [];
+      });
+      await removeErasedFiles(ctx, gone);
       purged++;
     }
   }

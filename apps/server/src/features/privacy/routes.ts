@@ -10,13 +10,7 @@ import { closeAccount } from './accounts';
 import { readAuditLog } from './audit-log';
 import { eraseChild } from './erasure';
 import { exportData } from './export/archive';
-import {
-  answerRequest,
-  listHubRequests,
-  listOwnRequests,
-  makeRequest,
-  requestFor,
-} from './requests';
+import { endRequest, listHubRequests, listOwnRequests, makeRequest, requestFor } from './requests';
 import { answerTakingPart, listChildConsents, summarizeConsents } from './taking-part';
 
 const EXPORT_LIMIT = {
@@ -70,8 +64,13 @@ function requestRoutes(api: Api, ctx: Context): void {
   });
 
   route(api, 'POST /data-requests/:id/answer', async ({ actor, params, body }) =>
-    answerRequest(ctx, actor.userId, await requestFor(ctx, actor, params.id), body),
+    endRequest(ctx, actor.userId, await requestFor(ctx, actor, params.id, 'coordinator'), body),
   );
+
+  route(api, 'POST /data-requests/:id/withdraw', async ({ actor, params }) => {
+    const request = await requestFor(ctx, actor, params.id, 'guardian');
+    return endRequest(ctx, actor.userId, request, { status: 'withdrawn', answer: '' });
+  });
 }
 
 export function privacyRoutes(api: Api, ctx: Context): void {
@@ -95,8 +94,9 @@ export function privacyRoutes(api: Api, ctx: Context): void {
     await closeAccount(ctx, actor);
   });
 
-  route(api, 'DELETE /students/:id', async ({ actor, params }) => {
-    await eraseChild(ctx, actor.userId, await studentFor(ctx, actor, params.id, 'coordinator'));
+  route(api, 'DELETE /students/:id', async ({ actor, params, query }) => {
+    const student = await studentFor(ctx, actor, params.id, 'coordinator');
+    await eraseChild(ctx, actor.userId, student, query.requestId);
   });
 
   route(api, 'GET /hubs/:id/audit-log', async ({ actor, params, query }) => {

@@ -9,8 +9,10 @@ import { dayOf, toIso } from '@makerspace/domain/time';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
 import type { StudentRow } from '../../platform/db/tables/people';
+import { notifyEach } from '../../platform/notify';
 import { type Child, recordConsent, writeAboutChild } from '../consent/record';
 import { readConsentRecords, readConsents } from '../consent/standing';
+import { takeBackNotices } from './request-notices';
 import { openRequest } from './requests';
 
 /** A family may not know their child's ID yet, but they know what the child is learning. */
@@ -78,14 +80,18 @@ export function answerTakingPart(
   return writeAboutChild(ctx, student, async (tx) => {
     if (!(await recordConsent(tx, userId, student, { ...choice, purpose: 'taking_part' }))) return;
     if (!choice.granted) {
-      await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
+      const { notices } = await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
+      await notifyEach(tx, notices);
       return;
     }
     const { takingPart } = (await readConsents(tx, [student.id]))(student.id);
-    await tx.db
+    const settled = await tx.db
       .deleteFrom('dataRequests')
       .where((eb) => eb.and({ studentId: student.id, kind: 'withdrawal', status: 'open' }))
       .$if(takingPart.consent !== 'granted', (others) => others.where('userId', '=', userId))
+      .returning('id')
       .execute();
+    const settledIds = settled.map(({ id }) => id);
+    await takeBackNotices(tx, student.hubId, settledIds);
   });
 }

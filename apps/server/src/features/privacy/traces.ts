@@ -1,9 +1,16 @@
 // What outlives a committed delete: the child's folder, and old pages in SQLite's files.
-import { HOUR_MS } from '@makerspace/domain/time';
+import { hash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { MINUTE_MS } from '@makerspace/domain/time';
 import { sql } from 'kysely';
+import * as z from 'zod';
 
 import type { Context } from '../../platform/context';
 import { isSqlite } from '../../platform/db/sqlite';
+import { enqueue, type Job } from '../../platform/jobs/job';
 
 /** Requests wait while the database is rewritten, so a larger one is left to the operator. */
 const MAX_REWRITTEN_BYTES = 200e6;
@@ -11,23 +18,34 @@ const MAX_REWRITTEN_BYTES = 200e6;
 /** Long enough for a commit of marks that is under way on the intake's thread. */
 const COMMIT_WAIT_MS = 500;
 
-/** A failure is logged, since the rows are gone whatever happens. `finishErasures` tries again. */
-export function removeErasedFiles({ files, log }: Context, studentId: string): Promise<void> {
-  return files
-    .removeStudent(studentId)
-    .catch((err: unknown) => log.error({ err }, "An erased child's files could not be removed"));
+/** By then a file that was being written has landed, and a run of erasures has ended. */
+const SECOND_PASS_MS = MINUTE_MS;
+
+/** About 500 children. A job that has grown to this takes no more. */
+const FULL_JOB_LENGTH = 24_000;
+
+/** A failure is logged, since the rows are gone whatever happens. `finishErasure` tries again. */
+export async function removeErasedFiles(
+  { files, log }: Context,
+  studentIds: string[],
+): Promise<void> {
+  await Promise.all(studentIds.map((id) => files.removeStudent(id))).catch((err: unknown) =>
+    log.error({ err }, "An erased child's files could not be removed"),
+  );
 }
 
 /**
  * The write-ahead log holds earlier versions of each page. A backup that is reading keeps it from
- * being emptied, and waiting long for that would stall every request, so the hourly job tries again.
+ * being emptied, and waiting long for that would stall every request, so this throws then.
  */
-function emptyLog({ db }: Context): Promise<void> {
-  return db.connection().execute(async (own) => {
+export async function emptyLog({ db }: Context): Promise<void> {
+  if (!isSqlite(db)) return;
+  await db.connection().execute(async (own) => {
     const { rows } = await sql<{ timeout: number }>`pragma busy_timeout`.execute(own);
     await sql`pragma busy_timeout = ${sql.lit(COMMIT_WAIT_MS)}`.execute(own);
     try {
-      await sql`pragma wal_checkpoint(truncate)`.execute(own);
+      const checkpoint = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(own);
+      if (checkpoint.rows[0]?.busy) throw new Error('A reader holds the write-ahead log');
     } finally {
       await sql`pragma busy_timeout = ${sql.lit(rows[0]?.timeout)}`.execute(own);
     }
@@ -48,14 +66,34 @@ export async function wipeDeletedRows(ctx: Context): Promise<void> {
   }
 }
 
-/** Completes erasures that a crash, a backup or an upload in flight left something of. */
-export async function finishErasures(ctx: Context): Promise<void> {
-  const erased = await ctx.db
-    .selectFrom('auditLog')
-    .select(['subjectId', 'at'])
-    .where('action', '=', 'student_erased')
+/** A job names a folder by this, so that its row is no trace of the child either. */
+const digestOf = (studentId: string): string => hash('sha256', studentId, 'base64url');
+
+/** Removes what a crash, a backup or a file in flight left of erased children and closed accounts. */
+export const finishErasure: Job<string[]> = {
+  kind: 'finish_erasure',
+  input: z.array(z.string()),
+  async run(ctx, digests) {
+    const erased = new Set(digests);
+    const folder = join(ctx.files.root, 'students');
+    for (const id of existsSync(folder) ? await readdir(folder) : [])
+      if (erased.has(digestOf(id))) await ctx.files.removeStudent(id);
+    if (!isSqlite(ctx.db)) return;
+    // While a backup reads, this fails at its first step, and spares the rewrite.
+    for (const step of [emptyLog, rewriteIfSmall, emptyLog]) await step(ctx);
+  },
+};
+
+/** It takes over the job that is waiting, so a run of erasures rewrites the database once. */
+export async function scheduleFinish(tx: Context, studentIds: string[] = []): Promise<void> {
+  const waiting = await tx.db
+    .deleteFrom('jobs')
+    .where('runAt', '>', tx.now())
+    .where('kind', '=', finishErasure.kind)
+    .where((eb) => eb(eb.fn<number>('length', ['input']), '<', FULL_JOB_LENGTH))
+    .returning('input')
     .execute();
-  for (const { subjectId } of erased) if (subjectId) await removeErasedFiles(ctx, subjectId);
-  if (erased.some(({ at }) => ctx.now() - at < 2 * HOUR_MS)) await wipeDeletedRows(ctx);
-  else if (isSqlite(ctx.db)) await emptyLog(ctx);
+  const earlier = waiting.flatMap(({ input }) => finishErasure.input.parse(JSON.parse(input)));
+  const digests = [...earlier, ...studentIds.map(digestOf)];
+  await enqueue(tx, finishErasure, [digests], tx.now() + SECOND_PASS_MS);
 }

@@ -4,9 +4,10 @@ import type { StaffRole } from '@makerspace/domain/people';
 
 import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import { announceAccessChange, notify } from '../../platform/notify';
+import { notify } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { recordLoss } from '../auth/holders';
 import { readUser } from '../auth/users';
 import { listStaff } from '../hubs/queries';
 import { changeSessions } from '../sessions/changes';
@@ -84,6 +85,7 @@ export function removeStaff(
       .where((eb) => eb.and({ userId, hubId, role }))
       .execute();
     await handOver(tx, { actorId, ask, toldApart: userId }, hubId, userId, successorId);
+    await recordLoss(tx, [userId]);
     if (userId !== actorId) {
       const hub = await tx.db
         .selectFrom('hubs')
@@ -98,6 +100,5 @@ export function removeStaff(
     }
     const removal = { action: 'staff_removed', subjectId: userId, details: { role } } as const;
     await audit(tx, { ...removal, actorId, hubId });
-    announceAccessChange(tx, [userId]);
   });
 }

@@ -1,17 +1,15 @@
 import { MAX_GUARDIANS } from '@makerspace/domain/students/limits';
 import type { Guardian } from '@makerspace/domain/students/schemas';
 
-import { audit, auditAll } from '../../platform/audit';
+import { auditAll } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import { insertAll } from '../../platform/db/bulk';
-import type { StudentRow } from '../../platform/db/tables/people';
-import { announceAccessChange } from '../../platform/notify';
+import { anyOf, insertAll } from '../../platform/db/bulk';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { prepareToGive } from '../auth/holders';
 import { ensureUsers } from '../auth/users';
+import type { Child } from '../consent/record';
 import { studentProblems } from './problems';
-
-type Child = Pick<StudentRow, 'id' | 'hubId'>;
 
 /** Makes links that do not exist yet, and returns each one's account. Call it in the hub's write. */
 export async function linkGuardians(
@@ -25,13 +23,19 @@ export async function linkGuardians(
     links.map(({ phone }) => phone),
   );
   const rows = links.map(({ studentId, phone }) => ({ studentId, userId: found(ids.get(phone)) }));
+  await prepareToGive(tx, [...ids.values()]);
   await insertAll(tx.db, 'guardianships', rows);
+  const studentIds = rows.map(({ studentId }) => studentId);
+  await tx.db
+    .updateTable('students')
+    .set({ activeAt: tx.now() })
+    .where('id', 'in', anyOf(tx.db, studentIds))
+    .execute();
   const entry = { action: 'guardian_linked', actorId, hubId } as const;
   await auditAll(
     tx,
     rows.map(({ studentId, userId }) => ({ ...entry, subjectId: studentId, details: { userId } })),
   );
-  announceAccessChange(tx, [...ids.values()]);
   return rows.map(({ userId }) => userId);
 }
 
@@ -62,35 +66,5 @@ export function linkGuardian(
       { studentId: student.id, phone },
     ]);
     return { id: found(id), phone };
-  });
-}
-
-export function unlinkGuardian(
-  ctx: Context,
-  actorId: string | null,
-  { id: studentId, hubId }: Child,
-  userId: string,
-): Promise<void> {
-  return writeInHub(ctx, hubId, ['guardians'], async (tx) => {
-    const link = { studentId, userId };
-    found(
-      await tx.db
-        .deleteFrom('guardianships')
-        .where((eb) => eb.and(link))
-        .returning('userId')
-        .executeTakeFirst(),
-    );
-    // The inbox would otherwise go on showing where the child is invited, and when.
-    await tx.db
-      .deleteFrom('notifications')
-      .where((eb) => eb.and(link))
-      .execute();
-    const entry = {
-      action: 'guardian_unlinked',
-      subjectId: studentId,
-      details: { userId },
-    } as const;
-    await audit(tx, { ...entry, actorId, hubId });
-    announceAccessChange(tx, [userId]);
   });
 }

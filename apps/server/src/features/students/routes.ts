@@ -4,9 +4,10 @@ import { problems } from '../../platform/http/problems';
 import { route } from '../../platform/http/route';
 import { hubFor, staffHubIds, studentFor } from '../../policy';
 import { reserveSpareCodes } from './codes';
-import { linkGuardian, listGuardians, unlinkGuardian } from './guardians';
+import { linkGuardian, listGuardians } from './guardians';
 import { printIdCards } from './id-cards';
 import { createStudent, listStudents, readStudentRecord } from './queries';
+import { unlinkGuardian } from './unlinking';
 
 export function studentRoutes(api: Api, ctx: Context): void {
   route(api, 'GET /students', async ({ actor }) => ({ items: await listStudents(ctx, actor) }));
@@ -35,9 +36,9 @@ export function studentRoutes(api: Api, ctx: Context): void {
     return linkGuardian(ctx, actor.userId, student, body.phone);
   });
 
-  route(api, 'DELETE /students/:id/guardians/:userId', async ({ actor, params }) => {
+  route(api, 'DELETE /students/:id/guardians/:userId', async ({ actor, params, query }) => {
     const student = await studentFor(ctx, actor, params.id, 'coordinator');
-    await unlinkGuardian(ctx, actor.userId, student, params.userId);
+    await unlinkGuardian(ctx, actor.userId, student, params.userId, query);
   });
 
   route(api, 'GET /hubs/:id/id-cards', async ({ actor, params, query }, reply) => {

@@ -15,6 +15,7 @@ import * as projectGroups from './migrations/012-project-groups';
 import * as certificateDetails from './migrations/013-certificate-details';
 import * as whoeverTurnsUp from './migrations/014-whoever-turns-up';
 import * as standingConsents from './migrations/015-standing-consents';
+import * as accountHolders from './migrations/016-account-holders';
 import * as offlineManifests from './migrations/017-offline-manifests';
 import * as term from './migrations/018-term';
 import type { Database } from './open';
@@ -36,6 +37,7 @@ export const MIGRATIONS = {
   '013-certificate-details': certificateDetails,
   '014-whoever-turns-up': whoeverTurnsUp,
   '015-standing-consents': standingConsents,
+  '016-account-holders': accountHolders,
   '017-offline-manifests': offlineManifests,
   '018-term': term,
 };

@@ -3,8 +3,13 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Problem } from './problem';
 import { problems } from './problems';
 
-function toProblem(error: FastifyError): Problem | undefined {
+/** PostgreSQL's code, and SQLite's. */
+const BROKEN_REFERENCE = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+
+function toProblem(error: FastifyError, { method }: FastifyRequest): Problem | undefined {
   if (error instanceof Problem) return error;
+  // What the write was about was there when access was checked, and has been erased since.
+  if (BROKEN_REFERENCE.includes(error.code) && method !== 'DELETE') return problems.not_found();
   if (error.validation) {
     const fields = error.validation.map((issue) => issue.instancePath.split('/')[1]);
     return problems.invalid_input({
@@ -22,7 +27,7 @@ function toProblem(error: FastifyError): Problem | undefined {
 
 /** Answers every failure as `{code, message}`. An unforeseen one is logged, and may be retried. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const known = toProblem(error);
+  const known = toProblem(error, request);
   if (!known) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   const { statusCode, code, message, details } = known ?? problems.unavailable();
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);

@@ -2,6 +2,7 @@ import type { Context } from '../../../platform/context';
 import { anyOf } from '../../../platform/db/bulk';
 import type { Actor } from '../../../policy';
 import { readUser } from '../../auth/users';
+import { readTextSetting } from '../../texts/queries';
 import { listOwnRequests } from '../requests';
 
 async function feedbackBy({ db }: Context, parentId: string): Promise<object> {
@@ -33,14 +34,22 @@ async function workOf({ db }: Context, { userId, staffRoles }: Actor): Promise<o
     db,
     staffRoles.map(({ hubId }) => hubId),
   );
+  const { vacatedAt } = await db
+    .selectFrom('users')
+    .select('vacatedAt')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  // What came before that may be the work of the number's last holder.
+  const since = vacatedAt ?? 0;
   return {
-    roles: staffRoles,
+    roles: staffRoles.filter(({ removedAt }) => removedAt === null || removedAt > since),
     sessions: await db
       .selectFrom('sessions')
       .innerJoin('courses', 'courses.id', 'sessions.courseId')
       .select(['title as course', 'startsAt', 'endsAt', 'status'])
       .where('sessions.hubId', 'in', hubIds)
       .where('trainerId', '=', userId)
+      .where('startsAt', '>', since)
       .orderBy('startsAt')
       .execute(),
     coverRequests: await db
@@ -49,12 +58,14 @@ async function workOf({ db }: Context, { userId, staffRoles }: Actor): Promise<o
       .select(['startsAt', 'coverRequests.status', 'coverRequests.createdAt'])
       .where('coverRequests.hubId', 'in', hubIds)
       .where((eb) => eb('requestedBy', '=', userId).or('acceptedBy', '=', userId))
+      .where('coverRequests.createdAt', '>', since)
       .execute(),
     announcements: await db
       .selectFrom('announcements')
       .select(['title', 'body', 'createdAt'])
       .where('hubId', 'in', hubIds)
       .where('authorId', '=', userId)
+      .where('createdAt', '>', since)
       .execute(),
   };
 }
@@ -63,6 +74,7 @@ async function workOf({ db }: Context, { userId, staffRoles }: Actor): Promise<o
 export async function accountRecord(ctx: Context, actor: Actor): Promise<object> {
   const { db } = ctx;
   const { userId } = actor;
+  const account = await readUser(ctx, userId);
   const notifications = await db
     .selectFrom('notifications')
     .select(['content', 'createdAt', 'readAt'])
@@ -71,11 +83,14 @@ export async function accountRecord(ctx: Context, actor: Actor): Promise<object>
     .execute();
   return {
     exportedAt: ctx.now(),
-    account: await readUser(ctx, userId),
+    account,
+    texts: await readTextSetting(ctx, userId),
     devices: await db
       .selectFrom('tokens')
       .select(['deviceId', 'platform', 'lastUsedAt', 'replacedAt'])
       .where('userId', '=', userId)
+      // On an account with nothing in it, the other sign-ins may be its last holder's.
+      .$if(account.roles.length === 0, (own) => own.where('hash', '=', actor.tokenHash))
       .execute(),
     notifications: notifications.map(({ content, ...row }) => ({ ...JSON.parse(content), ...row })),
     feedback: await feedbackBy(ctx, userId),

@@ -9,6 +9,8 @@ export interface UserRow {
   email: string | null;
   language: Language;
   activeDeviceId: string | null;
+  /** When it last lost its last child or role. */
+  vacatedAt: number | null;
   createdAt: number;
 }
 
@@ -36,6 +38,8 @@ export interface TokenRow {
   lastUsedAt: number;
   /** When the account signed in on another phone. */
   replacedAt: number | null;
+  /** Until when a child or role that is given to the account may reach this sign-in. */
+  trustedUntil: number | null;
 }
 
 export interface HubRow {
@@ -65,6 +69,8 @@ export interface StudentRow {
   avatarKey: string;
   /** A keyed hash that lets an import recognise a child again. Names are never stored. */
   rosterKey: string | null;
+  /** The last link, unlinking, consent, request or export. Retention counts from it. */
+  activeAt: number | null;
   createdAt: number;
 }
 
@@ -106,6 +112,7 @@ export interface PeopleTables {
   staffRoles: StaffRoleRow;
   students: StudentRow;
   guardianships: GuardianshipRow;
+  formerGuardians: GuardianshipRow;
   auditLog: AuditRow;
   notifications: NotificationRow;
 }
