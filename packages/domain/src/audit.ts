@@ -25,4 +25,5 @@ export type AuditAction =
   | 'staff_added'
   | 'staff_removed'
   | 'student_erased'
-  | 'student_purged';
+  | 'student_purged'
+  | 'students_merged';

@@ -45,13 +45,8 @@ export function createNetwork(server: TestServer, rules: Rules, random: Random) 
     if (request.path === '/auth/verify') noteSignIn(request.body, reply.body);
     if (request.path === '/attendance/batch' && reply.status === 200) {
       const batch = JSON.parse(gunzipSync(request.body).toString());
-      const results = reply.body.results.map((result) =>
-        result.status === 'held' ? { status: 'held' } : result,
-      );
-      assert.deepEqual(
-        results,
-        rules.receive(batch, senders.get(request.token), server.clock.now()),
-      );
+      const expected = rules.receive(batch, senders.get(request.token), server.clock.now());
+      assert.deepEqual(reply.body.results, expected);
       lastBatchReply = reply;
     }
     return reply;

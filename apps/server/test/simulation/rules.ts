@@ -1,4 +1,6 @@
 // The server's rules as docs/sync.md words them, stated again with none of the product's code.
+import { closeRequests, follows, isEntry, winnerAmong } from './rank';
+
 const MINUTE = 60_000;
 const DAY = 86_400_000;
 
@@ -9,69 +11,150 @@ export interface Sender {
 }
 
 const colomboDay = (instant: number) => new Date(instant + 330 * MINUTE).toISOString().slice(0, 10);
-export const targetOf = (item) => `${item.sessionId} ${item.studentId ?? item.field}`;
-export const valueOf = (item) => (item.kind === 'mark' ? item.mark : item.text);
-/** Sorts as text: a tap, then a sound stamp, then the time, then the id. */
-const rankOf = (item) =>
-  [item.fill ? 0 : 1, item.doubtful ? 0 : 1, item.clientMarkedAt, item.id].join();
+const timesOf = ({ startsAt, endsAt }) => ({
+  start: Date.parse(startsAt),
+  end: Date.parse(endsAt),
+});
 
 export function createRules(
-  sessions: { id: string; startsAt: string; endsAt: string }[],
+  planned,
+  enrolledIds: string[],
+  coordinatorId: string,
   createdAt: number,
 ) {
+  const sessions = planned.map((session) => ({ id: session.id, ...timesOf(session), createdAt }));
+  const enrolled = new Set(enrolledIds);
   const history = new Map();
-  /** Whose device last gave each target its value. */
-  const sources = new Map<string, string>();
+  /** What a child who was merged, or a class that was started twice, has become. */
+  const successors = new Map<string, string>();
+  const resolve = (id: string) => (successors.has(id) ? resolve(successors.get(id)) : id);
+  const subjectOf = (item) => resolve(item.studentId ?? item.field ?? 'session');
+  const itemsAbout = (sessionId: string, subject: string) =>
+    [...history.values()].filter(
+      (it) => resolve(it.sessionId) === sessionId && subjectOf(it) === subject,
+    );
+  const rivalsOf = (item) => itemsAbout(resolve(item.sessionId), subjectOf(item));
 
-  function winnerOf(target: string) {
-    const rivals = [...history.values()].filter((it) => targetOf(it) === target && !it.held);
-    return rivals.sort((a, b) => (rankOf(a) < rankOf(b) ? 1 : -1))[0];
+  function reasonToHold(item, session, sender: Sender, made: number) {
+    const rivals = rivalsOf(item);
+    const [before, after] = [winnerAmong(rivals), winnerAmong([...rivals, item])];
+    const isMark = item.kind === 'mark';
+    const isLockable = isMark && !(item.approved && item.userId === coordinatorId);
+    const isListed =
+      enrolled.has(subjectOf(item)) || [...rivals, item].some((it) => it.walkIn && !it.held);
+    const overwrites = before && before.value !== after.value && before.source !== item.source;
+    const reasons = {
+      after_lock: isLockable && made - session.end > 7 * DAY,
+      arrived_late: isLockable && item.arrivedAt - session.end > 30 * DAY,
+      session_moved: isMark && Date.parse(item.clientMarkedAt) < session.movedAt,
+      not_on_roster: isMark && !isListed,
+      doubtful_clock: isMark && item.doubtful && !item.fill && after.value !== item.value,
+      replaced_phone:
+        (isEntry(item) || item.kind === 'session') &&
+        sender.replacedAt !== undefined &&
+        (made > sender.replacedAt || overwrites),
+    };
+    return Object.keys(reasons).find((reason) => reasons[reason]);
+  }
+
+  function startClass(item, sender: Sender, now: number) {
+    const session = { id: item.sessionId, ...timesOf(item), createdAt: now };
+    const { start, end } = session;
+    const same = sessions
+      .filter((it) => it.isOpenExtra)
+      .sort((a, b) => a.start - b.start)
+      .find(
+        (it) =>
+          Math.min(end, it.end) - Math.max(start, it.start) >=
+          Math.min(end - start, it.end - it.start) / 2,
+      );
+    if (same) successors.set(session.id, same.id);
+    else
+      sessions.push({ ...session, isOpenExtra: !(madeAt(item, session, now) > sender.replacedAt) });
+  }
+
+  function isImpossible(item, session, now: number) {
+    const stamp = Date.parse(item.clientMarkedAt);
+    return (
+      stamp - now > 5 * MINUTE ||
+      (colomboDay(stamp) < colomboDay(session.start) && stamp < session.createdAt)
+    );
+  }
+  const madeAt = (item, session, now: number) =>
+    isImpossible(item, session, now) ? now : Date.parse(item.clientMarkedAt);
+
+  function keep(item) {
+    history.set(item.id, item);
+    closeRequests(rivalsOf(item));
   }
 
   function store(sent, sender: Sender, now: number, deviceTime: string) {
-    const session = sessions.find(({ id }) => id === sent.sessionId);
-    const [stamp, end] = [Date.parse(sent.clientMarkedAt), Date.parse(session.endsAt)];
-    const inFuture = stamp - now > 5 * MINUTE;
-    const tooEarly =
-      colomboDay(stamp) < colomboDay(Date.parse(session.startsAt)) && stamp < createdAt;
+    if (sent.kind === 'session') startClass(sent, sender, now);
+    const session = sessions.find(({ id }) => id === resolve(sent.sessionId));
     const clockMoved = Math.abs(Date.parse(deviceTime) + sent.clockOffsetMs - now) > 5 * MINUTE;
-    const item = { ...sent, markedBy: sender.userId, doubtful: inFuture || tooEarly || clockMoved };
+    const { userId, deviceId, replacedAt } = sender;
+    const item = {
+      ...sent,
+      ...{ userId, deviceId, arrivedAt: now, source: `${userId} ${deviceId}` },
+      value: sent.text ?? sent.mark ?? null,
+      doubtful: clockMoved || isImpossible(sent, session, now),
+    };
+    item.held = reasonToHold(item, session, sender, madeAt(sent, session, now));
+    const winner = winnerAmong(rivalsOf(item));
+    if (replacedAt !== undefined && winner?.value === item.value) item.source = winner.source;
+    keep(item);
+  }
 
-    const made = inFuture || tooEarly ? now : stamp;
-    const target = targetOf(item);
-    const rival = winnerOf(target);
-    const loses = rival && rankOf(rival) > rankOf(item);
-    const differs = rival && valueOf(rival) !== valueOf(item);
-    const source = `${sender.userId} ${sender.deviceId}`;
-    const replaced = sender.replacedAt !== undefined;
-    const isMark = item.kind === 'mark';
-    item.held = [
-      isMark && made - end > 7 * DAY,
-      isMark && now - end > 30 * DAY,
-      isMark && item.doubtful && !item.fill && loses && differs,
-      replaced && made > sender.replacedAt,
-      replaced && differs && !loses && sources.get(target) !== source,
-    ].some(Boolean);
-    history.set(item.id, item);
-    if (!item.held && !loses && !(replaced && rival)) sources.set(target, source);
+  function resultOf(item, sender: Sender) {
+    const { held, decision, kind, sessionId } = item;
+    if (held) return { status: 'held', reason: held, ...(decision && { decision }) };
+    if (kind === 'session' && successors.has(sessionId))
+      return { status: 'applied', sessionId: resolve(sessionId) };
+    const winner = winnerAmong(rivalsOf(item));
+    const requests = rivalsOf(item).filter((it) => it.held && follows(item, it));
+    const request = requests.find((it) => !requests.some((other) => follows(other, it)));
+    const loses = isEntry(item)
+      ? winner !== item
+      : kind === 'withdrawal' && ['accepted', 'declined'].includes(request?.decision);
+    if (!loses) return { status: 'applied' };
+    return {
+      status: 'superseded',
+      ...(sender.replacedAt === undefined && { current: winner?.value ?? null }),
+    };
   }
 
   return {
+    sessions,
     history,
-    standing: (target: string) => {
-      const winner = winnerOf(target);
-      return winner ? valueOf(winner) : null;
-    },
-    /** The results that the server must give, less the reasons. */
+    enrolled,
+    resolve,
+    subjectOf,
+    rivalsOf,
+    standing: (sessionId: string, subject: string) =>
+      winnerAmong(itemsAbout(sessionId, subject))?.value ?? null,
+
+    /** The results that the server must give. */
     receive: (batch, sender: Sender, now: number) =>
       batch.items.map((item) => {
         if (!history.has(item.id)) store(item, sender, now, batch.deviceTime);
-        if (history.get(item.id).held) return { status: 'held' };
-        const winner = winnerOf(targetOf(item));
-        if (winner.id === item.id) return { status: 'applied' };
-        const told = sender.replacedAt === undefined;
-        return { status: 'superseded', ...(told && { current: valueOf(winner) }) };
+        return resultOf(history.get(item.id), sender);
       }),
+
+    /** Takes in a tap that the server wrote for a coordinator, as its history shows it. */
+    adopt({ id, kind, sessionId, studentId, field, mark, text, clientMarkedAt, syncedAt }) {
+      const value = text ?? mark;
+      keep({
+        ...{ id, kind, sessionId, studentId, field, value, clientMarkedAt, doubtful: false },
+        ...{ userId: coordinatorId, source: 'desk', arrivedAt: Date.parse(syncedAt) },
+        walkIn: value !== null && !enrolled.has(studentId),
+      });
+    },
+
+    merge(duplicateId: string, keptId: string) {
+      successors.set(duplicateId, keptId);
+      if (enrolled.delete(duplicateId)) enrolled.add(keptId);
+      for (const { id } of sessions) closeRequests(itemsAbout(id, keptId));
+    },
   };
 }
 

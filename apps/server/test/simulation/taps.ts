@@ -4,7 +4,6 @@ import type { Device } from '@makerspace/sync/create-device';
 import { rowsOf } from '@makerspace/sync/register-rows';
 
 import type { Handset } from './handset';
-import { targetOf } from './rules';
 
 export const userOf = (tab: Device) => tab.account.store.getState().user?.id;
 
@@ -13,12 +12,8 @@ export function queueOf(tab: Device) {
   return [...items, ...unsaved];
 }
 
-/** What the register shows for a student or a note. An empty note is no note. */
-export function shownOn(tab: Device, sessionId: string, subject: string) {
-  return (
-    rowsOf(tab.local.getState(), tab.queue.store.getState(), sessionId)[subject]?.value || null
-  );
-}
+export const rowsOn = (tab: Device, sessionId: string) =>
+  rowsOf(tab.local.getState(), tab.queue.store.getState(), sessionId);
 
 /** What users did and were told, which is what the product has to answer for. */
 export function createTapLog() {
@@ -31,16 +26,21 @@ export function createTapLog() {
     confirmed,
 
     /** Until it is saved, a row is a draft, which its maker's next tap on that row may replace. */
-    retap(handset: Handset, userId: string, targets: string[]) {
-      for (const [id, tap] of confirmed) {
-        const isOwnDraft = !tap.saved && tap.handset === handset && tap.userId === userId;
-        if (isOwnDraft && targets.includes(targetOf(tap.item))) confirmed.delete(id);
+    retap(handset: Handset, tab: Device, sessionId: string, subjects: string[]) {
+      const current = (id: string) => tab.local.getState().mergedInto[id] ?? id;
+      for (const [id, { item, ...tap }] of confirmed) {
+        const isOwnDraft = !tap.saved && tap.handset === handset && tap.userId === userOf(tab);
+        const isHere =
+          current(item.sessionId) === sessionId &&
+          subjects.includes(current(item.studentId ?? item.field));
+        if (isOwnDraft && isHere && item.kind !== 'newcomer') confirmed.delete(id);
       }
     },
 
-    save(handset: Handset, userId: string) {
-      for (const tap of confirmed.values())
-        tap.saved ||= tap.handset === handset && tap.userId === userId;
+    save(tab: Device) {
+      for (const { id } of tab.queue.store.getState().items) {
+        if (confirmed.has(id)) confirmed.get(id).saved = true;
+      }
     },
 
     confirm(handset: Handset, userId: string, items) {

@@ -3,12 +3,12 @@ import * as z from 'zod';
 import { id, instant, listOf } from '../fields';
 import { studentBadgeSchema } from '../students/schemas';
 import { HOLD_REASONS } from './marks';
-import { batchItemSchema } from './schemas';
+import { batchItemSchema, sessionItemSchema } from './schemas';
 
 /** What has become of one of the caller's items. It replaces any earlier word on that item's id. */
 export const itemOutcomeSchema = z.object({
   /** As it is stored now: after a merge it names the child who was kept. */
-  item: batchItemSchema,
+  item: z.discriminatedUnion('kind', [...batchItemSchema.options, sessionItemSchema]),
   /**
    * `held` waits for a coordinator. `lost` gave way to a different value. `closed` has nothing left
    * to tell: its author withdrew it or said something later, or its value stands again.

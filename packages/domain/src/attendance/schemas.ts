@@ -2,9 +2,9 @@ import * as z from 'zod';
 
 import { AVATAR_KEYS } from '../avatars/keys';
 import { id, instant, text } from '../fields';
+import { MAX_SESSION_MS } from '../sessions/limits';
 import { newSessionSchema } from '../sessions/schemas';
 import { PUBLIC_CODE } from '../students/public-code';
-import { DAY_MS } from '../time';
 import {
   DECISIONS,
   HOLD_REASONS,
@@ -46,7 +46,7 @@ export const batchItemSchema = z.discriminatedUnion('kind', [
 export type BatchItem = z.infer<typeof batchItemSchema>;
 
 /** An extra class, which the sender teaches. `sessionId` is the device's choice. */
-const sessionItemSchema = z
+export const sessionItemSchema = z
   .object({
     ...stamped,
     kind: z.literal('session'),
@@ -56,7 +56,7 @@ const sessionItemSchema = z
   })
   .refine(({ startsAt, endsAt }) => {
     const length = Date.parse(endsAt) - Date.parse(startsAt);
-    return length > 0 && length <= DAY_MS;
+    return length > 0 && length <= MAX_SESSION_MS;
   });
 export type SessionItem = z.infer<typeof sessionItemSchema>;
 

@@ -24,6 +24,7 @@ const MENU = [
     links: [
       { name: 'missing', icon: 'alarm-outline', href: '/missing-registers' },
       { name: 'held', icon: 'hand-left-outline', href: '/held-marks' },
+      { name: 'extra', icon: 'calendar-outline', href: '/extra-classes' },
       { name: 'certificates', icon: 'ribbon-outline', href: '/issue-certificates' },
     ],
   },

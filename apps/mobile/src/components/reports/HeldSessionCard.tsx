@@ -3,6 +3,7 @@ import type {
   HeldDecisionReply,
   HeldSession,
 } from '@makerspace/domain/attendance/report-schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,7 +61,7 @@ export function HeldSessionCard({ session, held }: HeldSession): ReactElement {
     <Card>
       <Stack gap="xs">
         <Text variant="strong" heading={2}>
-          {session.courseTitle}
+          {sessionName(session)}
         </Text>
         <Text variant="caption" muted>
           {format.dateTimeRange(session.startsAt, session.endsAt)}

@@ -1,5 +1,6 @@
 import type { MissingRegister } from '@makerspace/domain/attendance/report-schemas';
 import { formatPhone } from '@makerspace/domain/phone';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ export function MissingRegisterRow({
   const format = useFormat();
   return (
     <Row
-      title={session.courseTitle}
+      title={sessionName(session)}
       subtitle={format.dateTimeRange(session.startsAt, session.endsAt)}
       icon="clipboard-outline"
       tone="warning"

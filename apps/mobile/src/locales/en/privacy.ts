@@ -205,6 +205,7 @@ export const privacy = {
       staff_added: 'Staff role given',
       staff_removed: 'Staff role removed',
       student_erased: 'Child’s data erased',
+      students_merged: '{{formerCode}} merged into this student',
       student_purged: 'Old records erased, certificates kept',
     } satisfies Record<AuditAction, string>,
   },

@@ -201,6 +201,7 @@ export const privacy: typeof english = {
       staff_added: 'කාර්ය මණ්ඩල භූමිකාවක් දුන්නා',
       staff_removed: 'කාර්ය මණ්ඩල භූමිකාවක් ඉවත් කළා',
       student_erased: 'දරුවාගේ දත්ත මකා දැමුවා',
+      students_merged: '{{formerCode}} මෙම සිසුවා සමඟ එක් කළා',
       student_purged: 'පැරණි වාර්තා මැකුවා, සහතික තබා ඇත',
     },
   },

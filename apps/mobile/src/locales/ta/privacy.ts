@@ -208,6 +208,7 @@ export const privacy: typeof english = {
       staff_added: 'பணியாளர் பொறுப்பு தரப்பட்டது',
       staff_removed: 'பணியாளர் பொறுப்பு நீக்கப்பட்டது',
       student_erased: 'பிள்ளையின் தரவு அழிக்கப்பட்டது',
+      students_merged: '{{formerCode}} இம்மாணவருடன் ஒன்றாக்கப்பட்டது',
       student_purged: 'பழைய பதிவுகள் அழிந்தன; சான்றிதழ்கள் உள்ளன',
     },
   },

@@ -56,7 +56,7 @@ export async function listOutcomes(
         .onRef('winner.subject', '=', 'item.subject'),
     )
     .selectAll('item')
-    .select(['courses.title as courseTitle', 'startsAt', 'endsAt'])
+    .select(['courseId', 'courses.title as courseTitle', 'startsAt', 'endsAt'])
     .select(['winner.value as current', 'winner.markedBy as wonBy'])
     .orderBy('item.stamp')
     .execute();
@@ -74,24 +74,21 @@ export async function listOutcomes(
   }
 
   const items = rows.map((row): ItemOutcome => {
-    const { id, sessionId, courseTitle } = row;
+    const { id, sessionId, courseId, courseTitle } = row;
+    const times = { startsAt: toIso(row.startsAt), endsAt: toIso(row.endsAt) };
+    const content = row.act === 'session' ? { kind: row.act, courseId, ...times } : contentOf(row);
     return {
       item: {
         id,
         sessionId,
         clientMarkedAt: toIso(row.stamp),
-        ...contentOf(row),
+        ...content,
         ...(row.fill && { fill: true }),
       },
       status: statusOf(row),
       reason: row.heldReason,
       current: row.current,
-      session: {
-        id: sessionId,
-        courseTitle,
-        startsAt: toIso(row.startsAt),
-        endsAt: toIso(row.endsAt),
-      },
+      session: { id: sessionId, courseTitle, ...times },
       student: students.get(row.subject) ?? null,
     };
   });

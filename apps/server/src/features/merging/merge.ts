@@ -1,5 +1,6 @@
 import type { ChangeKind } from '@makerspace/domain/events';
 
+import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import type { StudentRow } from '../../platform/db/tables/people';
 import { announceChange } from '../../platform/events/changes';
@@ -46,6 +47,14 @@ export function mergeStudents(
     await tx.db.deleteFrom('students').where('id', '=', id).execute();
     await tx.db.insertInto('studentAliases').values({ id, publicCode, studentId: to.id }).execute();
 
+    const details = { formerCode: publicCode };
+    await audit(tx, {
+      action: 'students_merged',
+      actorId: actor.userId,
+      hubId,
+      subjectId: to.id,
+      details,
+    });
     const userIds = await guardianIdsOf(tx, [to.id]);
     announceAccessChange(tx, userIds);
     announceChange(tx, CHANGED, { userIds });

@@ -59,11 +59,11 @@ async function moveCertificates(tx: Context, merge: Merge): Promise<void> {
 }
 
 /** An import then recognises the child by either record's names and numbers. */
-function joinRosterKeys({ db }: Context, { from, to }: Merge): Promise<unknown> {
+function joinRosterKeys({ db, now }: Context, { from, to }: Merge): Promise<unknown> {
   const keys = new Set([to, from].flatMap(({ rosterKey }) => rosterKey?.split(' ') ?? []));
   return db
     .updateTable('students')
-    .set({ rosterKey: [...keys].join(' ') || null })
+    .set({ rosterKey: [...keys].join(' ') || null, activeAt: now() })
     .where('id', '=', to.id)
     .execute();
 }
@@ -89,6 +89,7 @@ export const MOVES = {
   studentAliases: moveAll('studentAliases'),
   newcomers: settleReview,
   consents: moveAnswers,
+  formerGuardians: moveAnswers,
   dataRequests: moveAnswers,
   enrollments: moveEnrollments,
   invitations: moveUnique(

@@ -64,6 +64,6 @@ export function admitNewcomer(
     const course = await courseFor(tx, actor, courseId, 'coordinator');
     const first = (await visitsOf(tx, [id])).get(id)?.find((visit) => visit.courseId === courseId);
     const startDate = dayOf(first?.startsAt ?? Math.max(tx.now(), instantOn(course.startDate)));
-    await enrollAll(tx, course, [id], startDate);
+    await enrollAll(tx, course, [id], startDate, { actorId: actor.userId });
   });
 }

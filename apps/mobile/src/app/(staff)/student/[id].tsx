@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MergeRow } from '@/components/merging/MergeRow';
 import { StudentPrivacy } from '@/components/privacy/StudentPrivacy';
 import { AddProjectButton } from '@/components/projects/AddProjectButton';
 import { Guardians } from '@/components/students/Guardians';
@@ -36,22 +37,23 @@ export default function StudentScreen(): ReactElement {
               icon="albums-outline"
               tone="amber"
               title={t('hub.students.portfolio')}
-              onPress={() => router.push(`/portfolio/${id}`)}
+              onPress={() => router.push(`/portfolio/${student.id}`)}
             />
             <StudentCourses student={student} canChange={canChange} />
             {canChange && (
               <>
-                <Guardians studentId={id} />
+                <Guardians studentId={student.id} />
                 <Section title={t('hub.idCards.one')}>
                   <IdCardButtons
                     hubId={student.hubId}
                     name={student.publicCode}
-                    only={{ studentId: id }}
+                    only={{ studentId: student.id }}
                   />
                 </Section>
+                <MergeRow student={student} />
               </>
             )}
-            <StudentPrivacy studentId={id} />
+            <StudentPrivacy studentId={student.id} />
           </>
         )}
       </QueryView>
