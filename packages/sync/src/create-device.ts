@@ -61,8 +61,8 @@ export function createDevice(ports: Ports): Device {
   const sync = createSync(ports, {
     ...parts,
     transfers,
-    async afterRefresh(userId, isWanted) {
-      await fetchOutcomes({ ...parts, storage }, userId, isWanted);
+    async afterRefresh(userId, updates, isWanted) {
+      await fetchOutcomes({ ...parts, storage }, userId, updates, isWanted);
       if (isWanted()) await bestEffort(spareIds.refill());
     },
   });

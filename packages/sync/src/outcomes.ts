@@ -1,20 +1,19 @@
+import type { HubUpdate } from '@makerspace/domain/attendance/offline-schemas';
 import type { ItemOutcome } from '@makerspace/domain/attendance/outcome-schemas';
 
 import type { Client } from './client';
 import { parseJson } from './json';
-import type { OfflineData } from './offline-data';
 import type { Storage } from './ports';
 import type { Queue } from './queue';
 import type { Outcome } from './queue-items';
 
-/** By hub: how far its outcomes have been read, and its offline cursor at that time. */
-type Progress = Record<string, { after: string; hubCursor?: string } | undefined>;
+/** By hub: how far its outcomes have been read, and its `lastOutcome` at that time. */
+type Progress = Record<string, { after: string; lastOutcome?: number } | undefined>;
 
 interface Parts {
   storage: Storage;
   client: Client;
   queue: Queue;
-  offline: OfflineData;
 }
 
 function toOutcome({ status, reason, current, item, session }: ItemOutcome): Outcome[] {
@@ -26,18 +25,19 @@ function toOutcome({ status, reason, current, item, session }: ItemOutcome): Out
 
 /**
  * Learns what became of the user's items after their batch was answered: a colleague's later word,
- * or a coordinator's decision. Either moves the hub's cursor, so a quiet hub costs no request.
+ * or a coordinator's decision. The refresh says when there is any, so it usually costs no request.
  */
 export async function fetchOutcomes(
-  { storage, client, queue, offline }: Parts,
+  { storage, client, queue }: Parts,
   userId: string,
+  updates: HubUpdate[],
   isWanted: () => boolean,
 ): Promise<void> {
   const key = `queue/${userId}/outcomes-read`;
   const [text] = await storage.read([key]);
   const progress = parseJson<Progress>(text) ?? {};
-  for (const [id, hubCursor] of Object.entries(offline.store.getState().cursors)) {
-    while (isWanted() && progress[id]?.hubCursor !== hubCursor) {
+  for (const { hubId: id, lastOutcome } of updates) {
+    while (isWanted() && progress[id]?.lastOutcome !== lastOutcome) {
       const { items, cursor, next } = await client.call('GET /hubs/:id/outcomes', {
         params: { id },
         query: { after: progress[id]?.after },
@@ -46,7 +46,7 @@ export async function fetchOutcomes(
       const closed = items.flatMap(({ status, item }) => (status === 'closed' ? item.id : []));
       if (items.length)
         await Promise.all([queue.noteOutcomes(items.flatMap(toOutcome)), queue.dismiss(closed)]);
-      progress[id] = { after: cursor, hubCursor: next ? undefined : hubCursor };
+      progress[id] = { after: cursor, lastOutcome: next ? undefined : lastOutcome };
       await storage.write([[key, JSON.stringify(progress)]]);
     }
   }

@@ -1,3 +1,4 @@
+import type { HubUpdate } from '@makerspace/domain/attendance/offline-schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account, Credentials } from './account';
@@ -43,7 +44,7 @@ interface Parts {
   offline: OfflineData;
   transfers: Transfers;
   /** Runs inside the lock. If it fails, the refresh stays due. */
-  afterRefresh(userId: string, isWanted: () => boolean): Promise<void>;
+  afterRefresh(userId: string, updates: HubUpdate[], isWanted: () => boolean): Promise<void>;
 }
 
 export function createSync(ports: Ports, parts: Parts): Sync {
@@ -109,7 +110,7 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     await clock.hear(serverTime, sentAt);
     if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
     if (isCurrent(credentials))
-      await parts.afterRefresh(credentials.userId, () => isCurrent(credentials));
+      await parts.afterRefresh(credentials.userId, reply.hubs, () => isCurrent(credentials));
   }
 
   /** A step that fails stays due. */

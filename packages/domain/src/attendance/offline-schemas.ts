@@ -70,6 +70,8 @@ export const hubUpdateSchema = z.object({
   details: hubDetailsSchema.optional(),
   sessions: z.array(offlineSessionSchema),
   changed: hubChangesSchema.optional(),
+  /** It changes whenever `GET /hubs/:id/outcomes` has news for the caller. */
+  lastOutcome: z.number().optional(),
 });
 export type HubUpdate = z.infer<typeof hubUpdateSchema>;
 

@@ -92,3 +92,25 @@ export async function listRegisters(
 ): Promise<OfflineSession[]> {
   return withEntries(ctx, await listOutlines(ctx, filter));
 }
+
+/** The hub's version when an item of this user's last had a change of fate, if one ever did. */
+export async function readLastOutcome(
+  { db }: Context,
+  userId: string,
+  hubId: string,
+): Promise<number | undefined> {
+  const row = await db
+    .selectFrom('attendanceHistory as item')
+    .select('outcomeVersion')
+    .where('markedBy', '=', userId)
+    .where('outcomeVersion', 'is not', null)
+    .where(
+      (eb) => eb.selectFrom('sessions').select('hubId').whereRef('id', '=', 'item.sessionId'),
+      '=',
+      hubId,
+    )
+    .orderBy('outcomeVersion', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.outcomeVersion ?? undefined;
+}

@@ -1,7 +1,7 @@
 import type { OpenContext } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
-import { found, hubFor, sessionFor, staffHubIds } from '../../policy';
+import { found, hubFor, sessionFor } from '../../policy';
 import { listRegisters, readHubDetails } from './records';
 import { createOfflineReader } from './updates';
 
@@ -9,7 +9,7 @@ export function offlineRoutes(api: Api, ctx: OpenContext): void {
   const readOfflineData = createOfflineReader(ctx);
 
   route(api, 'GET /offline', ({ actor, query }) =>
-    readOfflineData(staffHubIds(actor), query.cursors.split(',')),
+    readOfflineData(actor, query.cursors.split(',')),
   );
 
   route(api, 'GET /sessions/:id/register', async ({ actor, params }) => {

@@ -5,6 +5,7 @@ import { addDays, dayOf, instantOn, MINUTE_MS, toIso } from '@makerspace/domain/
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
 import type { HubRow } from '../../platform/db/tables/people';
+import { type Actor, staffHubIds } from '../../policy';
 import type { SessionFilter } from '../sessions/queries';
 import {
   childKey,
@@ -15,7 +16,7 @@ import {
   readManifest,
   storeManifest,
 } from './manifest';
-import { listOutlines, readHubDetails, withEntries } from './records';
+import { listOutlines, readHubDetails, readLastOutcome, withEntries } from './records';
 
 /**
  * How often a hub is compared even if nobody took its lock, which finds what time changes, and
@@ -117,7 +118,7 @@ async function readChanges(ctx: Context, hub: HubRow, cursors: string[]): Promis
   };
 }
 
-type OfflineReader = (hubIds: string[], cursors: string[]) => Promise<OfflineReply>;
+type OfflineReader = (actor: Actor, cursors: string[]) => Promise<OfflineReply>;
 
 export function createOfflineReader(ctx: Context): OfflineReader {
   /** By hub: the period in which this process last compared it. */
@@ -131,15 +132,20 @@ export function createOfflineReader(ctx: Context): OfflineReader {
     return update;
   }
 
-  return async (hubIds, cursors) => {
+  return async (actor, cursors) => {
     // A hub's version is read before its records, so a change can be sent twice but not missed.
     const rows = await ctx.db
       .selectFrom('hubs')
       .selectAll()
-      .where('id', 'in', anyOf(ctx.db, hubIds))
+      .where('id', 'in', anyOf(ctx.db, staffHubIds(actor)))
       .orderBy('name')
       .execute();
-    const hubs = await Promise.all(rows.map((hub) => readUpdate(hub, cursors)));
+    const hubs = await Promise.all(
+      rows.map(async (hub) => ({
+        ...(await readUpdate(hub, cursors)),
+        lastOutcome: await readLastOutcome(ctx, actor.userId, hub.id),
+      })),
+    );
     return { serverTime: toIso(ctx.now()), hubs };
   };
 }
