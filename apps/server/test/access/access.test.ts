@@ -59,7 +59,9 @@ describe.each(Object.entries(rules))('%s', (route, rule) => {
       expect((await server.anonymous.request(method, path, body)).status).toBe(401);
       const before = await everyRow();
       const reply = await caller.request(method, path, body);
-      if (rule.refusal) expect(reply.body.code).toBe(rule.refusal);
+      const refusal =
+        rule.staffOnly && caller.user.hubIds.length === 0 ? 'forbidden' : rule.refusal;
+      if (refusal) expect(reply.body.code).toBe(refusal);
       else expect(reply.status, `${reply.bytes.subarray(0, 200)}`).toBeLessThan(300);
       return { world, reply, before };
     }
@@ -68,10 +70,11 @@ describe.each(Object.entries(rules))('%s', (route, rule) => {
       const shown = [];
       for (const member of ['parent', 'trainer'] as const) {
         const { world, reply } = await callAs((hub) => hub[member]);
+        rule.owner?.(reply);
         shown.push(...hubSecrets(world).filter((secret) => textOf(reply).includes(secret)));
       }
       // Otherwise there would be nothing for an outsider's reply to give away.
-      if (method === 'GET') expect(shown).not.toEqual([]);
+      if (method === 'GET' && !rule.owner) expect(shown).not.toEqual([]);
     });
 
     test("shows an outsider nothing of another's, and changes nothing of it", async () => {

@@ -38,5 +38,9 @@ export default {
       return { path: `/sessions/${item.sessionId}/counted`, body: { counted: true } };
     },
   },
-  'POST /api/spare-student-ids': { allow: 'own', call: () => ({ path: '/spare-student-ids' }) },
+  'POST /api/spare-student-ids': {
+    allow: 'own',
+    staffOnly: true,
+    call: () => ({ path: '/spare-student-ids' }),
+  },
 } satisfies AccessTable;

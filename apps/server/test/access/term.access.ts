@@ -1,4 +1,5 @@
 import { DAY_MS } from '@makerspace/domain/time';
+import { expect } from 'vitest';
 
 import type { AccessTable } from '../support/access';
 import type { TestHub } from '../support/hub';
@@ -62,7 +63,15 @@ export default {
     allow: ['coordinator'],
     call: ({ hub }) => ({ path: `/hubs/${hub.id}/texts` }),
   },
-  'GET /api/me/texts': { allow: 'own', call: () => ({ path: '/me/texts' }) },
+  'GET /api/me/texts': {
+    allow: 'own',
+    async call({ parent, trainer }) {
+      for (const owner of [parent, trainer]) await owner.ok('PUT', '/me/texts', { wanted: false });
+      return { path: '/me/texts' };
+    },
+    owner: ({ body }) => expect(body.wanted).toBe(false),
+    outsider: ({ body }) => expect(body.wanted).toBe(true),
+  },
   'PUT /api/me/texts': {
     allow: 'own',
     call: () => ({ path: '/me/texts', body: { wanted: false } }),

@@ -19,12 +19,19 @@ export type Rule =
   | 'public'
   /** Only these members of the hub succeed. Everyone else is refused, and nothing changes. */
   | { allow: Member[]; call: Prepare }
-  /**
-   * Anyone signed in succeeds, and reads or changes only what is their own. A GET must show the hub's
-   * parent or trainer something of theirs. `outsider` can say more about an outsider's reply, and
-   * `refusal` is the code of a route that refuses everyone.
-   */
-  | { allow: 'own'; call: Prepare; outsider?: (reply: Reply) => void; refusal?: string };
+  /** Anyone signed in succeeds, and reads or changes only what is their own. */
+  | {
+      allow: 'own';
+      call: Prepare;
+      /** More about an outsider's reply. */
+      outsider?: (reply: Reply) => void;
+      /** Without this, a GET must name the hub, its child, or the parent or trainer who calls. */
+      owner?: (reply: Reply) => void;
+      /** Guardians are forbidden. */
+      staffOnly?: true;
+      /** The code of a route that refuses everyone. */
+      refusal?: string;
+    };
 
 /** By route, as in `GET /api/sessions/:id`. Paths in `call` are relative to /api. */
 export type AccessTable = Record<string, Rule>;
