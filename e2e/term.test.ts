@@ -57,7 +57,10 @@ test('a closure is texted to those who want texts, shared, and leads each reader
     { to: students[1].guardianPhones[0], text: expect.stringContaining('Poya day') },
   ]);
   await expectSoundScreen(page);
-  await page.evaluate(() => void (navigator.share = async ({ text }) => void (window.name = text)));
+  await page.evaluate(() => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ text }) => void (window.name = text);
+  });
   await button(page, 'Share the notice').click();
   await eventually(() => page.evaluate(() => window.name)).toMatch(/Hub closed.*நிலையம்.*මධ්/s);
 

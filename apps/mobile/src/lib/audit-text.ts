@@ -1,8 +1,11 @@
-import { ROLES } from '@makerspace/domain/people';
+import { formatDayRange } from '@makerspace/domain/format-date';
+import { type Language, ROLES } from '@makerspace/domain/people';
 import type { AuditLine } from '@makerspace/domain/privacy/schemas';
 import type { TFunction } from 'i18next';
 
 import { unbrokenPhone } from '@/lib/phone-text';
+
+import { isDay } from './is-day';
 
 /** The details whose values have a wording of their own. */
 const WORDED = ['purpose', 'method', 'kind', 'decision', 'trainersSeeFeedback', 'wrongNumber'];
@@ -15,10 +18,14 @@ export function personText(t: TFunction, { phone }: { phone: string | null }): s
 export function auditText(
   t: TFunction,
   { action, actor, publicCode, person, details }: AuditLine,
+  language: Language,
 ): { title: string; about: string; by: string } {
   const role = ROLES.find((it) => it === details.role);
+  const { course, from, to } = details;
   const about = [
     publicCode,
+    course,
+    isDay(from) && formatDayRange(from, isDay(to) ? to : from, language),
     person && personText(t, person),
     role && t(`common.roles.${role}`),
     ...WORDED.filter((key) => key in details).map((key) =>
@@ -26,7 +33,10 @@ export function auditText(
     ),
   ];
   return {
-    title: t(`privacy.audit.actions.${action}`, { defaultValue: action, replace: details }),
+    title: t([`privacy.audit.actions.${action}`, `term.audit.${action}`], {
+      defaultValue: action,
+      replace: details,
+    }),
     about: about.filter(Boolean).join(' · '),
     by: actor ? t('privacy.audit.by', { who: personText(t, actor) }) : t('privacy.audit.byServer'),
   };

@@ -28,8 +28,9 @@ describe('a closure', () => {
   test('cancels its days, tells each person once, and can be repeated', async () => {
     const id = randomUUID();
     const news = await newsOf([term.parent, term.trainer, term.coordinator], async () => {
-      expect(await term.close('01-12', '01-19', { id })).toMatchObject({ id, cancelled: 2 });
-      expect(await term.close('01-12', '01-19', { id })).toMatchObject({ id, cancelled: 2 });
+      const closure = await term.close('01-12', '01-19', { id });
+      expect(closure).toMatchObject({ id, cancelled: 2 });
+      expect(await term.close('01-12', '01-19', { id })).toEqual(closure);
     });
     const notice = 'Hub closed: sessions cancelled | 12 January – 19 January 2027 | Floods';
     expect(news).toEqual([[notice], [notice], []]);
@@ -92,6 +93,17 @@ describe('weekly sessions', () => {
     expect(weeklyOf((await term.read()).sessions)).toEqual(term.weekly);
   });
 
+  test('do not double a session that release 1.0.0 moved within its week', async () => {
+    const { id } = (await change(term.tuesdays[1], at('01-21'))).body;
+    await server.ctx.db
+      .updateTable('sessions')
+      .set({ plannedAt: null })
+      .where('id', '=', id)
+      .execute();
+    expect((await addWeekly()).items).toEqual([]);
+    expect((await addWeekly({ weekdays: [4] })).items).toHaveLength(3);
+  });
+
   test('skip days when the hub is closed', async () => {
     await term.close('02-09', '02-09');
     await extend();
@@ -135,6 +147,15 @@ describe('this and all later sessions', () => {
     expect(await term.timetable()).toEqual([
       '01-13 15:00 changed',
       '01-20 15:00 changed',
+      '01-27 15:00 cancelled',
+      '02-03 15:00 changed',
+    ]);
+  });
+
+  test('skip a closed day that the first of them moves to', async () => {
+    await term.close('01-27', '01-27');
+    await change(term.tuesdays[2], at('01-27'), '/series?ask=hub_closed');
+    expect((await term.timetable()).slice(2)).toEqual([
       '01-27 15:00 cancelled',
       '02-03 15:00 changed',
     ]);
@@ -196,4 +217,12 @@ test("a leaver's sessions, the one under way too, go to a coordinator with one n
     [],
   ]);
   expect((await parent.ok('GET', `/sessions/${term.session.id}`)).trainerId).toBe(coordinator.id);
+});
+
+test("a colleague who is also a guardian hears that their child's session is off, not of its cover", async () => {
+  const { coordinator, trainer, parent, hub, session } = term;
+  await coordinator.ok('POST', `/hubs/${hub.id}/staff`, { phone: parent.phone, role: 'trainer' });
+  await trainer.ok('POST', '/cover-requests', { sessionId: session.id });
+  const [news] = await newsOf([parent], () => change(session, { status: 'cancelled' }));
+  expect(news).toEqual([expect.stringMatching(/^Session cancelled/)]);
 });

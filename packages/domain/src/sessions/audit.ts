@@ -7,6 +7,6 @@ export type TimetableAction =
   | 'hub_closed'
   | 'hub_reopened'
   | 'invitation_withdrawn'
-  | 'student_enrolled'
-  | 'student_withdrawn'
+  | 'enrollment_added'
+  | 'enrollment_withdrawn'
   | 'texts_ordered';

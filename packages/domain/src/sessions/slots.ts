@@ -21,6 +21,10 @@ export function slotOf({ plannedAt, startsAt }: SessionSummary): number {
   return epoch(plannedAt ?? startsAt);
 }
 
+export function sharesSlot(session: SessionSummary, startsAt: number): boolean {
+  return (slotOf(session) - startsAt) % (7 * DAY_MS) === 0;
+}
+
 /**
  * The course's later sessions on the same weekday and at the same time, earliest first.
  * Those that have been held are history, and are left out.
@@ -28,9 +32,7 @@ export function slotOf({ plannedAt, startsAt }: SessionSummary): number {
 export function laterInSlot(first: SessionSummary, ofCourse: SessionSummary[]): SessionSummary[] {
   if (!isRegular(first)) return [];
   return ofCourse.filter((session) => {
-    const gap = slotOf(session) - slotOf(first);
-    return (
-      isRegular(session) && gap > 0 && gap % (7 * DAY_MS) === 0 && session.status !== 'completed'
-    );
+    const isLater = slotOf(session) > slotOf(first) && sharesSlot(session, slotOf(first));
+    return isRegular(session) && isLater && session.status !== 'completed';
   });
 }

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useAuditLog } from '@/hooks/usePrivacy';
 import { auditText } from '@/lib/audit-text';
 
@@ -22,12 +23,15 @@ const ICONS: Record<string, IconName> = {
   project: 'globe-outline',
   request: 'chatbubble-outline',
   data: 'download-outline',
+  course: 'school-outline',
+  enrollment: 'school-outline',
+  sessions: 'calendar-outline',
 };
 
 function AuditRow({ line }: { line: AuditLine }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { title, about, by } = auditText(t, line);
+  const { title, about, by } = auditText(t, line, useLanguage());
   return (
     <Row icon={ICONS[line.action.split('_')[0] ?? ''] ?? 'reader-outline'} title={title}>
       {about ? <Text variant="small">{about}</Text> : null}

@@ -108,8 +108,8 @@ export const term = {
     hub_closed: 'Hub closed',
     hub_reopened: 'Closure taken back',
     invitation_withdrawn: 'Invitation withdrawn',
-    student_enrolled: 'Student enrolled',
-    student_withdrawn: 'Student withdrawn',
+    enrollment_added: 'Student enrolled',
+    enrollment_withdrawn: 'Student withdrawn',
     texts_ordered: 'Texts ordered: {{total}}',
   },
   errors: {

@@ -109,8 +109,8 @@ export const term: typeof english = {
     hub_closed: 'මධ්‍යස්ථානය වැසුවා',
     hub_reopened: 'වැසීම අවලංගු කළා',
     invitation_withdrawn: 'ආරාධනාව ඉවත් කළා',
-    student_enrolled: 'සිසුවා ලියාපදිංචි කළා',
-    student_withdrawn: 'සිසුවා ඉවත් විය',
+    enrollment_added: 'සිසුවා ලියාපදිංචි කළා',
+    enrollment_withdrawn: 'සිසුවා ඉවත් විය',
     texts_ordered: 'යැවීමට නියම කළ SMS: {{total}}',
   },
   errors: {

@@ -110,8 +110,8 @@ export const term: typeof english = {
     hub_closed: 'நிலையம் மூடப்பட்டது',
     hub_reopened: 'மூடல் மீளப்பெறப்பட்டது',
     invitation_withdrawn: 'அழைப்பு மீளப்பெறப்பட்டது',
-    student_enrolled: 'மாணவர் சேர்க்கப்பட்டார்',
-    student_withdrawn: 'மாணவர் விலகினார்',
+    enrollment_added: 'மாணவர் சேர்க்கப்பட்டார்',
+    enrollment_withdrawn: 'மாணவர் விலகினார்',
     texts_ordered: 'அனுப்பக் கோரிய SMS: {{total}}',
   },
   errors: {

@@ -62,7 +62,14 @@ export function closeHub(
 ): Promise<Closure & Told> {
   return writeInHub(ctx, hubId, ['sessions'], async (tx) => {
     const earlier = await selectClosures(tx).where('id', '=', id).executeTakeFirst();
-    if (isRepeat(earlier, { hubId })) return earlier;
+    if (isRepeat(earlier, { hubId })) {
+      const session = await tx.db
+        .selectFrom('sessions')
+        .select('lastBulletinId')
+        .where('closureId', '=', id)
+        .executeTakeFirst();
+      return { ...earlier, bulletinId: session?.lastBulletinId ?? undefined };
+    }
     await tx.db.insertInto('closures').values({ id, hubId, from, to, reason }).execute();
 
     const sessions = await listSessionSummaries(tx, (eb) =>

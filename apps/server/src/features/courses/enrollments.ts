@@ -153,7 +153,7 @@ export function enrollAll(
     if (actorId) {
       await auditAll(
         tx,
-        [...reopened, ...added].map((row) => entryFor('student_enrolled', actorId, course, row)),
+        [...reopened, ...added].map((row) => entryFor('enrollment_added', actorId, course, row)),
       );
     }
     return [...earlier, ...kept.map(open), ...added].map((row) =>
@@ -198,7 +198,7 @@ export function changeEnrollment(
       .where('id', '=', id)
       .execute();
     announceChange(tx, ['rosters'], { studentIds: [row.studentId] });
-    const action = endDate && !old.endDate ? 'student_withdrawn' : 'enrollment_changed';
+    const action = endDate && !old.endDate ? 'enrollment_withdrawn' : 'enrollment_changed';
     await audit(tx, entryFor(action, actorId, course, row));
     return toEnrollment(row, course, tx.now());
   });

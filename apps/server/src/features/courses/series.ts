@@ -13,7 +13,7 @@ import { closuresOf, readSession, sessionsOf } from '../sessions/queries';
 import type { Act } from '../sessions/questions';
 import { changeCourse, readCourse } from './queries';
 
-/** A later session follows the first by whole weeks. Closures stay with their days, not their sessions. */
+/** Each session follows the first by whole weeks. Closures stay with their days, not their sessions. */
 function follow(
   session: SessionSummary,
   first: SessionSummary,
@@ -63,10 +63,8 @@ export function changeSeries(
     const first = await readSession(tx, id);
     const closures = await closuresOf(tx, hubId);
     const later = laterInSlot(first, await sessionsOf(tx, courseId));
-    const orders = [
-      { ...change, session: first, plannedAt: change.startsAt || change.endsAt ? null : undefined },
-      ...later.map((session) => follow(session, first, change, closures)),
-    ];
+    const orderFor = (session: SessionSummary): Order => follow(session, first, change, closures);
+    const orders = [{ ...change, ...orderFor(first) }, ...later.map(orderFor)];
     await stretchCourse(tx, act, courseId, orders);
     const told = await changeSessions(tx, act, orders);
     return { ...(await readSession(tx, id)), ...told };

@@ -69,13 +69,14 @@ export async function tellOfEdits(
     refId: own.after.id,
   });
 
-  const staff: Notices = await settleCovers(tx, actorId, edits);
+  const covers = await settleCovers(tx, actorId, edits);
+  const staff: Notices = new Map();
   for (const { id: trainerId } of await listStaff(tx, hubId)) {
     const own = edits.filter(({ before, after }) =>
       [before?.trainerId, after.trainerId].includes(trainerId),
     );
     const isOnlyCovered =
-      staff.has(trainerId) && own.length === 1 && own[0]?.after.trainerId !== trainerId;
+      covers.has(trainerId) && own.length === 1 && own[0]?.after.trainerId !== trainerId;
     if (own.length === 0 || trainerId === actorId || isOnlyCovered) continue;
     staff.set(trainerId, noticeOf(own, { trainerId }));
   }
@@ -90,8 +91,10 @@ export async function tellOfEdits(
       reader,
     );
   });
-
-  if (toldApart) families.delete(toldApart);
+  for (const [userId, notice] of covers) {
+    if (!staff.has(userId) && !families.has(userId)) staff.set(userId, notice);
+  }
+  if (toldApart) for (const notices of [families, staff]) notices.delete(toldApart);
 
   // A text is worth its price for a change to when children should come.
   const urgent = edits.filter((edit) => edit.before && headlineOf(edit) !== 'reassigned');
