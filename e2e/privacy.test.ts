@@ -25,6 +25,7 @@ import { button, screenshot, shown, signIn, tab } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { importRoster } from './support/coordinator';
 import { openPhone } from './support/phone';
+import { tapMark, tile } from './support/register';
 
 const server = await serverForFile({
   onDisk: true,
@@ -81,14 +82,9 @@ test('a child goes from import to erasure, and leaves only an audit entry', asyn
     as: world.trainer,
     path: `/session/${world.session.id}`,
   });
-  await shown(classroom, student.publicCode).waitFor();
+  await tile(classroom, student).waitFor();
   await classroom.context().setOffline(true);
-  for (const { publicCode } of [student, world.student]) {
-    await classroom
-      .getByRole('radiogroup', { name: publicCode })
-      .getByRole('radio', { name: 'Excused' })
-      .click();
-  }
+  for (const child of [student, world.student]) await tapMark(classroom, child, 'Excused');
   await button(classroom, 'Save').click();
 
   await button(home, 'Profile').click();
@@ -247,7 +243,7 @@ test('an account closes, unless it is the last coordinator’s', async () => {
 });
 
 test.each([
-  ...LANGUAGES.map((language) => ({ language, width: 390, textScale: 1 })),
+  ...LANGUAGES.map((language) => ({ language, width: 360, textScale: 1 })),
   { language: 'ta', width: 320, textScale: 2 } as const,
 ])('sheets and full lists are sound in $language at $width dp', async (device) => {
   const words = { en, ta, si }[device.language];
@@ -259,9 +255,12 @@ test.each([
   await parent.ok('POST', requests, { kind: 'erasure' });
 
   async function check(page: Page, name: string, tap?: string) {
+    await page.setViewportSize({ width: device.width, height: 640 });
     if (tap) await button(page, tap).click();
     await expectSoundScreen(page);
-    await screenshot(page, `${name}-${device.language}-${device.width}`, { whole: !tap });
+    await screenshot(page, `${name}-${device.language}-${device.width}`, {
+      whole: (await page.getByRole('dialog').count()) === 0,
+    });
   }
   const page = await openPhone(server, { as: parent, ...device });
   await button(page, words.consent.agree).waitFor();
@@ -271,7 +270,9 @@ test.each([
   await check(page, 'my-data');
   await check(page, 'ask-erasure', words.ask.erasure.title);
 
-  const office = await openPhone(server, { as: coordinator, path: '/data-requests', ...device });
+  const office = await openPhone(server, { as: coordinator, path: '/hub', ...device });
+  await check(office, 'hub');
+  await office.getByTestId('menu-requests').click();
   await check(office, 'data-requests');
   await check(office, 'answer', words.requests.answer);
   await office.goto(`/student/${children[0].id}`);

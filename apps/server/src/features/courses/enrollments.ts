@@ -10,6 +10,7 @@ import type { Context } from '../../platform/context';
 import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
 import type { EnrollmentRow } from '../../platform/db/tables/timetable';
 import { announceChange } from '../../platform/events/changes';
+import { problems } from '../../platform/http/problems';
 import { isRepeat } from '../../platform/repeats';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
@@ -94,13 +95,13 @@ export function enrollAll(
     if (startDate > course.endDate)
       throw courseProblems.starts_after_course({ fields: ['startDate'] });
     const ids = new Set(studentIds);
-    const ours = await tx.db
+    const students = await tx.db
       .selectFrom('students')
-      .select('id')
+      .select('hubId')
       .where('id', 'in', anyOf(tx.db, ids))
-      .where('hubId', '=', course.hubId)
       .execute();
-    if (ours.length < ids.size) throw courseProblems.different_hub();
+    if (students.length < ids.size) throw problems.not_found();
+    if (students.some(({ hubId }) => hubId !== course.hubId)) throw courseProblems.different_hub();
 
     const earlier = await tx.db
       .selectFrom('enrollments')
