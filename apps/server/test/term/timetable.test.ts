@@ -90,7 +90,7 @@ describe('weekly sessions', () => {
     const notice = 'New session | Pottery | Tue 9 Feb · 3:00 – 5:00 pm | And 1 more, until 16 Feb';
     expect(news).toEqual([[notice], [notice]]);
     expect(await term.timetable()).toHaveLength(6);
-    expect(weeklyOf((await term.read()).sessions)).toEqual(term.weekly);
+    expect(weeklyOf((await term.read()).sessions)).toEqual({ ...term.weekly, from: '2027-01-12' });
   });
 
   test('do not double a session that release 1.0.0 moved within its week', async () => {
@@ -126,7 +126,9 @@ describe('this and all later sessions', () => {
       '01-28 15:00 scheduled',
       '02-03 14:00 changed',
     ]);
-    expect((await term.read()).endDate).toBe('2027-02-03');
+    const { endDate, sessions } = await term.read();
+    expect(endDate).toBe('2027-02-03');
+    expect(weeklyOf(sessions)).toMatchObject({ weekdays: [2], from: '2027-01-20' });
   });
 
   test("keep their children when they move to before the course's first day", async () => {

@@ -49,8 +49,8 @@ export function vacantDays(
   });
 }
 
-/** The weekly pattern that a course ends with, if any of its sessions recur. */
-export function weeklyOf(ofCourse: SessionSummary[]): Omit<Weekly, 'from'> | undefined {
+/** The weekly pattern that a course ends with, and since when, if any of its sessions recur. */
+export function weeklyOf(ofCourse: SessionSummary[]): (Weekly & { from: Day }) | undefined {
   const slots = ofCourse.filter(isRegular).map((session) => {
     const { startsAt, endsAt } = slotSpanOf(session);
     const { trainerId } = session;
@@ -69,5 +69,8 @@ export function weeklyOf(ofCourse: SessionSummary[]): Omit<Weekly, 'from'> | und
   const weekdays = recurring
     .filter(({ day, startTime }) => startTime === last.startTime && day > addDays(lastDay, -14))
     .map(({ day }) => weekdayOf(day));
-  return { ...pattern, weekdays: [...new Set(weekdays)].sort() };
+  const first = slots.find(
+    ({ day, startTime }) => startTime === last.startTime && weekdays.includes(weekdayOf(day)),
+  );
+  return { ...pattern, from: (first ?? last).day, weekdays: [...new Set(weekdays)].sort() };
 }

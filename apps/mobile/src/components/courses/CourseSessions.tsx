@@ -31,10 +31,12 @@ interface Props {
 function WeeklySheet({ course, onClose }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const add = useAddWeeklySessions(course.id);
+  const pattern = weeklyOf(course.sessions);
+  const soonest = joiningDay(course, useNow());
   const form = useForm(weeklySchema, {
     ...BLANK_WEEKLY,
-    ...weeklyOf(course.sessions),
-    from: joiningDay(course, useNow()),
+    ...pattern,
+    from: pattern && pattern.from > soonest ? pattern.from : soonest,
   });
   const { from } = form.values;
   const labelOf = useCourseLabel();

@@ -39,10 +39,10 @@ export function NewCourseForm({ earlier }: { earlier?: CourseRecord }): ReactEle
   const active = useActiveHub();
   const { hubId, hubName } = active.hubs.find((hub) => hub.hubId === earlier?.hubId) ?? active;
   const today = dayOf(useNow());
-  const pattern = earlier && weeklyOf(earlier.sessions);
+  const { from: weeklySince, ...pattern } = (earlier && weeklyOf(earlier.sessions)) ?? {};
   const details = useHubDetails(hubId);
   const add = useAddCourse();
-  const [isWeekly, setIsWeekly] = useState(!earlier || pattern !== undefined);
+  const [isWeekly, setIsWeekly] = useState(!earlier || weeklySince !== undefined);
   const blank = {
     title: '',
     summary: '',

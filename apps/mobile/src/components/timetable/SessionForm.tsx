@@ -106,6 +106,12 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
       title={t(session ? 'staff.session.change' : 'staff.session.add')}
       subtitle={onlyCourse && courseLabel(onlyCourse)}
       dirty={form.dirty}
+      footer={
+        <>
+          <Notice tone="danger" message={form.failure} />
+          <Button label={t('common.save')} loading={form.busy} onPress={save} />
+        </>
+      }
     >
       <Card>
         <SeriesChoice later={later} andLater={andLater} onChange={setAndLater} />
@@ -157,8 +163,6 @@ export function SessionForm({ hubId, courses, session, day = '' }: Props): React
         )}
       </Card>
       <Notice message={t(session ? 'staff.session.notifies' : 'staff.session.notifiesNew')} />
-      <Notice tone="danger" message={form.failure} />
-      <Button label={t('common.save')} loading={form.busy} onPress={save} />
       {session && <CancelButton session={session} />}
     </Screen>
   );

@@ -52,7 +52,7 @@ export const term = {
     title: 'Closed days',
     add: 'Close the hub',
     reason: 'Reason',
-    reasonHint: 'Families read it as you type it.',
+    reasonHint: 'Families see these words, untranslated.',
     effect: "Those days' sessions are cancelled, except any that has been held.",
     cancelled: 'Sessions cancelled: {{total}}',
     none: 'No closed days',

@@ -74,6 +74,7 @@ async function addTexts({ schema }: Kysely<unknown>): Promise<void> {
 export async function up(db: Kysely<unknown>): Promise<void> {
   await addClosures(db);
   await addTexts(db);
+  await db.schema.createIndex('projects_sessionId').on('projects').column('sessionId').execute();
   await db.schema
     .alterTable('announcements')
     .addColumn('toFamilies', 'integer', (column) => column.notNull().defaultTo(0))
