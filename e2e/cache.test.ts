@@ -70,3 +70,30 @@ test('a double tap opens a rating, and another saves it once', async () => {
   expect(saves).toHaveLength(1);
   expect(new URL(page.url()).pathname).toBe('/home');
 });
+
+test('reopening downloads nothing that is unchanged, and misses no change before its socket', async () => {
+  const family = await seedFamily(server);
+  await family.marked(-1, 'present');
+  const page = await openPhone(server, { as: family.mother });
+  for (const record of ['/calendar', '/notifications', 'inbox-looked-at', 'cache/access/'])
+    await expect.poll(() => storedText(page), { timeout: 30_000 }).toContain(record);
+
+  await page.goto('about:blank');
+  const hello = new Promise<() => void>((resolve) =>
+    page.routeWebSocket('**/api/socket', (socket) => {
+      const toServer = socket.connectToServer();
+      socket.onMessage((token) => resolve(() => toServer.send(token)));
+    }),
+  );
+  const reads = [];
+  page.on('request', (request) => request.method() === 'GET' && reads.push(request.url()));
+  const [check] = await Promise.all([page.waitForResponse('**/cache/check'), page.goto('/')]);
+  expect(await check.json()).toMatchObject({ changed: [], isAccessLost: false });
+  await page.getByTestId('attended-session').waitFor();
+  await page.waitForLoadState('networkidle');
+  expect(reads.filter((url) => /\/api\/(?!health)/.test(url))).toEqual([]);
+
+  await family.marked(-2, 'late');
+  (await hello)();
+  await page.getByTestId('attended-session').nth(1).waitFor();
+});

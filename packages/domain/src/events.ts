@@ -29,8 +29,8 @@ export type ChangeKind =
  * Events carry no records: a client reads those over HTTP, where the policies apply.
  */
 export type ServerEvent =
-  /** The token was accepted. Events may have been missed while the socket was down. */
-  | { type: 'ready' }
+  /** The token was accepted. Events may have been missed, but none in the last `quietMs`. */
+  | { type: 'ready'; quietMs: number }
   /** Records of these kinds, which concern this user, have changed. */
   | { type: 'changed'; kinds: ChangeKind[] }
   /** The user's account, roles or children have changed. */

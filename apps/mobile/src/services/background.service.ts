@@ -8,7 +8,7 @@ import { AppState } from 'react-native';
 import { device } from './device.service';
 import { forgetDownloads } from './downloads.service';
 import { forgetPictures } from './pictures.service';
-import { refreshQueries, refreshQueriesOf } from './queries.service';
+import { refreshQueries, refreshQueriesAskedBefore, refreshQueriesOf } from './queries.service';
 import { connect, subscribe } from './realtime.service';
 import { loadServerUrl } from './server-address.service';
 import { protectStorage } from './storage.service';
@@ -20,6 +20,8 @@ const RETRY_MS = 10_000;
 const CHECK_MS = 5 * MINUTE_MS;
 
 const { account, queue, sync } = device;
+/** When the app last opened or returned, by the device's clock. */
+let openedAt = -Infinity;
 let started: Promise<void> | undefined;
 
 /** The files that were fetched for a user go when the user does. */
@@ -46,12 +48,26 @@ function onChange(kinds: ChangeKind[]): void {
     void sync.sync();
 }
 
+/** A role's screens check their replies, which covers the account and its phone too. */
+function catchUp(): void {
+  openedAt = Date.now();
+  void (account.store.getState().activeRole ? sync.sync() : sync.check());
+}
+
+/** Whatever was read before the user's last event may have missed it. */
+function onSocketReady(quietMs: number): void {
+  const lastEventAt = Date.now() - quietMs;
+  if (openedAt < lastEventAt || sync.store.getState().error) void sync.sync();
+  refreshQueriesAskedBefore(lastEventAt);
+}
+
 function onServerEvent(event: ServerEvent): void {
   if (event.type === 'changed') return onChange(event.kinds);
   if (event.type === 'notification') return onChange(['inbox']);
+  if (event.type === 'ready') return onSocketReady(event.quietMs);
   // Even `device_changed` leads to the check, which pushes the queue before it signs out.
   void sync.check();
-  if (event.type === 'ready' || event.type === 'access_changed') refreshQueries();
+  if (event.type === 'access_changed') refreshQueries();
 }
 
 /** Keeps the device in step for as long as one user, or nobody, is signed in. */
@@ -63,7 +79,8 @@ export function startAutoSync(): () => void {
 
   function resume(): void {
     connection?.reconnect();
-    void sync.check();
+    catchUp();
+    refreshQueries();
   }
 
   const appState = AppState.addEventListener('change', (state) => {
@@ -76,7 +93,7 @@ export function startAutoSync(): () => void {
   const stopEvents = subscribe(onServerEvent);
   const stopAsking = askToBeWoken();
   const timers = [setInterval(sync.catchUp, RETRY_MS), setInterval(sync.check, CHECK_MS)];
-  void sync.check();
+  catchUp();
 
   return () => {
     timers.forEach(clearInterval);

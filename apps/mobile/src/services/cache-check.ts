@@ -1,3 +1,4 @@
+import { pathOf } from '@makerspace/domain/api/address';
 import { MAX_CHECKED_REPLIES } from '@makerspace/domain/cache/limits';
 import type { Access, HeldReply } from '@makerspace/domain/cache/schemas';
 import { bestEffort } from '@makerspace/sync/best-effort';
@@ -8,6 +9,7 @@ import type { Storage } from '@makerspace/sync/ports';
 import { NIL, v5 as uuidOf } from 'uuid';
 
 const GATHER_MS = 50;
+const NEVER = -Infinity;
 /** For replies that were stored with no note of the access behind them. No server still grants it. */
 const UNKNOWN_ACCESS: Access = { asOf: 0, grants: ['unknown'] };
 
@@ -15,6 +17,9 @@ interface Parts {
   call: Client['call'];
   storage: Storage;
   userId: string;
+  /** The device's copy of the account, which every request also checks. */
+  account(): unknown;
+  onAccountChanged(): void;
   /** While this grows, a screen is still being put together, and the request waits for the rest. */
   countQueries(): number;
   /** Removes all that was fetched. If it fails, the next check tries again. */
@@ -28,11 +33,15 @@ export interface CacheCheck {
   checkAccess(since: number): Promise<void>;
 }
 
+function held(path: string, reply: unknown): HeldReply {
+  return [path, uuidOf(JSON.stringify(reply), NIL).slice(-12)];
+}
+
 export function createCacheCheck({ call, storage, userId, ...app }: Parts): CacheCheck {
   const accessKey = `cache/access/${userId}`;
   // Each tab keeps its own, since each has its own replies in memory.
   let access = storedAccess().catch(() => UNKNOWN_ACCESS);
-  let askedAt = -1;
+  let askedAt = NEVER;
   let gathering: { replies: HeldReply[]; changed: Promise<number[]> } | undefined;
 
   async function storedAccess(): Promise<Access | undefined> {
@@ -54,8 +63,14 @@ export function createCacheCheck({ call, storage, userId, ...app }: Parts): Cach
 
   async function ask(replies: HeldReply[]): Promise<number[]> {
     askedAt = Date.now();
-    const answer = await call('POST /cache/check', { body: { access: await access, replies } });
-    if (!answer.isAccessLost || (await bestEffort(app.onAccessLost()))) {
+    const body = { access: await access, replies };
+    const answer = await call('POST /cache/check', { body }).catch((error: unknown) => {
+      askedAt = NEVER;
+      throw error;
+    });
+    if (answer.changed.includes(0)) app.onAccountChanged();
+    const isClean = !answer.isAccessLost || (await bestEffort(app.onAccessLost()));
+    if (isClean && answer.access) {
       access = Promise.resolve(answer.access);
       void bestEffort(storage.write([[accessKey, JSON.stringify(answer.access)]]));
     }
@@ -64,15 +79,16 @@ export function createCacheCheck({ call, storage, userId, ...app }: Parts): Cach
 
   function nextRequest(): NonNullable<typeof gathering> {
     if (gathering && gathering.replies.length < MAX_CHECKED_REPLIES) return gathering;
-    const replies: HeldReply[] = [];
+    const replies = [held(pathOf('GET /me'), app.account())];
     return (gathering = { replies, changed: gather(replies).then(() => ask(replies)) });
   }
 
   return {
     async isUnchanged(path, reply) {
       const { replies, changed } = nextRequest();
-      const digest = uuidOf(JSON.stringify(reply), NIL).slice(-12);
-      const index = replies.push({ path, digest }) - 1;
+      const question = held(path, reply);
+      const same = replies.findIndex((it) => it.join() === question.join());
+      const index = same >= 0 ? same : replies.push(question) - 1;
       return !(await changed).includes(index);
     },
     async checkAccess(since) {

@@ -7,12 +7,21 @@ import { onlineManager } from '@tanstack/react-query';
 import { serverUrl } from '@/services/server-url.service';
 
 const PROBE_TIMEOUT_MS = 8000;
+const PROBE_EVERY_MS = 60_000;
 
 const request = createTransport(serverUrl);
 let isWatching = false;
+/** At the start the app's own requests show whether the server answers, so a probe would be waste. */
+let isProbing = false;
+
+function probe(): void {
+  isProbing = true;
+  void NetInfo.refresh();
+}
 
 /** "Online" means that our server answers. Wi-Fi alone does not count, and no other host is asked. */
 export function watchNetwork(): () => void {
+  isProbing = !onlineManager.isOnline();
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/api/health`,
     reachabilityMethod: 'GET',
@@ -21,16 +30,21 @@ export function watchNetwork(): () => void {
       return status === 204;
     },
     reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
-    reachabilityShouldRun: () => serverUrl() !== '',
+    reachabilityLongTimeout: PROBE_EVERY_MS,
+    reachabilityShouldRun: () => isProbing && serverUrl() !== '',
     useNativeReachability: false,
   });
   isWatching = true;
   // Listeners get Android's verdict on the internet even so. The probe that follows it corrects it.
-  const stop = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable === false) onlineManager.setOnline(false);
+  const firstProbe = setTimeout(probe, PROBE_EVERY_MS);
+  const stop = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isConnected === false) isProbing = true;
+    // Until it may probe, NetInfo calls every network unreachable.
+    if (isProbing && isInternetReachable === false) onlineManager.setOnline(false);
   });
   return () => {
     isWatching = false;
+    clearTimeout(firstProbe);
     stop();
   };
 }
@@ -38,7 +52,7 @@ export function watchNetwork(): () => void {
 /** Every request is news about the network, and fresher than the last probe. */
 function learnFrom(failure: unknown): void {
   if (!isNetworkFailure(failure)) onlineManager.setOnline(true);
-  else if (isWatching && onlineManager.isOnline()) void NetInfo.refresh();
+  else if (isWatching && (onlineManager.isOnline() || !isProbing)) probe();
 }
 
 export const transport: Transport = async (httpRequest) => {

@@ -17,6 +17,8 @@ import { lock } from './tabs.service';
 const ASKED = 'alerts-asked';
 /** Among the caches, so that it goes when its user does. */
 const HEARD = 'cache/heard/';
+/** When the inbox was last read for alerts, by the device's clock. */
+const LOOKED_AT = 'cache/inbox-looked-at/';
 const HEARD_KEPT = 200;
 
 type Listener = (notification: Notification) => void;
@@ -41,18 +43,25 @@ async function askOnce(): Promise<boolean> {
 
 /**
  * The unread notifications that this device has not heard of, oldest first. The first call after a
- * sign-in only learns what is there already, which the bell counts.
+ * sign-in only learns what is there already, which the bell counts. Given the time of the user's
+ * last event, it makes no request if it has looked since.
  */
-export function takeUnheard(): Promise<Notification[]> {
+export function takeUnheard(lastEventAt = Infinity): Promise<Notification[]> {
   const userId = device.account.store.getState().user?.id;
   return lock(HEARD, async () => {
     if (!userId) return [];
+    const [heardText, lookedAt] = await storage.read([HEARD + userId, LOOKED_AT + userId]);
+    if (lookedAt && Number(lookedAt) > lastEventAt) return [];
+    const askedAt = String(Date.now());
     const { items } = await api.call('GET /notifications');
-    const heard = parseJson<string[]>((await storage.read([HEARD + userId]))[0]);
+    const heard = parseJson<string[]>(heardText);
     if (device.account.store.getState().user?.id !== userId) return [];
     const fresh = items.filter(({ id }) => !heard?.includes(id));
     const ids = [...fresh.map(({ id }) => id), ...(heard ?? [])].slice(0, HEARD_KEPT);
-    if (fresh.length || !heard) await storage.write([[HEARD + userId, JSON.stringify(ids)]]);
+    await storage.write([
+      [HEARD + userId, JSON.stringify(ids)],
+      [LOOKED_AT + userId, askedAt],
+    ]);
     return heard ? fresh.filter(({ readAt }) => readAt === null).reverse() : [];
   });
 }
@@ -68,16 +77,17 @@ function watchInbox(): () => void {
   // app for a background task, and then nobody is looking.
   let isCatchingUp = AppState.currentState !== 'background';
 
-  async function deliver(): Promise<void> {
-    const unheard = await takeUnheard();
+  async function deliver(lastEventAt?: number): Promise<void> {
+    const unheard = await takeUnheard(lastEventAt);
     if (!isCatchingUp) for (const each of unheard) listeners.forEach((listener) => listener(each));
     isCatchingUp = false;
   }
 
   // An earlier look would only compete with the first screen's own requests.
   if (isReady()) void bestEffort(deliver());
-  return subscribe(({ type }) => {
-    if (type === 'notification' || type === 'ready') void bestEffort(deliver());
+  return subscribe((event) => {
+    if (event.type === 'notification') void bestEffort(deliver());
+    if (event.type === 'ready') void bestEffort(deliver(Date.now() - event.quietMs));
   });
 }
 

@@ -89,6 +89,8 @@ export const queryClient = new QueryClient({
       // Offline, a query fails and says so, keeping its data, and does not wait unseen.
       networkMode: 'always',
       refetchOnReconnect: 'always',
+      // The background service checks every query when the app returns.
+      refetchOnWindowFocus: false,
       retry: false,
       staleTime: 10_000,
     },
@@ -103,6 +105,8 @@ function cacheCheck(): CacheCheck | undefined {
     call: api.call,
     storage,
     userId: id,
+    account: () => device.account.store.getState().user,
+    onAccountChanged: () => void device.sync.check(),
     countQueries: () => queryCache.getAll().length,
     onAccessLost: forgetFetched,
   }));

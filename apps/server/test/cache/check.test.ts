@@ -4,6 +4,7 @@ import { createCacheCheck } from '@/services/cache-check';
 
 import { memoryStorage } from '../device/phone';
 import { seedHub } from '../support/hub';
+import { openSocket } from '../support/socket';
 import { serverForFile } from '../support/use-server';
 
 const server = await serverForFile();
@@ -12,7 +13,15 @@ const server = await serverForFile();
 function deviceOf(account, storage = memoryStorage()) {
   const call = vi.fn((_, { body }) => account.ok('POST', '/cache/check', body));
   const onAccessLost = vi.fn(async () => {});
-  const parts = { call, storage, userId: account.id, countQueries: () => 0, onAccessLost };
+  const parts = {
+    call,
+    storage,
+    userId: account.id,
+    account: () => account.user,
+    countQueries: () => 0,
+    onAccountChanged: vi.fn(),
+    onAccessLost,
+  };
   const check = createCacheCheck(parts);
   return { ...parts, ...check, check: () => check.checkAccess(Infinity) };
 }
@@ -32,6 +41,31 @@ test('one request says which held replies the server would no longer give', asyn
   ]);
   expect(answers).toEqual([true, false, true, false]);
   expect(device.call).toHaveBeenCalledTimes(1);
+});
+
+test('a check notices that the account has changed', async () => {
+  const { parent } = await seedHub(server);
+  const device = deviceOf(parent);
+  await device.check();
+  expect(device.onAccountChanged).not.toHaveBeenCalled();
+  await parent.ok('PATCH', '/me', { language: 'ta' });
+  await device.check();
+  expect(device.onAccountChanged).toHaveBeenCalledTimes(1);
+});
+
+test("a socket says that it was quiet back to the user's own last event, and no further", async () => {
+  const { parent, trainer, addCourse } = await seedHub(server);
+  const quietFor = async ({ token }) => {
+    const { first, close } = await openSocket(server.url, token);
+    close();
+    return first.quietMs;
+  };
+  await server.runDueJobs();
+  const changedAfter = performance.now();
+  await addCourse();
+  const sinceThen = () => performance.now() - changedAfter;
+  expect(await quietFor(trainer)).toBeLessThanOrEqual(sinceThen());
+  expect(Math.floor(sinceThen())).toBeLessThanOrEqual(await quietFor(parent));
 });
 
 test('a check runs no download', async () => {

@@ -9,6 +9,6 @@ export async function openSocket(url: string, token: string) {
   socket.on('message', (data) => types.push(JSON.parse(data.toString()).type));
   await once(socket, 'open');
   socket.send(JSON.stringify({ token }));
-  await once(socket, 'message');
-  return { socket, types, close: () => socket.close() };
+  const [first] = await once(socket, 'message');
+  return { socket, first: JSON.parse(first.toString()), types, close: () => socket.close() };
 }

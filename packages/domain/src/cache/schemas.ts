@@ -6,12 +6,11 @@ import { MAX_CHECKED_REPLIES } from './limits';
 const accessSchema = z.object({ asOf: z.int().min(0), grants: z.array(z.string()) });
 export type Access = z.infer<typeof accessSchema>;
 
-const heldReplySchema = z.object({
-  /** Below `/api`, with its query. */
-  path: z.string().max(2000),
-  /** The last 12 digits of the version 5 UUID of the reply's JSON, in the nil namespace. */
-  digest: z.string(),
-});
+/**
+ * A path below `/api` with its query, and the digest of its reply: the last 12 digits of the version 5
+ * UUID of the JSON, in the nil namespace.
+ */
+const heldReplySchema = z.tuple([z.string().max(2000), z.string()]);
 export type HeldReply = z.infer<typeof heldReplySchema>;
 
 export const cacheQuestionSchema = z.object({
@@ -24,5 +23,6 @@ export const cacheAnswerSchema = z.object({
   changed: z.array(z.int()),
   /** A child, a role or a right has gone since `access`, so the device must forget what it fetched. */
   isAccessLost: z.boolean(),
-  access: accessSchema,
+  /** Left out when the one that was sent still holds. */
+  access: accessSchema.optional(),
 });

@@ -36,6 +36,8 @@ describe("Android's own verdict on the internet", () => {
   beforeEach(() => {
     // NetInfo never stops probing, which on real timers would keep the test's process alive.
     jest.useFakeTimers();
+    probe.mockReset();
+    onlineManager.setOnline(true);
     useServerStore.setState({ url: 'https://hub.test' });
     NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(wifi);
     Object.assign(globalThis, { fetch: probe });
@@ -45,6 +47,8 @@ describe("Android's own verdict on the internet", () => {
     probe.mockResolvedValue({ status: 204 });
     watchNetwork();
     expect(await isOnlineSoon()).toBe(true);
+    expect(probe).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(60_000);
     androidSays(false);
     expect(await isOnlineSoon()).toBe(true);
     expect(probe).toHaveBeenLastCalledWith('https://hub.test/api/health', expect.anything());
@@ -53,6 +57,7 @@ describe("Android's own verdict on the internet", () => {
   test('does not put the app online while our server is out of reach', async () => {
     probe.mockRejectedValue(new Error('Unable to resolve host'));
     watchNetwork();
+    await jest.advanceTimersByTimeAsync(60_000);
     expect(await isOnlineSoon()).toBe(false);
     androidSays(true);
     expect(onlineManager.isOnline()).toBe(false);

@@ -12,8 +12,8 @@ import { digestOf } from './digest';
 export async function compareAccess(
   { db, now }: Context,
   actor: Actor,
-  earlier: Access = { asOf: 0, grants: [] },
-): Promise<{ access: Access; isAccessLost: boolean }> {
+  earlier: Access | undefined,
+): Promise<{ access?: Access; isAccessLost: boolean }> {
   const asOf = now();
   const hubIds = staffHubIds(actor);
   const [hubs = [], students = []] = hubIds.length
@@ -44,12 +44,14 @@ export async function compareAccess(
         ...(coordinates || trainersSeeFeedback ? [`feedback ${id}`] : []),
       ];
     });
-    return [...childIds(actor), ...atHubs].map(digestOf);
+    return [...childIds(actor), ...atHubs].map(digestOf).sort();
   }
 
+  const grants = grantsAt(asOf);
+  if (!earlier) return { access: { asOf, grants }, isAccessLost: false };
   const kept = new Set(grantsAt(earlier.asOf));
   return {
-    access: { asOf, grants: grantsAt(asOf) },
+    access: grants.join() === earlier.grants.join() ? undefined : { asOf, grants },
     isAccessLost: earlier.grants.some((grant) => !kept.has(grant)),
   };
 }

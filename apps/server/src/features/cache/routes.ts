@@ -22,14 +22,17 @@ function isJsonRead(path: string): boolean {
 
 export function cacheRoutes(api: Api, ctx: Context): void {
   /** Asks the route itself, as the caller, so its policy applies and no rule is written twice. */
-  async function isUnchanged({ headers, ip }: FastifyRequest, held: HeldReply): Promise<boolean> {
-    if (!isJsonRead(held.path)) return false;
+  async function isUnchanged(
+    { headers, ip }: FastifyRequest,
+    [path, digest]: HeldReply,
+  ): Promise<boolean> {
+    if (!isJsonRead(path)) return false;
     const { statusCode, rawPayload } = await api.inject({
-      url: api.prefix + held.path,
+      url: api.prefix + path,
       headers: { authorization: headers.authorization },
       remoteAddress: ip,
     });
-    return statusCode === 200 && digestOf(rawPayload) === held.digest;
+    return statusCode === 200 && digestOf(rawPayload) === digest;
   }
 
   route(api, 'POST /cache/check', async (request, reply) => {

@@ -1,7 +1,7 @@
 import { MARKS } from '@makerspace/domain/attendance/marks';
 import { isAttended } from '@makerspace/domain/attendance/tally';
 import type { Child } from '@makerspace/domain/family/schemas';
-import { DAY_MS } from '@makerspace/domain/time';
+import { MAX_SESSION_MS } from '@makerspace/domain/sessions/limits';
 
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
@@ -18,7 +18,7 @@ const UPCOMING_COUNT = 8;
 async function listUpcoming(ctx: Context, studentId: string): Promise<Child['upcoming']> {
   const now = ctx.now();
   const sessions = await listChildSessions(ctx, studentId, listSessionSummaries, {
-    from: now - DAY_MS,
+    from: now - MAX_SESSION_MS,
   });
   const ahead = sessions.filter((session) => Date.parse(session.endsAt) > now);
   const resuming = ahead.find((session) => session.status !== 'cancelled');

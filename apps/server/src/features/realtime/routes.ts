@@ -18,7 +18,7 @@ async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promi
   let unsubscribe = (): void => {};
   let checking = Promise.resolve();
 
-  async function check(event: ServerEvent): Promise<void> {
+  async function check(event?: ServerEvent): Promise<void> {
     const actor = await findActor(ctx, token);
     unsubscribe();
     if (socket.readyState !== socket.OPEN) return;
@@ -30,11 +30,11 @@ async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promi
       if (next.type !== 'access_changed') return send(next);
       checking = checking.then(() => check(next)).catch(() => socket.close());
     });
-    send(event);
+    send(event ?? { type: 'ready', quietMs: ctx.bus.quietMs(topicsFor(actor)) });
   }
 
   socket.once('close', () => unsubscribe());
-  await check({ type: 'ready' });
+  await check();
 }
 
 export function socketRoutes(api: Api, ctx: OpenContext): void {

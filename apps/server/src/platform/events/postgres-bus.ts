@@ -43,6 +43,7 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
   await listen();
   return {
     subscribe: local.subscribe,
+    quietMs: local.quietMs,
     publish(names, event) {
       const payloads = chunks(names, TOPICS_PER_NOTIFY).map((some) =>
         JSON.stringify([some, event]),
