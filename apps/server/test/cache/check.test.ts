@@ -45,7 +45,7 @@ test('one request says which held replies the server would no longer give', asyn
 
 test('a check notices that the account has changed', async () => {
   const { parent } = await seedHub(server);
-  const device = deviceOf(parent);
+  const device = deviceOf({ ...parent, user: await parent.ok('GET', '/me') });
   await device.check();
   expect(device.onAccountChanged).not.toHaveBeenCalled();
   await parent.ok('PATCH', '/me', { language: 'ta' });

@@ -31,7 +31,7 @@ export const familyQuerySchema = z.object({
 });
 
 const attendedSessionSchema = sessionSchema
-  .pick({ id: true, courseTitle: true, startsAt: true })
+  .pick({ id: true, courseTitle: true, title: true, startsAt: true })
   .extend({ feedback: ownFeedback });
 export type AttendedSession = z.infer<typeof attendedSessionSchema>;
 

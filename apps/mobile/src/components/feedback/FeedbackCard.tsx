@@ -1,5 +1,6 @@
 import type { AttendedSession, Child, ChildSession } from '@makerspace/domain/family/schemas';
 import { wasAttended } from '@makerspace/domain/feedback/rules';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +56,7 @@ export function FeedbackCard({ child, onRate }: Props): ReactElement {
               flat
               key={session.id}
               testID="attended-session"
-              title={session.courseTitle}
+              title={sessionName(session)}
               subtitle={`${format.day(dayOf(session.startsAt), 'full')} · ${format.time(session.startsAt)}`}
               onPress={() => onRate(session)}
               style={session !== sessions[0] && styles.divided}

@@ -5,6 +5,7 @@ import {
   MAX_SESSION_NOTE,
 } from '@makerspace/domain/feedback/rules';
 import { courseRatingSchema, sessionRatingSchema } from '@makerspace/domain/feedback/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ function SessionSheet(props: Props & { session: AttendedSession }): ReactElement
   return (
     <RatingSheet
       title={t('family.rating.sheet')}
-      subtitle={`${session.courseTitle} · ${format.day(dayOf(session.startsAt), 'weekday')}`}
+      subtitle={`${sessionName(session)} · ${format.day(dayOf(session.startsAt), 'weekday')}`}
       form={form}
       stars={form.field('stars')}
       text={{ ...form.field('note'), label: t('family.rating.note'), limit: MAX_SESSION_NOTE }}
