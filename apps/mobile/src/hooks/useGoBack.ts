@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { askBeforeUnload, holdBrowserBack } from '@/services/leaving.service';
-import { confirmDiscard } from '@/store/confirm.store';
+import { confirm, confirmDiscard, type Question } from '@/store/confirm.store';
 
 /** Goes back, or to the start when the screen was opened by its address. */
 export function goBack(): void {
@@ -11,12 +11,16 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-async function askThenGoBack(): Promise<void> {
-  if (await confirmDiscard()) goBack();
+function confirmLeaving(question?: Question): Promise<boolean> {
+  return question ? confirm(question) : confirmDiscard();
+}
+
+async function askThenGoBack(question?: Question): Promise<void> {
+  if (await confirmLeaving(question)) goBack();
 }
 
 /** The back button's action. While `dirty`, leaving by the system's own means asks first too. */
-export function useGoBack(dirty: boolean): () => void {
+export function useGoBack(dirty: boolean, question?: Question): () => void {
   const navigation = useNavigation();
   // A screen under the top one still holds its text, so this does not wait for focus.
   useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
@@ -26,7 +30,7 @@ export function useGoBack(dirty: boolean): () => void {
       if (!dirty) return;
       if (Platform.OS === 'web') {
         return holdBrowserBack(async (proceed) => {
-          if (await confirmDiscard()) proceed();
+          if (await confirmLeaving(question)) proceed();
         });
       }
       // On a group's first screen, iOS's swipe belongs to the stack that holds the group.
@@ -36,15 +40,15 @@ export function useGoBack(dirty: boolean): () => void {
       };
       allowSwipe(false);
       const hardwareBack = BackHandler.addEventListener('hardwareBackPress', () => {
-        void askThenGoBack();
+        void askThenGoBack(question);
         return true;
       });
       return () => {
         allowSwipe(true);
         hardwareBack.remove();
       };
-    }, [dirty, navigation]),
+    }, [dirty, question, navigation]),
   );
 
-  return dirty ? askThenGoBack : goBack;
+  return dirty ? () => askThenGoBack(question) : goBack;
 }

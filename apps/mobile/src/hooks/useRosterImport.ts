@@ -1,6 +1,6 @@
 import { ROSTER_MAX_BYTES } from '@makerspace/domain/roster/limits';
-import type { RosterResult } from '@makerspace/domain/roster/schemas';
-import { useEffect, useState } from 'react';
+import type { RosterQuery, RosterResult } from '@makerspace/domain/roster/schemas';
+import { useEffect, useRef, useState } from 'react';
 
 import type { LocalFile } from '@/lib/local-file';
 import { discardPickedCopy } from '@/services/picked-copy.service';
@@ -8,15 +8,18 @@ import { pickFile, uploadFile } from '@/services/upload.service';
 
 import { useApiMutation } from './useApi';
 
-interface Request {
+interface Request extends Omit<RosterQuery, 'dryRun'> {
   file: LocalFile;
-  sheet: number;
-  courseId?: string;
 }
 
 export interface Shown {
   request: Request;
   result: RosterResult;
+}
+
+/** What each part of the preview is given. */
+export interface Preview extends Shown {
+  onChange: RosterImport['preview'];
 }
 
 export interface RosterImport {
@@ -25,7 +28,7 @@ export interface RosterImport {
   busy: 'previewing' | 'importing' | null;
   error: unknown;
   pick(): Promise<void>;
-  preview(change: Partial<Request>): Promise<void>;
+  preview(change: (request: Request) => Request): Promise<void>;
   confirm(): Promise<void>;
 }
 
@@ -41,12 +44,20 @@ export function useRosterImport(hubId: string): RosterImport {
   const [picked, setPicked] = useState<LocalFile>();
   useEffect(() => picked && (() => discardPickedCopy(picked)), [picked]);
 
+  // An answer that is given while the last one is on its way builds on it.
+  const latest = useRef<Request>(undefined);
+
   async function send(request: Request, dryRun: boolean): Promise<void> {
-    if (upload.isPending) return;
+    latest.current = request;
     setError(null);
-    await upload
-      .mutateAsync({ ...request, dryRun })
-      .then((result) => setShown({ request, result }), setError);
+    try {
+      const result = await upload.mutateAsync({ ...request, dryRun });
+      if (latest.current === request) setShown({ request, result });
+    } catch (failure) {
+      if (latest.current !== request) return;
+      latest.current = undefined;
+      setError(failure);
+    }
   }
 
   async function pick(): Promise<void> {
@@ -58,12 +69,17 @@ export function useRosterImport(hubId: string): RosterImport {
     await send({ file, sheet: 0 }, true);
   }
 
+  const busy = upload.isPending ? (upload.variables.dryRun ? 'previewing' : 'importing') : null;
   return {
     shown,
-    busy: upload.isPending ? (upload.variables.dryRun ? 'previewing' : 'importing') : null,
+    busy,
     error,
     pick,
-    preview: async (change) => void (shown && (await send({ ...shown.request, ...change }, true))),
-    confirm: async () => void (shown && (await send(shown.request, false))),
+    async preview(change) {
+      if (shown && busy !== 'importing') await send(change(latest.current ?? shown.request), true);
+    },
+    async confirm() {
+      if (shown && !busy) await send(shown.request, false);
+    },
   };
 }

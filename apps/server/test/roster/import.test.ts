@@ -1,44 +1,18 @@
 import { ROSTER_MAX_BYTES } from '@makerspace/domain/roster/limits';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
-import { readSheet } from 'read-excel-file/node';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { fileBody } from '../support/client';
 import { seedHub, type TestHub } from '../support/hub';
 import { serverForFile } from '../support/use-server';
 import { csv, fixture } from './files';
+import { importer } from './importer';
 
 const server = await serverForFile({ now: '2027-01-06T04:00:00Z' });
 let world: TestHub;
 beforeEach(async () => void (world = await seedHub(server, { studentCount: 1 })));
 
-const send = (file: Buffer, query = '') =>
-  world.coordinator.post(`/hubs/${world.hub.id}/roster${query}`, fileBody(file, 'roster'));
-
-async function load(file: Buffer, query = '') {
-  const { status, body } = await send(file, query);
-  expect(status, body.message).toBe(200);
-  const sheet = Buffer.from(body.sheet ?? '', 'base64');
-  const rows = body.sheet ? await readSheet(sheet) : [];
-  const remarks = [...body.problems, ...body.notices].map(({ row, code }) => `${row} ${code}`);
-  const codes = rows.flat().filter((cell) => /^DS-/.test(`${cell}`));
-  return { ...body, counts: [body.created, body.unchanged], remarks, sheet, rows, codes };
-}
-
-const students = async () => (await world.coordinator.ok('GET', '/students')).items;
-const byCode = async (code) => (await students()).find(({ publicCode }) => publicCode === code);
-
-async function guardiansOf(code) {
-  const path = `/students/${(await byCode(code)).id}/guardians`;
-  return (await world.coordinator.ok('GET', path)).items;
-}
-const phonesOf = async (code) => (await guardiansOf(code)).map(({ phone }) => phone);
-
-async function coursesOf(code) {
-  const { enrollments } = await world.coordinator.ok('GET', `/students/${(await byCode(code)).id}`);
-  return enrollments.map(({ courseId }) => courseId).sort();
-}
+const { send, load, students, byCode, guardiansOf, phonesOf, coursesOf } = importer(() => world);
 
 describe('the sample rosters', () => {
   test.each(['clean.csv', 'excel-semicolons.csv', 'numbers-as-numbers.xlsx'])(
@@ -118,12 +92,15 @@ describe('who is who', () => {
   test('an unnamed row that could be a known child is not guessed at', async () => {
     const { codes } = await load(csv('Name,Phone', 'A,0770000101'));
     const { problems } = await load(csv('Phone', '0770000101'));
-    expect(problems).toMatchObject([{ row: 2, code: 'name_needed', publicCode: codes[0] }]);
+    expect(problems).toMatchObject([{ row: 2, code: 'maybe_known', publicCode: codes[0] }]);
   });
 
   test('namesakes of two families are two, and a repeated row is reported', async () => {
     const file = csv('Name,Phone', 'A,0770000101', 'A,0740000103', ' a.,077 000 0101');
-    expect(await load(file)).toMatchObject({ counts: [2, 0], remarks: ['4 row_repeated'] });
+    expect(await load(file)).toMatchObject({
+      counts: [2, 0],
+      remarks: ['4 row_repeated', '3 namesake'],
+    });
     expect(await load(file)).toMatchObject({ counts: [0, 2], remarks: ['4 row_repeated'] });
   });
 
@@ -135,7 +112,7 @@ describe('who is who', () => {
   test('a respelt name is pointed out, and with its ID is the same child', async () => {
     const [code] = (await load(csv('Name,Phone', 'Child A,0770000101'))).codes;
     const respelt = csv('Name,Phone', 'Child Aa,0770000101');
-    expect((await load(respelt, '?dryRun=true')).notices).toMatchObject([
+    expect((await load(respelt, '?dryRun=true')).problems).toMatchObject([
       { code: 'maybe_known', publicCode: code },
     ]);
     const typedCode = code.toLowerCase().replace('-', ' ');
@@ -156,7 +133,13 @@ describe('who is who', () => {
         `Visitor,0779999999,${other.student.publicCode}`,
       ),
     );
-    expect(remarks).toEqual(['2 id_mismatch', '3 id_mismatch', '4 id_repeated', '6 id_unknown']);
+    expect(remarks).toEqual([
+      '2 id_mismatch',
+      '3 id_mismatch',
+      '4 id_repeated',
+      '6 id_unknown',
+      '5 guardian_left',
+    ]);
     expect(linked).toBe(0);
   });
 
@@ -212,9 +195,9 @@ describe('courses', () => {
     );
     const { counts, remarks, codes, enrolled } = await load(file, `?courseId=${extra}`);
     expect({ counts, remarks, enrolled }).toEqual({
-      counts: [2, 0],
+      counts: [4, 0],
       remarks: ['5 course_unknown', '6 course_ambiguous'],
-      enrolled: 5,
+      enrolled: 7,
     });
     expect(await coursesOf(codes[0])).toEqual([robotics, clay, extra].sort());
     expect(await coursesOf(codes[2])).toEqual([robotics, extra].sort());

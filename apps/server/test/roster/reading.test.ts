@@ -2,7 +2,6 @@ import { ROSTER_MAX_ROWS } from '@makerspace/domain/roster/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
-import { kindOf } from '../../src/features/roster/read/headings';
 import { readRoster } from '../../src/features/roster/read/roster';
 import { csv, fixture, workbook } from './files';
 
@@ -16,7 +15,7 @@ const THE_FIVE = [
 ];
 
 async function read(file: Buffer | string, sheet?: number) {
-  const { entries, problems } = await readRoster(Buffer.from(file), sheet);
+  const { entries, problems } = await readRoster(Buffer.from(file), { sheet });
   return {
     children: entries.map(({ name, phones }) => [name, ...phones]),
     problems: problems.map(({ row, code }) => [row, code]),
@@ -52,8 +51,8 @@ describe('the same five children', () => {
     ['headings repeated for a new page', CLEAN.replace('Child E', `${CLEAN.split('\n')[0]}\n$&`)],
     ['a ruled line and a total below', `${CLEAN}-----\nTotal,,710000102`],
     ['many rows of bare separators', CLEAN + ',,\r\n'.repeat(200_000)],
-    ['Sinhala headings', headed('ශිෂ්‍යයාගේ නම,භාරකරුගේ දුරකථන අංකය,ජංගම දුරකථනය')],
-    ['Tamil headings', headed('மாணவர் பெயர்,பெற்றோரின் தொலைபேசி இலக்கம்,கைப்பேசி')],
+    ['Sinhala headings', headed('ශිෂ්‍යයාගේ නම,භාරකරුගේ දුරකථන අංකය,දෙවන ජංගම දුරකථනය')],
+    ['Tamil headings', headed('மாணவர் பெயர்,பெற்றோரின் தொலைபேசி இலக்கம்,கைப்பேசி 2')],
     ['headings from a program', headed('studentName,guardian_phone,guardianPhone2')],
     ['parents as headings', headed('Child,Mother,Father')],
     ['a heading merged over two columns', headed('NAME,T.P. No,')],
@@ -76,8 +75,16 @@ describe('headings', () => {
     'School name',
     'මවගේ නම',
     'அவசர தொடர்பு',
-  ])('leave %s alone', (heading) => {
-    expect(kindOf(heading)).toBeNull();
+  ])('leave %s alone', async (heading) => {
+    const file = csv(
+      `Name,Guardian phone,${heading}`,
+      'A,0770000101,0710000102',
+      'B,0740000103,Text',
+    );
+    expect((await read(file)).children).toEqual([
+      ['a', '+94770000101'],
+      ['b', '+94740000103'],
+    ]);
   });
 
   it('leave a hub’s own admission numbers and its guardians’ names alone', async () => {
@@ -172,7 +179,7 @@ describe('a whole file is refused, with the cause,', () => {
     ['quote', 'with ditto marks', () => 'Name,Phone\nA,0770000101\nB,"\nC,0740000103\nD,"\n', 3],
     ['type', 'as a PDF', () => '%PDF-1.7\n1 0 obj'],
     ['type', 'as another kind of zip', () => Buffer.from(zipSync({ 'a.xml': strToU8('<a/>') }))],
-    ['old_excel', 'as an .xls', () => cfb],
+    ['damaged', 'as an empty .xls', () => cfb],
     ['damaged', 'when cut short', () => fixture('numbers-as-numbers.xlsx').subarray(0, 900)],
     ['too_large', 'past the row limit', () => `Phone${'\n0770000101'.repeat(ROSTER_MAX_ROWS + 1)}`],
     [

@@ -9,7 +9,6 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { useActiveHub } from '@/hooks/useActiveHub';
-import { goBack } from '@/hooks/useGoBack';
 import { useRosterImport } from '@/hooks/useRosterImport';
 
 export default function ImportRosterScreen(): ReactElement {
@@ -18,14 +17,8 @@ export default function ImportRosterScreen(): ReactElement {
   const { shown, busy, error, pick, preview, confirm } = useRosterImport(hubId);
   const header = { title: t('hub.menu.roster'), subtitle: hubName };
 
-  // Each step has a key of its own, so that it starts at the top.
   if (shown?.result.sheet) {
-    const done = <Button variant="secondary" label={t('common.done')} onPress={goBack} />;
-    return (
-      <Screen key="imported" {...header} footer={done}>
-        <ImportedRoster hubName={hubName} result={shown.result} sheet={shown.result.sheet} />
-      </Screen>
-    );
+    return <ImportedRoster hubName={hubName} result={shown.result} sheet={shown.result.sheet} />;
   }
 
   const footer = (
@@ -36,7 +29,7 @@ export default function ImportRosterScreen(): ReactElement {
           grow
           variant={shown ? 'secondary' : 'primary'}
           icon={shown ? undefined : 'folder-open-outline'}
-          label={t(shown ? 'hub.roster.chooseAnother' : 'hub.roster.choose')}
+          label={t(shown ? 'roster.chooseAnother' : 'roster.choose')}
           loading={busy === 'previewing'}
           disabled={busy === 'importing'}
           onPress={pick}
@@ -44,7 +37,7 @@ export default function ImportRosterScreen(): ReactElement {
         {shown && (
           <Button
             grow
-            label={t('hub.roster.import')}
+            label={t('roster.import')}
             loading={busy === 'importing'}
             disabled={busy === 'previewing' || shown.result.created + shown.result.unchanged === 0}
             onPress={confirm}
@@ -53,6 +46,7 @@ export default function ImportRosterScreen(): ReactElement {
       </Inline>
     </>
   );
+  // Each step has a key of its own, so that it starts at the top.
   return (
     <Screen key={shown ? 'preview' : 'guide'} {...header} footer={footer}>
       {shown ? <RosterPreview hubId={hubId} {...shown} onChange={preview} /> : <RosterGuide />}

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 
-export const ROSTER_COLUMNS = [
+const ROSTER_COLUMNS = [
   { column: 'phone', icon: 'call-outline' },
   { column: 'name', icon: 'person-outline' },
   { column: 'course', icon: 'school-outline' },
@@ -19,21 +19,21 @@ export function RosterGuide(): ReactElement {
   const limits = { rows: ROSTER_MAX_ROWS.toLocaleString('en'), megabytes: ROSTER_MAX_MEGABYTES };
   return (
     <>
-      <Text>{t('hub.roster.intro')}</Text>
+      <Text>{t('roster.intro')}</Text>
       <Card flush>
         {ROSTER_COLUMNS.map(({ column, icon }) => (
           <Row
             key={column}
             flat
             icon={icon}
-            title={t(`hub.roster.columns.${column}`)}
-            subtitle={t(`hub.roster.about.${column}`)}
+            title={t(`roster.columns.${column}`)}
+            subtitle={t(`roster.about.${column}`)}
           />
         ))}
       </Card>
-      <Notice tone="brand" icon="lock-closed" message={t('hub.roster.privacy')} />
+      <Notice tone="brand" icon="lock-closed" message={t('roster.privacy')} />
       <Text variant="caption" muted>
-        {t('hub.roster.limits', limits)}
+        {t('roster.limits', limits)}
       </Text>
     </>
   );

@@ -1,65 +1,68 @@
+import type { RowsAre } from '@makerspace/domain/roster/answers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CourseChoice } from '@/components/courses/CourseChoice';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { Notice } from '@/components/ui/Notice';
-import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { RosterImport, Shown } from '@/hooks/useRosterImport';
+import type { Preview } from '@/hooks/useRosterImport';
 
+import { ChildQuestions } from './ChildQuestions';
+import { ColumnRoles } from './ColumnRoles';
+import { LeftNumbers } from './LeftNumbers';
+import { RosterCourses } from './RosterCourses';
 import { RosterCounts, RosterRemarks } from './RosterFindings';
-import { ROSTER_COLUMNS } from './RosterGuide';
 
-interface Props extends Shown {
-  hubId: string;
-  onChange: RosterImport['preview'];
-}
+const ASKED = [
+  'maybe_known',
+  'guardian_left',
+  'course_unknown',
+  'course_ended',
+  'course_ambiguous',
+];
 
-export function RosterPreview({ hubId, request, result, onChange }: Props): ReactElement {
+export function RosterPreview({ hubId, ...preview }: Preview & { hubId: string }): ReactElement {
   const { t } = useTranslation();
-  const { sheets, columns, headingRow } = result.layout;
+  const { request, result, onChange } = preview;
+  const { sheets, hidden, headingRow } = result.layout;
+  const isLayoutInDoubt = result.problems.some(({ code }) => code.startsWith('layout_'));
   return (
     <>
       <Card>
         <Text variant="strong">{request.file.name}</Text>
         <Text variant="small" muted>
-          {t('hub.roster.read', { row: headingRow })}
+          {t('roster.read', { row: headingRow })}
         </Text>
-        <Inline gap="xs">
-          {ROSTER_COLUMNS.filter(({ column }) => columns[column].length > 0).map(({ column }) => (
-            <Badge
-              key={column}
-              label={`${columns[column].join(', ')} · ${t(`hub.roster.columns.${column}`)}`}
-            />
-          ))}
-        </Inline>
-        {columns.otherPhone.length > 0 && (
-          <Notice
-            message={t('hub.roster.otherPhone', { columns: columns.otherPhone.join(', ') })}
-          />
-        )}
+        {Object.values(hidden).some(Boolean) && <Notice message={t('roster.hidden', hidden)} />}
         {sheets.length > 1 && (
           <Choice
-            label={t('hub.roster.sheet')}
-            hint={t('hub.roster.sheetHint')}
+            label={t('roster.sheet')}
+            hint={t('roster.sheetHint')}
             options={sheets.map((label, value) => ({ label, value }))}
             value={request.sheet}
-            onChange={(sheet) => onChange({ sheet })}
+            // The answers were about the rows and columns of the other sheet.
+            onChange={(sheet) => onChange(({ file, courseId }) => ({ file, courseId, sheet }))}
+          />
+        )}
+        {(isLayoutInDoubt || request.rowsAre) && (
+          <Choice<RowsAre>
+            label={t('roster.rowsAre')}
+            options={[
+              { value: 'children', label: t('roster.rowsAreChildren') },
+              { value: 'guardians', label: t('roster.rowsAreGuardians') },
+            ]}
+            value={request.rowsAre}
+            onChange={(rowsAre) => onChange((last) => ({ ...last, rowsAre, courses: undefined }))}
           />
         )}
       </Card>
       <RosterCounts result={result} />
-      <CourseChoice
-        hubId={hubId}
-        label={t('hub.roster.enrolIn')}
-        none={t('hub.roster.noCourse')}
-        value={request.courseId}
-        onChange={(courseId) => onChange({ courseId })}
-      />
-      <RosterRemarks result={result} />
+      <ChildQuestions {...preview} />
+      <LeftNumbers {...preview} />
+      <RosterRemarks result={result} asked={ASKED} />
+      <ColumnRoles {...preview} />
+      <RosterCourses hubId={hubId} {...preview} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { useCramped } from '@/hooks/useCramped';
 import { useGoBack } from '@/hooks/useGoBack';
+import type { Question } from '@/store/confirm.store';
 import { useSessionStore } from '@/store/session.store';
 import { colors } from '@/theme/colors';
 import { column, space } from '@/theme/layout';
@@ -28,6 +29,8 @@ export interface HeaderProps {
   actions?: ReactNode;
   /** Asks before going back throws typed text away. */
   dirty?: boolean;
+  /** What to ask instead, where it is not typed text that would be lost. */
+  leaveQuestion?: Question;
 }
 
 const WIDE_PHONE = 380;
@@ -40,7 +43,7 @@ export function Header(props: HeaderProps): ReactElement {
   const { width } = useWindowDimensions();
   const cramped = useCramped();
   const focused = useIsFocused();
-  const back = useGoBack(dirty);
+  const back = useGoBack(dirty, props.leaveQuestion);
   const teal = useSessionStore(({ activeRole }) => activeRole !== null && activeRole !== 'parent');
   const compactTitle = cramped || title.length > 18 || width < WIDE_PHONE;
 

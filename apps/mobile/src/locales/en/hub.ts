@@ -147,80 +147,6 @@ export const hub = {
     everyone: 'Everyone',
     open: 'Open to print',
   },
-  roster: {
-    intro:
-      'Choose a spreadsheet with one row for each child, and headings like these. You see a preview before anything is saved.',
-    columns: {
-      phone: 'Guardian phone',
-      name: 'Name',
-      course: 'Course',
-      studentId: 'Student ID',
-    },
-    about: {
-      phone: 'Required. One or more mobile numbers.',
-      name: 'Optional. Tells siblings apart.',
-      course: 'Optional. Enrols the child in a course that you have added.',
-      studentId: 'Optional. From an earlier import.',
-    },
-    privacy:
-      "Names are never stored. Only keyed hashes (scrambled codes) of each name and its numbers are kept, so that nobody is added twice. You get your sheet back with each child's student ID.",
-    limits: 'Excel (.xlsx) or CSV, up to {{rows}} rows and {{megabytes}} MB.',
-    choose: 'Choose a file',
-    chooseAnother: 'Another file',
-    import: 'Import',
-    read: 'Nothing is saved yet. These columns were read, below the headings in row {{row}}:',
-    sheet: 'Sheet',
-    otherPhone:
-      "The numbers in column {{columns}} are not used. If they are guardians', change the heading to “Guardian phone”.",
-    sheetHint: 'One sheet is imported at a time.',
-    enrolIn: 'Also enrol them all in',
-    noCourse: 'No course',
-    counts: {
-      created: 'New students',
-      unchanged: 'Already in the hub',
-      linked: 'Guardians added to them',
-      enrolled: 'New enrolments',
-      problems: 'Rows left out',
-    },
-    row: 'Row {{row}}',
-    problems: 'Rows to fix and import again',
-    notices: 'Worth a look',
-    imported: 'The roster is imported.',
-    keep: 'Keep your key to who is who',
-    keepHint:
-      'This is your sheet with the student IDs added. The app keeps no names, so save it somewhere private. To get it again, import the same file.',
-    saveSheet: 'Save the sheet',
-    fileName: 'Roster',
-    remarks: {
-      phone_missing: 'There is no guardian phone number.',
-      phone_invalid:
-        'A phone number is not a Sri Lankan mobile number. Write it like 077 123 4567.',
-      phone_rounded:
-        'Excel rounded the phone number and lost its last digits. Format the column as Text and type the number again.',
-      phone_landline: 'The phone number is a landline. Sign-in codes need a mobile number.',
-      phone_foreign:
-        'The phone number is from another country. Sign-in codes need a Sri Lankan mobile number.',
-      phone_too_many: 'The child would have more than {{limit}} guardians.',
-      name_unreadable:
-        'The name lost its letters when the file was saved, so siblings cannot be told apart. Save the original as .xlsx or as CSV UTF-8.',
-      name_needed:
-        'There is no name, so this could be {{publicCode}} or a sibling. Add the name or the student ID.',
-      row_repeated:
-        'This repeats the name and guardian of row {{otherRow}}. If it is another child, make the names differ.',
-      id_unknown: 'This hub has no student with that ID. Correct it, or clear it to add a child.',
-      id_mismatch:
-        'The student ID belongs to another child than the name and phone numbers. The rows may have been sorted without their IDs.',
-      id_repeated:
-        'Row {{otherRow}} has the same student ID. If this is another child, clear the ID.',
-      course_unknown: 'This hub has no course with that title. Add the course first.',
-      course_ambiguous: 'More than one course has that title. Give them different titles.',
-      phone_skipped: 'A landline or foreign number is passed over. The mobile number is used.',
-      guardian_unlinked:
-        'A number in this row is no longer linked to {{publicCode}}, and an import does not link it again.',
-      maybe_known:
-        'This counts as a new child, but shares a guardian with {{publicCode}}, who is not in the file. If they are the same child, put that ID in the row.',
-    },
-  },
   errors: {
     last_coordinator: 'A hub needs a coordinator. Add another one before this one leaves.',
     successor_not_staff: "Hand the sessions to someone on this hub's staff.",
@@ -238,17 +164,5 @@ export const hub = {
       'A session outside the new dates has marks already. Keep it within the dates, or cancel it first.',
     enrollments_overlap: 'The student has another enrolment in this course on those days.',
     enrollment_has_marks: 'The student has marks in this course, so withdraw them instead.',
-    roster_type: 'This is not a roster. Save the spreadsheet as .xlsx or as CSV UTF-8.',
-    roster_old_excel:
-      'This is an old .xls file, or it has a password. Save it as .xlsx, without one.',
-    roster_damaged: 'The workbook is damaged. Open it, and save it again as .xlsx or as CSV UTF-8.',
-    roster_encoding:
-      'The headings lost their letters when the file was saved. Save the original as .xlsx or as CSV UTF-8.',
-    roster_quote: 'A quotation mark in row {{row}} swallows the rows below it. Remove it.',
-    roster_no_headings:
-      'No column of phone numbers was found. Put a heading such as “Guardian phone” above them.',
-    roster_no_rows: 'The file has no rows of children.',
-    roster_no_such_sheet: 'That sheet is not in the file.',
-    roster_too_large: 'The file is too large. Copy its rows into smaller files.',
   },
 };

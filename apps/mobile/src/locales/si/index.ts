@@ -8,6 +8,7 @@ import { hub } from './hub';
 import { privacy } from './privacy';
 import { projects } from './projects';
 import { reports } from './reports';
+import { roster } from './roster';
 import { staff } from './staff';
 import { sync } from './sync';
 import { term } from './term';
@@ -23,6 +24,7 @@ export const bundle = {
   privacy,
   projects,
   reports,
+  roster,
   staff,
   sync,
   term,

@@ -1,14 +1,17 @@
+import type { Lookalike } from '@makerspace/domain/roster/schemas';
+
 import { type Hasher, isNameKey, type KeyedEntry } from './keys';
 
 /** A student whom the hub already has. */
 export interface Known {
   id: string;
   publicCode: string;
+  avatarKey: string;
   /** The IDs of children who were merged into this one. */
   formerCodes?: string[];
   /** Hashes of every name and phone number that a roster has given for this child. */
   keys: string[];
-  phones: string[];
+  guardians: { id: string; phone: string }[];
   /** Withdrawn enrolments too, so that an old file does not undo a withdrawal. */
   courseIds: string[];
 }
@@ -22,6 +25,9 @@ export interface Child {
   newCourseIds: Set<string>;
 }
 
+/** More could not be told apart on a phone. A student ID in the row can name any child. */
+const MAX_LOOKALIKES = 8;
+
 const isClaimed = (child: Child): boolean => child.entries.length > 0;
 
 function file(index: Map<string, Child[]>, key: string, child: Child): void {
@@ -33,7 +39,9 @@ function file(index: Map<string, Child[]>, key: string, child: Child): void {
 /** The hub's children and the file's, indexed so that no row costs more in a larger hub. */
 export class Directory {
   private readonly byCode = new Map<string, Child>();
-  private readonly byPhone = new Map<string, Child[]>();
+  /** By the hash of a name or of a guardian's number. */
+  private readonly byKey = new Map<string, Child[]>();
+  private readonly rowsByName = new Map<string, number>();
   private readonly byNameAndPhone = new Map<string, Child[]>();
   private readonly phoneKeys = new Map<string, string>();
 
@@ -45,8 +53,9 @@ export class Directory {
       const child = this.newChild(known);
       for (const code of [known.publicCode, ...(known.formerCodes ?? [])])
         this.byCode.set(code, child);
+      for (const nameKey of known.keys.filter(isNameKey)) file(this.byKey, nameKey, child);
       for (const phoneKey of this.guardianKeys(child)) {
-        file(this.byPhone, phoneKey, child);
+        file(this.byKey, phoneKey, child);
         for (const nameKey of known.keys.filter(isNameKey)) {
           file(this.byNameAndPhone, nameKey + phoneKey, child);
         }
@@ -69,16 +78,33 @@ export class Directory {
     return all.find((child) => !isClaimed(child)) ?? (entry.isNamed ? all[0] : undefined);
   }
 
-  /** A child of one of the row's guardians, for whom the file has no row. */
-  missingSibling(entry: KeyedEntry): Known | undefined {
-    for (const phone of entry.phones) {
-      const family = this.byPhone.get(this.phoneKey(phone)) ?? [];
-      for (let last = family.at(-1); last; last = family.at(-1)) {
-        if (last.known && !isClaimed(last)) return last.known;
-        family.pop();
-      }
-    }
-    return undefined;
+  /** Finds the children who have a row's name or one of its guardians, and no row as of now. */
+  lookalikeFinder(): (entry: KeyedEntry) => Child[] {
+    const unclaimed = new Map(
+      [...this.byKey].map(([key, all]) => [
+        key,
+        all.filter((child) => !isClaimed(child)).slice(0, MAX_LOOKALIKES),
+      ]),
+    );
+    return ({ nameKey, phones }) => {
+      const keys = [...phones.map((phone) => this.phoneKey(phone)), nameKey];
+      return [...new Set(keys.flatMap((key) => unclaimed.get(key) ?? []))].slice(0, MAX_LOOKALIKES);
+    };
+  }
+
+  describe({ known }: Child, { nameKey }: KeyedEntry): Lookalike | undefined {
+    if (!known) return undefined;
+    const { publicCode, avatarKey, keys, guardians } = known;
+    const phones = guardians.map(({ phone }) => phone);
+    return { publicCode, avatarKey, hasSameName: keys.includes(nameKey), phones };
+  }
+
+  knowsGuardianOf({ phones }: KeyedEntry): boolean {
+    return phones.some((phone) => this.byKey.has(this.phoneKey(phone)));
+  }
+
+  rowWithName({ nameKey }: KeyedEntry): number | undefined {
+    return this.rowsByName.get(nameKey);
   }
 
   /**
@@ -99,6 +125,7 @@ export class Directory {
 
   record(child: Child, entry: KeyedEntry): void {
     child.entries.push(entry);
+    if (entry.isNamed) this.rowsByName.set(entry.nameKey, entry.row);
     if (entry.isNamed || !entry.publicCode) child.keys.add(entry.nameKey);
     for (const phoneKey of entry.phones.map((phone) => this.phoneKey(phone))) {
       child.keys.add(phoneKey);
@@ -112,7 +139,7 @@ export class Directory {
 
   /** Present and former guardians, since a family may have changed its number in the app. */
   private guardianKeys({ known, keys }: Child): Set<string> {
-    const present = (known?.phones ?? []).map((phone) => this.phoneKey(phone));
+    const present = (known?.guardians ?? []).map(({ phone }) => this.phoneKey(phone));
     return new Set([...present, ...[...keys].filter((key) => !isNameKey(key))]);
   }
 

@@ -1,4 +1,5 @@
-import type { Course } from '@makerspace/domain/courses/schemas';
+import type { ChangeKind } from '@makerspace/domain/events';
+import { answersByKey } from '@makerspace/domain/roster/answers';
 import type { RosterQuery, RosterResult } from '@makerspace/domain/roster/schemas';
 
 import { audit } from '../../platform/audit';
@@ -6,24 +7,63 @@ import type { Context } from '../../platform/context';
 import { writeInHub } from '../../platform/write';
 import { readUser } from '../auth/users';
 import { courseProblems } from '../courses/problems';
-import { courseFinder } from './course-titles';
+import { unlinkGuardian } from '../students/unlinking';
+import { matchCourses } from './course-titles';
 import { type KeyedRoster, readInWorker, writeSheetInWorker } from './jobs';
 import { hasher, hubKey } from './keys';
 import { type Plan, planImport } from './plan';
 import { knownStudents, saveChildren } from './queries';
-import { worded } from './remarks';
+import { type Caution, worded } from './remarks';
+import { type Joining, planJoinings } from './start-dates';
 
-function summarize({ problems, layout }: KeyedRoster, plan: Plan): RosterResult {
+interface Proposal {
+  plan: Plan;
+  joinings: Joining[];
+  result: RosterResult;
+}
+
+async function propose(
+  ctx: Context,
+  hubId: string,
+  { entries, problems, layout }: KeyedRoster,
+  query: RosterQuery,
+): Promise<Proposal> {
+  const { courseId } = query;
+  const all = await ctx.db.selectFrom('courses').selectAll().where('hubId', '=', hubId).execute();
+  if (courseId && !all.some(({ id }) => id === courseId)) throw courseProblems.different_hub();
+
+  const courses = matchCourses(entries, all, answersByKey(query.courses), ctx.now());
+  const plan = planImport({
+    entries,
+    known: await knownStudents(ctx, hubId),
+    courses,
+    courseIds: courseId ? [courseId] : [],
+    answers: answersByKey(query.children),
+    hash: hasher(hubKey(ctx.secret, hubId)),
+  });
+  const joinings = await planJoinings(ctx, all, plan.children, query.from);
+
   const known = plan.children.filter((child) => child.known);
-  return {
+  const unlinks = answersByKey(query.unlink);
+  const kept = plan.leftNumbers.filter(({ key }) => !unlinks.has(key));
+  const result = {
     created: plan.children.length - known.length,
     unchanged: known.length,
     linked: known.reduce((sum, child) => sum + child.newPhones.length, 0),
+    unlinked: plan.leftNumbers.length - kept.length,
     enrolled: plan.children.reduce((sum, child) => sum + child.newCourseIds.size, 0),
     problems: worded([...problems, ...plan.problems]),
-    notices: worded(plan.notices),
+    notices: worded([
+      ...plan.notices,
+      ...kept.map(({ row, publicCode }): Caution => ({ row, code: 'guardian_left', publicCode })),
+    ]),
+    questions: plan.questions,
+    leftNumbers: plan.leftNumbers,
+    courses: courses.titles,
+    startDates: joinings.map(({ course, startDate }) => ({ courseId: course.id, startDate })),
     layout,
   };
+  return { plan, joinings, result };
 }
 
 export async function importRoster(
@@ -31,47 +71,29 @@ export async function importRoster(
   actorId: string,
   hubId: string,
   bytes: Buffer,
-  { dryRun, courseId, sheet }: RosterQuery,
+  query: RosterQuery,
 ): Promise<RosterResult> {
-  const key = hubKey(ctx.secret, hubId);
-  const roster = await readInWorker({ bytes, sheet, key });
-
-  async function makePlan(at: Context): Promise<{ plan: Plan; courses: Course[] }> {
-    const courses = await at.db
-      .selectFrom('courses')
-      .selectAll()
-      .where('hubId', '=', hubId)
-      .execute();
-    if (courseId && !courses.some(({ id }) => id === courseId)) {
-      throw courseProblems.different_hub();
-    }
-    const plan = planImport({
-      entries: roster.entries,
-      known: await knownStudents(at, hubId),
-      findCourses: courseFinder(courses, at.now()),
-      courseIds: courseId ? [courseId] : [],
-      hash: hasher(key),
-    });
-    return { plan, courses };
-  }
-
-  if (dryRun) return summarize(roster, (await makePlan(ctx)).plan);
+  const upload = { bytes, reading: query };
+  const roster = await readInWorker({ ...upload, key: hubKey(ctx.secret, hubId) });
+  if (query.dryRun) return (await propose(ctx, hubId, roster, query)).result;
 
   // Planned under the hub's lock, so that one file sent twice at once adds each child once.
-  const { result, codes } = await writeInHub(
-    ctx,
-    hubId,
-    ['students', 'guardians', 'rosters'],
-    async (tx) => {
-      const { plan, courses } = await makePlan(tx);
-      const result = summarize(roster, plan);
-      const details = { created: result.created, unchanged: result.unchanged };
-      await audit(tx, { action: 'roster_imported', actorId, hubId, details });
-      return { result, codes: await saveChildren(tx, actorId, hubId, plan.children, courses) };
-    },
-  );
+  const kinds: ChangeKind[] = ['students', 'guardians', 'rosters'];
+  const { result, codes } = await writeInHub(ctx, hubId, kinds, async (tx) => {
+    const { plan, joinings, result } = await propose(tx, hubId, roster, query);
+    const details = { created: result.created, unchanged: result.unchanged };
+    await audit(tx, { action: 'roster_imported', actorId, hubId, details });
+    const codes = await saveChildren(tx, actorId, hubId, plan.children, joinings);
+    const unlinks = answersByKey(query.unlink);
+    for (const { key, studentId: id, guardianId } of plan.leftNumbers) {
+      const wrongNumber = unlinks.get(key) === 'wrong';
+      if (unlinks.has(key))
+        await unlinkGuardian(tx, actorId, { id, hubId }, guardianId, { wrongNumber });
+    }
+    return { result, codes };
+  });
 
   const { language } = await readUser(ctx, actorId);
-  const workbook = await writeSheetInWorker({ bytes, sheet, codes, language });
+  const workbook = await writeSheetInWorker({ ...upload, codes, language });
   return { ...result, sheet: workbook.toString('base64') };
 }

@@ -6,11 +6,12 @@ import { hitLimit } from '../../platform/workers/protocol';
 import type { KeyedEntry } from './keys';
 import { rosterProblems } from './problems';
 import type { RefusalReason } from './read/refusal';
+import type { Reading } from './read/roster';
 import type { Fault } from './remarks';
 
 export interface Upload {
   bytes: Buffer;
-  sheet: number;
+  reading: Reading;
 }
 
 export interface ReadJob extends Upload {

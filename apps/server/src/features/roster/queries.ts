@@ -1,4 +1,3 @@
-import type { Course } from '@makerspace/domain/courses/schemas';
 import { v4 as uuid } from 'uuid';
 
 import type { Context } from '../../platform/context';
@@ -7,14 +6,15 @@ import { enrollAll } from '../courses/enrollments';
 import { linkGuardians } from '../students/guardians';
 import { insertStudents } from '../students/queries';
 import type { Child, Known } from './directory';
+import type { Joining } from './start-dates';
 
 export async function knownStudents({ db }: Context, hubId: string): Promise<Known[]> {
   const inHub = db.selectFrom('students').where('students.hubId', '=', hubId);
-  const students = await inHub.select(['id', 'publicCode', 'rosterKey']).execute();
+  const students = await inHub.select(['id', 'publicCode', 'avatarKey', 'rosterKey']).execute();
   const guardians = await inHub
     .innerJoin('guardianships', 'guardianships.studentId', 'students.id')
     .innerJoin('users', 'users.id', 'guardianships.userId')
-    .select(['studentId', 'phone'])
+    .select(['studentId', 'users.id', 'phone'])
     .execute();
   const enrollments = await inHub
     .innerJoin('enrollments', 'enrollments.studentId', 'students.id')
@@ -28,12 +28,13 @@ export async function knownStudents({ db }: Context, hubId: string): Promise<Kno
   const aliasesOf = groupBy(aliases, (row) => row.studentId);
   const guardiansOf = groupBy(guardians, (row) => row.studentId);
   const enrollmentsOf = groupBy(enrollments, (row) => row.studentId);
-  return students.map(({ id, publicCode, rosterKey }) => ({
+  return students.map(({ id, publicCode, avatarKey, rosterKey }) => ({
     id,
     publicCode,
+    avatarKey,
     formerCodes: aliasesOf.get(id)?.map((alias) => alias.publicCode),
     keys: rosterKey?.split(' ') ?? [],
-    phones: guardiansOf.get(id)?.flatMap(({ phone }) => phone ?? []) ?? [],
+    guardians: guardiansOf.get(id)?.flatMap(({ id, phone }) => (phone ? { id, phone } : [])) ?? [],
     courseIds: enrollmentsOf.get(id)?.map(({ courseId }) => courseId) ?? [],
   }));
 }
@@ -44,7 +45,7 @@ export async function saveChildren(
   actorId: string,
   hubId: string,
   planned: Child[],
-  courses: Course[],
+  joinings: Joining[],
 ): Promise<Map<number, string>> {
   const children = planned.map((child) => ({
     ...child,
@@ -67,15 +68,17 @@ export async function saveChildren(
     newPhones.map((phone) => ({ studentId: id, phone })),
   );
   await linkGuardians(tx, actorId, hubId, links);
-  for (const course of courses) {
+  for (const { course, startDate } of joinings) {
     const ids = children.filter((child) => child.newCourseIds.has(course.id)).map(({ id }) => id);
-    if (ids.length > 0) await enrollAll(tx, course, ids);
+    await enrollAll(tx, course, ids, startDate);
   }
 
   const newCodes = new Map(inserted.map(({ id, publicCode }) => [id, publicCode]));
   return new Map(
     children.flatMap(({ id, known, entries }) =>
-      entries.map(({ row }) => [row, known?.publicCode ?? newCodes.get(id) ?? ''] as const),
+      entries
+        .flatMap(({ row, moreRows }) => [row, ...moreRows])
+        .map((row) => [row, known?.publicCode ?? newCodes.get(id) ?? ''] as const),
     ),
   );
 }

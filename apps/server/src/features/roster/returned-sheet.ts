@@ -3,6 +3,7 @@ import type { Language } from '@makerspace/domain/people';
 import { writeWorkbook } from '../../platform/files/spreadsheet';
 import { STUDENT_ID_LABEL } from '../students/id-label';
 import type { Table } from './read/roster';
+import { widthOf } from './read/sheet';
 
 /** The uploaded rows, each where it was, with the student IDs given by row number. */
 export function returnedSheet(
@@ -10,8 +11,7 @@ export function returnedSheet(
   codes: Map<number, string>,
   language: Language,
 ): Promise<Buffer> {
-  const column =
-    idColumn ?? rows.reduce((width, cells) => Math.max(width, cells.findLastIndex(Boolean) + 1), 0);
+  const column = idColumn ?? widthOf(rows);
 
   const withIds = rows.map((cells, index) => {
     const isHeading = index + 1 === headingRow;

@@ -5,9 +5,9 @@ import { Refusal } from './read/refusal';
 import { readRoster } from './read/roster';
 import { returnedSheet } from './returned-sheet';
 
-async function read({ bytes, sheet, key }: ReadJob): Promise<ReadOutcome> {
+async function read({ bytes, reading, key }: ReadJob): Promise<ReadOutcome> {
   try {
-    const { entries, problems, layout } = await readRoster(bytes, sheet);
+    const { entries, problems, layout } = await readRoster(bytes, reading);
     return { entries: withKeys(entries, hasher(key)), problems, layout };
   } catch (error) {
     if (error instanceof Refusal) return { refused: error.reason, row: error.row };
@@ -16,8 +16,8 @@ async function read({ bytes, sheet, key }: ReadJob): Promise<ReadOutcome> {
 }
 
 /** Reads the file a second time, so that its names never become text in the server's process. */
-async function giveBack({ bytes, sheet, codes, language }: SheetJob): Promise<Buffer> {
-  return returnedSheet((await readRoster(bytes, sheet)).table, codes, language);
+async function giveBack({ bytes, reading, codes, language }: SheetJob): Promise<Buffer> {
+  return returnedSheet((await readRoster(bytes, reading)).table, codes, language);
 }
 
 serveJobs<ReadJob | SheetJob, ReadOutcome | Buffer>((job) =>

@@ -35,7 +35,7 @@ export default function StudentsScreen(): ReactElement {
             grow
             variant="secondary"
             icon="cloud-upload-outline"
-            label={t('hub.roster.import')}
+            label={t('roster.import')}
             onPress={() => router.push('/import-roster')}
           />
         </Inline>

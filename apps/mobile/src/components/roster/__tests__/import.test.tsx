@@ -17,8 +17,9 @@ jest.mock('expo-intent-launcher', () => ({}));
 const columns = { phone: ['B'], name: ['A'], course: [], studentId: [], otherPhone: [] };
 const PREVIEW = {
   ...{ created: 4, unchanged: 1, linked: 0, enrolled: 0, notices: [] },
+  ...{ unlinked: 0, questions: [], leftNumbers: [], courses: [], startDates: [] },
   problems: [{ row: 3, code: 'phone_landline', message: '' }],
-  layout: { sheets: ['Juniors', 'Seniors'], headingRow: 1, columns },
+  layout: { sheets: ['Juniors', 'Seniors'], headingRow: 1, columns, roles: [], hidden: {} },
 };
 
 const press = (role: 'button' | 'radio', name: string) =>

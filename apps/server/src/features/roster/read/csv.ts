@@ -2,8 +2,10 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { findHeadings, HEADING_SEARCH_ROWS, LAST_ROW } from './headings';
+import { sensesOf, speaksOf } from './meaning';
 import { hasMobile } from './phones';
 import { Refusal } from './refusal';
+import type { Sheet } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Excel reads this first line and hides it, so it has no row number. */
@@ -53,7 +55,7 @@ function holdsOtherRows(cell: string, separator: string): boolean {
   });
 }
 
-export function readCsv(bytes: Uint8Array): string[][] {
+export function readCsv(bytes: Uint8Array): Sheet {
   const decoded = legacyHookDecode(bytes, 'utf-8');
   const [declaration = '', declared] = SEPARATOR_LINE.exec(decoded) ?? [];
   const text = withoutBlankEnd(decoded.slice(declaration.length));
@@ -68,12 +70,19 @@ export function readCsv(bytes: Uint8Array): string[][] {
 
   const { rows, openQuoteRow } = split(text, separator, LAST_ROW + 1);
   const headings = findHeadings(rows);
-  if (!headings) return rows;
+  const sheet = { name: '', rows, spans: [], hidden: { rows: 0, columns: 0 } };
+  if (!headings) return sheet;
+  const isRead = (rows[headings.last] ?? [])
+    .map(sensesOf)
+    .map(
+      (senses) =>
+        speaksOf(senses, 'phone', 'guardian', 'child', 'name', 'course') && !senses.has('detail'),
+    );
 
   const folded = rows.findIndex((cells) =>
-    cells.some((cell, column) => headings.kinds[column] && holdsOtherRows(cell, separator)),
+    cells.some((cell, column) => isRead[column] && holdsOtherRows(cell, separator)),
   );
   if (folded >= 0) throw new Refusal('quote', folded + 1);
   if (openQuoteRow) throw new Refusal('quote', openQuoteRow);
-  return rows;
+  return sheet;
 }

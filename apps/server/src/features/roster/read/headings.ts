@@ -1,94 +1,91 @@
 import { ROSTER_MAX_ROWS } from '@makerspace/domain/roster/limits';
 
+import { sensesOf, speaksOf, speaksOnlyOf } from './meaning';
 import { hasMobile } from './phones';
-import { wordsOf } from './words';
-
-/** `guardian` is a heading such as "Mother", which may stand above names or above numbers. */
-export type HeadingKind = 'phone' | 'guardian' | 'name' | 'course' | 'studentId';
+import type { Sheet } from './sheet';
+import { comparable } from './words';
 
 export interface Headings {
-  /** The position of the heading row, counted from 0. */
-  index: number;
-  kinds: (HeadingKind | null)[];
-  /** Higher for a row that is more surely the headings, and not a title above them. */
+  /** The first and last row of headings, counted from 0. Those above the last name groups. */
+  first: number;
+  last: number;
+  /** Higher for rows that are more surely the headings, and not a title above them. */
   score: number;
+}
+
+export interface Heading {
+  own: string;
+  /** From the rows above, outermost first. */
+  groups: string[];
 }
 
 export const HEADING_SEARCH_ROWS = 50;
 /** No roster within the limits reaches past this row. */
 export const LAST_ROW = HEADING_SEARCH_ROWS + ROSTER_MAX_ROWS;
 
-/** English words must match whole. Sinhala and Tamil ones are stems, since they take endings. */
-function vocabulary(english: string, stems: string): RegExp {
-  const either = (list: string): string => list.normalize('NFKC').split(' ').join('|');
-  return new RegExp(`\\b(?:${either(english)})(?:s|no|number|name|id)?\\b|${either(stems)}`);
+function isUnderstood(cell: string): boolean {
+  const senses = sensesOf(cell);
+  return !senses.has('unknown') && !speaksOnlyOf(senses);
 }
 
-const PHONE = vocabulary(
-  'phone mobile mob contact tel tele telephone tp whatsapp cell cellphone handphone',
-  'දුරකථන දුරකතන ජංගම ඇමතුම් பேசி தொடர்பு போன் மொபைல்',
-);
-const GUARDIAN = vocabulary(
-  'guardian parent mother father mum mom dad amma appa thaththa carer caregiver',
-  'භාරකර භාරකාර මාපිය මව පියා අම්මා තාත්තා பெற்றோ பெற்றா பாதுகாவல தாய தந்தை அம்மா அப்பா',
-);
-const CHILD = vocabulary(
-  'student child children kid pupil learner participant',
-  'ශිෂ්ය සිසු ළමයා ළමුන් දරුවා மாணவ பிள்ளை குழந்தை',
-);
-const SOMEONE_ELSE = vocabulary(
-  'school office trainer teacher coordinator staff doctor driver hub',
-  'පාසල පාසැල කාර්යාල පුහුණුකර ගුරු பாடசாலை பள்ளி அலுவலக பயிற்றுவிப்பாள ஆசிரிய',
-);
-const EMERGENCY = vocabulary('emergency', 'හදිසි அவசர');
-const OTHER_DETAIL = vocabulary(
-  'email mail address nic passport person occupation relationship date fee',
-  'ලිපින ඊමේල් තැපැල් හැඳුනුම්පත දිනය முகவரி மின்னஞ்சல் அட்டை திகதி',
-);
-const NAME = vocabulary('name surname firstname lastname fullname initial', 'නම නාමය பெயர');
-const COURSE = vocabulary('course programme program', 'පාඨමාලා பாடநெறி கற்கைநெறி');
-const ID = vocabulary('id code publiccode', 'හැඳුනුම් කේතය அடையாள குறியீடு');
-const NUMBER = vocabulary('no number', 'අංක இலக்கம் எண்');
-
-export function kindOf(heading: string): HeadingKind | null {
-  const spaced = heading.replace(/([a-z])([A-Z\d])/g, '$1 $2').replace(/\bT[./] ?P\b/i, 'TP');
-  const words = wordsOf(spaced).join(' ');
-  const has = (vocabulary: RegExp): boolean => vocabulary.test(words);
-
-  if (has(OTHER_DETAIL)) return null;
-  if (has(GUARDIAN)) {
-    if (has(PHONE)) return has(NAME) ? 'guardian' : 'phone';
-    return has(NAME) || has(ID) ? null : 'guardian';
-  }
-  if (has(SOMEONE_ELSE) || has(EMERGENCY)) return null;
-  // Whoever is linked can read the child's records, so a child's own number is never taken.
-  if (has(PHONE)) return has(CHILD) || has(NAME) ? null : 'phone';
-  if (has(COURSE)) return has(ID) ? null : 'course';
-  if (has(ID) || (has(CHILD) && has(NUMBER))) return 'studentId';
-  return has(NAME) || (has(CHILD) && !words.includes(' ')) ? 'name' : null;
+function scoreOf(cells: string[]): number {
+  const filled = cells.filter(Boolean);
+  const named = filled.filter((cell) =>
+    speaksOf(sensesOf(cell), 'phone', 'guardian', 'child', 'name', 'course'),
+  );
+  if (named.length === 0) return 0;
+  return named.length + named.filter(isUnderstood).length + Math.min(filled.length, 2) / 4;
 }
 
-/** Whether a row of group names, each merged over its columns, puts a column under "Emergency". */
-function isUnderEmergency(groups: string[], column: number): boolean {
-  const group = groups.slice(0, column + 1).findLast(Boolean) ?? '';
-  return groups.filter(Boolean).length > 1 && EMERGENCY.test(wordsOf(group).join(' '));
+/** Tells a row of group names from a title, or a line such as "Teacher: …", above the headings. */
+function namesGroups(above: string[], below: string[]): boolean {
+  const start = below.findIndex(Boolean);
+  const others = above.filter((cell, column) => cell && column !== start);
+  if (others.length === 0 || above.some(hasMobile)) return false;
+  const headings = below.filter(Boolean).map(comparable);
+  if (new Set(headings).size < headings.length) return true;
+  if (above.some((cell) => cell.includes(':'))) return false;
+  return others.some((cell) => isUnderstood(cell) || sensesOf(cell).has('stranger'));
 }
 
-/** The row of headings, below any titles: the one that names the most columns, a phone among them. */
+/** The rows of headings, below any titles. Where no word is known, those just above the numbers. */
 export function findHeadings(rows: string[][]): Headings | null {
-  let best: Headings | null = null;
-  for (const [index, cells] of rows.slice(0, HEADING_SEARCH_ROWS).entries()) {
-    if (cells.some(hasMobile)) continue;
-    const kinds = cells
-      .map(kindOf)
-      .map((kind, at) => (kind && isUnderEmergency(rows[index - 1] ?? [], at) ? null : kind));
-    const named = kinds.filter((kind) => kind !== null);
-    if (!named.includes('phone') && !named.includes('guardian')) continue;
+  const top = rows.slice(0, HEADING_SEARCH_ROWS);
+  const hasNumbers = top.map((cells) => cells.some(hasMobile));
+  const scores = top.map((cells, at) => (hasNumbers[at] ? 0 : scoreOf(cells)));
+  const score = Math.max(0, ...scores);
+  const aboveNumbers = top.slice(0, Math.max(hasNumbers.indexOf(true), 0));
+  const best = score
+    ? scores.indexOf(score)
+    : aboveNumbers.findLastIndex((cells) => cells.some(comparable));
+  if (best < 0) return null;
 
-    const score =
-      2 * named.filter((kind) => kind !== 'guardian').length +
-      Math.min(cells.filter(Boolean).length, 2) / 2;
-    if (!best || score > best.score) best = { index, kinds, score };
-  }
-  return best;
+  const isContinued =
+    !hasNumbers[best + 1] && (top[best + 1] ?? []).filter(isUnderstood).length > 1;
+  let first = best;
+  while (namesGroups(top[first - 1] ?? [], top[first] ?? [])) first--;
+  return { first, last: isContinued ? best + 1 : best, score };
+}
+
+/** A row of group names, with each name over all its columns: as merged, or else up to the next. */
+export function spreadGroups({ rows, spans }: Sheet, row: number, width: number): string[] {
+  const cells = rows[row] ?? [];
+  const merged = spans.filter((span) => span.row === row);
+  let latest = '';
+  return Array.from({ length: width }, (_, column) => {
+    if (merged.length === 0) return (latest = cells[column] || latest);
+    const span = merged.find(({ first, last }) => first <= column && column <= last);
+    return cells[span?.first ?? column] ?? '';
+  });
+}
+
+export function headingsOf(sheet: Sheet, { first, last }: Headings, width: number): Heading[] {
+  const above = Array.from({ length: last - first }, (_, at) =>
+    spreadGroups(sheet, first + at, width),
+  );
+  return Array.from({ length: width }, (_, column) => {
+    const texts = [...above, sheet.rows[last]].flatMap((cells) => cells?.[column] || []);
+    const groups = [...new Set(texts)];
+    return { own: groups.pop() ?? '', groups };
+  });
 }

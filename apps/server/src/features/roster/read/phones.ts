@@ -68,3 +68,8 @@ export function readPhones(cell: string): PhoneCell {
 export function hasMobile(cell: string): boolean {
   return (cell.match(/\p{Nd}/gu)?.length ?? 0) >= 9 && readPhones(cell).mobiles.length > 0;
 }
+
+/** Whether a cell was meant as a phone number, even a mistyped one. A time or a code is not. */
+export function resemblesPhone(cell: string): boolean {
+  return SCIENTIFIC.test(cell) || /(\p{Nd}[\s().,/-]{0,2}){7}/u.test(cell) || hasMobile(cell);
+}

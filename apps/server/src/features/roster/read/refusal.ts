@@ -1,6 +1,7 @@
 export type RefusalReason =
   | 'type'
-  | 'old_excel'
+  | 'password'
+  | 'hidden'
   | 'damaged'
   | 'encoding'
   | 'quote'
