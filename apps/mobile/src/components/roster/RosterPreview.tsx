@@ -57,12 +57,12 @@ export function RosterPreview({ hubId, ...preview }: Preview & { hubId: string }
           />
         )}
       </Card>
+      <ColumnRoles {...preview} />
       <RosterCounts result={result} />
       <ChildQuestions {...preview} />
       <LeftNumbers {...preview} />
-      <RosterRemarks result={result} asked={ASKED} />
-      <ColumnRoles {...preview} />
       <RosterCourses hubId={hubId} {...preview} />
+      <RosterRemarks result={result} asked={ASKED} />
     </>
   );
 }
