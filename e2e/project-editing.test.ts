@@ -61,11 +61,12 @@ test('photos as phones make them are kept or named, and a discarded project is n
   });
   await button(page, 'Save').click();
   await expect.poll(() => projectsOf(world), { timeout: 120_000 }).toHaveLength(1);
-  await page.getByTestId('pending-project').click();
+  await page.getByTestId('queue-badge').click();
+  await button(page, 'Edit project').click();
   await discard(page);
-  await shown(page, 'No projects yet').waitFor();
+  await shown(page, 'All synced').waitFor();
   await expect.poll(() => projectsOf(world), { timeout: 30_000 }).toEqual([]);
-  expect(page.url()).toContain('/portfolio/');
+  expect(page.url()).toContain('/sync');
 });
 
 test('a refused PDF is named and leaves the page up, and new content waits for the preview', async () => {

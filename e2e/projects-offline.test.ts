@@ -16,14 +16,14 @@ import { pdfFile, photoFile, picturesLoaded, projectsOf, SMALL_PHONE } from './s
 const server = await serverForFile();
 
 async function fileAfter(page, act) {
-  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 120_000 }), act()]);
+  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), act()]);
   return readFile(await file.path());
 }
 
 test('a group project made with no signal reaches each family over a link that keeps dropping', async () => {
   const world = await seedHub(server, { studentCount: 3 });
   const team = world.students.slice(0, 2);
-  const link = await openDroppingLink(server.url);
+  const link = await openDroppingLink(server.url, { roundTripMs: 20 });
   onTestFinished(link.close);
   const profileDir = newProfile();
   let page = await openPhone(link, {
@@ -39,6 +39,8 @@ test('a group project made with no signal reaches each family over a link that k
   await button(page, 'Add a project').waitFor();
   await readyForOffline(page);
   await page.context().setOffline(true);
+  // The browser's own switch does not stop a service worker that it starts at launch.
+  link.cutEveryBytes = 0;
 
   await button(page, 'Add a project').click();
   for (const { publicCode } of team) await page.getByRole('checkbox', { name: publicCode }).click();
@@ -61,7 +63,7 @@ test('a group project made with no signal reaches each family over a link that k
   await restart('/sync');
   await shown(page, /Project with 2 new files/).waitFor();
   await screenshot(page, 'project-sync');
-  link.cutEveryBytes = 400_000;
+  Object.assign(link, { cutEveryBytes: 400_000, kbitPerSecond: 4000 });
   await page.context().setOffline(false);
   await page.getByRole('progressbar', { name: /^(Sending|Paused)/ }).waitFor();
   await shown(page, 'All synced').waitFor({ timeout: 120_000 });
@@ -75,7 +77,7 @@ test('a group project made with no signal reaches each family over a link that k
   const pdfPath = `/projects/${project.id}/pdf`;
   for (const child of team) {
     const parent = await server.signIn(child.guardianPhones[0]);
-    link.cutEveryBytes = Infinity;
+    Object.assign(link, { cutEveryBytes: Infinity, kbitPerSecond: Infinity });
     page = await openPhone(link, { ...SMALL_PHONE, as: parent, path: null });
     // Without a viewer, Open hands its file over as a download, which can be read here.
     await page.addInitScript(() =>
@@ -88,13 +90,13 @@ test('a group project made with no signal reaches each family over a link that k
     await picturesLoaded(page);
     expect(await page.content()).not.toContain(team.find((other) => other !== child).publicCode);
 
-    link.cutEveryBytes = 30_000;
+    Object.assign(link, { cutEveryBytes: 30_000, kbitPerSecond: 400 });
     const opened = await fileAfter(page, () => button(page, 'Open').click());
     expect(opened.equals((await parent.get(`${pdfPath}?copy=light`)).bytes)).toBe(true);
     expect(opened.length).toBeLessThan(project.pdf.bytes / 5);
   }
 
-  link.cutEveryBytes = 300_000;
+  Object.assign(link, { cutEveryBytes: 300_000, kbitPerSecond: 4000 });
   const whole = await fileAfter(page, async () => {
     await button(page, /^Download 1\.\d.MB$/).click();
     await button(page, 'Back').click();

@@ -44,9 +44,11 @@ export interface EditorSubject {
   start: Draft;
   saved: Project | undefined;
   pending: PendingProject | undefined;
+  /** A save has been in the outbox while the editor was open. */
+  wasQueued: boolean;
 }
 
-export interface ProjectEditor extends Omit<EditorSubject, 'start'> {
+export interface ProjectEditor extends Pick<EditorSubject, 'saved' | 'pending'> {
   form: Form<ProjectForm, ProjectForm>;
   draft: Draft;
   /** The pickers whose files are not yet on the disk. */
@@ -61,7 +63,12 @@ export interface ProjectEditor extends Omit<EditorSubject, 'start'> {
   discard(): Promise<unknown>;
 }
 
-export function useProjectEditor({ saved, pending, ...subject }: EditorSubject): ProjectEditor {
+export function useProjectEditor({
+  saved,
+  pending,
+  wasQueued,
+  ...subject
+}: EditorSubject): ProjectEditor {
   const { t } = useTranslation();
   const [opened] = useState(pending?.item ?? subject.start);
   const { title, description, studentIds } = opened;
@@ -71,8 +78,6 @@ export function useProjectEditor({ saved, pending, ...subject }: EditorSubject):
     { studentIds: t('projects.makers.tooMany') },
   );
   // Once a save has been sent, the next change starts from what the server made of it.
-  const [wasQueued, setWasQueued] = useState(false);
-  if (pending?.isQueued && !wasQueued) setWasQueued(true);
   const start = !wasQueued ? opened : saved ? draftFrom(saved) : { ...opened, isRevised: true };
   const draft = { ...withRefusal(pending?.item ?? start, pending?.failure), ...form.values };
 

@@ -70,13 +70,15 @@ export async function downloadInto(
   request: DownloadRequest,
   transfer: Transfer,
 ): Promise<void> {
-  let waits: number[] = [];
+  // With no signal at all, the user hears so at once.
+  let waits = [0];
   for (;;) {
-    const sizeBefore = part.size();
+    const [etagBefore, sizeBefore] = [part.etag(), part.size()];
     try {
       return await fetchRest(part, request, transfer);
     } catch (error) {
-      if (part.size() !== sizeBefore && part.etag()) waits = [...WAITS_MS];
+      const hasAdvanced = part.etag() !== etagBefore || part.size() > sizeBefore;
+      if (hasAdvanced && part.etag()) waits = [...WAITS_MS];
       const wait = waits.shift();
       if (!isNetworkFailure(error) || wait === undefined) throw error;
       await new Promise((resolve) => {

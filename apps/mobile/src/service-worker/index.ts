@@ -17,14 +17,18 @@ async function followAlert({ data }: Notification): Promise<void> {
   await (app ? app.focus() : self.clients.openWindow('/inbox'));
 }
 
+async function isPageInView(): Promise<boolean> {
+  return (await appWindows()).some(({ visibilityState }) => visibilityState === 'visible');
+}
+
 /** A rejection asks the browser to try again later. */
 async function sendOutbox(): Promise<void> {
-  const windows = await appWindows();
-  if (windows.some(({ visibilityState }) => visibilityState === 'visible'))
-    throw new Error('The page in view is sending for itself');
+  if (await isPageInView()) throw new Error('The page in view is sending for itself');
+  const isPageOpen = (await appWindows()).length > 0;
   // Bundled in, but not run when the worker starts only to serve the app.
   const { sendFromWorker } = await import('./send');
-  if (!(await sendFromWorker(windows.length > 0))) throw new Error('The outbox is not empty yet');
+  if (!(await sendFromWorker(isPageOpen, isPageInView)))
+    throw new Error('The outbox is not empty yet');
 }
 
 self.addEventListener('notificationclick', (event) => {

@@ -1,3 +1,4 @@
+import { ApiError } from '@makerspace/sync/api-error';
 import { sendEverything } from '@makerspace/sync/background';
 import { createDevice } from '@makerspace/sync/create-device';
 import type { Lock } from '@makerspace/sync/ports';
@@ -32,13 +33,20 @@ const lockUnlessFrozen: Lock = async (name, task) => {
 const request = createTransport(() => location.origin);
 
 /** Resolves with whether nothing is left to try again. */
-export async function sendFromWorker(isPageOpen: boolean): Promise<boolean> {
+export async function sendFromWorker(
+  isPageOpen: boolean,
+  isPageInView: () => Promise<boolean>,
+): Promise<boolean> {
   const device = createDevice({
     storage,
     secrets: storage,
     files: outboxFiles,
     // A worker has only fetch, which can report an upload's progress only over HTTP/2.
-    transport: ({ onProgress, ...rest }) => request(rest),
+    async transport({ onProgress, ...rest }) {
+      // A page that comes into view takes over a long upload, which only it can show and stop.
+      if (await isPageInView()) throw new ApiError('offline');
+      return request(rest);
+    },
     lock: lockUnlessFrozen,
     announce,
     deviceTime: () => Date.now(),

@@ -14,7 +14,7 @@ export async function openDroppingLink(
 ) {
   const { hostname, port } = new URL(target);
   const sockets = new Set<Socket>();
-  const link = { cutEveryBytes, bytes: 0, cuts: 0 };
+  const link = { cutEveryBytes, kbitPerSecond, bytes: 0, cuts: 0 };
   let sinceCut = 0;
 
   function cut() {
@@ -31,7 +31,8 @@ export async function openDroppingLink(
         for (let at = 0; at < chunk.length && !to.destroyed; at += PACKET_BYTES) {
           const packet = chunk.subarray(at, at + PACKET_BYTES);
           freeAt =
-            Math.max(freeAt, notBefore, performance.now()) + (packet.length * 8) / kbitPerSecond;
+            Math.max(freeAt, notBefore, performance.now()) +
+            (packet.length * 8) / link.kbitPerSecond;
           await pause(freeAt - performance.now());
           link.bytes += packet.length;
           if ((sinceCut += packet.length) > link.cutEveryBytes) cut();

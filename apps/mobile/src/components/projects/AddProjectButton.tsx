@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { device } from '@/services/device.service';
 
 /** Opens the editor, with no network, for one child or for a session's children. */
 export function AddProjectButton(
@@ -18,7 +17,7 @@ export function AddProjectButton(
       onPress={() =>
         router.push({
           pathname: '/project-editor',
-          params: { ...about, draft: device.clock.newId() },
+          params: about,
         })
       }
     />

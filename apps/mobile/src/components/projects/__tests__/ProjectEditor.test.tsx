@@ -19,6 +19,7 @@ import { device } from '@/services/device.service';
 import { outboxFiles } from '@/services/outbox-files.service';
 import { useServerStore } from '@/services/server-url.service';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
@@ -39,13 +40,13 @@ function put(name: string, content = name, folder = Paths.cache) {
   return { uri: file.uri, name };
 }
 
-async function openEditor() {
+async function openEditor(query = `studentId=${device.clock.newId()}`) {
   const editor = () => (
     <QueryClientProvider client={new QueryClient()}>
       <ProjectEditorScreen />
     </QueryClientProvider>
   );
-  renderRouter({ index: () => null, editor }, { initialUrl: '/editor?studentId=s1&draft=p1' });
+  renderRouter({ index: () => null, editor }, { initialUrl: `/editor?${query}` });
   await act(async () => {});
 }
 
@@ -58,11 +59,11 @@ async function press(name: string) {
 function serveUploads() {
   const held: Record<string, string> = {};
   const ready: string[] = [];
-  let isCutDue = true;
+  let cutsDue = 1;
   const request = jest.spyOn(axios, 'request').mockImplementation(async ({ url, data }) => {
     const [, id, offset] = /uploads\/([\w-]+)\/?(\d+)?$/.exec(url) ?? [];
     if (offset) {
-      if (Number(offset) > 0 && isCutDue) throw new Error(`Cut ${(isCutDue = false)}`);
+      if (Number(offset) > 0 && cutsDue-- > 0) throw new Error('Connection reset');
       if (Number(offset) === held[id].length) held[id] += Buffer.from(data.buffer).toString();
       return { status: 204 };
     }
@@ -135,7 +136,7 @@ test('files are kept out of sight as they are added, outlast the editor, and are
 
   device.queue.setOwner('sir');
   await device.queue.reload();
-  await openEditor();
+  await openEditor(`draft=${device.queue.store.getState().unsaved[0].projectId}`);
   expect(screen.getByText('Photos (2 of 10)')).toBeVisible();
   await press('Save');
   await waitFor(() => expect(screen).toHavePathname('/'));
