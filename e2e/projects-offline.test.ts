@@ -87,7 +87,9 @@ test('a group project made with no signal reaches each family over a link that k
     await page.getByRole('radio', { name: 'Projects' }).click();
     await page.getByTestId('project').getByText('Group of 2').click();
     await shown(page, 'Made together by').waitFor();
-    await picturesLoaded(page);
+    await button(page, /Show full screen/)
+      .locator('img')
+      .waitFor();
     expect(await page.content()).not.toContain(team.find((other) => other !== child).publicCode);
 
     Object.assign(link, { cutEveryBytes: 30_000, kbitPerSecond: 400 });

@@ -15,8 +15,9 @@ export const photoFile = async (svg) => ({
 export const projectsOf = async ({ trainer, student }) =>
   (await trainer.ok('GET', `/students/${student.id}/projects`)).items;
 
+/** A picture on a screen under the top one may never load. */
 export const picturesLoaded = (page) =>
-  page.waitForFunction(
-    () =>
-      document.images.length > 0 && [...document.images].every((image) => image.naturalWidth > 0),
-  );
+  page.waitForFunction(() => {
+    const visible = [...document.images].filter((image) => image.checkVisibility());
+    return visible.length > 0 && visible.every((image) => image.naturalWidth > 0);
+  });
