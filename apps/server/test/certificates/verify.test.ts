@@ -211,7 +211,7 @@ test('the page is never indexed, cached or referred from, and has a link preview
 });
 
 test('an outage is never shown as an unknown certificate', async () => {
-  vi.spyOn(server.ctx.db, 'selectFrom').mockImplementationOnce(() => {
+  vi.spyOn(server.ctx.db, 'executeQuery').mockImplementationOnce(() => {
     throw new Error('The database has gone');
   });
   expect(await visit(certificate.verifyUrl, { accept: 'text/html' })).toMatchObject({

@@ -20,7 +20,8 @@ interface Props {
 export function EditCourseSheet({ course, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const change = useChangeCourse(course.id);
-  const { hubId, title, summary, startDate, endDate } = course;
+  // A stored reply may be from before courses had a summary.
+  const { hubId, title, summary = '', startDate, endDate } = course;
   const form = useForm(
     typedCourseSchema,
     {

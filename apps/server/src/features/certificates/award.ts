@@ -44,8 +44,6 @@ async function print(
   details: CourseDetails,
   { student, id = uuid(), source, issueReason }: Grant,
 ): Promise<CertificateRow> {
-  const { courseTitle, summary, hubName, district } = details;
-  requirePrintable({ courseTitle, summary, hubName, district });
   const verifyCode = verifyCodeFrom(randomBytes(VERIFY_CODE_LENGTH));
   const draft: CertificateRow = {
     ...details,
@@ -76,11 +74,15 @@ async function print(
 export async function award(ctx: Context, course: Course, act: Act): Promise<Outcome[]> {
   if (!canIssue(ctx)) throw certificateProblems.public_url_missing();
   const before = await readRoll(ctx, course);
+  const grants = act.judge(before).filter((verdict) => 'student' in verdict);
+  const { courseTitle, summary, hubName, district } = before.details;
+  if (grants.length > 0) requirePrintable({ courseTitle, summary, hubName, district });
+
   const unused = new Map<string, CertificateRow>();
   const removeUnused = (): Promise<void> =>
     ctx.files.remove(Array.from(unused.values(), (row) => row.pdfPath));
   try {
-    for (const grant of act.judge(before).filter((verdict) => 'student' in verdict)) {
+    for (const grant of grants) {
       unused.set(grant.student.id, await print(ctx, course, before.details, grant));
     }
   } catch (error) {

@@ -1,7 +1,8 @@
 import { readVerifyCodes } from '@makerspace/domain/certificates/verify-code';
+import { CompiledQuery } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { anyOf } from '../../platform/db/bulk';
+import type { Database } from '../../platform/db/open';
 import type { CertificateRow } from '../../platform/db/tables/certificates';
 
 /** Who stands behind a certificate today, whatever it prints. What is not set is empty. */
@@ -17,22 +18,39 @@ export interface Finding {
   issuer: Issuer;
 }
 
+type Match = CertificateRow & { name: string; contact: string };
+
+/** Far more than the words of a pasted message can spell by chance. */
+const MAX_CODES_TRIED = 40;
+
+/** Building the query costs several times as much as running it. */
+const queryTexts = new WeakMap<Database, string>();
+
+async function findByCode(db: Database, code: string): Promise<Match | undefined> {
+  const text =
+    queryTexts.get(db) ??
+    db
+      .selectFrom('certificates')
+      .innerJoin('hubs', 'hubs.id', 'certificates.hubId')
+      .selectAll('certificates')
+      .select(['hubs.name', 'hubs.contact'])
+      .where('verifyCode', '=', code)
+      .compile().sql;
+  queryTexts.set(db, text);
+  return (await db.executeQuery<Match>(CompiledQuery.raw(text, [code]))).rows[0];
+}
+
 /** The first certificate whose code is in what a visitor typed. */
 export async function lookUp({ db, config }: Context, typed: string): Promise<Finding | undefined> {
-  const codes = readVerifyCodes(typed);
-  const matches = await db
-    .selectFrom('certificates')
-    .innerJoin('hubs', 'hubs.id', 'certificates.hubId')
-    .selectAll('certificates')
-    .select(['hubs.name', 'hubs.contact'])
-    .where('verifyCode', 'in', anyOf(db, codes))
-    .execute();
-  const [first] = matches.sort((a, b) => codes.indexOf(a.verifyCode) - codes.indexOf(b.verifyCode));
-  if (!first) return undefined;
-  const { name, contact, ...row } = first;
   const { OPERATOR_NAME = '', OPERATOR_CONTACT = '' } = config;
-  return {
-    row,
-    issuer: { organisation: OPERATOR_NAME, hubName: name, contact: contact || OPERATOR_CONTACT },
-  };
+  for (const code of readVerifyCodes(typed).slice(0, MAX_CODES_TRIED)) {
+    const match = await findByCode(db, code);
+    if (!match) continue;
+    const { name, contact, ...row } = match;
+    return {
+      row,
+      issuer: { organisation: OPERATOR_NAME, hubName: name, contact: contact || OPERATOR_CONTACT },
+    };
+  }
+  return undefined;
 }
