@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, screenshot, shown } from './support/actions';
+import { fireSync, openLink } from './support/background';
 import { cameraShowingCards, readyToScan } from './support/camera';
 import { expectSoundScreen } from './support/checks';
 import { readyForOffline } from './support/device';
@@ -14,19 +15,21 @@ let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-test('25 printed cards and a walk-in are marked offline in four taps', async () => {
+test('25 printed cards and a walk-in are marked offline in four taps, and sent with no page open', async () => {
   const hub = await seedHub(server, { studentCount: 25 });
   const visitor = await hub.addStudent({ courseId: null });
   const profileDir = newProfile();
   const args = await cameraShowingCards(hub, profileDir);
-  const before = await openPhone(server, { as: hub.trainer, profileDir });
+  const link = await openLink(server);
+  const before = await openPhone(link, { as: hub.trainer, profileDir });
   await readyForOffline(before);
   await readyToScan(before);
   await (await before.context().newCDPSession(before)).send('Network.clearBrowserCache');
   await before.context().close();
 
-  const permissions = ['camera'];
-  const page = await openPhone(server, {
+  const permissions = ['camera', 'background-sync'];
+  link.setUp(false);
+  const page = await openPhone(link, {
     ...SMALL_PHONE,
     profileDir,
     args,
@@ -51,9 +54,15 @@ test('25 printed cards and a walk-in are marked offline in four taps', async () 
   await expectBadge(page, '26 marks');
   expect(await page.evaluate('window.buzzes')).toBe(26);
   expect(await stream.evaluate((it) => (it as MediaStream).active)).toBe(false);
-  expect([...origins]).toEqual([server.url]);
+  expect([...origins]).toEqual([link.url]);
 
-  await page.context().setOffline(false);
+  const context = page.context();
+  await context.newPage();
+  await page.close();
+  await expectStored(hub, {});
+  await context.setOffline(false);
+  link.setUp(true);
+  await fireSync(context, link.url);
   const everyone = [...hub.students, visitor];
   await expectStored(hub, Object.fromEntries(everyone.map(({ id }) => [id, 'present'])));
 }, 200_000);

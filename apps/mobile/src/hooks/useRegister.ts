@@ -6,13 +6,12 @@ import type { Register } from '@makerspace/sync/offline-data';
 import { groupOf } from '@makerspace/sync/queue-items';
 import type { Row } from '@makerspace/sync/register-rows';
 import { useEffect, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/shallow';
 
 import { marksOf } from '@/lib/marks';
 import { device } from '@/services/device.service';
 import { useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
-import { useRows } from '@/store/rows.store';
+import { useLaggingRows, useRows } from '@/store/rows.store';
 
 import { useApiQuery } from './useApi';
 
@@ -58,8 +57,5 @@ export function useRow(sessionId: string, subject: string): Row {
 }
 
 export function useRosterMarks({ id, roster }: OfflineSession): (Mark | null)[] {
-  return useRows(
-    id,
-    useShallow((rows) => marksOf(roster, rows)),
-  );
+  return marksOf(roster, useLaggingRows(id));
 }

@@ -9,6 +9,9 @@ import { useQueueStore } from './queue.store';
 
 type Rows = Record<string, Row>;
 
+/** Long enough for the frame that shows a tap to be painted first. */
+const LAG_MS = 100;
+
 const latest = new Map<string, { copy: LocalCopy; queue: QueueContents; rows: Rows }>();
 
 /** A session's register, worked out once for all its tiles. An unchanged row stays one object. */
@@ -30,4 +33,13 @@ function subscribe(listener: () => void): () => void {
 
 export function useRows<Value>(sessionId: string, select: (rows: Rows) => Value): Value {
   return useSyncExternalStore(subscribe, () => select(currentRows(sessionId)));
+}
+
+function subscribeLate(listener: () => void): () => void {
+  return subscribe(() => setTimeout(listener, LAG_MS));
+}
+
+/** The whole register a moment after each change, for what sums it up. */
+export function useLaggingRows(sessionId: string): Rows {
+  return useSyncExternalStore(subscribeLate, () => currentRows(sessionId));
 }

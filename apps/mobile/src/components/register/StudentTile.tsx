@@ -1,7 +1,7 @@
 import type { Mark } from '@makerspace/domain/attendance/marks';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { STATUS_LOOK } from '@/components/sync/status-look';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -18,6 +18,7 @@ import type { StudentProps } from './RosterRow';
 
 /** How far the user's text size may enlarge an ID, and with it the tile. */
 export const TILE_GROWTH = 1.5;
+const CLEAR = 'transparent';
 
 const Code = memo(function Code({ publicCode }: { publicCode: string }): ReactElement {
   // Every ID starts with the same three characters.
@@ -30,14 +31,17 @@ const Code = memo(function Code({ publicCode }: { publicCode: string }): ReactEl
 
 interface CornerProps {
   side: 'left' | 'right';
-  tone: Tone;
+  /** Without one it is there but unseen, so that showing it needs no layout. */
+  tone: Tone | undefined;
   icon: IconName;
 }
 
 function Corner({ side, tone, icon }: CornerProps): ReactElement {
   return (
-    <View style={[styles.corner, styles[side], { backgroundColor: tones[tone].text }]}>
-      <Icon name={icon} size={14} color={colors.text.inverse} />
+    <View
+      style={[styles.corner, styles[side], { backgroundColor: tone ? tones[tone].text : CLEAR }]}
+    >
+      <Icon name={icon} size={14} color={tone ? colors.text.inverse : CLEAR} />
     </View>
   );
 }
@@ -50,7 +54,8 @@ export const StudentTile = memo(function StudentTile(
   const { t } = useTranslation();
   const { value, status } = useRow(sessionId, student.id);
   const mark = asMark(value);
-  const tone = mark && tones[MARK_LOOK[mark].tone];
+  const look = MARK_LOOK[mark ?? gives];
+  const tone = mark && tones[look.tone];
   // The badge above the grid already counts what is only on its way.
   const news = status === 'unsaved' || status === 'waiting' ? undefined : status;
   const label = [
@@ -73,7 +78,7 @@ export const StudentTile = memo(function StudentTile(
     >
       <ClassAvatar student={student} size={38} />
       <Code publicCode={student.publicCode} />
-      {mark && <Corner side="right" {...MARK_LOOK[mark]} />}
+      <Corner side="right" icon={look.icon} tone={mark ? look.tone : undefined} />
       {news && <Corner side="left" {...STATUS_LOOK[news]} />}
       {hasApology && !news && <Corner side="left" tone="info" icon="mail" />}
     </MarkTarget>
@@ -82,7 +87,15 @@ export const StudentTile = memo(function StudentTile(
 
 const styles = StyleSheet.create({
   code: { letterSpacing: -0.3 },
-  corner: { position: 'absolute', top: 1, padding: 2, borderRadius: radius.pill },
+  corner: {
+    position: 'absolute',
+    top: 1,
+    width: 18,
+    height: 18,
+    padding: 2,
+    borderRadius: radius.pill,
+    ...Platform.select({ web: { contain: 'size layout' } }),
+  },
   left: { left: 1 },
   right: { right: 1 },
 });

@@ -1,13 +1,13 @@
-import type { DOMAttributes, SyntheticEvent } from 'react';
+import type { DOMAttributes, MouseEvent } from 'react';
 
-import { isSecondTap, type TapEvent } from '@/components/ui/second-tap';
+import { isSecondTap } from '@/components/ui/second-tap';
 
 /** A touch this soon after a scroll may only be meant to stop it. */
 const SETTLE_MS = 100;
 
 let scrolledAt = -Infinity;
-/** Unset once the touch has moved, or been joined by another. */
-let touchedAt: number | undefined;
+/** False once the touch has moved, or been joined by another. */
+let isStill = false;
 
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), true);
 
@@ -19,31 +19,23 @@ export function pressHandlers(
   onPress: () => void,
   onLongPress?: () => void,
 ): DOMAttributes<HTMLButtonElement> {
-  function press(
-    { timeStamp, currentTarget }: SyntheticEvent,
-    place: TapEvent['nativeEvent'],
-  ): void {
-    if (!isSecondTap({ timeStamp, nativeEvent: place }, currentTarget)) onPress();
+  function press(event: MouseEvent<HTMLButtonElement>): void {
+    if (!event.currentTarget.disabled && !isSecondTap(event, event.currentTarget)) onPress();
   }
   return {
-    onClick: (event) => press(event, event.nativeEvent),
+    onClick: press,
     onContextMenu: (event) => {
       if (!onLongPress) return;
       event.preventDefault();
-      touchedAt = undefined;
+      isStill = false;
       onLongPress();
     },
     onTouchStart: ({ touches, timeStamp }) => {
-      touchedAt = touches.length === 1 ? timeStamp : undefined;
+      isStill = touches.length === 1 && timeStamp - scrolledAt > SETTLE_MS;
     },
-    onTouchMove: () => (touchedAt = undefined),
-    onTouchEnd: (event) => {
-      const isStill = touchedAt !== undefined && touchedAt - scrolledAt > SETTLE_MS;
-      if (!isStill || event.touches.length || !event.cancelable || event.currentTarget.disabled)
-        return;
-      // No click follows.
-      event.preventDefault();
-      press(event, event.changedTouches[0]);
-    },
+    onTouchMove: () => (isStill = false),
+    onPointerUp: (event) => isStill && event.pointerType === 'touch' && press(event),
+    // No click follows, so a search also keeps its keyboard.
+    onTouchEnd: (event) => isStill && event.cancelable && event.preventDefault(),
   };
 }

@@ -1,3 +1,4 @@
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { ItemOf } from '@makerspace/sync/kinds/index';
 import type { MarkItem, NoteItem } from '@makerspace/sync/kinds/register-item';
 import { findSession } from '@makerspace/sync/offline-data';
@@ -43,7 +44,9 @@ export function SessionHeading({ item }: Props): ReactElement {
   const session = useSessionOf(item.sessionId);
   return (
     <Stack gap="xs">
-      <Text variant="strong">{session?.courseTitle ?? t('attendance.session.unknown')}</Text>
+      <Text variant="strong">
+        {session ? sessionName(session) : t('attendance.session.unknown')}
+      </Text>
       {session && (
         <Text variant="caption" muted>
           {format.dateTime(session.startsAt)}

@@ -10,6 +10,7 @@ import { Choice, type Option } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useNow } from '@/hooks/useNow';
 import { device } from '@/services/device.service';
 import { useOfflineStore } from '@/store/offline.store';
@@ -83,14 +84,15 @@ export function ExtraClassButton(): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   const hubs = useOfflineStore((state) => state.hubs);
+  const labelOf = useCourseLabel();
   const [isOpen, setOpen] = useState(false);
   const today = dayOf(now);
   const isTaught = (course: Course): boolean =>
     course.startDate <= today && takesExtraClasses(course, today);
   const courses = hubs.flatMap(({ hub, courses: all }) =>
-    all.filter(isTaught).map(({ id, title }) => ({
-      value: id,
-      label: hubs.length > 1 ? `${title} · ${hub.name}` : title,
+    all.filter(isTaught).map((course) => ({
+      value: course.id,
+      label: hubs.length > 1 ? `${labelOf(course)} · ${hub.name}` : labelOf(course),
     })),
   );
 
