@@ -10,6 +10,7 @@ import { fixture } from '../apps/server/test/roster/files';
 import { newPhone, seedHub } from '../apps/server/test/support/hub';
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, shown, signIn, tab } from './support/actions';
+import { openLink } from './support/background';
 import { importRoster, pickDay } from './support/coordinator';
 import { readyForOffline } from './support/device';
 import { newProfile, openPhone } from './support/phone';
@@ -90,20 +91,23 @@ test('from an empty database: a register is taken offline, survives a restart an
   expect(students).toHaveLength(5);
 
   const profileDir = newProfile();
-  const before = await openPhone(server, { profileDir });
+  // The browser's offline mode does not bind the service worker, which would send the marks.
+  const link = await openLink(server);
+  const before = await openPhone(link, { profileDir });
   await signIn(before, server, trainerPhone);
   await before.getByTestId('session-row').waitFor();
   await readyForOffline(before);
-  await before.context().setOffline(true);
+  link.setUp(false);
   await before.getByTestId('session-row').click();
   await takeRegisterOffline(before, students);
   await before.context().close();
 
-  const after = await openPhone(server, { profileDir, offline: true });
+  const after = await openPhone(link, { profileDir, offline: true });
   await shown(after, 'Galle Makerspace').waitFor();
   await expectBadge(after, '3 marks');
   await after.getByTestId('session-row').click();
   await expectMark(after, students[1], 'Absent');
+  link.setUp(true);
   await after.context().setOffline(false);
   await expectBadge(after, 'All synced');
 

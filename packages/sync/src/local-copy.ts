@@ -16,6 +16,7 @@ export function createLocalCopy(
 ): StoreApi<LocalCopy> {
   /** This outlives the refresh that ends a delivery, since a register may be open by the old id. */
   const sameClasses: Record<string, string> = {};
+  let saved: OutboxItem[] = [];
   let queued: OutboxItem[] = [];
 
   function build(): LocalCopy {
@@ -32,9 +33,10 @@ export function createLocalCopy(
 
   const store = createStore<LocalCopy>(build);
   offline.store.subscribe(() => store.setState(build()));
-  queue.store.subscribe(({ items, unsaved }) => {
+  queue.store.subscribe(({ items, unsaved }, previous) => {
+    if (items !== previous.items) saved = items.filter(isAddition);
     const before = queued;
-    queued = keep(before, [...items.filter(isAddition), ...unsaved.filter(isAddition)]);
+    queued = keep(before, [...saved, ...unsaved.filter(isAddition)]);
     if (queued !== before) store.setState(build());
   });
   return store;

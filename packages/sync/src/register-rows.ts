@@ -93,6 +93,18 @@ export function showRow(facts: RowFacts, failures: Record<string, Failure> = {})
   };
 }
 
+const indexes = new WeakMap<OutboxItem[], Record<string, RowItem[]>>();
+
+/** Made once for each list, so that a tap costs the same however long the queue is. */
+function bySession(items: OutboxItem[]): Record<string, RowItem[]> {
+  const known = indexes.get(items);
+  if (known) return known;
+  const index: Record<string, RowItem[]> = {};
+  for (const item of items.filter(isRowItem)) (index[item.sessionId] ??= []).push(item);
+  indexes.set(items, index);
+  return index;
+}
+
 /** By subject. What was queued for a class or child that has since been merged follows it. */
 export function factsOf(
   copy: LocalCopy,
@@ -103,15 +115,15 @@ export function factsOf(
   const current = (id: string): string => copy.mergedInto[id] ?? id;
   const about = (subject: string): RowFacts =>
     (facts[current(subject)] ??= { saved: [], unsaved: [] });
-  const isHere = (item: OutboxItem): item is RowItem =>
-    isRowItem(item) && current(item.sessionId) === sessionId;
+  const here = (all: OutboxItem[]): RowItem[] =>
+    Object.entries(bySession(all)).flatMap(([id, own]) => (current(id) === sessionId ? own : []));
 
   for (const [subject, entry] of Object.entries(storedEntries(copy, sessionId)))
     about(subject).entry = entry;
-  for (const item of items.filter(isHere)) about(rowOf(item)).saved.push(item);
-  for (const item of unsaved.filter(isHere)) about(rowOf(item)).unsaved.push(item);
+  for (const item of here(items)) about(rowOf(item)).saved.push(item);
+  for (const item of here(unsaved)) about(rowOf(item)).unsaved.push(item);
   for (const outcome of outcomes) {
-    if (!isHere(outcome.item)) continue;
+    if (!isRowItem(outcome.item) || current(outcome.item.sessionId) !== sessionId) continue;
     const row = about(rowOf(outcome.item));
     if (!row.outcome || oldestFirst(row.outcome.item, outcome.item) < 0) row.outcome = outcome;
   }
