@@ -7,6 +7,7 @@ import { extraClassItem, newcomerItem } from '../apps/server/test/support/items'
 import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, shown } from './support/actions';
 import { openPhone } from './support/phone';
+import { tile } from './support/register';
 
 const server = await serverForFile();
 
@@ -90,9 +91,7 @@ test('a register that was not taken leads to its session', async () => {
   const { coordinator, student } = await seedHub(server);
   const page = await openPhone(server, { as: coordinator, path: '/missing-registers' });
   await shown(page, '0 of 3 marked').click();
-  await expect
-    .poll(() => shown(page, student.publicCode).isVisible(), { timeout: 15_000 })
-    .toBe(true);
+  await expect.poll(() => tile(page, student).isVisible(), { timeout: 15_000 }).toBe(true);
 });
 
 test("a course's grid shows counts and percentages, and downloads as a spreadsheet", async () => {

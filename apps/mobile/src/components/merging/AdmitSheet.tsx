@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { Choice } from '@/components/ui/Choice';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { PhoneInput } from '@/components/ui/PhoneInput';
+import { useCourseLabel } from '@/hooks/useCourseLabel';
 import { useForm } from '@/hooks/useForm';
 import { useHubDetails } from '@/hooks/useHub';
 import { useAdmitNewcomer } from '@/hooks/useMerging';
@@ -29,9 +30,10 @@ export function AdmitSheet({ student, visits, hubId, onClose }: Props): ReactEle
   const admit = useAdmitNewcomer(student.id);
   const form = useForm(schema, { guardianPhone: '', courseId: visits.at(-1)?.courseId ?? '' });
   const current = currentCourses(useHubDetails(hubId).data?.courses ?? [], useNow());
+  const labelOf = useCourseLabel();
   const titles = new Map([
     ...visits.map(({ courseId, courseTitle }) => [courseId, courseTitle] as const),
-    ...current.map(({ id, title }) => [id, title] as const),
+    ...current.map((course) => [course.id, labelOf(course)] as const),
     ['', t('reports.newcomers.noCourse')],
   ]);
 

@@ -1,4 +1,4 @@
-import { fatesOf, type StoredItem } from '@makerspace/domain/attendance/fates';
+import { competes, type Fate, fatesOf, type StoredItem } from '@makerspace/domain/attendance/fates';
 import { NOTE_FIELDS, type NoteField } from '@makerspace/domain/attendance/marks';
 import { v7 as uuid } from 'uuid';
 
@@ -122,9 +122,11 @@ export function settle(register: Register, subject: string): void {
   }
 }
 
-export type NewItem = Omit<Item, 'sessionId' | 'stands' | 'lost' | 'decision' | 'outcomeVersion'>;
-
-export function add(register: Register, fields: NewItem): Item {
+/** Adds an item to the history, and works out its fate and what it does to the others'. */
+export function add(
+  register: Register,
+  fields: Omit<Item, 'sessionId' | keyof Fate | 'outcomeVersion'>,
+): Item {
   const sessionId = register.session.id;
   const item: Item = Object.assign(fields, {
     sessionId,
@@ -133,10 +135,14 @@ export function add(register: Register, fields: NewItem): Item {
     decision: null,
     outcomeVersion: null,
   });
-  register.items.set(item.subject, [...itemsAbout(register, item.subject), item]);
+  const earlier = itemsAbout(register, item.subject);
+  register.items.set(item.subject, [...earlier, item]);
   register.added.add(item);
   if (item.heldReason) tellAuthor(register, item);
-  settle(register, item.subject);
+  // Most marks are the first about their child, and have nothing to be weighed against.
+  item.stands = earlier.length === 0 && competes(item);
+  if (item.stands) register.overturned.add(item.subject);
+  else settle(register, item.subject);
   return item;
 }
 

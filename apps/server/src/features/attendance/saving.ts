@@ -18,6 +18,27 @@ function toRow(item: Item): HistoryRow {
   };
 }
 
+/** Nearly every item leaves the other columns at their defaults, and is written faster without them. */
+async function insertItems({ db }: DataContext, items: Item[]): Promise<void> {
+  const isPlain = (item: Item): boolean =>
+    !item.act && !item.walkIn && item.outcomeVersion === null;
+  const plainRows = items.filter(isPlain).map((item) => ({
+    id: item.id,
+    sessionId: item.sessionId,
+    subject: item.subject,
+    value: item.value,
+    stamp: item.stamp,
+    fill: +item.fill,
+    doubtful: +item.doubtful,
+    stands: +item.stands,
+    device: item.device,
+    markedBy: item.markedBy,
+    syncedAt: item.syncedAt,
+  }));
+  await insertAll(db, 'attendanceHistory', plainRows);
+  await insertAll(db, 'attendanceHistory', items.filter((item) => !isPlain(item)).map(toRow));
+}
+
 /** Staff hear of any new item. Guardians hear of their child's mark, and of a note. */
 function audienceOf({ session, expected, items, overturned }: Register): string[] {
   const subjects = [...overturned].some(isNoteField)
@@ -51,7 +72,7 @@ export async function saveRegisters(tx: DataContext, opened: Iterable<Register>)
   const sessionIds = registers.map((register) => register.session.id);
   const added = registers.flatMap((register) => [...register.added]);
   const changed = registers.flatMap((register) => [...register.changed]);
-  await insertAll(db, 'attendanceHistory', added.map(toRow));
+  await insertItems(tx, added);
   await saveFates(tx, changed);
   await db
     .insertInto('markedCourses')

@@ -1,4 +1,5 @@
 import type { Decision, HoldReason, Mark } from '@makerspace/domain/attendance/marks';
+import type { Generated } from 'kysely';
 
 export interface EntryRow {
   /** The item's id, chosen by the device. */
@@ -34,7 +35,8 @@ export interface HistoryRow extends EntryRow {
 }
 
 export interface AttendanceTables {
-  attendanceHistory: HistoryRow;
+  attendanceHistory: Omit<HistoryRow, 'walkIn' | 'lost'> &
+    Record<'walkIn' | 'lost', Generated<number>>;
   /** A view of `attendanceHistory`: the items that stand. */
   registerEntries: EntryRow;
   /** The courses in which a child has an entry. */
