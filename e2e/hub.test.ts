@@ -68,7 +68,7 @@ test('a course is added with weekly sessions and students, then shortened', asyn
 
   await pickDay(page, 'Last day', addDays(today(), 27));
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
-  await page.getByRole('radio', { name: formatPhone(world.trainer.phone) }).click();
+  await page.getByRole('radio', { name: 'You' }).click();
   await page.getByRole('checkbox', { name: 'Select all 3' }).click();
   await button(page, 'Save').click();
   await page.waitForURL(/courses\/[\w-]{36}/);
@@ -79,6 +79,8 @@ test('a course is added with weekly sessions and students, then shortened', asyn
   await pickDay(page, 'Last day', addDays(today(), 13));
   await button(page, 'Save').click();
   await button(page, 'Cancel them').click();
+  await button(page, 'Share the notice').waitFor();
+  await button(page, 'Back').click();
   await shown(page, '2 sessions').waitFor();
   await button(page, 'Back').click();
   await row(page, 'Kite making').waitFor();
