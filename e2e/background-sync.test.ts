@@ -1,13 +1,11 @@
-import { once } from 'node:events';
-
-import type { BrowserContext, Page } from 'playwright-core';
-import { expect, onTestFinished, test } from 'vitest';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
 
 import { makePhoto } from '../apps/server/test/projects/files';
-import { openDroppingLink } from '../apps/server/test/support/dropping-link';
 import { seedHub } from '../apps/server/test/support/hub';
 import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, chooseFiles, shown } from './support/actions';
+import { fireSync, openLink } from './support/background';
 import { readyForOffline } from './support/device';
 import { newProfile, openPhone } from './support/phone';
 import { expectBadge, queueBadge, tapMark } from './support/register';
@@ -17,29 +15,16 @@ const server = await serverForFile();
 const syncTags = (page: Page) =>
   page.evaluate(async () => (await navigator.serviceWorker.ready).sync.getTags());
 
-/** Does what the browser does when the network returns. */
-async function fireSync(context: BrowserContext, origin: string) {
-  const devtools = await context.newCDPSession(context.pages()[0]);
-  const known = once(devtools, 'ServiceWorker.workerRegistrationUpdated');
-  await devtools.send('ServiceWorker.enable');
-  const [{ registrationId }] = (await known)[0].registrations;
-  await devtools.send('ServiceWorker.stopAllWorkers');
-  const event = { origin, registrationId, tag: 'outbox', lastChance: false };
-  await devtools.send('ServiceWorker.dispatchSyncEvent', event);
-}
-
 test('marks, saved or not, and a project with its photo reach the server with no page open', async () => {
   const { trainer, coordinator, session, students } = await seedHub(server);
-  // Cutting this cuts off the service worker as well as the page.
-  const link = await openDroppingLink(server.url);
-  onTestFinished(link.close);
+  const link = await openLink(server);
   const path = `/session/${session.id}`;
   const page = await openPhone(link, { as: trainer, path, profileDir: newProfile() });
   const context = page.context();
   await expectBadge(page, 'All synced');
   await readyForOffline(page);
 
-  link.cutEveryBytes = 0;
+  link.setUp(false);
   await page.goto(`/portfolio/${students[0].id}`);
   await button(page, 'Add a project').click();
   await page.getByLabel('Title').fill('Kite');
@@ -62,7 +47,7 @@ test('marks, saved or not, and a project with its photo reach the server with no
   };
   expect(await stored()).toEqual([]);
 
-  link.cutEveryBytes = Infinity;
+  link.setUp(true);
   await fireSync(context, link.url);
   await expect.poll(stored, { timeout: 30_000 }).toEqual(['absent', 'late']);
   const projects = async () =>
@@ -72,7 +57,7 @@ test('marks, saved or not, and a project with its photo reach the server with no
 
   await blank.goto(path);
   await expectBadge(blank, 'All synced');
-  link.cutEveryBytes = 0;
+  link.setUp(false);
   await tapMark(blank, students[2], 'Late');
   await queueBadge(blank).click();
   await shown(blank, /With the app closed that can take a while/).waitFor();
@@ -94,5 +79,6 @@ test('where nothing can wake the app it says so, and signing out warns and keeps
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await page.getByLabel('Mobile number').waitFor();
   await shown(page, /^1 entry has not been sent yet/).waitFor();
-  expect(await page.getByRole('alert').filter({ hasNotText: 'You are offline' }).count()).toBe(0);
+  const alerts = page.getByRole('alert').filter({ hasNotText: 'Saved on this device' });
+  expect(await alerts.allInnerTexts()).toEqual([]);
 });

@@ -4,19 +4,36 @@ import * as z from 'zod';
 
 import type { OpenContext } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { topicsFor } from '../../policy';
+import { staffHubIds, topicsFor } from '../../policy';
 import { findActor } from '../auth/tokens';
+import { createPacer, type Pacer } from './pacer';
 
 const HELLO_WITHIN_MS = 15_000;
 const PING_EVERY_MS = 30_000;
 const helloSchema = z.object({ token: z.string() });
 
 /** Passes events to one socket for as long as its token and its user's access allow. */
-async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promise<void> {
+async function follow(
+  ctx: OpenContext,
+  pace: Pacer,
+  socket: WebSocket,
+  hello: string,
+): Promise<void> {
   const { token } = helloSchema.parse(JSON.parse(hello));
-  const send = (event: ServerEvent): void => socket.send(JSON.stringify(event));
+  const unsent = new Set<string>();
   let unsubscribe = (): void => {};
   let checking = Promise.resolve();
+
+  function flush(): void {
+    for (const text of unsent) socket.send(text);
+    unsent.clear();
+  }
+
+  function send(event: ServerEvent, { mayWait = false } = {}): void {
+    unsent.add(JSON.stringify(event));
+    if (mayWait) pace(flush);
+    else flush();
+  }
 
   async function check(event?: ServerEvent): Promise<void> {
     const actor = await findActor(ctx, token);
@@ -26,8 +43,9 @@ async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promi
       send({ type: actor ? 'device_changed' : 'signed_out' });
       return socket.close();
     }
+    const mayWait = staffHubIds(actor).length === 0;
     unsubscribe = ctx.bus.subscribe(topicsFor(actor), (next) => {
-      if (next.type !== 'access_changed') return send(next);
+      if (next.type !== 'access_changed') return send(next, { mayWait });
       checking = checking.then(() => check(next)).catch(() => socket.close());
     });
     send(event ?? { type: 'ready', quietMs: ctx.bus.quietMs(topicsFor(actor)) });
@@ -38,6 +56,7 @@ async function follow(ctx: OpenContext, socket: WebSocket, hello: string): Promi
 }
 
 export function socketRoutes(api: Api, ctx: OpenContext): void {
+  const pace = createPacer();
   const unanswered = new WeakSet<WebSocket>();
   const pinger = setInterval(() => {
     for (const socket of api.websocketServer.clients) {
@@ -57,7 +76,7 @@ export function socketRoutes(api: Api, ctx: OpenContext): void {
       socket.on('pong', () => unanswered.delete(socket));
       socket.once('message', (hello) => {
         clearTimeout(timeout);
-        follow(ctx, socket, hello.toString()).catch(() => socket.close());
+        follow(ctx, pace, socket, hello.toString()).catch(() => socket.close());
       });
     },
   );
