@@ -13,6 +13,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/services/api.service';
 import { signOut } from '@/services/auth.service';
+import { updateReplies } from '@/services/queries.service';
 import { useServerStore } from '@/services/server-url.service';
 
 import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
@@ -41,10 +42,22 @@ export function useConsentSummary(studentId: string): Read<ConsentSummary> {
 export function useAnswerConsent(
   studentId: string,
   how: 'taking-part' | 'paper',
-): Mutation<ConsentChoice> {
-  return useApiMutation((choice) =>
-    api.call(`PUT /students/:id/consents/${how}`, { params: { id: studentId }, body: choice }),
-  );
+): Mutation<ConsentChoice, ConsentSummary> {
+  const params = { id: studentId };
+  return useApiMutation((body) => api.call(`PUT /students/:id/consents/${how}`, { params, body }), {
+    onSuccess(summary, { granted }) {
+      updateReplies('GET /students/:id/consents', () => summary, params);
+      if (how === 'paper') return;
+      const answered = (child: ChildConsents): ChildConsents => ({
+        ...child,
+        takingPart: { consent: summary.takingPart, ownConsent: granted },
+        publicProjects: { ...child.publicProjects, consent: summary.publicProjects },
+      });
+      updateReplies('GET /me/consents', ({ items }) => ({
+        items: items.map((child) => (child.student.id === studentId ? answered(child) : child)),
+      }));
+    },
+  });
 }
 
 export function useOwnRequests(): Read<List<DataRequest>> {
@@ -59,22 +72,38 @@ export function useHubRequests(hubId: string): Read<List<DataRequest>> {
   });
 }
 
-export function useMakeRequest(studentId: string): Mutation<NewDataRequest> {
-  return useCreation((request, id) =>
-    api.call('POST /students/:id/data-requests', {
-      params: { id: studentId },
-      body: { ...request, id },
-    }),
+function showRequest(saved: DataRequest): void {
+  for (const route of ['GET /me/data-requests', 'GET /hubs/:id/data-requests'] as const) {
+    updateReplies(route, ({ items }) => ({
+      items: items.map((it) => (it.id === saved.id ? saved : it)),
+    }));
+  }
+}
+
+export function useMakeRequest(studentId: string): Mutation<NewDataRequest, DataRequest> {
+  const params = { id: studentId };
+  return useCreation(
+    (request, id) =>
+      api.call('POST /students/:id/data-requests', { params, body: { ...request, id } }),
+    {
+      onSuccess: (saved) =>
+        updateReplies('GET /me/data-requests', ({ items }) => ({
+          items: [...items.filter(({ id }) => id !== saved.id), saved],
+        })),
+    },
   );
 }
 
-export function useWithdrawRequest(id: string): Mutation {
-  return useApiMutation(() => api.call('POST /data-requests/:id/withdraw', { params: { id } }));
+export function useWithdrawRequest(id: string): Mutation<void, DataRequest> {
+  return useApiMutation(() => api.call('POST /data-requests/:id/withdraw', { params: { id } }), {
+    onSuccess: showRequest,
+  });
 }
 
-export function useAnswerRequest(id: string): Mutation<RequestAnswer> {
-  return useApiMutation((answer) =>
-    api.call('POST /data-requests/:id/answer', { params: { id }, body: answer }),
+export function useAnswerRequest(id: string): Mutation<RequestAnswer, DataRequest> {
+  return useApiMutation(
+    (body) => api.call('POST /data-requests/:id/answer', { params: { id }, body }),
+    { onSuccess: showRequest },
   );
 }
 

@@ -60,9 +60,6 @@ export function TakingPartSheet({ child, onClose }: Props): ReactElement {
       />
       <Text>{t('privacy.consent.question')}</Text>
       <Notice tone="brand" icon="shield-checkmark" message={t('privacy.consent.promise')} />
-      <Text variant="small" muted>
-        {t('privacy.consent.ifRefused')}
-      </Text>
       {reading ? (
         <NoticeText level={3} />
       ) : (
@@ -73,6 +70,9 @@ export function TakingPartSheet({ child, onClose }: Props): ReactElement {
           onPress={() => setReading(true)}
         />
       )}
+      <Text variant="small" muted>
+        {t('privacy.consent.ifRefused')}
+      </Text>
       {cramped && choices}
     </Sheet>
   );
