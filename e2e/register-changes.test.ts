@@ -5,7 +5,14 @@ import { markItem, noteItem, seedHub, sendItems } from '../apps/server/test/supp
 import { startServer, type TestServer } from '../apps/server/test/support/server';
 import { button, shown } from './support/actions';
 import { openPhone } from './support/phone';
-import { expectBadge, expectMark, expectStored, tapMark, tile } from './support/register';
+import {
+  expectBadge,
+  expectMark,
+  expectStored,
+  queueBadge,
+  tapMark,
+  tile,
+} from './support/register';
 import { doubleTap } from './support/taps';
 
 let server: TestServer;
@@ -31,7 +38,10 @@ test.each([10, 45])(
     await doubleTap(button(page, 'Ask for a correction'));
     await tapMark(page, first, 'Absent');
     await button(page, 'Back').click();
-    await page.goto(path);
+    await queueBadge(page).click();
+    await page.getByTestId('sync-draft').getByRole('button', { name: 'Open register' }).click();
+    await page.waitForURL(path);
+    await page.reload();
     await expectNews(first, /Draft, not sent/);
     await expectMark(page, second, 'Not marked');
     expect(await waiting()).toEqual([]);

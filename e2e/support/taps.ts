@@ -9,7 +9,7 @@ export async function paceTaps(page: Page) {
     let added = 0;
     for (const start of ['pointerdown', 'keydown'])
       addEventListener(start, () => (added += 'keepsTapTimes' in window ? 0 : 1000), true);
-    for (const end of ['click', 'mouseup', 'touchend', 'keyup'])
+    for (const end of ['click', 'mouseup', 'pointerup', 'touchend', 'keyup'])
       addEventListener(
         end,
         (event) =>

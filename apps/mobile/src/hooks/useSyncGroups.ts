@@ -1,4 +1,4 @@
-import type { OutboxItem } from '@makerspace/sync/kinds/index';
+import { ofKind, type OutboxItem } from '@makerspace/sync/kinds/index';
 import { type Failure, groupOf, needsAttention, type Outcome } from '@makerspace/sync/queue-items';
 import { withDependents } from '@makerspace/sync/queue-order';
 import type { QueueContents } from '@makerspace/sync/queue-records';
@@ -10,7 +10,7 @@ import { useQueueStore } from '@/store/queue.store';
 /** The items of one session or project that are in the same state for the same reason. */
 export interface SyncGroup {
   key: string;
-  status: 'attention' | 'waiting' | OutcomeStatus;
+  status: 'attention' | 'draft' | 'waiting' | OutcomeStatus;
   /** An error's code, the server's reason for holding or rejecting them, or `blocked`. */
   reason?: string;
   failure?: Failure;
@@ -21,7 +21,7 @@ export interface SyncGroup {
 
 type Facts = Pick<SyncGroup, 'status' | 'reason' | 'failure'>;
 
-function groupsOf({ items, failures, outcomes }: QueueContents): SyncGroup[] {
+function groupsOf({ items, unsaved, failures, outcomes }: QueueContents): SyncGroup[] {
   const groups = new Map<string, SyncGroup>();
   function add(item: OutboxItem, facts: Facts, result?: Outcome['result']): void {
     const key = [facts.status, groupOf(item), facts.reason].join();
@@ -39,6 +39,7 @@ function groupsOf({ items, failures, outcomes }: QueueContents): SyncGroup[] {
       add(item, { status: 'attention', reason: failure?.lastError, failure });
     else add(item, { status: 'waiting', reason: blocked.has(item) ? 'blocked' : undefined });
   }
+  for (const item of ofKind(unsaved, 'mark')) if (item.isDraft) add(item, { status: 'draft' });
   for (const outcome of outcomes) {
     const { item, result } = outcome;
     const reason = result.status === 'held' ? result.reason : undefined;

@@ -13,6 +13,7 @@ import { useSyncGroups } from '@/hooks/useSyncGroups';
 
 const MOST_URGENT_FIRST = [
   'attention',
+  'draft',
   'superseded',
   'declined',
   'accepted',

@@ -95,7 +95,6 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
       {!isSearching && lock !== 'open' && (
         <Notice icon="lock-closed" message={t(`attendance.lock.${lock}`)} />
       )}
-      {!isSearching && cramped && lock !== 'locked' && fills}
       <RegisterBody
         register={register}
         actions={actions}
@@ -104,6 +103,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
         search={search}
         onSearch={setSearch}
       />
+      {!isSearching && cramped && lock !== 'locked' && fills}
       {!isSearching && <AddProjectButton sessionId={session.id} />}
       {!isSearching && <SessionNotes sessionId={session.id} firstInput={firstNote} />}
     </Screen>

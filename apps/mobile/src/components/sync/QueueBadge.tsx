@@ -20,6 +20,9 @@ const ICONS: Record<Tally, IconName> = {
   uploads: STATUS_LOOK.waiting.icon,
 };
 
+/** A space of no width, which keeps a pill as tall as its neighbours. */
+const NO_WORDS = '\u200b';
+
 interface Pill {
   tone: Tone;
   icon: IconName;
@@ -57,7 +60,7 @@ export function QueueBadge({ compact = false }: { compact?: boolean }): ReactEle
       onPress={() => router.push('/sync')}
     >
       {pills.map(({ label, count, ...look }, index) => (
-        <Badge key={label} {...look} label={isTerse ? String(index ? '' : count) : label} />
+        <Badge key={label} {...look} label={isTerse ? String(index ? NO_WORDS : count) : label} />
       ))}
     </Tappable>
   );
