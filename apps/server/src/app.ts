@@ -14,6 +14,7 @@ import { API_HEADERS, protectPages } from './platform/http/headers';
 import { acceptJsonBodies } from './platform/http/json-bodies';
 import { describeApi } from './platform/http/openapi';
 import { problems } from './platform/http/problems';
+import { closeStalledBodies } from './platform/http/silence';
 import { serveWebApp } from './platform/http/web-app';
 import { routablePageUrl } from './platform/pages/public';
 import { packagePath } from './platform/paths';
@@ -26,6 +27,7 @@ async function registerPlugins(app: Api): Promise<void> {
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   acceptJsonBodies(app);
+  closeStalledBodies(app);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 1024 } });
 }

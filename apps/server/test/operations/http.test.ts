@@ -1,5 +1,10 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { Socket } from 'node:net';
 
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+
+import { SILENCE_MS } from '../../src/platform/http/silence';
 import { newPhone } from '../support/hub';
 import { startServer } from '../support/server';
 import { serverForFile } from '../support/use-server';
@@ -90,4 +95,32 @@ test('each log line is JSON, and names a route by its pattern', async () => {
     .poll(() => server.logLines.map((line) => JSON.parse(line)).at(-1))
     .toMatchObject({ route: '/api/students/:id/attendance', status: 401 });
   expect(server.logLines.join('')).not.toContain('077-123');
+});
+
+test('a JSON body that stalls is closed, and one that ends is freed of the limit', async () => {
+  const limits = vi.spyOn(Socket.prototype, 'setTimeout');
+  onTestFinished(() => limits.mockRestore());
+  async function sendHalf() {
+    limits.mockClear();
+    const headers = { 'content-type': 'application/json' };
+    const call = request(`${server.url}/api/auth/request-code`, {
+      method: 'POST',
+      headers,
+      agent: false,
+    });
+    call.write('{"phone":');
+    const nth = await vi.waitUntil(
+      () => limits.mock.calls.findIndex(([ms]) => ms === SILENCE_MS) + 1,
+      10_000,
+    );
+    return { call, serversEnd: limits.mock.contexts[nth - 1] as Socket };
+  }
+
+  const slow = await sendHalf();
+  const [response] = await once(slow.call.end(`"${newPhone()}"}`), 'response');
+  expect([response.statusCode, slow.serversEnd.timeout]).toEqual([204, 0]);
+
+  const stalled = await sendHalf();
+  stalled.serversEnd.setTimeout(1);
+  expect(await once(stalled.call, 'error')).toMatchObject([{ code: 'ECONNRESET' }]);
 });

@@ -4,13 +4,11 @@ import { buffer } from 'node:stream/consumers';
 import type { FastifyRequest } from 'fastify';
 
 import { Problem } from '../http/problem';
+import { SILENCE_MS } from '../http/silence';
 import { fileProblems } from './problems';
 
 /** Room for the boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
-
-/** A phone that loses its signal never closes its connection. */
-const SILENCE_MS = 60_000;
 
 /** The content of the multipart field `file`. Its name and declared type are never looked at. */
 async function* uploadedChunks(request: FastifyRequest, limit: number): AsyncGenerator<Buffer> {
