@@ -30,9 +30,11 @@ export function followLink(link: NotificationLink, { unread = true } = {}): void
   if (user?.id !== link.userId) return;
   if (unread) void bestEffort(markRead({ id: link.id }).then(() => refreshQueriesOf(['inbox'])));
 
-  const role = roleFor(link, user.roles, activeRole);
-  if (!role) return;
-  if (role !== activeRole) switchRole(role);
+  if (!link.isAboutAccount) {
+    const role = roleFor(link, user.roles, activeRole);
+    if (!role) return;
+    if (role !== activeRole) switchRole(role);
+  }
   if (link.isTab) router.dismissTo(link.href);
   else router.push(link.href);
 }

@@ -5,8 +5,21 @@ import type { NotificationLink } from '@/lib/notification-link';
 
 export async function prepareAlerts(): Promise<void> {}
 
-/** Rejects, like `mayAlert`, in a browser that has no notifications. It is left with the inbox. */
+/** Resolves once the app has handled the tap, since sharing or opening a file needs it first. */
+function nextTap(): Promise<void> {
+  return new Promise((resolve) =>
+    addEventListener('click', () => setTimeout(resolve), { capture: true, once: true }),
+  );
+}
+
+/**
+ * Safari and Firefox show the prompt only on a tap that nothing else has used. Rejects, like
+ * `mayAlert`, in a browser that has no notifications. It is left with the inbox.
+ */
 export async function askToAlert(): Promise<void> {
+  if (Notification.permission !== 'default') return;
+  do await nextTap();
+  while (navigator.userActivation?.isActive === false);
   await Notification.requestPermission();
 }
 

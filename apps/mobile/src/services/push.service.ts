@@ -3,7 +3,7 @@ import { wordingOf } from '@makerspace/domain/notifications/wording';
 import type { Language } from '@makerspace/domain/people';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { parseJson } from '@makerspace/sync/json';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { linkOf } from '@/lib/notification-link';
 
@@ -14,7 +14,8 @@ import { isReady, subscribe } from './realtime.service';
 import { storage } from './storage.service';
 import { lock } from './tabs.service';
 
-const ASKED = 'alerts-asked';
+/** A browser that holds the phones' key was asked with no tap, and may have shown nothing. */
+const ASKED = Platform.OS === 'web' ? 'alerts-asked-on-tap' : 'alerts-asked';
 /** Among the caches, so that it goes when its user does. */
 const HEARD = 'cache/heard/';
 /** When the inbox was last read for alerts, by the device's clock. */
@@ -35,8 +36,8 @@ export interface PushGateway {
 async function askOnce(): Promise<boolean> {
   const [asked] = await storage.read([ASKED]);
   if (!asked) {
-    await storage.write([[ASKED, 'true']]);
     await askToAlert();
+    await storage.write([[ASKED, 'true']]);
   }
   return mayAlert();
 }

@@ -12,6 +12,8 @@ export interface Wording {
 export interface Place {
   href: string;
   isTab: boolean;
+  /** It opens in whichever role is in use, or with none. */
+  isAboutAccount?: boolean;
 }
 
 export interface Subject {
@@ -39,6 +41,7 @@ export function defineKind<Values, const Look>(kind: Kind<Values, Look>): Kind<V
 
 export const tab = (href: string): Place => ({ href, isTab: true });
 export const screen = (href: string): Place => ({ href, isTab: false });
+export const accountScreen = (href: string): Place => ({ ...screen(href), isAboutAccount: true });
 
 /** A body, with a fact on each line. A student ID takes its own, so it never wraps at its hyphen. */
 export function lines(...facts: (string | false | undefined)[]): string {

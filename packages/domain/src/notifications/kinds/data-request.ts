@@ -1,5 +1,5 @@
 import { formatDay } from '../../format-date';
-import { defineKind, lines, screen } from '../kind';
+import { accountScreen, defineKind, lines, screen } from '../kind';
 
 const TITLES = {
   open: { en: 'New data request', ta: 'புதிய தரவுக் கோரிக்கை', si: 'නව දත්ත ඉල්ලීමක්' },
@@ -48,5 +48,7 @@ export const dataRequest = defineKind({
     ),
   }),
   place: ({ status }) =>
-    screen(status === 'open' || status === 'withdrawn' ? '/data-requests' : '/my-data'),
+    status === 'open' || status === 'withdrawn'
+      ? screen('/data-requests')
+      : accountScreen('/my-data'),
 });

@@ -1,5 +1,5 @@
 import { STAFF_ROLES } from '../../people';
-import { defineKind, screen } from '../kind';
+import { accountScreen, defineKind } from '../kind';
 
 const TITLES = {
   trainer: {
@@ -18,5 +18,5 @@ export const roleEnded = defineKind({
   values: ({ z }) => z.object({ hubName: z.string(), role: z.enum(STAFF_ROLES) }),
   look: { icon: 'key-outline', tone: 'neutral' },
   wording: ({ hubName, role }, language) => ({ title: TITLES[role][language], body: hubName }),
-  place: () => screen('/profile'),
+  place: () => accountScreen('/profile'),
 });

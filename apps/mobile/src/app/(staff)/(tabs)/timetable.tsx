@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 import { dayOf } from '@makerspace/domain/time';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { SessionCalendar } from '@/components/timetable/SessionCalendar';
 import { UpcomingSessions } from '@/components/timetable/UpcomingSessions';
 import { Choice } from '@/components/ui/Choice';
 import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { useOfflineData } from '@/hooks/useOfflineData';
@@ -46,6 +48,15 @@ export default function TimetableScreen(): ReactElement {
               onChange={setChosen}
             />
             <SessionCalendar today={dayOf(now)} isShown={isShown} />
+            {activeRole === 'coordinator' && (
+              <Row
+                testID="closed-days"
+                icon="lock-closed-outline"
+                title={t('hub.menu.closures')}
+                subtitle={t('hub.menu.hints.closures')}
+                onPress={() => router.push('/closures')}
+              />
+            )}
             <UpcomingSessions
               sessions={held.filter((it) => isShown(it) && Date.parse(it.endsAt) > now)}
             />
