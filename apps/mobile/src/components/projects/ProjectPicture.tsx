@@ -22,6 +22,8 @@ export interface PictureAddress {
 interface Props extends PictureAddress, Fit {
   /** Left out when the picture only decorates something that has a label. */
   label?: string;
+  /** Called once it is there in the size asked for. It then loads even when out of view. */
+  onShown?: () => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -38,14 +40,14 @@ function pathsOf({ projectId: id, fileId, size }: PictureAddress): ApiPath[] {
     );
 }
 
-interface AttemptProps extends Fit {
+interface AttemptProps extends Fit, Pick<Props, 'onShown'> {
   path: ApiPath;
   fallback: ReactElement;
   /** The fallback also shows while this loads. */
   isSlow: boolean;
 }
 
-function Attempt({ path, fallback, isSlow, ...fit }: AttemptProps): ReactElement {
+function Attempt({ path, fallback, isSlow, onShown, ...fit }: AttemptProps): ReactElement {
   const source = usePicture(path, loadPicture);
   const [outcome, setOutcome] = useState<'shown' | 'failed'>();
   const hasFailed = source === null || outcome === 'failed';
@@ -56,7 +58,11 @@ function Attempt({ path, fallback, isSlow, ...fit }: AttemptProps): ReactElement
         <Image
           source={source}
           accessibilityLabel=""
-          onLoad={() => setOutcome('shown')}
+          loading={onShown ? 'eager' : 'lazy'}
+          onLoad={() => {
+            setOutcome('shown');
+            onShown?.();
+          }}
           onError={() => setOutcome('failed')}
           style={StyleSheet.absoluteFill}
           {...fit}
@@ -73,6 +79,7 @@ export function ProjectPicture({
   size,
   label,
   style,
+  onShown,
   ...fit
 }: Props): ReactElement {
   const isOnline = useOnline();
@@ -92,6 +99,7 @@ export function ProjectPicture({
             path={path}
             fallback={fallback}
             isSlow={size === 'full' && index === 0}
+            onShown={index === 0 ? onShown : undefined}
             {...fit}
           />
         ),

@@ -1,5 +1,6 @@
 import { MAX_PUBLIC_PAGES } from '@makerspace/domain/projects/limits';
 import type { Picture, Project } from '@makerspace/domain/projects/schemas';
+import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,26 +17,37 @@ import { PhotoViewer } from './PhotoViewer';
 import { ProjectPicture } from './ProjectPicture';
 import { Credit } from './ProjectWork';
 
-type Shown = Picture & { label: string; page?: number };
+type Shown = Picture & { key: string; label: string; page?: number };
 
-/** All that a public page would show, one under another: the words, each photo and each page. */
-export function PublicPreview({ project }: { project: Project }): ReactElement {
-  const { t } = useTranslation();
-  const { id, title, description, images, pdf } = project;
-  const [enlarged, setEnlarged] = useState(-1);
+export function publicPicturesOf({ images, pdf }: Project, t: TFunction): Shown[] {
   const photos = images.map((image, index) => ({
     ...image,
+    key: image.id,
     label: t('projects.photos.numbered', { number: index + 1, total: images.length }),
   }));
   const pages =
     pdf?.publicCopy === 'ready'
       ? Array.from({ length: pdf.pages }, (_, index) => ({
           ...pdf,
+          key: `${pdf.id} ${index}`,
           page: index + 1,
           label: t('projects.pdf.page', { number: index + 1, total: pdf.pages }),
         }))
       : [];
-  const all: Shown[] = [...photos, ...pages];
+  return [...photos, ...pages];
+}
+
+interface Props {
+  project: Project;
+  onShown: (key: string) => void;
+}
+
+/** All that a public page would show, one under another: the words, each photo and each page. */
+export function PublicPreview({ project, onShown }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, title, description, pdf } = project;
+  const [enlarged, setEnlarged] = useState(-1);
+  const all = publicPicturesOf(project, t);
   const large = all[enlarged];
 
   return (
@@ -53,9 +65,9 @@ export function PublicPreview({ project }: { project: Project }): ReactElement {
           message={t(`projects.publish.pdf.${pdf.publicCopy}`, { limit: MAX_PUBLIC_PAGES })}
         />
       )}
-      {all.map(({ id: fileId, page, label, width, height }, index) => (
+      {all.map(({ key, id: fileId, page, label, width, height }, index) => (
         <Tappable
-          key={`${fileId} ${page}`}
+          key={key}
           aria-label={`${label}. ${t('projects.photos.enlarge')}`}
           onPress={() => setEnlarged(index)}
           style={styles.item}
@@ -67,6 +79,7 @@ export function PublicPreview({ project }: { project: Project }): ReactElement {
             projectId={id}
             fileId={fileId}
             size={page ?? 'medium'}
+            onShown={() => onShown(key)}
             contentFit="contain"
             style={[styles.picture, { aspectRatio: Math.min(Math.max(width / height, 0.5), 3) }]}
           />

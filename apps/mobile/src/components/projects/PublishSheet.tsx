@@ -13,7 +13,7 @@ import { usePublishProject } from '@/hooks/useProjects';
 import { errorText } from '@/lib/error-text';
 import { toast } from '@/store/toast.store';
 
-import { PublicPreview } from './PublicPreview';
+import { publicPicturesOf, PublicPreview } from './PublicPreview';
 
 interface Props {
   /** As the server last gave it, so that a colleague's change shows here. */
@@ -30,6 +30,9 @@ export function PublishSheet({ project, onClose }: Props): ReactElement {
   const [firstVersion] = useState(project.version);
   const isChecked = checkedVersion === project.version;
   const hasChanged = !isChecked && project.version !== firstVersion;
+  const [shown, setShown] = useState<string[]>([]);
+  const [attempt, setAttempt] = useState(0);
+  const unseen = publicPicturesOf(project, t).filter(({ key }) => !shown.includes(key)).length;
   const isOpen = useRef(true);
   useEffect(() => {
     isOpen.current = true;
@@ -71,10 +74,18 @@ export function PublishSheet({ project, onClose }: Props): ReactElement {
             : publish.error && explain(publish.error)
         }
       />
+      {unseen > 0 && (
+        <Button
+          label={t('projects.publish.unseen', { total: unseen })}
+          icon="refresh"
+          variant="ghost"
+          onPress={() => setAttempt(attempt + 1)}
+        />
+      )}
       <Checkbox
         label={t('projects.publish.checked')}
         value={isChecked}
-        disabled={project.pdf?.publicCopy === 'pending'}
+        disabled={unseen > 0 || project.pdf?.publicCopy === 'pending'}
         onChange={(value) => setCheckedVersion(value ? project.version : undefined)}
       />
       <Button
@@ -93,7 +104,11 @@ export function PublishSheet({ project, onClose }: Props): ReactElement {
       onClose={close}
       footer={!cramped && confirmation}
     >
-      <PublicPreview project={project} />
+      <PublicPreview
+        key={attempt}
+        project={project}
+        onShown={(key) => setShown((keys) => (keys.includes(key) ? keys : [...keys, key]))}
+      />
       {cramped && confirmation}
     </Sheet>
   );

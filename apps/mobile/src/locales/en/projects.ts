@@ -132,6 +132,7 @@ export const projects = {
       group: 'The page appears once every family agrees.',
       refused: 'The page stays hidden, because consent has been refused.',
     },
+    unseen: 'Pictures still to load: {{total}}',
   },
   delete: {
     action: 'Delete project',
