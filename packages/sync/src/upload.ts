@@ -6,9 +6,10 @@ import type { KeptFile } from './ports';
 
 /**
  * Whatever is on its way stands ahead of a mark that is saved meanwhile, and is lost at a cut. So
- * pieces are sized to take about a second, and two go at once, which keeps a slow link full.
+ * pieces are sized to take about a second, and two go at once. The second starts later, so that
+ * one fills a slow link while the other waits for its answer.
  */
-const AT_ONCE = 2;
+const SECOND_AFTER_MS = 400;
 const FIRST_PIECE_BYTES = 2 ** 14;
 const MIN_PIECE_BYTES = 2 ** 12;
 const [QUICK_MS, SLOW_MS] = [400, 1600];
@@ -45,7 +46,10 @@ async function sendFrom(
       onProgress((sent += end - offset));
     }
   }
-  await Promise.all(Array.from({ length: AT_ONCE }, sendPieces)).finally(() => (next = file.bytes));
+  const first = sendPieces();
+  const headStart = new Promise((resolve) => setTimeout(resolve, SECOND_AFTER_MS));
+  const second = Promise.race([first, headStart]).then(sendPieces);
+  await Promise.all([first, second]).finally(() => (next = file.bytes));
 }
 
 /** Sends what the server lacks of a file, and waits until it has been checked. */
