@@ -11,6 +11,7 @@ import { createHub } from '../features/hubs/queries';
 import { readConfig } from '../platform/config';
 import { openContext } from '../platform/context';
 import { runDemo } from './demo';
+import { runReport } from './report';
 import { describeFailure, serveUntilStopped, withContext } from './run';
 
 const program = new Command('makerspace')
@@ -46,6 +47,13 @@ program
     const number = phone.parse(typed);
     console.log(await withContext((ctx) => issueOperatorCode(ctx, number)));
   });
+
+program
+  .command('report')
+  .description("print each hub's children, sessions, attendance and certificates as CSV")
+  .option('--from <day>', 'the first day, as YYYY-MM-DD (default: 1 January of that year)')
+  .option('--to <day>', 'the last day (default: today)')
+  .action(runReport);
 
 program
   .command('sms-test <phone>')

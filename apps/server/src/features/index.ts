@@ -1,7 +1,9 @@
 import type { OpenContext } from '../platform/context';
 import type { Api } from '../platform/http/api';
+import { absenceRoutes } from './absences/routes';
 import { accountRoutes } from './account/routes';
 import { announcementRoutes } from './announcements/routes';
+import { apologyRoutes } from './apologies/routes';
 import { attendanceReportRoutes } from './attendance/report-routes';
 import { attendanceRoutes } from './attendance/routes';
 import { authRoutes } from './auth/routes';
@@ -11,6 +13,7 @@ import { certificateRoutes } from './certificates/routes';
 import { closureRoutes } from './closures/routes';
 import { courseRoutes } from './courses/routes';
 import { coverRoutes } from './covers/routes';
+import { directoryRoutes } from './directory/routes';
 import { familyRoutes } from './family/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { hubRoutes } from './hubs/routes';
@@ -22,6 +25,7 @@ import { privacyRoutes } from './privacy/routes';
 import { projectPages } from './projects/pages';
 import { projectRoutes } from './projects/routes';
 import { socketRoutes } from './realtime/routes';
+import { reportRoutes } from './reports/routes';
 import { rosterRoutes } from './roster/routes';
 import { sessionRoutes } from './sessions/routes';
 import { staffRoutes } from './staff/routes';
@@ -46,6 +50,10 @@ export const API_ROUTES: Routes[] = [
   offlineRoutes,
   attendanceRoutes,
   attendanceReportRoutes,
+  absenceRoutes,
+  apologyRoutes,
+  reportRoutes,
+  directoryRoutes,
   rosterRoutes,
   certificateRoutes,
   projectRoutes,

@@ -1,6 +1,7 @@
 import type { Context } from '../platform/context';
 import { removeAbandonedScratch } from '../platform/files/scratch';
 import type { Job } from '../platform/jobs/job';
+import { tellAbsences } from './absences/job';
 import { purgeSpentCredentials } from './auth/purge';
 import { purgeSpentProofs } from './certificates/proofs';
 import { purgeExpiredRecords } from './privacy/retention';
@@ -14,6 +15,7 @@ import { sendText } from './texts/sending';
 /** Every kind of work that a write can leave for later. */
 export const JOBS: Job[] = [
   sendText,
+  tellAbsences,
   drawPublicPdf,
   finishErasure,
   removeFiles,

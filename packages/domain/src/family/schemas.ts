@@ -9,7 +9,13 @@ import { invitationSchema } from '../invitations/schemas';
 import { sessionSchema, sessionSummarySchema } from '../sessions/schemas';
 import { studentBadgeSchema } from '../students/schemas';
 
-export const childSessionSchema = sessionSchema.extend({ mark: z.enum(MARKS).nullable() });
+/** Whether a guardian has said that the child will not come. */
+const hasApology = z.boolean().optional();
+
+export const childSessionSchema = sessionSchema.extend({
+  mark: z.enum(MARKS).nullable(),
+  hasApology,
+});
 export type ChildSession = z.infer<typeof childSessionSchema>;
 
 const ownFeedback = sessionFeedbackSchema.pick({ stars: true, note: true }).nullable();
@@ -36,7 +42,7 @@ const attendedSessionSchema = sessionSchema
 export type AttendedSession = z.infer<typeof attendedSessionSchema>;
 
 const endedCourseSchema = courseSchema
-  .pick({ id: true, title: true, endDate: true })
+  .pick({ id: true, title: true, startDate: true, endDate: true })
   .extend({ feedback: courseFeedbackSchema.nullable() });
 export type EndedCourse = z.infer<typeof endedCourseSchema>;
 
@@ -47,8 +53,9 @@ export type ChildInvitation = z.infer<typeof childInvitationSchema>;
 export const childSchema = studentBadgeSchema.extend({
   hubId: id,
   hubName: z.string(),
+  hubContact: z.string(),
   /** The next few, so that a phone offline can move on, and at least one that is not cancelled. */
-  upcoming: z.array(sessionSummarySchema),
+  upcoming: z.array(sessionSummarySchema.extend({ hasApology })),
   /** Newest first. */
   attended: z.array(attendedSessionSchema),
   attendedCount: z.int(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { id, instant, listOf, text } from '../fields';
+import { day, id, instant, listOf, text } from '../fields';
 import { studentBadgeSchema } from '../students/schemas';
 import { MAX_COURSE_TEXT, MAX_SESSION_NOTE, STARS } from './rules';
 
@@ -57,9 +57,11 @@ export const feedbackSummarySchema = z.object({
   sessionRatings: ratingsSchema,
   courseRatings: ratingsSchema,
   /** Every course with feedback, whatever the filter, the latest first. */
-  courses: z.array(z.object({ id, title: z.string(), startDate: z.string() })),
+  courses: z.array(z.object({ id, title: z.string(), startDate: day, endDate: day })),
   /** The chosen course's rated sessions, the latest first. */
-  sessions: z.array(z.object({ id, startsAt: instant, ratings: ratingsSchema })),
+  sessions: z.array(
+    z.object({ id, title: z.string().optional(), startsAt: instant, ratings: ratingsSchema }),
+  ),
 });
 export type FeedbackSummary = z.infer<typeof feedbackSummarySchema>;
 
@@ -76,7 +78,10 @@ export type NotesQuery = z.infer<typeof notesQuerySchema>;
 export const feedbackNoteSchema = z.object({
   id,
   student: studentBadgeSchema,
+  courseId: id,
   courseTitle: z.string(),
+  /** A special session's own title. */
+  title: z.string().optional(),
   /** Null for feedback on a whole course. */
   sessionStartsAt: instant.nullable(),
   stars,

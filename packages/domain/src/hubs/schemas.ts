@@ -11,6 +11,8 @@ export const hubSchema = z.object({
   /** How the public reaches the hub. It may be empty. */
   contact: z.string(),
   trainersSeeFeedback: z.boolean(),
+  /** Whether absence notices also go by text. */
+  absenceTexts: z.boolean(),
 });
 export type Hub = z.infer<typeof hubSchema>;
 
@@ -37,6 +39,10 @@ export type StaffRemoval = z.output<typeof staffRemovalSchema>;
 
 export const hubSettingsSchema = newHubSchema
   .pick({ name: true, district: true })
-  .extend({ contact: lineOrEmpty(160), trainersSeeFeedback: z.boolean() })
+  .extend({
+    contact: lineOrEmpty(160),
+    trainersSeeFeedback: z.boolean(),
+    absenceTexts: z.boolean(),
+  })
   .partial();
 export type HubSettings = z.infer<typeof hubSettingsSchema>;

@@ -1,4 +1,5 @@
 import type { Kind, Place, Subject } from './kind';
+import { absence } from './kinds/absence';
 import { announcement } from './kinds/announcement';
 import { certificate } from './kinds/certificate';
 import { closure } from './kinds/closure';
@@ -12,6 +13,7 @@ import { textsFailed } from './kinds/texts-failed';
 
 /** The keys are stored, so a released one is never renamed or removed. */
 export const KINDS = {
+  absence,
   announcement,
   certificate,
   closure,

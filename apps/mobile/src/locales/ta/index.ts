@@ -4,6 +4,7 @@ import { certificates } from './certificates';
 import { common } from './common';
 import { family } from './family';
 import { files } from './files';
+import { followUp } from './follow-up';
 import { hub } from './hub';
 import { privacy } from './privacy';
 import { projects } from './projects';
@@ -20,6 +21,7 @@ export const bundle = {
   common,
   family,
   files,
+  followUp,
   hub,
   privacy,
   projects,

@@ -4,6 +4,7 @@ import type { DataContext } from '../../platform/context';
 import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
 import type { HistoryRow } from '../../platform/db/tables/attendance';
 import { topics } from '../../platform/events/bus';
+import { noteAbsences } from '../absences/job';
 import { isNoteField, type Item, type Register } from './registers';
 
 function toRow(item: Item): HistoryRow {
@@ -74,6 +75,7 @@ export async function saveRegisters(tx: DataContext, opened: Iterable<Register>)
   const changed = registers.flatMap((register) => [...register.changed]);
   await insertItems(tx, added);
   await saveFates(tx, changed);
+  await noteAbsences(tx, registers);
   await db
     .insertInto('markedCourses')
     .columns(['courseId', 'studentId'])

@@ -21,6 +21,7 @@ const GUARDIANS_WRITINGS = [
   ['sessionFeedback', 'parentId'],
   ['courseFeedback', 'parentId'],
   ['invitations', 'respondedBy'],
+  ['apologies', 'sentBy'],
   ['consents', 'recordedBy'],
   ['dataRequests', 'userId'],
 ] as const;

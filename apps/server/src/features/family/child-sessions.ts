@@ -3,16 +3,17 @@ import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
+import { apologiesAt } from '../apologies/queries';
 import type { SessionFilter } from '../sessions/queries';
 import { rosteredSessionIds } from '../sessions/rosters';
 
-/** The sessions whose roster a child is on, with their marks, earliest first. */
+/** The sessions whose roster a child is on, with their marks and apologies, earliest first. */
 export async function listChildSessions<Shape extends SessionSummary>(
   ctx: Context,
   studentId: string,
   list: (ctx: Context, filter: SessionFilter) => Promise<Shape[]>,
   starting?: { from?: number; to?: number },
-): Promise<(Shape & { mark: Mark | null })[]> {
+): Promise<(Shape & { mark: Mark | null; hasApology?: boolean })[]> {
   const ids = anyOf(ctx.db, await rosteredSessionIds(ctx, studentId, starting));
   const [sessions, marks] = await Promise.all([
     list(ctx, (eb) => eb('sessions.id', 'in', ids)),
@@ -25,5 +26,10 @@ export async function listChildSessions<Shape extends SessionSummary>(
       .execute(),
   ]);
   const markAt = new Map(marks.map((row) => [row.sessionId, row.value]));
-  return sessions.map((session) => ({ ...session, mark: markAt.get(session.id) ?? null }));
+  const apologiesFor = await apologiesAt(ctx, sessions);
+  return sessions.map((session) => ({
+    ...session,
+    mark: markAt.get(session.id) ?? null,
+    hasApology: apologiesFor(session.id).includes(studentId) || undefined,
+  }));
 }

@@ -58,6 +58,7 @@ export async function listChildren(ctx: Context, actor: Actor, latest?: number):
     .selectFrom('students')
     .innerJoin('hubs', 'hubs.id', 'students.hubId')
     .select(['students.id', 'publicCode', 'avatarKey', 'hubId', 'name as hubName'])
+    .select('contact as hubContact')
     .where('students.id', 'in', anyOf(ctx.db, childIds(actor)))
     .orderBy('createdAt')
     .orderBy('publicCode')

@@ -26,6 +26,7 @@ interface Entry {
   courseId: string;
   sessionId: string | null;
   startsAt: number | null;
+  specialTitle: string | null;
   stars: number;
   text: string;
   writtenAt: number;
@@ -45,7 +46,7 @@ function entries({ db }: Context, actor: Actor, hub: HubRow, filter: ReviewFilte
         .onRef('marks.studentId', '=', 'given.studentId'),
     )
     .select(['given.id', 'given.studentId', 'parentId', 'courseId', 'stars', 'note as text'])
-    .select(['given.updatedAt as writtenAt', 'given.sessionId', 'startsAt'])
+    .select(['given.updatedAt as writtenAt', 'given.sessionId', 'startsAt', 'specialTitle'])
     .where((eb) => eb.and({ hubId: hub.id, courseId, 'sessions.id': sessionId }))
     .where('mark', 'in', ['present', 'late'])
     .where('status', '!=', 'cancelled')
@@ -57,6 +58,7 @@ function entries({ db }: Context, actor: Actor, hub: HubRow, filter: ReviewFilte
     .select(['given.id', 'studentId', 'parentId', 'courseId', 'stars', 'text'])
     .select('submittedAt as writtenAt')
     .select([sql<null>`null`.as('sessionId'), sql<null>`null`.as('startsAt')])
+    .select(sql<null>`null`.as('specialTitle'))
     .where((eb) => eb.and({ hubId: hub.id, 'courses.id': courseId }));
   const readable = own || sessionId ? onSessions : onSessions.unionAll(onCourses);
   return db.selectFrom(readable.as('entry'));
@@ -69,14 +71,14 @@ export async function summarizeFeedback(
   { courseId, sessionId }: ReviewFilter,
 ): Promise<FeedbackSummary> {
   const groups = await entries(ctx, actor, hub)
-    .select(['courseId', 'sessionId', 'startsAt', 'stars'])
+    .select(['courseId', 'sessionId', 'startsAt', 'specialTitle', 'stars'])
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .groupBy(['courseId', 'sessionId', 'startsAt', 'stars'])
+    .groupBy(['courseId', 'sessionId', 'startsAt', 'specialTitle', 'stars'])
     .orderBy('startsAt', 'desc')
     .execute();
   const courses = await ctx.db
     .selectFrom('courses')
-    .select(['id', 'title', 'startDate'])
+    .select(['id', 'title', 'startDate', 'endDate'])
     .where('id', 'in', anyOf(ctx.db, new Set(groups.map((group) => group.courseId))))
     .orderBy('endDate', 'desc')
     .orderBy('title')
@@ -93,6 +95,7 @@ export async function summarizeFeedback(
     courses,
     sessions: [...groupBy(inCourse, (it) => it.sessionId ?? '')].map(([id, some]) => ({
       id,
+      title: some[0]?.specialTitle ?? undefined,
       startsAt: toIso(some[0]?.startsAt ?? 0),
       ratings: summarize(some),
     })),
@@ -133,6 +136,7 @@ export async function listNotes(
     items: items.map(({ studentId, publicCode, avatarKey, ...row }) => ({
       ...row,
       student: { id: studentId, publicCode, avatarKey },
+      title: row.specialTitle ?? undefined,
       sessionStartsAt: row.startsAt === null ? null : toIso(row.startsAt),
       writtenAt: toIso(row.writtenAt),
     })),

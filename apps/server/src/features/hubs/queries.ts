@@ -16,8 +16,16 @@ import { write, writeInHub } from '../../platform/write';
 import { prepareToGive } from '../auth/holders';
 import { ensureUser } from '../auth/users';
 
-export function toHub({ id, name, district, contact, trainersSeeFeedback }: HubRow): Hub {
-  return { id, name, district, contact, trainersSeeFeedback: Boolean(trainersSeeFeedback) };
+export function toHub(hub: HubRow): Hub {
+  const { id, name, district, contact } = hub;
+  return {
+    id,
+    name,
+    district,
+    contact,
+    trainersSeeFeedback: Boolean(hub.trainersSeeFeedback),
+    absenceTexts: Boolean(hub.absenceTexts),
+  };
 }
 
 export function createHub(ctx: Context, { coordinator, ...fields }: NewHub): Promise<Hub> {
@@ -28,6 +36,7 @@ export function createHub(ctx: Context, { coordinator, ...fields }: NewHub): Pro
       id: uuid(),
       contact: '',
       trainersSeeFeedback: 0,
+      absenceTexts: 0,
       version: 0,
       detailsVersion: 0,
     };
@@ -49,9 +58,18 @@ export function changeSettings(
       .selectAll()
       .where('id', '=', hub.id)
       .executeTakeFirstOrThrow();
-    const { name, district, contact, trainersSeeFeedback } = { ...before, ...settings };
+    const { name, district, contact, trainersSeeFeedback, absenceTexts } = {
+      ...before,
+      ...settings,
+    };
     requirePrintable({ name, district }, before);
-    const change = { name, district, contact, trainersSeeFeedback: Number(trainersSeeFeedback) };
+    const change = {
+      name,
+      district,
+      contact,
+      trainersSeeFeedback: Number(trainersSeeFeedback),
+      absenceTexts: Number(absenceTexts),
+    };
     await tx.db.updateTable('hubs').set(change).where('id', '=', hub.id).execute();
     if (name !== before.name || district !== before.district || contact !== before.contact) {
       const students = await tx.db

@@ -97,6 +97,8 @@ export const MOVES = {
     ['sessionId'],
     sql`coalesce(other."respondedAt" < own."respondedAt", other."status" <> 'pending')`,
   ),
+  apologies: moveUnique('apologies', ['sessionId'], sql`other."sentAt" > own."sentAt"`),
+  toldAbsences: moveUnique('toldAbsences', ['sessionId']),
   attendanceHistory: moveMarks,
   markedCourses: moveMarks,
   sessionFeedback: moveUnique(

@@ -12,6 +12,7 @@ import { dayOf } from '@makerspace/domain/time';
 import type { Context } from '../../platform/context';
 import { anyOf, groupBy } from '../../platform/db/bulk';
 import type { HubRow } from '../../platform/db/tables/people';
+import { apologiesAt } from '../apologies/queries';
 import { listStaff, toHub } from '../hubs/queries';
 import { listSessionSummaries, type SessionFilter } from '../sessions/queries';
 import { expectedAt, rostersOf } from '../sessions/rosters';
@@ -49,14 +50,21 @@ export async function readHubDetails(ctx: Context, hub: HubRow): Promise<HubDeta
 export async function listOutlines(ctx: Context, filter: SessionFilter): Promise<SessionOutline[]> {
   const sessions = await listSessionSummaries(ctx, filter);
   if (sessions.length === 0) return [];
-  const [rosters, expected] = await Promise.all([
+  const [rosters, expected, apologiesFor] = await Promise.all([
     rostersOf(ctx, sessions),
     expectedAt(ctx, sessions),
+    apologiesAt(ctx, sessions),
   ]);
   return sessions.map((session) => {
     const roster = [...(rosters.get(session.id) ?? [])].sort();
     const walkIns = roster.filter((id) => !expected.get(session.id)?.has(id));
-    return { ...session, roster, ...(walkIns.length > 0 && { walkIns }) };
+    const apologies = apologiesFor(session.id).filter((id) => roster.includes(id));
+    return {
+      ...session,
+      roster,
+      ...(walkIns.length > 0 && { walkIns }),
+      ...(apologies.length > 0 && { apologies }),
+    };
   });
 }
 

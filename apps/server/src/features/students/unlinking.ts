@@ -6,6 +6,7 @@ import { anyOf } from '../../platform/db/bulk';
 import { announceChange } from '../../platform/events/changes';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { dropApologies } from '../apologies/queries';
 import { recordLoss } from '../auth/holders';
 import { type Child, undoConsents, writeAboutChild } from '../consent/record';
 
@@ -85,6 +86,7 @@ export function unlinkGuardian(
       .where((eb) => eb.and({ studentId: child.id, userId, status: 'open' }))
       .execute();
     await reopenInvitations(tx, child, userId);
+    await dropApologies(tx, child, userId);
     if (wrongNumber) await undoStranger(tx, child, userId);
     await recordLoss(tx, [userId]);
   });

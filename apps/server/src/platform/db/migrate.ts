@@ -18,6 +18,7 @@ import * as standingConsents from './migrations/015-standing-consents';
 import * as accountHolders from './migrations/016-account-holders';
 import * as offlineManifests from './migrations/017-offline-manifests';
 import * as term from './migrations/018-term';
+import * as absences from './migrations/021-absences';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -40,6 +41,7 @@ export const MIGRATIONS = {
   '016-account-holders': accountHolders,
   '017-offline-manifests': offlineManifests,
   '018-term': term,
+  '021-absences': absences,
 };
 
 export async function migrate(db: Database): Promise<void> {

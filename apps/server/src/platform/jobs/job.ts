@@ -2,8 +2,9 @@ import { v7 as uuid } from 'uuid';
 import type { ZodType } from 'zod';
 
 import type { Context, DataContext } from '../context';
-import { insertAll } from '../db/bulk';
+import { anyOf, insertAll } from '../db/bulk';
 import { topics } from '../events/bus';
+import { write } from '../write';
 
 /** Work for later. A crash can make it run twice, so running it again must be harmless. */
 export interface Job<Input = unknown> {
@@ -31,6 +32,22 @@ export async function enqueue<Input>(
     inputs.map((input) => ({ id: uuid(), kind, input: JSON.stringify(input), runAt, attempts: 0 })),
   );
   tx.publish([topics.jobs], { type: 'changed', kinds: [] });
+}
+
+/** For work that is cheaper in bulk: does every job of a kind, due or not, in one transaction. */
+export function runTogether<Input>(
+  ctx: Context,
+  job: Job<Input>,
+  work: (tx: Context, inputs: Input[]) => Promise<void>,
+): Promise<void> {
+  return write(ctx, async (tx) => {
+    const { db } = tx;
+    const rows = await db.selectFrom('jobs').selectAll().where('kind', '=', job.kind).execute();
+    const inputs = rows.map(({ input }) => job.input.parse(JSON.parse(input)));
+    const ids = rows.map(({ id }) => id);
+    await work(tx, inputs);
+    await db.deleteFrom('jobs').where('id', 'in', anyOf(db, ids)).execute();
+  });
 }
 
 /** For a caller that must not answer before the work is done. What fails is left to the runner. */

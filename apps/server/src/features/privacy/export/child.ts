@@ -1,6 +1,7 @@
 import type { Context } from '../../../platform/context';
 import { groupBy } from '../../../platform/db/bulk';
 import type { StudentRow } from '../../../platform/db/tables/people';
+import { exportApologies } from '../../apologies/queries';
 import { aboutStudent, listHistory } from '../../attendance/history';
 import { readStudentAttendance } from '../../attendance/student-attendance';
 import { certificatesOf, toVerification } from '../../certificates/queries';
@@ -104,6 +105,7 @@ export async function childEntries(
       .execute(),
     attendance: await readStudentAttendance(ctx, id),
     markHistory: await markHistory(ctx, student),
+    apologies: await exportApologies(ctx, id),
     invitations: await db
       .selectFrom('invitations')
       .innerJoin('sessions', 'sessions.id', 'invitations.sessionId')

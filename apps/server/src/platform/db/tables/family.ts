@@ -27,7 +27,26 @@ export interface InvitationRow {
   respondedAt: number | null;
 }
 
+export interface ApologyRow {
+  sessionId: string;
+  studentId: string;
+  sentBy: string;
+  sentAt: number;
+  /** The session's day at that time. */
+  day: string;
+}
+
+/** An absence that the child's guardians were told of. */
+export interface ToldAbsenceRow {
+  sessionId: string;
+  studentId: string;
+  /** The `refId` of the notifications that told it. */
+  refId: string;
+}
+
 export interface FamilyTables {
+  apologies: ApologyRow;
+  toldAbsences: ToldAbsenceRow;
   sessionFeedback: SessionFeedbackRow;
   courseFeedback: CourseFeedbackRow;
   invitations: InvitationRow;

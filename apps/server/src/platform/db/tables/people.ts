@@ -48,6 +48,7 @@ export interface HubRow {
   district: string;
   contact: string;
   trainersSeeFeedback: number;
+  absenceTexts: number;
   /** Rises with every change to the hub, in commit order. */
   version: number;
   /** The version of the last change to anything but a register. */

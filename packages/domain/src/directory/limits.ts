@@ -1,0 +1,2 @@
+/** How many signed forms one request records. */
+export const MAX_PAPER_FORMS = 200;
