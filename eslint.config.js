@@ -12,6 +12,7 @@ const TESTS = ['**/__tests__/**', '**/test/**', 'e2e/**', 'bench/**'];
 /** In both lists, a folder may import only those before it. */
 const APP_LAYERS = ['theme', 'locales', 'lib', 'services', 'store', 'hooks', 'components', 'app'];
 const FEATURES = [
+  'acts',
   'auth',
   'realtime',
   'cache',
@@ -41,6 +42,7 @@ const FEATURES = [
   'privacy',
   'directory',
   'merging',
+  'recovery',
   'backup',
 ];
 for (const name of readdirSync(new URL(`${SERVER}/features`, import.meta.url))) {

@@ -6,6 +6,7 @@ export const OFFLINE_KINDS = [
   'courses',
   'sessions',
   'rosters',
+  'acts',
 ] as const;
 
 /** A kind of record that can change. `rosters` is who is in a course or a session. */

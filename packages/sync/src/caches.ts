@@ -1,5 +1,6 @@
 import { ApiError } from './api-error';
 import type { Storage, StoredRecord } from './ports';
+import { SENT_SHELF } from './shelf';
 
 /** Whatever is under `cache/` can be fetched again. Each key there contains its user's id. */
 const CACHE = 'cache/';
@@ -13,9 +14,9 @@ export async function clearCaches(storage: Storage, keptUserId?: string): Promis
   if (foreign.length) await storage.remove(foreign);
 }
 
-/** Writes what must not be lost. On a full disk the caches give way, the least needed first. */
+/** Writes what must not be lost. On a full disk spare copies give way, the least needed first. */
 export async function writeOverCaches(storage: Storage, records: StoredRecord[]): Promise<void> {
-  for (const expendable of [null, QUERY_CACHE, OFFLINE_CACHE]) {
+  for (const expendable of [null, QUERY_CACHE, OFFLINE_CACHE, SENT_SHELF]) {
     try {
       if (expendable) await storage.remove(await storage.keys(expendable));
       return await storage.write(records);

@@ -61,8 +61,8 @@ export function createDevice(ports: Ports): Device {
   const sync = createSync(ports, {
     ...parts,
     transfers,
-    async afterRefresh(userId, updates, isWanted) {
-      await fetchOutcomes({ ...parts, storage }, userId, updates, isWanted);
+    async afterRefresh(userId, reply, isWanted) {
+      await fetchOutcomes({ ...parts, storage }, userId, reply, isWanted);
       if (isWanted()) await bestEffort(spareIds.refill());
     },
   });

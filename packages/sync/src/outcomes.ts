@@ -1,4 +1,4 @@
-import type { HubUpdate } from '@makerspace/domain/attendance/offline-schemas';
+import type { OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
 import type { ItemOutcome } from '@makerspace/domain/attendance/outcome-schemas';
 
 import type { Client } from './client';
@@ -30,12 +30,19 @@ function toOutcome({ status, reason, current, item, session }: ItemOutcome): Out
 export async function fetchOutcomes(
   { storage, client, queue }: Parts,
   userId: string,
-  updates: HubUpdate[],
+  { hubs: updates, epoch }: OfflineReply,
   isWanted: () => boolean,
 ): Promise<void> {
   const key = `queue/${userId}/outcomes-read`;
   const [text] = await storage.read([key]);
-  const progress = parseJson<Progress>(text) ?? {};
+  const saved = parseJson<{ epoch?: string; progress: Progress }>(text);
+  const progress = (saved?.epoch === epoch && saved?.progress) || {};
+  const save = (): Promise<void> => storage.write([[key, JSON.stringify({ epoch, progress })]]);
+  if (saved?.epoch !== epoch && isWanted()) {
+    // A restore may have undone any of them. Those that still hold are told again.
+    await queue.dismiss(queue.store.getState().outcomes.map(({ item }) => item.id));
+    await save();
+  }
   for (const { hubId: id, lastOutcome } of updates) {
     while (isWanted() && progress[id]?.lastOutcome !== lastOutcome) {
       const { items, cursor, next } = await client.call('GET /hubs/:id/outcomes', {
@@ -47,7 +54,7 @@ export async function fetchOutcomes(
       if (items.length)
         await Promise.all([queue.noteOutcomes(items.flatMap(toOutcome)), queue.dismiss(closed)]);
       progress[id] = { after: cursor, lastOutcome: next ? undefined : lastOutcome };
-      await storage.write([[key, JSON.stringify(progress)]]);
+      await save();
     }
   }
 }

@@ -4,7 +4,7 @@ import { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
 import type { OutboxItem } from './kinds/index';
 import type { FileContent } from './ports';
-import { failuresOf, idsOf, type Outcome, targetOf, without } from './queue-items';
+import { failuresOf, idsOf, oldestFirst, type Outcome, targetOf, without } from './queue-items';
 import type { QueueContents, QueueRecords } from './queue-records';
 
 /** What a tap does to the unsaved items, decided once it is that tap's turn. */
@@ -72,6 +72,17 @@ export async function applyEdit<Item extends OutboxItem>(
   );
   await sweepAfter(turn, replaces);
   return add;
+}
+
+export async function putBack(
+  turn: Turn,
+  added: OutboxItem[],
+  replacedIds: string[],
+): Promise<void> {
+  const { records, contents } = turn;
+  await records.addSaved(added);
+  const items = [...without(contents.items, idsOf(added)), ...added].sort(oldestFirst);
+  await drop({ ...turn, contents: { ...contents, items } }, replacedIds);
 }
 
 export async function settle(turn: Turn, stored: OutboxItem[], outcomes: Outcome[]): Promise<void> {

@@ -38,6 +38,8 @@ export interface QueueRecords {
   /** Reads what is on disk now. Only the items that `known` lacks are fetched and parsed. */
   read(known: QueueContents): Promise<QueueContents>;
   addUnsaved(items: OutboxItem[]): Promise<void>;
+  /** Unlike a tap, it makes no room for itself, which could cost the only copy of other items. */
+  addSaved(items: OutboxItem[]): Promise<void>;
   /** Another tab may have saved, and so sent, an item that this tab still takes for unsaved. */
   stillUnsaved(ids: string[]): Promise<string[]>;
   addOutcomes(outcomes: Outcome[]): Promise<void>;
@@ -119,6 +121,9 @@ export function queueRecords({ storage, files }: Ports, owner: string): QueueRec
           [key('item', item.id), JSON.stringify(item)],
         ]),
       ),
+
+    addSaved: (items) =>
+      storage.write(items.map((item) => [key('item', item.id), JSON.stringify(item)])),
 
     async stillUnsaved(ids) {
       const flags = ids.length ? await storage.read(ids.map((id) => key('unsaved', id))) : [];

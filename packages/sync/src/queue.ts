@@ -4,7 +4,16 @@ import { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
 import type { OutboxItem } from './kinds/index';
 import type { KeptFile, Ports } from './ports';
-import { applyEdit, drop, type Edit, keep, settle, sweepAfter, type Turn } from './queue-changes';
+import {
+  applyEdit,
+  drop,
+  type Edit,
+  keep,
+  putBack,
+  settle,
+  sweepAfter,
+  type Turn,
+} from './queue-changes';
 import {
   type Failure,
   failuresOf,
@@ -45,8 +54,10 @@ export interface Queue {
   /** Removes what the server has stored, noting the outcomes that the owner should see. */
   acknowledge(stored: OutboxItem[], outcomes: Outcome[]): Promise<void>;
   fail(failed: ({ id: string } & Omit<Failure, 'attempts'>)[]): Promise<void>;
-  /** Lets rejected items be sent again. */
-  retryRejected(): Promise<void>;
+  /** Lets rejected items be sent again: all, or those with one of these reasons. */
+  retryRejected(reasons?: string[]): Promise<void>;
+  /** Queues, as saved, items that were sent once already, in place of those with `replacedIds`. */
+  putBack(items: OutboxItem[], replacedIds?: string[]): Promise<void>;
   /** Removes items, saved or not, with those that depend on them, or records that are unreadable. */
   discard(ids: string[]): Promise<void>;
   /** Each replaces any earlier outcome of its item. */
@@ -147,10 +158,15 @@ export function createQueue(ports: Ports): Queue {
         return failures;
       }),
 
-    retryRejected: () =>
-      changeFailures(({ failures }) =>
-        Object.fromEntries(Object.entries(failures).filter(([, it]) => !it.rejected)),
-      ),
+    retryRejected(reasons) {
+      const stays = ([, { rejected, lastError }]: [string, Failure]): boolean =>
+        !rejected || reasons?.includes(lastError) === false;
+      return changeFailures(({ failures }) =>
+        Object.fromEntries(Object.entries(failures).filter(stays)),
+      );
+    },
+
+    putBack: (items, replacedIds = []) => change((turn) => putBack(turn, items, replacedIds)),
 
     discard: (ids) =>
       change(async (turn) => {

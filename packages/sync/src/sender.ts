@@ -4,6 +4,7 @@ import type { BatchReply } from '@makerspace/domain/attendance/schemas';
 import { toIso } from '@makerspace/domain/time';
 
 import { ApiError, errorCode } from './api-error';
+import { bestEffort } from './best-effort';
 import type { Clock } from './clock';
 import { gzipBody } from './gzip-body';
 import { isRecord } from './json';
@@ -13,6 +14,7 @@ import type { Ports } from './ports';
 import type { Queue } from './queue';
 import { type Answer, idsOf, isAttempt, latestOnly, type Outcome } from './queue-items';
 import { readyForBatch } from './queue-order';
+import type { SentItems } from './sent-items';
 import { failureOf } from './transport';
 
 /** Room for a full batch of marks. Long notes, at three bytes a letter, stay under a megabyte. */
@@ -22,6 +24,7 @@ const STATUSES: unknown[] = ['applied', 'superseded', 'held', 'rejected'];
 export interface Delivery {
   queue: Queue;
   token: string;
+  sent: SentItems;
   /** False once the queue has passed to another user, whose items this token must not carry. */
   isWanted(): boolean;
   /** Called before acknowledged items leave the queue, so that no older value shows between. */
@@ -82,10 +85,11 @@ function outcomesOf(answers: Answer[], queued: OutboxItem[]): Outcome[] {
 export function createSender({ transport, deviceTime }: Ports, clock: Clock): Sender {
   let limit = MAX_BATCH_ITEMS;
 
-  async function post(items: OutboxItem[], token: string): Promise<BatchReply> {
+  async function post(items: OutboxItem[], { token, sent }: Delivery): Promise<BatchReply> {
+    const receipts = await sent.receiptsFor(items);
     const batchId = clock.newId();
     const sentAt = deviceTime();
-    const json = JSON.stringify({ batchId, deviceTime: toIso(sentAt), items });
+    const json = JSON.stringify({ batchId, deviceTime: toIso(sentAt), items, receipts });
     const reply = await transport({
       method: 'POST',
       path: pathOf('POST /attendance/batch'),
@@ -100,7 +104,7 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
   }
 
   async function settle(delivery: Delivery, items: OutboxItem[], reply: BatchReply): Promise<void> {
-    const { queue, isWanted, onStored } = delivery;
+    const { queue, sent, isWanted, onStored } = delivery;
     const answers = items.flatMap((item, index): Answer[] => {
       const result = reply.results[index];
       return result ? [{ item, result }] : [];
@@ -113,19 +117,20 @@ export function createSender({ transport, deviceTime }: Ports, clock: Clock): Se
     );
     if (rejected.length && isWanted()) await queue.fail(rejected);
     if (isWanted()) await onStored?.(...proofOf(stored, Date.parse(reply.serverTime)));
+    const storedItems = stored.map(({ item }) => item);
+    await bestEffort(sent.keep(reply, storedItems));
+    // After a restore the queue fills again before it empties, so it never shows as synced between.
+    await sent.requeue(reply);
     if (!isWanted()) return;
-    await queue.acknowledge(
-      stored.map(({ item }) => item),
-      outcomesOf(stored, queue.store.getState().items),
-    );
+    await queue.acknowledge(storedItems, outcomesOf(stored, queue.store.getState().items));
   }
 
   return async (delivery) => {
-    const { queue, token, isWanted } = delivery;
+    const { queue, isWanted } = delivery;
     while (isWanted()) {
       const items = nextBatch(queue, limit);
       if (!items.length) return;
-      const reply = await post(items, token).catch(async (error: unknown) => {
+      const reply = await post(items, delivery).catch(async (error: unknown) => {
         const lastError = errorCode(error);
         if (['timeout', 'too_large'].includes(lastError)) limit = Math.ceil(items.length / 2);
         if (isAttempt(lastError) && isWanted())

@@ -1,9 +1,10 @@
-import type { HubUpdate } from '@makerspace/domain/attendance/offline-schemas';
+import type { OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account, Credentials } from './account';
 import { ApiError, isNetworkFailure } from './api-error';
 import { bestEffort } from './best-effort';
+import { carriedActs, carriesActs } from './carried-acts';
 import type { Client } from './client';
 import type { Clock } from './clock';
 import type { OfflineData } from './offline-data';
@@ -12,12 +13,19 @@ import { createQueue, type Queue } from './queue';
 import { countLeft } from './queue-items';
 import { readyForBatch } from './queue-order';
 import { createSender } from './sender';
+import { type SentItems, sentItems } from './sent-items';
+import { dropExpired, SENT_SHELF } from './shelf';
 import type { Transfers } from './transfers';
+
+/** After a restore, a colleague's device may yet bring back the class or child that these lacked. */
+const MAY_FIT_LATER = ['unknown_session', 'unknown_student'];
 
 export interface SyncState {
   isRunning: boolean;
   /** Why the last run fell short, or null if it did not. */
   error: ApiError | null;
+  /** How many items a restored server lacks, that a full disk keeps out of the queue. */
+  owed: number;
 }
 
 /**
@@ -44,12 +52,13 @@ interface Parts {
   offline: OfflineData;
   transfers: Transfers;
   /** Runs inside the lock. If it fails, the refresh stays due. */
-  afterRefresh(userId: string, updates: HubUpdate[], isWanted: () => boolean): Promise<void>;
+  afterRefresh(userId: string, reply: OfflineReply, isWanted: () => boolean): Promise<void>;
 }
 
 export function createSync(ports: Ports, parts: Parts): Sync {
   const { account, client, clock, queue, offline, transfers } = parts;
-  const store = createStore<SyncState>(() => ({ isRunning: false, error: null }));
+  const { storage } = ports;
+  const store = createStore<SyncState>(() => ({ isRunning: false, error: null, owed: 0 }));
   const send = createSender(ports, clock);
   const due = { check: false, refresh: false };
   let waiting: Promise<void> | null = null;
@@ -58,12 +67,22 @@ export function createSync(ports: Ports, parts: Parts): Sync {
 
   const hubIds = (): string[] => account.store.getState().user?.hubIds ?? [];
 
+  const sentBy = (credentials: Credentials): SentItems =>
+    sentItems(storage, {
+      userId: credentials.userId,
+      queue,
+      isWanted: () => isCurrent(credentials),
+      copy: offline.store.getState,
+      onOwed: (owed) => owed !== store.getState().owed && store.setState({ owed }),
+    });
+
   async function sendOwn(credentials: Credentials): Promise<void> {
     await bestEffort(offline.reload());
     await queue.reload();
     await send({
       queue,
       token: credentials.token,
+      sent: sentBy(credentials),
       isWanted: () => isCurrent(credentials),
       onStored: offline.acknowledge,
     }).catch(async (error: unknown) => {
@@ -81,6 +100,7 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     const isRefused = await send({
       queue: left,
       token: credentials.token,
+      sent: sentItems(storage, { userId: credentials.userId, queue: left, isWanted: () => true }),
       isWanted: () => true,
     }).then(
       () => false,
@@ -97,10 +117,30 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     if (isCurrent(credentials)) await account.setUser(user);
   }
 
+  /** Former staff go on asking while they keep anything, since it may be needed or be due to go. */
+  async function isWorthAsking(userId: string): Promise<boolean> {
+    if (hubIds().length) return true;
+    return (await storage.keys(SENT_SHELF)).length > 0 || carriesActs(storage, userId);
+  }
+
+  async function retryMisfits({ epoch, hubs }: OfflineReply): Promise<boolean> {
+    const isDue =
+      !!epoch &&
+      hubs.some((it) => it.details || it.changed || it.sessions.length) &&
+      Object.values(queue.store.getState().failures).some((it) =>
+        MAY_FIT_LATER.includes(it.lastError),
+      );
+    if (isDue) await queue.retryRejected(MAY_FIT_LATER);
+    return isDue;
+  }
+
   /** It shares the send's lock, so its reply is never older than an acknowledgement. */
   async function refresh(credentials: Credentials): Promise<void> {
     const { cursors, hubs } = offline.store.getState();
-    if (!hubIds().length) return hubs.length ? offline.apply([], clock.now()) : undefined;
+    const { userId } = credentials;
+    const isWanted = (): boolean => isCurrent(credentials);
+    if (!(await isWorthAsking(userId)))
+      return hubs.length ? offline.apply([], clock.now()) : undefined;
     const sentAt = ports.deviceTime();
     const reply = await client.call('GET /offline', {
       query: { cursors: Object.values(cursors).join(',') },
@@ -108,9 +148,20 @@ export function createSync(ports: Ports, parts: Parts): Sync {
     const serverTime = Date.parse(reply.serverTime);
     if (!Array.isArray(reply.hubs) || isNaN(serverTime)) throw new ApiError('offline');
     await clock.hear(serverTime, sentAt);
-    if (isCurrent(credentials)) await offline.apply(reply.hubs, serverTime);
-    if (isCurrent(credentials))
-      await parts.afterRefresh(credentials.userId, reply.hubs, () => isCurrent(credentials));
+    if (!isWanted()) return;
+
+    // What a restored server lacks is queued before its copy replaces the one that shows it.
+    const acts = carriedActs({ storage, client, queue }, userId, isWanted);
+    await bestEffort(acts.noteHubs(reply, hubs));
+    const isResending = await sentBy(credentials).requeue(reply);
+    const isRetrying = isWanted() && (await retryMisfits(reply));
+    if (isWanted()) await offline.apply(reply.hubs, serverTime);
+    if (isWanted() && (isResending || isRetrying)) await sendOwn(credentials);
+    due.refresh ||= isResending;
+    if (await acts.exchange(reply)) due.refresh = true;
+    if (isWanted()) await parts.afterRefresh(userId, reply, isWanted);
+    if (store.getState().owed) throw new ApiError('storage_failed');
+    await bestEffort(dropExpired(storage, serverTime));
   }
 
   /** A step that fails stays due. */

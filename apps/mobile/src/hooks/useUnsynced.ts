@@ -2,7 +2,7 @@ import { TALLIES, type Tally } from '@makerspace/sync/kinds/handler';
 import { countUnsynced, isForReview, needsAttention } from '@makerspace/sync/queue-items';
 import { useMemo } from 'react';
 
-import { useQueueStore } from '@/store/queue.store';
+import { useQueueStore, useSyncStore } from '@/store/queue.store';
 
 export interface Unsynced {
   /** The tallies that are above zero. A mark counts once for each student and session. */
@@ -24,9 +24,11 @@ export function useUnsynced(): Unsynced {
     (state) => state.outcomes.filter(({ result }) => isForReview(result)).length,
   );
   const hasUnsaved = useQueueStore((state) => state.unsaved.length > 0);
+  const owed = useSyncStore((state) => state.owed);
   const waiting = useMemo(() => {
     const counts = countUnsynced(items);
+    counts.changes += owed;
     return TALLIES.map((tally) => ({ tally, count: counts[tally] })).filter(({ count }) => count);
-  }, [items]);
+  }, [items, owed]);
   return { waiting, needsAttention: isTroubled, hasUnsaved, outcomes };
 }

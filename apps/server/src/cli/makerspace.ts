@@ -8,6 +8,7 @@ import { sendTestMessages } from '../features/auth/sms';
 import { backup } from '../features/backup/backup';
 import { restore } from '../features/backup/restore';
 import { createHub } from '../features/hubs/queries';
+import { describeRecovery, openPages } from '../features/recovery/operator';
 import { readConfig } from '../platform/config';
 import { openContext } from '../platform/context';
 import { runDemo } from './demo';
@@ -72,6 +73,16 @@ program
   .command('restore <dir>')
   .description('restore a backup into an empty DATA_DIR and database')
   .action(async (dir: string) => console.log(await restore(readConfig(process.env), dir)));
+
+program
+  .command('recovery')
+  .description('say what staff devices have brought back to each hub since the last restore')
+  .option('--open-pages [hub]', 'serve public project pages without waiting for a device')
+  .action(async (options: { openPages?: string | true }) => {
+    const hubId = options.openPages === true ? undefined : options.openPages;
+    if (options.openPages) await withContext((ctx) => openPages(ctx, hubId));
+    console.log(await withContext(describeRecovery));
+  });
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(`makerspace: ${describeFailure(error)}`);

@@ -25,6 +25,7 @@ import { privacyRoutes } from './privacy/routes';
 import { projectPages } from './projects/pages';
 import { projectRoutes } from './projects/routes';
 import { socketRoutes } from './realtime/routes';
+import { recoveryRoutes } from './recovery/routes';
 import { reportRoutes } from './reports/routes';
 import { rosterRoutes } from './roster/routes';
 import { sessionRoutes } from './sessions/routes';
@@ -65,6 +66,7 @@ export const API_ROUTES: Routes[] = [
   inboxRoutes,
   privacyRoutes,
   mergingRoutes,
+  recoveryRoutes,
 ];
 
 /** Served at the root, to anyone. */

@@ -2,6 +2,7 @@ import type { Context } from '../platform/context';
 import { removeAbandonedScratch } from '../platform/files/scratch';
 import type { Job } from '../platform/jobs/job';
 import { tellAbsences } from './absences/job';
+import { purgeOldActs } from './acts/log';
 import { purgeSpentCredentials } from './auth/purge';
 import { purgeSpentProofs } from './certificates/proofs';
 import { purgeExpiredRecords } from './privacy/retention';
@@ -27,6 +28,7 @@ export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeSpentCredentials,
   purgeSpentProofs,
   purgeOldTexts,
+  purgeOldActs,
   purgeExpiredRecords,
   emptyLog,
   removeAbandonedUploads,

@@ -31,6 +31,10 @@ export interface Context {
   secret: Buffer;
   /** The base of links: `PUBLIC_URL`, or the listening address. */
   publicUrl: string;
+  /** It changes with each restore, and is undefined until the first. */
+  epoch?: string;
+  /** Set while an act that a restore undid is being done again. */
+  isReplay?: true;
   now(): number;
   /** Tells open sockets. Inside `write`, this waits for the commit. */
   publish(topics: string[], event: ServerEvent): void;
@@ -67,6 +71,7 @@ export async function openContext(
     await db.destroy();
     throw error;
   });
+  const restore = await db.selectFrom('restores').select('epoch').executeTakeFirst();
   const bus = config.DATABASE_URL
     ? await createPostgresBus(config.DATABASE_URL, log)
     : createLocalBus();
@@ -77,6 +82,7 @@ export async function openContext(
     config,
     log,
     secret,
+    epoch: restore?.epoch,
     bus,
     sqliteFile: inMemory || config.DATABASE_URL ? undefined : sqliteFile,
     now,

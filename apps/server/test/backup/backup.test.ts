@@ -60,8 +60,11 @@ async function emptyTarget(onPostgres = Boolean(POSTGRES_URL)) {
 async function contents(config: Config) {
   // Closing one of SQLite's files would release the locks that this process holds on it.
   const files = Object.entries(everyFile(config.DATA_DIR, (path) => !path.includes('.sqlite')));
+  // A restore starts a new epoch, and tells the coordinators.
+  const rows = await withDatabase(config, config.DATA_DIR, everyRow);
+  rows.notifications = rows.notifications.filter((it) => JSON.parse(it.content).kind !== 'restore');
   return {
-    rows: await withDatabase(config, config.DATA_DIR, everyRow),
+    rows: { ...rows, restores: [], unreportedHubs: [] },
     files: Object.fromEntries(files.map(([path, bytes]) => [path, bytes.toString('base64')])),
   };
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createPhone, offline, online } from '../device/phone';
 import { fileBody } from '../support/client';
@@ -15,6 +15,25 @@ function sortUnordered(path: string, body = {}) {
   if (path.endsWith('/history')) body.items?.sort((a, b) => (a.id < b.id ? -1 : 1));
   for (const record of body.items ?? [body]) record.guardianIds?.sort();
 }
+
+function dropRestoreNotice(inbox) {
+  const items = inbox.items.filter(({ kind }) => kind !== 'restore');
+  Object.assign(inbox, { items, unread: inbox.unread - inbox.items.length + items.length });
+}
+
+test("after the release's backup is restored, its pages wait for the release's phone", async () => {
+  const server = await openReleased('backup', {}, { isMove: false });
+  onTestFinished(() => server.stop());
+  const status = async () => (await fetch(`${server.url}/p/${world.publicSlug}`)).status;
+  expect(await status()).toBe(404);
+
+  const phone = await createPhone(server);
+  await phone.disk.write(Object.entries(device.storage));
+  await phone.keychain.write(Object.entries(device.keychain));
+  await phone.restart();
+  await phone.app.sync.sync();
+  expect(await status()).toBe(200);
+});
 
 describe.each(['data-folder', 'backup'] as const)('the %s of release 1.0.0', (source) => {
   let server: Awaited<ReturnType<typeof openReleased>>;
@@ -31,6 +50,7 @@ describe.each(['data-folder', 'backup'] as const)('the %s of release 1.0.0', (so
       });
       const bytes = Buffer.from(await reply.arrayBuffer());
       const body = expected.body && JSON.parse(bytes.toString());
+      if (routeOf(path) === '/api/notifications') dropRestoreNotice(body);
       for (const each of [body, expected.body]) sortUnordered(path, each);
       const actual = { who, path, status: reply.status, body, sha256: hash('sha256', bytes) };
       expect.soft(actual, `${who}: ${routeOf(path)}`).toMatchObject(expected);

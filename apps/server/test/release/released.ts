@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { restore } from '../../src/features/backup/restore';
+import { openPages } from '../../src/features/recovery/operator';
 import { readConfig } from '../../src/platform/config';
 import { createClient } from '../support/client';
 import { createDatabase } from '../support/database';
@@ -23,7 +24,11 @@ export const answers = read('answers.jsonl')
   .map((line) => JSON.parse(line));
 
 /** Today's server on a copy. The backup goes into PostgreSQL when the tests run on that. */
-export async function openReleased(source: 'data-folder' | 'backup', env = {}) {
+export async function openReleased(
+  source: 'data-folder' | 'backup',
+  env = {},
+  { isMove = true } = {},
+) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'makerspace-released-'));
   const database = source === 'backup' ? await createDatabase() : undefined;
   const settings = { DATA_DIR, DATABASE_URL: database?.url, PUBLIC_URL: world.publicUrl, ...env };
@@ -32,6 +37,7 @@ export async function openReleased(source: 'data-folder' | 'backup', env = {}) {
 
   const server = await startServer({ env: settings, now: world.now, onDisk: true });
   await server.runDueJobs();
+  if (isMove) await openPages(server.ctx);
   return {
     ...server,
     /** With the token that the release gave them. */

@@ -18,6 +18,7 @@ import { MERGING_ROUTES } from '../merging/routes';
 import { NOTIFICATION_ROUTES } from '../notifications/routes';
 import { PRIVACY_ROUTES } from '../privacy/routes';
 import { PROJECT_ROUTES } from '../projects/routes';
+import { RECOVERY_ROUTES } from '../recovery/routes';
 import { REPORT_ROUTES } from '../reports/routes';
 import { ROSTER_ROUTES } from '../roster/routes';
 import { SESSION_ROUTES } from '../sessions/routes';
@@ -47,6 +48,7 @@ export const ROUTES = {
   ...PRIVACY_ROUTES,
   ...PROJECT_ROUTES,
   ...REPORT_ROUTES,
+  ...RECOVERY_ROUTES,
   ...ROSTER_ROUTES,
   ...SESSION_ROUTES,
   ...STUDENT_ROUTES,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { courseSchema, enrollmentSchema } from '../courses/schemas';
 import { id, instant } from '../fields';
 import { hubSchema, staffMemberSchema } from '../hubs/schemas';
+import { epoch } from '../recovery/schemas';
 import { sessionSummarySchema } from '../sessions/schemas';
 import { hubStudentSchema } from '../students/schemas';
 
@@ -72,6 +73,8 @@ export const hubUpdateSchema = z.object({
   changed: hubChangesSchema.optional(),
   /** It changes whenever `GET /hubs/:id/outcomes` has news for the caller. */
   lastOutcome: z.number().optional(),
+  /** Likewise for `GET /hubs/:id/acts`. */
+  lastAct: z.number().optional(),
 });
 export type HubUpdate = z.infer<typeof hubUpdateSchema>;
 
@@ -79,7 +82,11 @@ export type HubUpdate = z.infer<typeof hubUpdateSchema>;
 export const offlineQuerySchema = z.object({ cursors: z.string().default('') });
 
 /** Lists every hub where the caller is staff, so a hub that is missing is no longer theirs. */
-export const offlineReplySchema = z.object({ serverTime: instant, hubs: z.array(hubUpdateSchema) });
+export const offlineReplySchema = z.object({
+  serverTime: instant,
+  epoch,
+  hubs: z.array(hubUpdateSchema),
+});
 export type OfflineReply = z.infer<typeof offlineReplySchema>;
 
 /** One session's register, for a session that is outside the device's window. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { id, instant, listOf } from '../fields';
+import { cursorQuerySchema } from '../recovery/schemas';
 import { studentBadgeSchema } from '../students/schemas';
 import { HOLD_REASONS } from './marks';
 import { batchItemSchema, sessionItemSchema } from './schemas';
@@ -24,12 +25,7 @@ export const itemOutcomeSchema = z.object({
 export type ItemOutcome = z.infer<typeof itemOutcomeSchema>;
 
 /** Without `after`: what still waits, and the outcomes of what was sent in the last 90 days. */
-export const outcomesQuerySchema = z.object({
-  after: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
-});
+export const outcomesQuerySchema = cursorQuerySchema;
 
 /** `cursor` is the `after` of the next call, which is due at once if there is a `next`. */
 export const outcomesReplySchema = listOf(itemOutcomeSchema).extend({ cursor: z.string() });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { AVATAR_KEYS } from '../avatars/keys';
 import { id, instant, text } from '../fields';
+import { epoch } from '../recovery/schemas';
 import { MAX_SESSION_MS } from '../sessions/limits';
 import { newSessionSchema } from '../sessions/schemas';
 import { PUBLIC_CODE } from '../students/public-code';
@@ -9,6 +10,7 @@ import {
   DECISIONS,
   HOLD_REASONS,
   MARKS,
+  MAX_BATCH_ITEMS,
   MAX_NOTE_LENGTH,
   NOTE_FIELDS,
   REJECT_REASONS,
@@ -83,12 +85,21 @@ export const attendanceItemSchema = z.discriminatedUnion('kind', [
 ]);
 export type AttendanceItem = z.infer<typeof attendanceItemSchema>;
 
+/** An earlier reply's `receipt`, with the `stubOf` each item that it did not reject, in order. */
+const receiptSchema = z.object({
+  sealed: z.string(),
+  stubs: z.array(z.string()).max(MAX_BATCH_ITEMS),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
 /** Items are checked one by one, so that a bad one cannot fail its batch. */
 export const batchSchema = z.object({
   batchId: z.guid(),
   /** The device's uncorrected clock at sending, in ISO 8601 or epoch milliseconds. */
   deviceTime: z.union([instant, z.number()]).optional(),
   items: z.array(z.unknown()),
+  /** For items that are sent again after a restore, which are then judged as they first were. */
+  receipts: z.array(receiptSchema).max(MAX_BATCH_ITEMS).optional(),
 });
 export type Batch = z.infer<typeof batchSchema>;
 
@@ -111,6 +122,8 @@ export const batchReplySchema = z.object({
   batchId: z.string(),
   serverTime: instant,
   results: z.array(itemResultSchema),
+  epoch,
+  receipt: z.string().optional(),
 });
 export type BatchReply = z.infer<typeof batchReplySchema>;
 

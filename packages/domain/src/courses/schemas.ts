@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { day, id, line, lineOrEmpty } from '../fields';
 import { clockTime, sessionSummarySchema } from '../sessions/schemas';
 
+export const DEFAULT_THRESHOLD_PCT = 75;
+
 export const MAX_SUMMARY = 240;
 
 export const courseSchema = z.object({
@@ -43,7 +45,7 @@ export const newCourseSchema = courseFields
     id: id.optional(),
     hubId: id,
     summary: courseSchema.shape.summary.optional(),
-    certThresholdPct: courseSchema.shape.certThresholdPct.default(75),
+    certThresholdPct: courseSchema.shape.certThresholdPct.default(DEFAULT_THRESHOLD_PCT),
     weekly: weeklySchema.optional(),
     studentIds: studentIds.optional(),
   })

@@ -7,6 +7,7 @@ import { coverRequest } from './kinds/cover-request';
 import { dataRequest } from './kinds/data-request';
 import { guardianAct } from './kinds/guardian-act';
 import { invitation } from './kinds/invitation';
+import { restore } from './kinds/restore';
 import { roleEnded } from './kinds/role-ended';
 import { sessionChange } from './kinds/session-change';
 import { textsFailed } from './kinds/texts-failed';
@@ -21,6 +22,7 @@ export const KINDS = {
   data_request: dataRequest,
   guardian_act: guardianAct,
   invitation,
+  restore,
   role_ended: roleEnded,
   session_change: sessionChange,
   texts_failed: textsFailed,

@@ -4,6 +4,15 @@ import type { ItemResult } from '@makerspace/domain/attendance/schemas';
 import type { Client } from '../client';
 import type { KeptFile } from '../ports';
 
+/** What goes with an item that is sent again because the server was restored. */
+export interface Resent {
+  /** Where its first receipt is stored. */
+  receiptKey?: string;
+  /** Its session and child as the device knew them, since the server may have lost either. */
+  session?: { courseTitle: string; startsAt: string };
+  publicCode?: string;
+}
+
 /** What every item has, whatever its kind. An item never changes: an edit is a new item. */
 export interface Envelope {
   id: string;
@@ -13,6 +22,7 @@ export interface Envelope {
   isDraft?: true;
   /** The ids of the files that it carries. A file is deleted with the last item that names it. */
   files?: string[];
+  resent?: Resent;
 }
 
 /** The figures that the badge shows apart. */

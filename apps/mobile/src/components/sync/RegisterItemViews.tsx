@@ -1,4 +1,5 @@
 import { sessionName } from '@makerspace/domain/sessions/name';
+import type { Resent } from '@makerspace/sync/kinds/handler';
 import type { ItemOf } from '@makerspace/sync/kinds/index';
 import type { MarkItem, NoteItem } from '@makerspace/sync/kinds/register-item';
 import { findSession } from '@makerspace/sync/offline-data';
@@ -18,7 +19,7 @@ import { useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
 import { restoreNote } from '@/store/register-changes';
 
-interface Props<Item = { sessionId: string }> {
+interface Props<Item = { sessionId: string; resent?: Resent }> {
   item: Item;
   result?: Outcome['result'];
 }
@@ -30,18 +31,18 @@ function useSessionOf(id: string): Outcome['session'] {
   return held ?? named?.session;
 }
 
-function useCodeOf(studentId: string | undefined): string {
+function useCodeOf(studentId: string | undefined, resent?: Resent): string {
   const { t } = useTranslation();
   const student = useOfflineStore(({ hubs }) =>
     hubs.flatMap(({ students }) => students).find(({ id }) => id === studentId),
   );
-  return student?.publicCode ?? t('sync.student');
+  return student?.publicCode ?? resent?.publicCode ?? t('sync.student');
 }
 
 export function SessionHeading({ item }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const session = useSessionOf(item.sessionId);
+  const session = useSessionOf(item.sessionId) ?? item.resent?.session;
   return (
     <Stack gap="xs">
       <Text variant="strong">
@@ -80,7 +81,7 @@ function Winner({ value }: { value: string }): ReactElement {
 
 export function MarkLine({ item, result }: Props<MarkItem>): ReactElement {
   const { t } = useTranslation();
-  const code = useCodeOf(item.studentId);
+  const code = useCodeOf(item.studentId, item.resent);
   return (
     <>
       <Inline style={styles.mark}>
@@ -121,7 +122,7 @@ export function ChangeLine({
   item,
 }: Props<ItemOf<'session' | 'newcomer' | 'withdrawal'>>): ReactElement {
   const { t } = useTranslation();
-  const code = useCodeOf(item.kind === 'session' ? undefined : item.studentId);
+  const code = useCodeOf(item.kind === 'session' ? undefined : item.studentId, item.resent);
   return <Text variant="label">{t(`attendance.queued.${item.kind}`, { code })}</Text>;
 }
 

@@ -42,6 +42,12 @@ export const sync = {
   sending: 'Sending: {{percent}}%',
   paused: 'Paused at {{percent}}%',
   blocked: 'This waits for an earlier entry that the server refused.',
+  restored: 'The server was restored from an older backup.',
+  move: 'Move to another session',
+  moveTitle: 'Move these entries to this session?',
+  moveConfirm: 'Move',
+  moveHint:
+    'If the session is not here, ask your coordinator to add it again. Your entries stay on this device until then.',
   unknown_one: '{{count}} entry needs a newer version of the app',
   unknown_other: '{{count}} entries need a newer version of the app',
   unknownHint: 'Nothing was deleted. Update the app to send what is waiting.',

@@ -7,9 +7,10 @@ import type { DataContext } from '../../platform/context';
 import { write } from '../../platform/write';
 import { type Actor, isCoordinator } from '../../policy';
 import { type Ledger, openLedger } from './ledger';
+import { isSameRuling, type RuledResult, type Ruling } from './receipts';
 import { add, type Item, itemsAbout, type Register, standingFor } from './registers';
 import { saveRegisters } from './saving';
-import { type Sender, type Submission, toSender } from './senders';
+import { firstRuling, type Sender, type Submission, toSender } from './senders';
 
 /** Where an item belongs, and how it came. */
 interface Place {
@@ -17,6 +18,8 @@ interface Place {
   subject: string;
   actor: Actor;
   arrival: Arrival;
+  /** How it was judged before a restore lost it. */
+  ruling?: Ruling;
 }
 
 /** Undefined for a child whom the session's hub does not have. */
@@ -32,7 +35,7 @@ function actOf({ kind }: AttendanceItem): Item['act'] {
   return kind === 'mark' || kind === 'note' ? null : kind;
 }
 
-function store(item: AttendanceItem, { register, subject, actor, arrival }: Place): Item {
+function store(item: AttendanceItem, { register, subject, actor, arrival, ruling }: Place): Item {
   const { id, kind, clockOffsetMs } = item;
   const { session } = register;
   const mark = item.kind === 'mark' ? item : undefined;
@@ -47,12 +50,14 @@ function store(item: AttendanceItem, { register, subject, actor, arrival }: Plac
     !walkIn &&
     !earlier.some((it) => it.walkIn && !it.heldReason);
   const approved = mark?.approved === true && isCoordinator(actor, session.hubId);
-  const { doubtful, heldReason } = judge(
-    { id, kind, value, stamp, fill, markedBy, clockOffsetMs, offRoster, approved },
-    session,
-    earlier.filter(competes),
-    arrival,
-  );
+  const { doubtful, heldReason } =
+    ruling ??
+    judge(
+      { id, kind, value, stamp, fill, markedBy, clockOffsetMs, offRoster, approved },
+      session,
+      earlier.filter(competes),
+      arrival,
+    );
   // A replaced phone that repeats another device's value does not make it its own to change.
   const current = arrival.replacedAt === null ? undefined : standingFor(register, subject);
   const device = current?.value === value ? current.device : arrival.device;
@@ -64,9 +69,9 @@ function store(item: AttendanceItem, { register, subject, actor, arrival }: Plac
     fill,
     doubtful,
     walkIn,
-    device,
+    device: ruling?.device ?? device,
     markedBy,
-    syncedAt: arrival.now,
+    syncedAt: ruling?.syncedAt ?? arrival.now,
     heldReason,
     act: actOf(item),
   });
@@ -96,7 +101,8 @@ function resultOf(
   return { status: 'superseded', current: mayRead ? current : undefined };
 }
 
-function take(ledger: Ledger, { actor, arrivals }: Sender, item?: AttendanceItem): ItemResult {
+function take(ledger: Ledger, sender: Sender, item?: AttendanceItem, last?: Ruling): RuledResult {
+  const { actor, arrivals } = sender;
   if (!item) return { status: 'rejected', reason: 'malformed' };
   const refusal = ledger.refusals.get(item.id);
   if (refusal) return { status: 'rejected', reason: refusal };
@@ -106,24 +112,37 @@ function take(ledger: Ledger, { actor, arrivals }: Sender, item?: AttendanceItem
   const subject = subjectIn(ledger, register, item);
   if (!subject) return { status: 'rejected', reason: 'unknown_student' };
 
-  const place = { register, subject, actor, arrival };
+  const place = { register, subject, actor, arrival, ruling: firstRuling(sender, item) };
   const stored = ledger.usedIds.has(item.id)
     ? itemsAbout(register, subject).find(({ id, act }) => id === item.id && act === actOf(item))
     : store(item, place);
   ledger.usedIds.add(item.id);
   // Acknowledging an id that was used for something else would silently drop this item.
-  return stored ? resultOf(item, stored, place) : { status: 'rejected', reason: 'malformed' };
+  if (!stored) return { status: 'rejected', reason: 'malformed' };
+  const result = resultOf(item, stored, place);
+  if (isSameRuling(stored, last)) return result;
+  const { doubtful, heldReason, syncedAt, device } = stored;
+  return { ...result, ruling: { doubtful, heldReason, syncedAt, device } };
+}
+
+function takeAll(ledger: Ledger, sender: Sender): RuledResult[] {
+  let last: Ruling | undefined;
+  return sender.items.map((item) => {
+    const result = take(ledger, sender, item, last);
+    last = result.ruling ?? last;
+    return result;
+  });
 }
 
 /** Judges and stores batches in order, in one transaction. */
 export function recordBatches(
   ctx: DataContext,
   submissions: Submission[],
-): Promise<ItemResult[][]> {
+): Promise<RuledResult[][]> {
   return write(ctx, async (tx) => {
     const senders = submissions.map((submission) => toSender(tx, submission));
     const ledger = await openLedger(tx, senders);
-    const results = senders.map((sender) => sender.items.map((item) => take(ledger, sender, item)));
+    const results = senders.map((sender) => takeAll(ledger, sender));
     await saveRegisters(tx, new Set(ledger.registers.values()));
     return results;
   });

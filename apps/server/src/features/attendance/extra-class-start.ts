@@ -7,7 +7,7 @@ import type { DataContext } from '../../platform/context';
 import { announceChange } from '../../platform/events/changes';
 import { writeInHub } from '../../platform/write';
 import { expectedAt } from '../sessions/rosters';
-import type { Sender } from './senders';
+import { firstRuling, type Sender } from './senders';
 
 async function courseOfSession({ db }: DataContext, id: string): Promise<string | undefined> {
   const aliased = db.selectFrom('sessionAliases').select('sessionId').where('id', '=', id);
@@ -25,10 +25,11 @@ async function courseOfSession({ db }: DataContext, id: string): Promise<string 
  */
 export async function startExtraClass(
   tx: DataContext,
-  { actor, arrivals }: Sender,
+  sender: Sender,
   item: SessionItem,
 ): Promise<RejectReason | undefined> {
   const { db } = tx;
+  const { actor, arrivals } = sender;
   const { sessionId: id, courseId } = item;
   const course = await db
     .selectFrom('courses')
@@ -57,7 +58,7 @@ export async function startExtraClass(
   const session = { id, courseId, ...course, ...times, createdAt: tx.now(), movedAt: null };
   const stamp = Date.parse(item.clientMarkedAt);
   const candidate = { ...item, stamp, value: null, fill: false, offRoster: false, approved: false };
-  const { heldReason } = judge(candidate, session, [], arrival);
+  const { heldReason } = firstRuling(sender, item) ?? judge(candidate, session, [], arrival);
   await writeInHub(tx, course.hubId, ['sessions'], () =>
     db
       .insertInto('sessions')

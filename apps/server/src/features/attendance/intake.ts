@@ -9,6 +9,7 @@ import { toIso } from '@makerspace/domain/time';
 import type { OpenContext } from '../../platform/context';
 import { problems } from '../../platform/http/problems';
 import type { Actor } from '../../policy';
+import { readReceipts, writeReceipt } from './receipts';
 import { createRecorder } from './recorder';
 import { createRecorderThread } from './recorder-thread';
 
@@ -23,17 +24,21 @@ export function createIntake(ctx: OpenContext): Intake {
     ? createRecorderThread(ctx, ctx.sqliteFile)
     : createRecorder(ctx);
 
-  async function take(actor: Actor, { batchId, deviceTime, items }: Batch): Promise<BatchReply> {
-    if (items.length > MAX_BATCH_ITEMS) {
+  async function take(actor: Actor, batch: Batch): Promise<BatchReply> {
+    const { batchId, deviceTime, receipts } = batch;
+    if (batch.items.length > MAX_BATCH_ITEMS) {
       throw problems.too_large({ message: `A batch holds at most ${MAX_BATCH_ITEMS} items.` });
     }
+    const items = batch.items.map((item) => attendanceItemSchema.safeParse(item).data);
     const results = await record({
       actor,
       receivedAt: ctx.now(),
       deviceTime: deviceTime === undefined ? undefined : new Date(deviceTime).getTime(),
-      items: items.map((item) => attendanceItemSchema.safeParse(item).data),
+      items,
+      rulings: receipts && readReceipts(ctx.secret, actor.userId, receipts),
     });
-    return { batchId, serverTime: toIso(ctx.now()), results };
+    const receipt = writeReceipt(ctx.secret, actor.userId, items, results);
+    return { batchId, serverTime: toIso(ctx.now()), results, epoch: ctx.epoch, receipt };
   }
 
   return { take, stop };

@@ -3,6 +3,7 @@ import { DAY_MS, toIso } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
 import type { HubRow } from '../../platform/db/tables/people';
+import { fromCursor, toCursor } from '../../platform/epoch';
 import type { Actor } from '../../policy';
 import { badgesOf } from '../students/queries';
 import { contentOf } from './history';
@@ -24,12 +25,13 @@ export async function listOutcomes(
   hub: HubRow,
   after?: string,
 ): Promise<OutcomesReply> {
-  const isFirst = after === undefined || Number(after) > hub.version;
+  const since = fromCursor(ctx, after);
+  const isFirst = since === undefined || since > hub.version;
   const own = ctx.db
     .selectFrom('attendanceHistory as item')
     .innerJoin('sessions', 'sessions.id', 'item.sessionId')
     .where('item.markedBy', '=', actor.userId)
-    .where('item.outcomeVersion', '>', isFirst ? -1 : Number(after))
+    .where('item.outcomeVersion', '>', isFirst ? -1 : since)
     .where('sessions.hubId', '=', hub.id)
     .$if(isFirst, (query) =>
       query.where((eb) =>
@@ -92,6 +94,6 @@ export async function listOutcomes(
       student: students.get(row.subject) ?? null,
     };
   });
-  const cursor = String(upTo);
+  const cursor = toCursor(ctx, upTo);
   return { items, cursor, next: upTo < hub.version ? cursor : undefined };
 }

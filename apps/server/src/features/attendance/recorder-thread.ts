@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { ItemResult } from '@makerspace/domain/attendance/schemas';
-
 import type { Context } from '../../platform/context';
 import { packagePath } from '../../platform/paths';
+import type { RuledResult } from './receipts';
 import type { Recorder, Reply } from './recorder';
 import type { Submission } from './senders';
 
@@ -19,7 +18,7 @@ export interface Job {
 }
 
 export type Report =
-  { id: number; results: ItemResult[] } | { event: Parameters<Context['publish']> };
+  { id: number; results: RuledResult[] } | { event: Parameters<Context['publish']> };
 
 /**
  * SQLite blocks the thread that calls it, so batches are stored through a second connection on a

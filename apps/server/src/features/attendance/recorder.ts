@@ -1,9 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { ItemResult } from '@makerspace/domain/attendance/schemas';
-
 import type { DataContext } from '../../platform/context';
 import { recordBatches } from './batches';
+import type { RuledResult } from './receipts';
 import type { Submission } from './senders';
 
 /** A commit takes no further batch once it has this many items, so that none runs for long. */
@@ -11,13 +10,13 @@ const ITEMS_PER_COMMIT = 2000;
 
 export interface Recorder {
   /** Resolves only once the batch is committed. */
-  record(submission: Submission): Promise<ItemResult[]>;
+  record(submission: Submission): Promise<RuledResult[]>;
   /** Finishes the batches that it has taken. */
   stop(): Promise<void>;
 }
 
 export interface Reply {
-  resolve(results: ItemResult[]): void;
+  resolve(results: RuledResult[]): void;
   reject(error: unknown): void;
 }
 

@@ -3,7 +3,7 @@ import type { Api } from '../../platform/http/api';
 import { route } from '../../platform/http/route';
 import { DEMO_ACCOUNTS } from './demo-accounts';
 import { issueOperatorCode, requestCode, signIn } from './sign-in';
-import { revokeTokens } from './tokens';
+import { revokeTokens, signOutEverywhere } from './tokens';
 
 /** Roomy, because a whole hub signs in from one address. Each number has its own tight limits. */
 const PER_ADDRESS = { max: 600, timeWindow: '10 minutes' };
@@ -30,7 +30,8 @@ export function authRoutes(api: Api, ctx: Context): void {
   });
 
   route(api, 'POST /auth/sign-out', async ({ actor, body }) => {
-    await revokeTokens(ctx, actor.userId, body?.everywhere ? undefined : actor.tokenHash);
+    if (body?.everywhere) await signOutEverywhere(ctx, actor);
+    else await revokeTokens(ctx, actor.userId, actor.tokenHash);
   });
 
   if (ctx.config.demo) {

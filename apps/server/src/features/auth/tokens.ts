@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { announceAccessChange } from '../../platform/notify';
 import { write } from '../../platform/write';
 import type { Actor } from '../../policy';
+import { logAccountAct } from '../acts/log';
 import { TRUSTED_MS } from './holders';
 
 export const TOKEN_IDLE_MS = 90 * DAY_MS;
@@ -38,7 +39,7 @@ export function issueToken(
       announceAccessChange(tx, [userId]);
     }
     const token = randomBytes(32).toString('base64url');
-    const times = { lastUsedAt: tx.now(), trustedUntil: tx.now() + TRUSTED_MS };
+    const times = { issuedAt: tx.now(), lastUsedAt: tx.now(), trustedUntil: tx.now() + TRUSTED_MS };
     await tx.db
       .insertInto('tokens')
       .values({ hash: hashOf(token), userId, deviceId, platform, ...times })
@@ -66,6 +67,13 @@ export function revokeTokens(ctx: Context, userId: string, tokenHash?: string): 
       .where('id', '=', userId)
       .execute();
     announceAccessChange(tx, [userId]);
+  });
+}
+
+export function signOutEverywhere(ctx: Context, actor: Actor): Promise<void> {
+  return write(ctx, async (tx) => {
+    await revokeTokens(tx, actor.userId);
+    await logAccountAct(tx, actor, 'signed_out');
   });
 }
 

@@ -27,14 +27,19 @@ interface Snapshot extends Pick<Manifest, 'createdAt' | 'migrations' | 'tables'>
  * deleted just after that moment cannot be copied, so a later moment is tried. A row goes before
  * its file does, so a file that is still named the next time was not deleted but lost.
  */
-async function takeSnapshot(db: Database, dir: string, copies: FileCopies): Promise<Snapshot> {
+async function takeSnapshot(
+  db: Database,
+  dir: string,
+  copies: FileCopies,
+  now: () => number,
+): Promise<Snapshot> {
   // Copying most files beforehand keeps the transaction short.
   let missing = await copies.match(await namedFiles(db));
   const transaction = db.transaction().setIsolationLevel('repeatable read');
   for (;;) {
     const missedBefore = new Set(missing);
     const snapshot = await transaction.setAccessMode('read only').execute(async (frozen) => {
-      const createdAt = toIso(Date.now());
+      const createdAt = toIso(now());
       missing = await copies.match(await namedFiles(frozen));
       if (missing.some((path) => !missedBefore.has(path))) return undefined;
       const tables: Manifest['tables'] = {};
@@ -51,11 +56,12 @@ async function writeBackup(
   db: Database,
   dataDir: string,
   dir: string,
+  now: () => number,
 ): Promise<{ manifest: Manifest; lost: string[] }> {
   const secret = await copyFile(join(dataDir, SECRET_FILE), join(dir, SECRET_FILE));
   if (!secret) throw new Error(`There is nothing to back up: ${dataDir} has no ${SECRET_FILE}`);
   const copies = new FileCopies(new FileStore(dataDir), new FileStore(dir));
-  const { lost, ...snapshot } = await takeSnapshot(db, dir, copies);
+  const { lost, ...snapshot } = await takeSnapshot(db, dir, copies, now);
   await syncTree(dir);
 
   const files = Object.fromEntries(copies.hashes);
@@ -66,7 +72,7 @@ async function writeBackup(
 }
 
 /** Copies a running installation into a new or empty folder, and returns a line to print. */
-export async function backup(config: Config, dir: string): Promise<string> {
+export async function backup(config: Config, dir: string, now = Date.now): Promise<string> {
   const { DATA_DIR, DATABASE_URL } = config;
   if (!DATABASE_URL && !existsSync(join(DATA_DIR, SQLITE_FILE))) {
     throw new Error(`There is nothing to back up: ${DATA_DIR} has no database`);
@@ -83,7 +89,7 @@ export async function backup(config: Config, dir: string): Promise<string> {
     makePrivate(dir);
     // Making this folder claims `dir`: a second backup into it stops here, and removes nothing.
     await mkdir(join(dir, 'tables'), { mode: 0o700 });
-    return writeBackup(db, DATA_DIR, dir).catch(async (error: unknown) => {
+    return writeBackup(db, DATA_DIR, dir, now).catch(async (error: unknown) => {
       await removeFrom(dir, [MANIFEST_FILE, SECRET_FILE, 'files', 'tables']);
       throw error;
     });

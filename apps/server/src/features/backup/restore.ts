@@ -1,6 +1,8 @@
 import { mkdir, rename } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 
+import { lines } from '@makerspace/domain/notifications/kind';
+import { KEPT_DAYS, KEPT_MS } from '@makerspace/domain/recovery/rules';
 import { Migrator, sql } from 'kysely';
 
 import type { Config } from '../../platform/config';
@@ -9,7 +11,8 @@ import { MIGRATIONS } from '../../platform/db/migrate';
 import type { Database } from '../../platform/db/open';
 import { isSqlite } from '../../platform/db/sqlite';
 import { FileStore, syncFolder } from '../../platform/files/store';
-import { SECRET_FILE } from '../../platform/secret';
+import { loadSecret, SECRET_FILE } from '../../platform/secret';
+import { beginRecovery } from '../recovery/operator';
 import { allTables, dataTables } from './catalog';
 import { withDatabase } from './database';
 import { contentsOf, copyFile, forEachFile, hashFile, removeFrom, syncTree } from './disk';
@@ -95,7 +98,12 @@ async function moveIntoPlace(dataDir: string, placed: string[]): Promise<void> {
   await syncFolder(dataDir);
 }
 
-async function restoreInto(config: Config, backup: Backup, placed: string[]): Promise<void> {
+async function restoreInto(
+  config: Config,
+  backup: Backup,
+  placed: string[],
+  now: () => number,
+): Promise<void> {
   const { DATA_DIR, DATABASE_URL } = config;
   const staging = join(DATA_DIR, STAGING);
   await mkdir(staging, { recursive: true, mode: 0o700 });
@@ -106,6 +114,8 @@ async function restoreInto(config: Config, backup: Backup, placed: string[]): Pr
     await stageFiles(backup, staging);
     await inOneTransaction(db, async (own) => {
       await loadRows(own, backup);
+      const tx = { db: own, secret: loadSecret(staging), now, publish: (): void => {} };
+      await beginRecovery(tx, Date.parse(backup.createdAt));
       if (!DATABASE_URL) return;
       for (const table of await dataTables(own))
         await sql`analyze ${sql.table(table)}`.execute(own);
@@ -117,8 +127,8 @@ async function restoreInto(config: Config, backup: Backup, placed: string[]): Pr
   await moveIntoPlace(DATA_DIR, placed);
 }
 
-/** Restores a backup into an empty installation, wholly or not at all. Returns a line to print. */
-export async function restore(config: Config, dir: string): Promise<string> {
+/** Restores a backup into an empty installation, wholly or not at all. Returns text to print. */
+export async function restore(config: Config, dir: string, now = Date.now): Promise<string> {
   const { DATA_DIR } = config;
   const manifest = await readManifest(dir);
   if ((await contentsOf(DATA_DIR)).some((name) => name !== STAGING)) {
@@ -127,12 +137,19 @@ export async function restore(config: Config, dir: string): Promise<string> {
   await removeFrom(DATA_DIR, [STAGING]);
   const placed: string[] = [];
   try {
-    await restoreInto(config, { ...manifest, dir }, placed);
+    await restoreInto(config, { ...manifest, dir }, placed, now);
   } catch (error) {
     await removeFrom(DATA_DIR, placed);
     throw error;
   } finally {
     await removeFrom(DATA_DIR, [STAGING]);
   }
-  return `Restored ${summarize(manifest)}, as they were at ${manifest.createdAt}`;
+  return lines(
+    `Restored ${summarize(manifest)}, as they were at ${manifest.createdAt}`,
+    'Staff devices bring back later marks, certificates, erasures, refusals and removals as they sync.',
+    "A hub's public project pages are down until one of its staff devices has reported.",
+    'Run "makerspace recovery" to see what has come back.',
+    now() - Date.parse(manifest.createdAt) > KEPT_MS &&
+      `The backup is older than the ${KEPT_DAYS} days that devices keep, so repeat any earlier erasures, refusals, revocations and removals by hand.`,
+  );
 }

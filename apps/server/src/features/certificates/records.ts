@@ -2,12 +2,13 @@ import type { CertificateChange } from '@makerspace/domain/notifications/kinds/c
 
 import { audit, auditAll } from '../../platform/audit';
 import type { Context } from '../../platform/context';
-import { insertAll } from '../../platform/db/bulk';
+import { groupBy, insertAll } from '../../platform/db/bulk';
 import type { CertificateRow } from '../../platform/db/tables/certificates';
 import { announceChange } from '../../platform/events/changes';
 import { familyNotices, notifyEach } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { certificateProblems } from './problems';
 import { findCertificate } from './queries';
 
@@ -27,6 +28,13 @@ export async function storeCertificates(
       subjectId: id,
     })),
   );
+  for (const [hubId, own] of groupBy(rows, (row) => row.hubId)) {
+    const acts = own.map(
+      ({ issueReason, revokeReason, ...certificate }) =>
+        ({ kind: 'certificate_issued', studentId: certificate.studentId, certificate }) as const,
+    );
+    await logActs(tx, actorId, hubId, acts);
+  }
 }
 
 type Revocation = { revokedAt: number } & Pick<CertificateRow, 'revokeReason' | 'replacedBy'>;
@@ -47,6 +55,9 @@ export async function storeRevocation(
     .executeTakeFirst();
   if (!row) return undefined;
   await audit(tx, { action: 'certificate_revoked', actorId, hubId: row.hubId, subjectId: id });
+  const { revokedAt, replacedBy } = revocation;
+  const about = { studentId: row.studentId, certificateId: id, revokedAt, replacedBy };
+  await logActs(tx, actorId, row.hubId, [{ kind: 'certificate_revoked', ...about }]);
   return row;
 }
 

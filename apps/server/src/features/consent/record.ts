@@ -11,6 +11,7 @@ import type { ConsentRow } from '../../platform/db/tables/privacy';
 import { announceChange } from '../../platform/events/changes';
 import { write } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { tellOtherGuardians } from './other-guardians';
 import { readConsentRecords, type StoredAnswer } from './standing';
 
@@ -27,6 +28,17 @@ export function writeAboutChild<Result>(
     found(await lock.returning('id').executeTakeFirst());
     announceChange(tx, ['consents', 'data_requests'], { hubId, studentIds: [id] });
     return work(tx);
+  });
+}
+
+export function auditAnswer(tx: Context, hubId: string, answer: ConsentRow): Promise<void> {
+  const { granted, purpose, method } = answer;
+  return audit(tx, {
+    action: granted ? 'consent_given' : 'consent_withdrawn',
+    actorId: answer.recordedBy,
+    hubId,
+    subjectId: answer.studentId,
+    details: { purpose, method },
   });
 }
 
@@ -56,7 +68,7 @@ export function recordConsent(
       .set({ endedBy: id })
       .where('id', 'in', anyOf(db, endedIds))
       .execute();
-    await db
+    const row = await db
       .insertInto('consents')
       .values({
         ...answer,
@@ -66,14 +78,11 @@ export function recordConsent(
         language: language ?? db.selectFrom('users').select('language').where('id', '=', userId),
         at: tx.now(),
       })
-      .execute();
-    await audit(tx, {
-      action: granted ? 'consent_given' : 'consent_withdrawn',
-      actorId: userId,
-      hubId,
-      subjectId: studentId,
-      details: { purpose, method },
-    });
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await auditAnswer(tx, hubId, row);
+    const kind = granted ? 'consent_given' : 'consent_refused';
+    await logActs(tx, userId, hubId, [{ kind, studentId, answer: row }]);
     if (granted && purpose === 'public_projects')
       await tellOtherGuardians(tx, userId, [studentId], 'allowed_pages');
     return true;

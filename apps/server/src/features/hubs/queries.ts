@@ -8,11 +8,12 @@ import type {
 import { v4 as uuid } from 'uuid';
 
 import { audit } from '../../platform/audit';
-import type { Context } from '../../platform/context';
+import type { Context, DataContext } from '../../platform/context';
 import type { HubRow } from '../../platform/db/tables/people';
 import { announceChange } from '../../platform/events/changes';
 import { requirePrintable } from '../../platform/typesetting/printable';
 import { write, writeInHub } from '../../platform/write';
+import { logActs } from '../acts/log';
 import { prepareToGive } from '../auth/holders';
 import { ensureUser } from '../auth/users';
 
@@ -110,11 +111,12 @@ export function addStaff(
       subjectId: userId,
       details: { role },
     });
+    await logActs(tx, actorId, hubId, [{ kind: 'staff_added', userId, role }]);
     return userId;
   });
 }
 
-export async function listStaff({ db }: Context, hubId: string): Promise<StaffMember[]> {
+export async function listStaff({ db }: DataContext, hubId: string): Promise<StaffMember[]> {
   const rows = await db
     .selectFrom('staffRoles')
     .innerJoin('users', 'users.id', 'staffRoles.userId')

@@ -7,6 +7,8 @@ import { announceChange } from '../../platform/events/changes';
 import { announceAccessChange, guardianIdsOf } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { type Actor, studentFor } from '../../policy';
+import type { Badge } from '../acts/act';
+import { logActs } from '../acts/log';
 import { freezeChild } from '../privacy/erasure';
 import { MOVES } from './moves';
 import { mergingProblems } from './problems';
@@ -23,6 +25,10 @@ const CHANGED: ChangeKind[] = [
   'feedback',
   'invitations',
 ];
+
+function badgeOf({ id, publicCode, avatarKey }: StudentRow): Badge {
+  return { id, publicCode, avatarKey };
+}
 
 /**
  * Makes one child of two records, and returns the one that is kept. The other's id and student ID
@@ -55,6 +61,8 @@ export function mergeStudents(
       subjectId: to.id,
       details,
     });
+    const pair = { studentId: to.id, duplicate: badgeOf(from), kept: badgeOf(to) };
+    await logActs(tx, actor.userId, hubId, [{ kind: 'children_merged', ...pair }]);
     const userIds = await guardianIdsOf(tx, [to.id]);
     announceAccessChange(tx, userIds);
     announceChange(tx, CHANGED, { userIds });

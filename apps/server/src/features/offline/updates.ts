@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/bulk';
 import type { HubRow } from '../../platform/db/tables/people';
 import { type Actor, staffHubIds } from '../../policy';
+import { readLastAct } from '../acts/reading';
 import type { SessionFilter } from '../sessions/queries';
 import {
   childKey,
@@ -144,8 +145,9 @@ export function createOfflineReader(ctx: Context): OfflineReader {
       rows.map(async (hub) => ({
         ...(await readUpdate(hub, cursors)),
         lastOutcome: await readLastOutcome(ctx, actor.userId, hub.id),
+        lastAct: await readLastAct(ctx, hub.id),
       })),
     );
-    return { serverTime: toIso(ctx.now()), hubs };
+    return { serverTime: toIso(ctx.now()), epoch: ctx.epoch, hubs };
   };
 }

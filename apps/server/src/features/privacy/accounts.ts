@@ -6,6 +6,7 @@ import { guardianIdsOf, type Notices, notifyEach } from '../../platform/notify';
 import { write, writeInHub } from '../../platform/write';
 import type { Actor } from '../../policy';
 import { emptyAccount } from '../account/empty';
+import { logAccountAct } from '../acts/log';
 import { lockUser } from '../auth/holders';
 import type { Child } from '../consent/record';
 import { removeStaff } from '../staff/queries';
@@ -36,7 +37,7 @@ export async function emptyUnusedAccounts(tx: Context, userIds: Iterable<string>
   }
 }
 
-async function leaveChild(tx: Context, userId: string, child: Child): Promise<Notices> {
+export async function leaveChild(tx: Context, userId: string, child: Child): Promise<Notices> {
   await removeGuardian(tx, userId, child, userId);
   if ((await guardianIdsOf(tx, [child.id])).length > 0) return new Map();
   return (await openRequest(tx, userId, child, { kind: 'guardian_left', note: '' })).notices;
@@ -69,6 +70,7 @@ export async function closeAccount(ctx: Context, actor: Actor): Promise<void> {
       notices.push(await leaveChild(tx, userId, child));
     await notifyEach(tx, ...notices);
     await emptyAccount(tx, user);
+    await logAccountAct(tx, actor, 'account_closed');
     await scheduleFinish(tx);
   });
   await wipeDeletedRows(ctx);

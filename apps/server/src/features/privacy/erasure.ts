@@ -8,6 +8,7 @@ import type { StudentRow } from '../../platform/db/tables/people';
 import { guardianIdsOf, notifyEach } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { eraseAttendance } from '../attendance/history';
 import { hasNothing, recordLoss } from '../auth/holders';
 import { certificatesOf } from '../certificates/queries';
@@ -83,6 +84,8 @@ export async function eraseChildRows(
   const ids = await deleteChildRows(tx, student);
   const details = { publicCode };
   await audit(tx, { action: 'student_erased', actorId, hubId, subjectId: id, details });
+  const acts = ids.map((studentId) => ({ kind: 'child_erased', studentId }) as const);
+  await logActs(tx, actorId, hubId, acts);
   await scheduleFinish(tx, ids);
   return ids;
 }

@@ -67,6 +67,29 @@ export async function summarizeConsents(
   };
 }
 
+/** Opens the coordinator's request about a refusal of taking part, or settles it on an agreement. */
+export async function followAnswer(
+  tx: Context,
+  userId: string,
+  student: Child,
+  granted: boolean,
+): Promise<void> {
+  if (!granted) {
+    const { notices } = await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
+    await notifyEach(tx, notices);
+    return;
+  }
+  const { takingPart } = (await readConsents(tx, [student.id]))(student.id);
+  const settled = await tx.db
+    .deleteFrom('dataRequests')
+    .where((eb) => eb.and({ studentId: student.id, kind: 'withdrawal', status: 'open' }))
+    .$if(takingPart.consent !== 'granted', (others) => others.where('userId', '=', userId))
+    .returning('id')
+    .execute();
+  const settledIds = settled.map(({ id }) => id);
+  await takeBackNotices(tx, student.hubId, settledIds);
+}
+
 /**
  * A refusal stops public pages and new certificates. It blocks no register, since a mark that was
  * made must not be lost, and goes to the coordinator, who settles the rest with the family.
@@ -79,19 +102,6 @@ export function answerTakingPart(
 ): Promise<void> {
   return writeAboutChild(ctx, student, async (tx) => {
     if (!(await recordConsent(tx, userId, student, { ...choice, purpose: 'taking_part' }))) return;
-    if (!choice.granted) {
-      const { notices } = await openRequest(tx, userId, student, { kind: 'withdrawal', note: '' });
-      await notifyEach(tx, notices);
-      return;
-    }
-    const { takingPart } = (await readConsents(tx, [student.id]))(student.id);
-    const settled = await tx.db
-      .deleteFrom('dataRequests')
-      .where((eb) => eb.and({ studentId: student.id, kind: 'withdrawal', status: 'open' }))
-      .$if(takingPart.consent !== 'granted', (others) => others.where('userId', '=', userId))
-      .returning('id')
-      .execute();
-    const settledIds = settled.map(({ id }) => id);
-    await takeBackNotices(tx, student.hubId, settledIds);
+    await followAnswer(tx, userId, student, choice.granted);
   });
 }

@@ -10,6 +10,7 @@ import { problems } from '../../platform/http/problems';
 import { isRepeat } from '../../platform/repeats';
 import { write } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { discardProject } from './discarding';
 import { changeFiles, checkArrived, checkKeptPdf } from './file-changes';
 import { filesOf } from './files';
@@ -23,7 +24,7 @@ import { keepFile, type KeptFile, withNewFiles } from './storing';
 /** One entry for each child, so that each goes with its child's erasure. */
 async function record(
   tx: Context,
-  actorId: string,
+  actorId: string | null,
   projectId: string,
   action: AuditAction,
 ): Promise<void> {
@@ -86,8 +87,8 @@ async function applyChange(
   await changeFiles(tx, id, change, arrived);
   if (change.studentIds) await setMakers(tx, id, change.studentIds);
   const changed = { ...row, title, description };
-  if (isUnaware && versionOf(changed, await filesOf(tx, id), await makersOf(tx, id)) !== version)
-    throw projectProblems.published_meanwhile();
+  const differs = versionOf(changed, await filesOf(tx, id), await makersOf(tx, id)) !== version;
+  if (isUnaware && differs) throw projectProblems.published_meanwhile();
 
   const needsPreview = hasNewFiles || (hasNewWords && change.seenPublic !== undefined);
   const isPublic = Number(change.isPublic ?? (row.isPublic === 1 && !needsPreview));
@@ -98,6 +99,17 @@ async function applyChange(
     .execute();
   if (isPublic !== row.isPublic)
     await record(tx, actorId, id, isPublic ? 'project_published' : 'project_unpublished');
+  if (row.isPublic ? !isPublic || differs : isPublic) {
+    const kind = row.isPublic ? 'page_withdrawn' : 'page_published';
+    await logActs(tx, actorId, hubId, [{ kind, projectId: id }]);
+  }
+  await announceProjects(tx, id);
+}
+
+/** Call it with the project locked. */
+export async function withdrawPage(tx: Context, actorId: string | null, id: string): Promise<void> {
+  await tx.db.updateTable('projects').set({ isPublic: 0 }).where('id', '=', id).execute();
+  await record(tx, actorId, id, 'project_unpublished');
   await announceProjects(tx, id);
 }
 
@@ -153,10 +165,12 @@ export async function changeProject(
   );
 }
 
-export function deleteProject(ctx: Context, actorId: string, id: string): Promise<void> {
+export function deleteProject(ctx: Context, actorId: string | null, id: string): Promise<void> {
   return write(ctx, async (tx) => {
     found(await lockProject(tx, id));
     await record(tx, actorId, id, 'project_deleted');
+    const { hubId } = found((await makersOf(tx, id))[0]);
+    await logActs(tx, actorId, hubId, [{ kind: 'project_deleted', projectId: id }]);
     await announceProjects(tx, id);
     await discardProject(tx, id);
   });

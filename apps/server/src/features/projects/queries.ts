@@ -55,6 +55,10 @@ export async function publishedProject(
     .executeTakeFirst();
   if (!project) return undefined;
   const makers = await makersOf(ctx, project.id);
+  // A restore may have lost a refusal, or the taking down of this page.
+  const unreported = ctx.db.selectFrom('unreportedHubs').select('hubId');
+  if (await unreported.where('hubId', '=', makers[0]?.hubId ?? '').executeTakeFirst())
+    return undefined;
   const consentsOf = await readConsents(
     ctx,
     makers.map(({ id }) => id),

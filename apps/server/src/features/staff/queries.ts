@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { notify } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { recordLoss } from '../auth/holders';
 import { readUser } from '../auth/users';
 import { listStaff } from '../hubs/queries';
@@ -52,6 +53,7 @@ async function handOver(
     ? staff.find(({ id }) => id === successorId)
     : (staff.find(({ id }) => id === act.actorId) ??
       staff.find(({ roles }) => roles.includes('coordinator')));
+  if (!successor && tx.isReplay) return;
   if (!successor) throw staffProblems.successor_not_staff();
   const sessions = await listSessionSummaries(tx, (eb) =>
     eb('sessions.hubId', '=', hubId)
@@ -77,7 +79,9 @@ export function removeStaff(
   return writeInHub(ctx, hubId, ['staff', 'sessions'], async (tx) => {
     const holders = (await listStaff(tx, hubId)).filter(({ roles }) => roles.includes(role));
     found(holders.find(({ id }) => id === userId));
-    if (role === 'coordinator' && holders.length === 1) throw staffProblems.last_coordinator();
+    // A backup may be older than the coordinator who took over.
+    if (role === 'coordinator' && holders.length === 1 && !tx.isReplay)
+      throw staffProblems.last_coordinator();
 
     await tx.db
       .updateTable('staffRoles')
@@ -100,5 +104,6 @@ export function removeStaff(
     }
     const removal = { action: 'staff_removed', subjectId: userId, details: { role } } as const;
     await audit(tx, { ...removal, actorId, hubId });
+    await logActs(tx, actorId, hubId, [{ kind: 'staff_removed', userId, role, successorId }]);
   });
 }

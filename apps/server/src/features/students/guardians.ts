@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { anyOf, insertAll } from '../../platform/db/bulk';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { prepareToGive } from '../auth/holders';
 import { ensureUsers } from '../auth/users';
 import type { Child } from '../consent/record';
@@ -36,6 +37,8 @@ export async function linkGuardians(
     tx,
     rows.map(({ studentId, userId }) => ({ ...entry, subjectId: studentId, details: { userId } })),
   );
+  const acts = rows.map((link) => ({ kind: 'guardian_linked', ...link }) as const);
+  await logActs(tx, actorId, hubId, acts);
   return rows.map(({ userId }) => userId);
 }
 

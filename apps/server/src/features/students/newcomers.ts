@@ -7,6 +7,15 @@ import { writeInHub } from '../../platform/write';
 import { resolveStudentIds } from './aliases';
 import { takenCodes } from './codes';
 
+/** From then on, no device's item adds a child under this id. */
+export async function recordAdmission({ db, secret }: DataContext, id: string): Promise<void> {
+  await db
+    .insertInto('admissions')
+    .values({ key: keyedHash(secret, 'newcomer', id) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /**
  * Adds a child under the id and student ID that a device gave them, and returns why it cannot, if
  * so. One who was added before is left alone, also if they have since been merged or erased.
@@ -36,7 +45,7 @@ export async function addNewcomer(
       .executeTakeFirst();
     if (!inserted) return 'code_taken';
     await db.insertInto('newcomers').values({ studentId: id }).execute();
-    await db.insertInto('admissions').values({ key }).execute();
+    await recordAdmission(tx, id);
     await db.deleteFrom('spareCodes').where('publicCode', '=', publicCode).execute();
   });
 }

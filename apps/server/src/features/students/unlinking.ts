@@ -6,6 +6,7 @@ import { anyOf } from '../../platform/db/bulk';
 import { announceChange } from '../../platform/events/changes';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
+import { logActs } from '../acts/log';
 import { dropApologies } from '../apologies/queries';
 import { recordLoss } from '../auth/holders';
 import { type Child, undoConsents, writeAboutChild } from '../consent/record';
@@ -36,6 +37,7 @@ export function removeGuardian(
       .execute();
     const entry = { actorId, hubId, subjectId: studentId, details: { userId, ...details } };
     await audit(tx, { action: 'guardian_unlinked', ...entry });
+    await logActs(tx, actorId, hubId, [{ kind: 'guardian_unlinked', ...link, ...details }]);
   });
 }
 

@@ -18,6 +18,7 @@ import * as standingConsents from './migrations/015-standing-consents';
 import * as accountHolders from './migrations/016-account-holders';
 import * as offlineManifests from './migrations/017-offline-manifests';
 import * as term from './migrations/018-term';
+import * as recovery from './migrations/019-recovery';
 import * as absences from './migrations/021-absences';
 import type { Database } from './open';
 
@@ -41,6 +42,7 @@ export const MIGRATIONS = {
   '016-account-holders': accountHolders,
   '017-offline-manifests': offlineManifests,
   '018-term': term,
+  '019-recovery': recovery,
   '021-absences': absences,
 };
 

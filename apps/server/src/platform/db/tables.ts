@@ -6,6 +6,7 @@ import type { OfflineTables } from './tables/offline';
 import type { PeopleTables } from './tables/people';
 import type { PrivacyTables } from './tables/privacy';
 import type { ProjectTables } from './tables/projects';
+import type { RecoveryTables } from './tables/recovery';
 import type { StaffTables } from './tables/staff';
 import type { TextTables } from './tables/texts';
 import type { TimetableTables } from './tables/timetable';
@@ -22,4 +23,5 @@ export interface Tables
     StaffTables,
     TextTables,
     PrivacyTables,
+    RecoveryTables,
     JobTables {}

@@ -35,6 +35,8 @@ export interface TokenRow {
   userId: string;
   deviceId: string;
   platform: 'phone' | 'web';
+  /** 0 for one from 1.0.0. */
+  issuedAt: number;
   lastUsedAt: number;
   /** When the account signed in on another phone. */
   replacedAt: number | null;
