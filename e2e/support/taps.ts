@@ -25,8 +25,13 @@ export async function paceTaps(page: Page) {
 /**
  * Touches each place in turn, whatever is there by then. The touches are stamped exactly `gapMs`
  * apart, however slow the machine, and the screen has at least that long to change between them.
+ * Given `between`, it has until that resolves.
  */
-export async function tapQuickly(targets: Locator[], gapMs = 250) {
+export async function tapQuickly(
+  targets: Locator[],
+  gapMs = 250,
+  between?: () => Promise<unknown>,
+) {
   const page = targets[0]!.page();
   await targets[0]!.click({ trial: true });
   const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
@@ -42,9 +47,12 @@ export async function tapQuickly(targets: Locator[], gapMs = 250) {
       timestamp,
     });
     await page.evaluate(() => Reflect.set(window, 'keepsTapTimes', true));
-    await page.waitForTimeout(gapMs);
+    if (!between) await page.waitForTimeout(gapMs);
+    else if (index < boxes.length - 1) await between();
   }
   await page.evaluate(() => Reflect.deleteProperty(window, 'keepsTapTimes'));
+  await devtools.detach();
 }
 
-export const doubleTap = (target: Locator, gapMs?: number) => tapQuickly([target, target], gapMs);
+export const doubleTap = (target: Locator, gapMs?: number, between?: () => Promise<unknown>) =>
+  tapQuickly([target, target], gapMs, between);

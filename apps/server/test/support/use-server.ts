@@ -11,8 +11,8 @@ export async function serverForFile(options?: Parameters<typeof startServer>[0])
 }
 
 /** The same, with a stand-in gateway that receives the server's texts. */
-export async function textingServerForFile() {
+export async function textingServerForFile(env = {}) {
   const gateway = await startGateway();
   afterAll(() => gateway.stop());
-  return { gateway, server: await serverForFile({ env: { SMS_URL: gateway.url } }) };
+  return { gateway, server: await serverForFile({ env: { SMS_URL: gateway.url, ...env } }) };
 }
