@@ -63,6 +63,7 @@ export async function demoScreens(
     coordinator: {
       '(staff)/(tabs)/hub': '/hub',
       '(staff)/student/[id]': `/student/${child}`,
+      '(staff)/absentees': '/absentees',
       '(staff)/feedback': '/feedback',
       '(coordinator)/announce': '/announce',
       '(coordinator)/audit-log': '/audit-log',
@@ -84,6 +85,7 @@ export async function demoScreens(
       '(coordinator)/issue-certificates/[courseId]': `/issue-certificates/${ended.course.id}`,
       '(coordinator)/missing-registers': '/missing-registers',
       '(coordinator)/newcomers': '/newcomers',
+      '(coordinator)/report': '/report',
       '(coordinator)/staff': '/staff',
     },
   };

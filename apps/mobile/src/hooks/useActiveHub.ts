@@ -1,4 +1,4 @@
-import { chooseHub, useActiveHubStore } from '@/store/active-hub.store';
+import { chooseHub, useChosenHub } from '@/store/active-hub.store';
 import { useSessionStore } from '@/store/session.store';
 
 export interface ActiveHub {
@@ -15,7 +15,7 @@ export interface ActiveHub {
 export function useActiveHub(): ActiveHub {
   const held = useSessionStore((state) => state.user?.staffRoles) ?? [];
   const activeRole = useSessionStore((state) => state.activeRole);
-  const chosen = useActiveHubStore((state) => state.hubId);
+  const chosen = useChosenHub();
 
   const hubs = held.filter(({ role }) => role === activeRole);
   const { hubId = '', hubName = '' } = hubs.find((hub) => hub.hubId === chosen) ?? hubs[0] ?? {};

@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-import { chooseChild, useChildStore } from '@/store/child.store';
+import { chooseChild, useChosenChild } from '@/store/child.store';
 
 import { useApiQuery } from './useApi';
 
@@ -32,7 +32,7 @@ export function useSelectedChild(): SelectedChild {
       'students',
     ],
   });
-  const chosenId = useChildStore((state) => state.chosenId);
+  const chosenId = useChosenChild();
   const { child: linkedId } = useLocalSearchParams<{ child?: string }>();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
 

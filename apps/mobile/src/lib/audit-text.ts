@@ -28,6 +28,7 @@ export function auditText(
     isDay(from) && formatDayRange(from, isDay(to) ? to : from, language),
     person && personText(t, person),
     role && t(`common.roles.${role}`),
+    'absenceTexts' in details && t(`followUp.texts.${details.absenceTexts === true}`),
     ...WORDED.filter((key) => key in details).map((key) =>
       t(`privacy.${key}.${details[key]}`, { defaultValue: '' }),
     ),

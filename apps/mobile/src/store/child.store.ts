@@ -1,8 +1,4 @@
-import { create } from 'zustand';
+import { rememberedChoice } from './remembered-choice';
 
-/** The child whom a parent chose last. Every family tab shows the same one. */
-export const useChildStore = create<{ chosenId: string | null }>(() => ({ chosenId: null }));
-
-export function chooseChild(chosenId: string): void {
-  useChildStore.setState({ chosenId });
-}
+/** Every family tab shows the same child. The choice counts only while that child is the user's. */
+export const [useChosenChild, chooseChild] = rememberedChoice('chosen-child');

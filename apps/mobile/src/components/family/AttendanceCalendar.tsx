@@ -18,13 +18,15 @@ import { DayDetail } from './DayDetail';
 import { SESSION_LOOK, stateName, stateOf } from './session-look';
 
 interface Props {
+  studentId: string;
   calendar: CalendarQuery;
   /** Today, when there is none. */
   day: Day | undefined;
   onDayChange: (day: Day) => void;
 }
 
-export function AttendanceCalendar({ calendar, day: chosen, onDayChange }: Props): ReactElement {
+export function AttendanceCalendar(props: Props): ReactElement {
+  const { studentId, calendar, day: chosen, onDayChange } = props;
   const { data, error, isFetching, isFetchNextPageError, fetchNextPage } = calendar;
   const { items: sessions, next: firstKnownDay = '' } = data ?? {};
   const now = useNow();
@@ -86,7 +88,7 @@ export function AttendanceCalendar({ calendar, day: chosen, onDayChange }: Props
           refetch: fetchNextPage,
         }}
       >
-        {(onDay) => <DayDetail day={day} sessions={onDay} now={now} />}
+        {(onDay) => <DayDetail studentId={studentId} day={day} sessions={onDay} now={now} />}
       </QueryView>
     </>
   );

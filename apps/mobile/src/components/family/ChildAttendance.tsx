@@ -7,7 +7,7 @@ import { NextPage } from '@/components/ui/NextPage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useChildCalendar } from '@/hooks/useChildRecords';
+import { termsOf, useChildCalendar } from '@/hooks/useChildRecords';
 
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { TermCard } from './TermCard';
@@ -21,19 +21,18 @@ interface Props {
 export function ChildAttendance({ studentId, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
   const calendar = useChildCalendar(studentId);
-  // A course that runs across two pages is on both.
-  const terms = new Map(calendar.data?.terms.map((term) => [term.courseId, term]));
+  const terms = termsOf(calendar);
   return (
     <QueryView query={calendar}>
       {({ next }) => (
         <>
-          <AttendanceCalendar calendar={calendar} {...choice} />
+          <AttendanceCalendar studentId={studentId} calendar={calendar} {...choice} />
           <Section title={t('family.terms.title')}>
-            {[...terms.values()].map((term) => (
+            {terms.map((term) => (
               <TermCard key={term.courseId} term={term} />
             ))}
             <NextPage query={calendar} />
-            {terms.size === 0 && !next ? (
+            {terms.length === 0 && !next ? (
               <Empty
                 compact
                 icon="stats-chart-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Choice } from '@/components/ui/Choice';
+import { useUnreadAbout } from '@/hooks/useChildRecords';
 import { chooseChild } from '@/store/child.store';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 
 export function ChildChips({ students, selectedId }: Props): ReactElement {
   const { t } = useTranslation();
+  const unreadAbout = useUnreadAbout();
   return (
     <Choice
       label={t('family.children')}
@@ -22,6 +24,7 @@ export function ChildChips({ students, selectedId }: Props): ReactElement {
       options={students.map(({ id, publicCode, avatarKey }) => ({
         value: id,
         label: publicCode,
+        badge: id !== selectedId && unreadAbout(id) > 0 ? t('followUp.home.news') : undefined,
         leading: <Avatar avatarKey={avatarKey} size={32} />,
       }))}
     />

@@ -10,6 +10,9 @@ import { InvitationCard } from '@/components/invitations/InvitationCard';
 import { AvatarOffer, AvatarPicker } from '@/components/projects/AvatarPicker';
 import { Section } from '@/components/ui/Section';
 
+import { ChildNews } from './ChildNews';
+import { HubContact } from './HubContact';
+import { LatestHomework } from './LatestHomework';
 import { NextSession } from './NextSession';
 
 export function ChildHome({ child }: { child: Child }): ReactElement {
@@ -19,7 +22,8 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
     <>
       <BranchHero hubName={child.hubName} sessions={child.attendedCount} />
       <AvatarOffer student={child} />
-      <NextSession upcoming={child.upcoming} />
+      <ChildNews studentId={child.id} />
+      <NextSession child={child} />
       {child.invitations.length > 0 && (
         <Section title={t('family.invitation.title')}>
           {child.invitations.map((invitation) => (
@@ -27,8 +31,10 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
           ))}
         </Section>
       )}
+      <LatestHomework child={child} />
       <CourseFeedback courses={child.endedCourses} onRate={(course) => setSubject({ course })} />
       <FeedbackCard child={child} onRate={(session) => setSubject({ session })} />
+      <HubContact child={child} />
       <AvatarPicker student={child} />
       {subject && (
         <FeedbackSheet {...subject} studentId={child.id} onClose={() => setSubject(undefined)} />

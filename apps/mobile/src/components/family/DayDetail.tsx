@@ -7,21 +7,21 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
+import { ChildSessionCard } from './ChildSessionCard';
 import { SESSION_LOOK, stateName, stateOf } from './session-look';
-import { SessionFlags } from './SessionFlags';
 
 interface Props {
+  studentId: string;
   day: Day;
   sessions: ChildSession[];
   now: number;
 }
 
-export function DayDetail({ day, sessions, now }: Props): ReactElement {
+export function DayDetail({ studentId, day, sessions, now }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -38,17 +38,17 @@ export function DayDetail({ day, sessions, now }: Props): ReactElement {
           const state = stateOf(session, now);
           const { icon, tone } = SESSION_LOOK[state];
           return (
-            <Row
+            <ChildSessionCard
               key={session.id}
+              session={session}
+              studentId={studentId}
               icon={icon}
               tone={tone}
               title={sessionName(session)}
               subtitle={format.timeRange(session.startsAt, session.endsAt)}
             >
-              <SessionFlags session={session}>
-                {state !== 'cancelled' && <Badge tone={tone} label={stateName(state)} />}
-              </SessionFlags>
-            </Row>
+              {state !== 'cancelled' && <Badge tone={tone} label={stateName(state)} />}
+            </ChildSessionCard>
           );
         })}
       </Section>

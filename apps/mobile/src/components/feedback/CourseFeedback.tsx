@@ -1,3 +1,4 @@
+import { courseLabel } from '@makerspace/domain/courses/label';
 import type { EndedCourse } from '@makerspace/domain/family/schemas';
 import { editableUntil } from '@makerspace/domain/feedback/rules';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 import { colors } from '@/theme/colors';
 
@@ -21,6 +23,7 @@ interface Props {
 export function CourseFeedback({ courses, onRate }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const now = useNow();
   const open = courses.filter(({ feedback }) => !feedback || now < editableUntil(feedback));
   if (open.length === 0) return null;
@@ -31,7 +34,7 @@ export function CourseFeedback({ courses, onRate }: Props): ReactElement | null 
           <Row
             key={course.id}
             testID="course-feedback"
-            title={course.title}
+            title={courseLabel(course, open, language)}
             subtitle={t('family.course.until', {
               when: format.dateTime(editableUntil(course.feedback)),
             })}
@@ -45,7 +48,7 @@ export function CourseFeedback({ courses, onRate }: Props): ReactElement | null 
             testID="course-prompt"
             icon="school-outline"
             tone="amber"
-            title={course.title}
+            title={courseLabel(course, open, language)}
             subtitle={t('family.course.ended', { day: format.day(course.endDate) })}
             onPress={() => onRate(course)}
           >

@@ -1,5 +1,6 @@
-import type { FeedbackNote } from '@makerspace/domain/feedback/schemas';
-import { dayOf } from '@makerspace/domain/time';
+import { courseLabel } from '@makerspace/domain/courses/label';
+import type { FeedbackNote, FeedbackSummary } from '@makerspace/domain/feedback/schemas';
+import { sessionName } from '@makerspace/domain/sessions/name';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +9,16 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import type { PagedQuery } from '@/hooks/useApiPages';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 
 import { Opinion } from './Opinion';
 
+type Courses = Pick<FeedbackSummary, 'courses'>;
+
 export function FeedbackNotes({
   notes,
-}: {
-  notes: PagedQuery<'GET /hubs/:id/feedback/notes'>;
-}): ReactElement {
+  courses,
+}: Courses & { notes: PagedQuery<'GET /hubs/:id/feedback/notes'> }): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryView
@@ -26,7 +29,7 @@ export function FeedbackNotes({
       {({ items }) => (
         <>
           {items.map((note) => (
-            <NoteRow key={note.id} note={note} />
+            <NoteRow key={note.id} note={note} courses={courses} />
           ))}
           <NextPage query={notes} />
         </>
@@ -35,14 +38,21 @@ export function FeedbackNotes({
   );
 }
 
-function NoteRow({ note }: { note: FeedbackNote }): ReactElement {
+function NoteRow({ note, courses }: Courses & { note: FeedbackNote }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
+  const course = courses.find(({ id }) => id === note.courseId);
+  const courseTitle = course ? courseLabel(course, courses, language) : note.courseTitle;
   const about = note.sessionStartsAt
-    ? format.day(dayOf(note.sessionStartsAt), 'weekday')
+    ? format.dateTime(note.sessionStartsAt)
     : t('family.review.wholeCourse');
   return (
-    <Row testID="note" title={note.courseTitle} subtitle={`${about} · ${note.student.publicCode}`}>
+    <Row
+      testID="note"
+      title={sessionName({ ...note, courseTitle })}
+      subtitle={`${about} · ${note.student.publicCode}`}
+    >
       <Opinion {...note} />
     </Row>
   );

@@ -45,7 +45,7 @@ export function FeedbackReview({ hubId }: { hubId: string }): ReactElement {
           <RatingsCard title={t('family.review.ofSessions')} ratings={summary.sessionRatings} />
           <RatingsCard title={t('family.review.ofCourses')} ratings={summary.courseRatings} />
           <Section title={t('family.review.notes')}>
-            <FeedbackNotes notes={notes} />
+            <FeedbackNotes notes={notes} courses={summary.courses} />
           </Section>
         </>
       )}

@@ -6,7 +6,6 @@ import {
 } from '@makerspace/domain/feedback/rules';
 import { courseRatingSchema, sessionRatingSchema } from '@makerspace/domain/feedback/schemas';
 import { sessionName } from '@makerspace/domain/sessions/name';
-import { dayOf } from '@makerspace/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,7 +35,7 @@ function SessionSheet(props: Props & { session: AttendedSession }): ReactElement
   return (
     <RatingSheet
       title={t('family.rating.sheet')}
-      subtitle={`${sessionName(session)} · ${format.day(dayOf(session.startsAt), 'weekday')}`}
+      subtitle={`${sessionName(session)} · ${format.dateTime(session.startsAt)}`}
       form={form}
       stars={form.field('stars')}
       text={{ ...form.field('note'), label: t('family.rating.note'), limit: MAX_SESSION_NOTE }}
@@ -60,7 +59,7 @@ function CourseSheet({
   return (
     <RatingSheet
       title={t('family.course.prompt')}
-      subtitle={course.title}
+      subtitle={`${course.title} · ${format.dayRange(course.startDate, course.endDate)}`}
       form={form}
       stars={form.field('stars')}
       text={{ ...form.field('text'), label: t('family.course.text'), limit: MAX_COURSE_TEXT }}

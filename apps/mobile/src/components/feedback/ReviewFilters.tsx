@@ -1,3 +1,4 @@
+import { courseLabel } from '@makerspace/domain/courses/label';
 import type { FeedbackSummary, ReviewFilter } from '@makerspace/domain/feedback/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { Choice } from '@/components/ui/Choice';
 import type { IconName } from '@/components/ui/Icon';
 import { PickerField } from '@/components/ui/PickerField';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 
 interface Props {
   summary: FeedbackSummary;
@@ -17,8 +19,7 @@ export function ReviewFilters({ summary, filter, onChange }: Props): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const { courses, sessions } = summary;
-  const isRepeated = (title: string): boolean =>
-    courses.filter((course) => course.title === title).length > 1;
+  const language = useLanguage();
   return (
     <>
       <Filter
@@ -27,9 +28,9 @@ export function ReviewFilters({ summary, filter, onChange }: Props): ReactElemen
         all={t('family.review.allCourses')}
         value={filter.courseId}
         onChange={(courseId) => onChange({ courseId })}
-        options={courses.map(({ id, title, startDate }) => ({
-          value: id,
-          label: isRepeated(title) ? `${title} · ${format.day(startDate)}` : title,
+        options={courses.map((course) => ({
+          value: course.id,
+          label: courseLabel(course, courses, language),
         }))}
       />
       {sessions.length > 0 && (
@@ -39,9 +40,11 @@ export function ReviewFilters({ summary, filter, onChange }: Props): ReactElemen
           all={t('family.review.allSessions')}
           value={filter.sessionId}
           onChange={(sessionId) => onChange({ ...filter, sessionId })}
-          options={sessions.map(({ id, startsAt, ratings }) => ({
+          options={sessions.map(({ id, title, startsAt, ratings }) => ({
             value: id,
-            label: `${format.dateTime(startsAt)} · ★\u00a0${ratings.average?.toFixed(1)}`,
+            label: [title, format.dateTime(startsAt), `★\u00a0${ratings.average?.toFixed(1)}`]
+              .filter(Boolean)
+              .join(' · '),
           }))}
         />
       )}

@@ -26,6 +26,7 @@ const MENU = [
       { name: 'held', icon: 'hand-left-outline', href: '/held-marks' },
       { name: 'extra', icon: 'calendar-outline', href: '/extra-classes' },
       { name: 'certificates', icon: 'ribbon-outline', href: '/issue-certificates' },
+      { name: 'report', icon: 'stats-chart-outline', href: '/report' },
     ],
   },
   {

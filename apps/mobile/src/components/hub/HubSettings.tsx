@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useChangeSettings } from '@/hooks/useHub';
+import { useTextSetting } from '@/hooks/useTexts';
 import { colors } from '@/theme/colors';
 
 import { HubDetailsSheet } from './HubDetailsSheet';
@@ -42,24 +43,52 @@ function PublicDetails({ stored }: { stored: Hub }): ReactElement {
   );
 }
 
+interface SwitchProps {
+  hub: Hub;
+  name: 'trainersSeeFeedback' | 'absenceTexts';
+  label: string;
+  hint: string;
+}
+
 /** Key it by the stored setting, so that a saved choice shows only until the device has it too. */
+function SettingSwitch({ hub, name, ...words }: SwitchProps): ReactElement {
+  const change = useChangeSettings(hub.id);
+  const settings = { ...hub, ...(!change.error && change.variables) };
+  return (
+    <Card>
+      <Toggle
+        {...words}
+        value={settings[name]}
+        disabled={change.isPending}
+        onChange={(value) => change.mutate({ [name]: value })}
+      />
+      <FailureNotice error={change.error} />
+    </Card>
+  );
+}
+
 export function HubSettings({ hub }: { hub: Hub }): ReactElement {
   const { t } = useTranslation();
-  const change = useChangeSettings(hub.id);
-  const { trainersSeeFeedback } = { ...hub, ...(!change.error && change.variables) };
+  const hasGateway = useTextSetting().data?.hasGateway;
   return (
     <>
       <PublicDetails stored={hub} />
-      <Card>
-        <Toggle
-          label={t('hub.settings.feedback')}
-          hint={t('hub.settings.feedbackHint')}
-          value={trainersSeeFeedback}
-          disabled={change.isPending}
-          onChange={(value) => change.mutate({ trainersSeeFeedback: value })}
+      <SettingSwitch
+        key={`feedback ${hub.trainersSeeFeedback}`}
+        hub={hub}
+        name="trainersSeeFeedback"
+        label={t('hub.settings.feedback')}
+        hint={t('hub.settings.feedbackHint')}
+      />
+      {hasGateway && (
+        <SettingSwitch
+          key={`texts ${hub.absenceTexts}`}
+          hub={hub}
+          name="absenceTexts"
+          label={t('followUp.texts.label')}
+          hint={t('followUp.texts.hint')}
         />
-        <FailureNotice error={change.error} />
-      </Card>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { MARK_LOOK } from '@/components/ui/MarkBadge';
@@ -23,16 +24,22 @@ type GridRow = CourseRegister['rows'][number];
 /** The fixed and the scrolling half must line up, so text in the grid grows only this much. */
 const GROWTH = 1.15;
 
-function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
+function isUnder({ percentage }: GridRow, threshold: number): boolean {
+  return percentage !== null && percentage < threshold;
+}
+
+function StudentCell({ row, threshold }: { row: GridRow; threshold: number }): ReactElement {
+  const { student, counts, percentage } = row;
   const { t } = useTranslation();
   const share = formatPercentage(percentage);
   const spoken = MARKS.map((mark) => `${t(`common.marks.${mark}`)} ${counts[mark]}`);
+  const flag = isUnder(row, threshold) && t('followUp.grid.under', { threshold });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={[student.publicCode, share, ...spoken].join(', ')}
-      style={[styles.row, styles.student]}
+    <Tappable
+      role="link"
+      aria-label={[student.publicCode, share, ...spoken, flag].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/student/${student.id}`)}
+      style={[styles.row, styles.student, flag ? styles.flagged : undefined]}
     >
       <Avatar avatarKey={student.avatarKey} size={28} />
       <View style={styles.facts}>
@@ -40,9 +47,16 @@ function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
           <Text variant="badge" growth={GROWTH}>
             {student.publicCode}
           </Text>
-          <Text variant="badge" growth={GROWTH} color={colors.primary}>
-            {share}
-          </Text>
+          <View style={styles.count}>
+            {flag && <Icon name="warning" size={12} color={tones.warning.text} />}
+            <Text
+              variant="badge"
+              growth={GROWTH}
+              color={flag ? tones.warning.text : colors.primary}
+            >
+              {share}
+            </Text>
+          </View>
         </View>
         <View style={styles.line}>
           {MARKS.map((mark) => (
@@ -59,14 +73,18 @@ function StudentCell({ student, counts, percentage }: GridRow): ReactElement {
           ))}
         </View>
       </View>
-    </View>
+    </Tappable>
   );
 }
 
 function VisitorCell({ student }: Pick<GridRow, 'student'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={[styles.row, styles.student]}>
+    <Tappable
+      role="link"
+      onPress={() => router.push(`/student/${student.id}`)}
+      style={[styles.row, styles.student]}
+    >
       <Avatar avatarKey={student.avatarKey} size={28} />
       <View>
         <Text variant="badge" growth={GROWTH}>
@@ -76,7 +94,7 @@ function VisitorCell({ student }: Pick<GridRow, 'student'>): ReactElement {
           {t('reports.grid.visitor')}
         </Text>
       </View>
-    </View>
+    </Tappable>
   );
 }
 
@@ -101,13 +119,15 @@ function MarkCell({
 }
 
 /** Students stay in view while the sessions, the latest first, scroll sideways. */
-export function RegisterGrid({ sessions, rows, visitors }: CourseRegister): ReactElement {
+export function RegisterGrid({ course, sessions, rows, visitors }: CourseRegister): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { shown, more } = useShowMore<GridRow | CourseRegister['visitors'][number]>([
     ...rows,
     ...visitors,
   ]);
+  const threshold = course.certThresholdPct;
+  const total = rows.filter((row) => isUnder(row, threshold)).length;
 
   const columns = sessions.map(({ id, startsAt }, index) => {
     const day = format.day(dayOf(startsAt), 'short');
@@ -135,6 +155,13 @@ export function RegisterGrid({ sessions, rows, visitors }: CourseRegister): Reac
 
   return (
     <>
+      {total > 0 && (
+        <Badge
+          tone="warning"
+          icon="warning"
+          label={t('followUp.grid.underCount', { threshold, total })}
+        />
+      )}
       <Card flush style={styles.grid}>
         <View style={styles.students}>
           <View style={styles.heading}>
@@ -144,7 +171,7 @@ export function RegisterGrid({ sessions, rows, visitors }: CourseRegister): Reac
           </View>
           {shown.map((row, place) =>
             'counts' in row ? (
-              <StudentCell key={place} {...row} />
+              <StudentCell key={place} row={row} threshold={threshold} />
             ) : (
               <VisitorCell key={place} {...row} />
             ),
@@ -169,6 +196,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.sm,
   },
+  flagged: { backgroundColor: tones.warning.fill },
   facts: { flexGrow: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
   count: { flexDirection: 'row', alignItems: 'center' },

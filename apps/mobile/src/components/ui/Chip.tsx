@@ -1,10 +1,11 @@
 import type { Language } from '@makerspace/domain/people';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -18,6 +19,8 @@ export interface ChipProps {
   /** In place of the icon, such as a small avatar. */
   leading?: ReactNode;
   language?: Language;
+  /** A word after the label that asks for attention. */
+  badge?: string;
   /** Shares the line's width with its neighbours. */
   grow?: boolean;
 }
@@ -28,7 +31,7 @@ export function Chip(props: ChipProps): ReactElement {
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={props.badge ? `${label}, ${props.badge}` : label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
       style={[
@@ -43,6 +46,11 @@ export function Chip(props: ChipProps): ReactElement {
       <Text variant="label" color={color} language={language}>
         {label}
       </Text>
+      {props.badge && (
+        <View>
+          <Badge tone="amber" label={props.badge} />
+        </View>
+      )}
     </Tappable>
   );
 }

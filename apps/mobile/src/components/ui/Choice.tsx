@@ -4,7 +4,10 @@ import { Chip, type ChipProps } from './Chip';
 import { Field, type FieldProps } from './Field';
 import { Inline } from './Stack';
 
-export interface Option<Value> extends Pick<ChipProps, 'label' | 'icon' | 'leading' | 'language'> {
+export interface Option<Value> extends Pick<
+  ChipProps,
+  'label' | 'icon' | 'leading' | 'language' | 'badge'
+> {
   value: Value;
 }
 

@@ -6,6 +6,7 @@ import { HubChooser } from '@/components/hub/HubChooser';
 import { HubMenu } from '@/components/hub/HubMenu';
 import { HubSettings } from '@/components/hub/HubSettings';
 import { ReviewNotices } from '@/components/reports/ReviewNotices';
+import { AbsenteeCount } from '@/components/students/AbsenteeCount';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -25,10 +26,11 @@ export default function HubScreen(): ReactElement {
       )}
       <ReviewNotices />
       <CoverCount hubId={hubId} />
+      <AbsenteeCount hubId={hubId} />
       <HubMenu />
       <Section title={t('hub.settings.title')}>
         <QueryView compact query={details}>
-          {({ hub }) => <HubSettings key={`${hub.id} ${hub.trainersSeeFeedback}`} hub={hub} />}
+          {({ hub }) => <HubSettings key={hub.id} hub={hub} />}
         </QueryView>
       </Section>
     </Screen>

@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HubChooser } from '@/components/hub/HubChooser';
+import { AbsenteeCount } from '@/components/students/AbsenteeCount';
 import { AddStudentSheet } from '@/components/students/AddStudentSheet';
-import { StudentList } from '@/components/students/StudentList';
+import { StudentDirectory } from '@/components/students/StudentDirectory';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
@@ -48,6 +49,7 @@ export default function StudentsScreen(): ReactElement {
           onPress={() => router.push('/feedback')}
         />
       )}
+      <AbsenteeCount hubId={hubId} />
       <QueryView
         query={details}
         isEmpty={({ students }) => students.length === 0}
@@ -57,7 +59,7 @@ export default function StudentsScreen(): ReactElement {
           message: t(isCoordinator ? 'hub.students.emptyHint' : 'hub.students.emptyForTrainer'),
         }}
       >
-        {({ students }) => <StudentList students={students} />}
+        {({ students }) => <StudentDirectory key={hubId} hubId={hubId} students={students} />}
       </QueryView>
       {isAdding && <AddStudentSheet hubId={hubId} onClose={() => setIsAdding(false)} />}
     </Screen>

@@ -8,6 +8,7 @@ import { AddProjectButton } from '@/components/projects/AddProjectButton';
 import { Guardians } from '@/components/students/Guardians';
 import { IdCardButtons } from '@/components/students/IdCardButtons';
 import { IdCardPreview } from '@/components/students/IdCardPreview';
+import { StudentAttendance } from '@/components/students/StudentAttendance';
 import { StudentCourses } from '@/components/students/StudentCourses';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
@@ -39,6 +40,7 @@ export default function StudentScreen(): ReactElement {
               title={t('hub.students.portfolio')}
               onPress={() => router.push(`/portfolio/${student.id}`)}
             />
+            <StudentAttendance studentId={student.id} />
             <StudentCourses student={student} canChange={canChange} />
             {canChange && (
               <>

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+import { storage } from '@/services/storage.service';
+
+/** An id that was last chosen on this device: the hook that reads it, and the function that sets it. */
+export function rememberedChoice(key: string): [() => string | null, (id: string) => void] {
+  const useStore = create<{ id: string | null }>(() => ({ id: null }));
+  const useChosen = (): string | null => useStore((state) => state.id);
+
+  // The choice is a convenience, so a storage failure only means choosing again.
+  storage.read([key]).then(
+    ([saved]) => useStore.setState(({ id }) => ({ id: id ?? saved ?? null })),
+    () => undefined,
+  );
+  function choose(id: string): void {
+    useStore.setState({ id });
+    storage.write([[key, id]]).catch(() => undefined);
+  }
+  return [useChosen, choose];
+}
