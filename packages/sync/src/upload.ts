@@ -12,7 +12,8 @@ import type { KeptFile } from './ports';
 const SECOND_AFTER_MS = 400;
 const FIRST_PIECE_BYTES = 2 ** 14;
 const MIN_PIECE_BYTES = 2 ** 12;
-const [QUICK_MS, SLOW_MS] = [400, 1600];
+/** The second leaves room for a piece that has to open its connection first. */
+const [QUICK_MS, SLOW_MS] = [650, 2500];
 
 const headers = { 'Content-Type': 'application/octet-stream' };
 

@@ -37,6 +37,21 @@ test('a project is private unless asked, and its parent sees it, newest first', 
   expect((await list()).map(({ title }) => title)).toEqual(['Line follower', 'Kite reel']);
 });
 
+test('a portfolio comes in pages, with none missed or repeated', async () => {
+  for (let count = 0; count < 6; count++) await addProject(world);
+  const pages = [];
+  for (let before = ''; before !== undefined;) {
+    const { items, next } = await parent.ok(
+      'GET',
+      `/students/${student.id}/projects?first=1&limit=3${before}`,
+    );
+    pages.push(items);
+    before = next && `&before=${next}`;
+  }
+  expect(pages.map(({ length }) => length)).toEqual([1, 3, 2]);
+  expect(pages.flat()).toEqual(await list());
+});
+
 test.each([
   ['title', ' '],
   ['title', 'x'.repeat(81)],

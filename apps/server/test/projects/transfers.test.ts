@@ -130,8 +130,9 @@ describe('uploading', () => {
         trainer.ok('PUT', path, upload(photo)),
       ]),
     );
-    expect((await parent.ok('GET', `/projects/${project.id}`)).images).toHaveLength(1);
-    expect(await filesOnDisk(server, project)).toHaveLength(9);
+    const { images, pdf } = await parent.ok('GET', `/projects/${project.id}`);
+    expect(images).toHaveLength(1);
+    expect(await filesOnDisk(server, project)).toHaveLength(8 + pdf.pages);
   });
 
   test('of twelve images sent at once, ten are kept', async () => {
