@@ -12,6 +12,7 @@ import { logActs } from '../acts/log';
 import { eraseAttendance } from '../attendance/history';
 import { hasNothing, recordLoss } from '../auth/holders';
 import { certificatesOf } from '../certificates/queries';
+import { keepHubNews } from '../inbox/siblings';
 import { removeDiscarded } from '../projects/discarding';
 import { leaveProjects } from '../projects/makers';
 import { emptyUnusedAccounts } from './accounts';
@@ -63,6 +64,7 @@ export async function deleteChildRows(tx: Context, student: StudentRow): Promise
 
   await eraseAttendance(tx, student);
   await leaveProjects(tx, student);
+  await keepHubNews(tx, student);
   found(await db.deleteFrom('students').where('id', '=', id).returning('id').executeTakeFirst());
   // This comes after the cascade, which waits for edits under way and so for their audit entries.
   await db

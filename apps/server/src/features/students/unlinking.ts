@@ -10,6 +10,7 @@ import { logActs } from '../acts/log';
 import { dropApologies } from '../apologies/queries';
 import { recordLoss } from '../auth/holders';
 import { type Child, undoConsents, writeAboutChild } from '../consent/record';
+import { keepHubNews } from '../inbox/siblings';
 
 /** Ends a guardianship, and leaves whatever the guardian asked for or answered. */
 export function removeGuardian(
@@ -30,6 +31,7 @@ export function removeGuardian(
       .values(link)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await keepHubNews(tx, child, userId);
     // The inbox would otherwise go on showing where the child is invited, and when.
     await db
       .deleteFrom('notifications')
