@@ -22,6 +22,7 @@ const FEATURES = [
   'texts',
   'sessions',
   'closures',
+  'network',
   'staff',
   'covers',
   'announcements',

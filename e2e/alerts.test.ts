@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { seedHub, type TestHub } from '../apps/server/test/support/hub';
 import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, shown } from './support/actions';
-import { readyForOffline } from './support/device';
+import { readyForOffline, storedText } from './support/device';
 import { newProfile, openPhone } from './support/phone';
 
 const server = await serverForFile();
@@ -55,4 +55,20 @@ test('signing out clears the alerts, also those from before a reload', async () 
   await page.reload();
   await button(page, 'Sign out').click();
   await alerts.toEqual([]);
+});
+
+test('the browser is asked once, on a tap', async () => {
+  const page = await openPhone(server, { as: hub.coordinator, path: null });
+  await page.addInitScript(`asked = [];
+    Object.defineProperty(Notification, 'permission', { value: 'default' });
+    Notification.requestPermission = async () => asked.push(navigator.userActivation.isActive);`);
+  for (const expected of [[true], []]) {
+    await page.goto('/timetable');
+    await page.getByTestId('closed-days').waitFor();
+    expect(await page.evaluate('asked')).toEqual([]);
+    await page.getByTestId('closed-days').click();
+    await page.waitForURL('/closures');
+    await expect.poll(() => storedText(page), { timeout: 15_000 }).toContain('alerts-asked');
+    expect(await page.evaluate('asked')).toEqual(expected);
+  }
 });

@@ -113,3 +113,15 @@ test.each([
   await expectSoundScreen(page);
   await screenshot(page, `inbox-${language}`, { whole: true });
 });
+
+test('the news that an erasure was met opens for a parent, though it names no child', async () => {
+  const child = await hub.addStudent({ guardianPhones: [hub.parent.phone] });
+  await hub.parent.ok('POST', `/students/${child.id}/data-requests`, { kind: 'erasure' });
+  await hub.coordinator.ok('DELETE', `/students/${child.id}`);
+  const page = await openPhone(server, {
+    as: await server.signIn(hub.parent.phone),
+    path: '/inbox',
+  });
+  await shown(page, 'Your request was met').click();
+  await page.waitForURL('/my-data');
+});

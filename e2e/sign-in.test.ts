@@ -1,22 +1,17 @@
 import { LOCK_MS, RESEND_AFTER_MS } from '@makerspace/domain/auth/limits';
 import { LANGUAGES } from '@makerspace/domain/people';
 import type { Page } from 'playwright-core';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { newPhone, seedHub, type TestHub } from '../apps/server/test/support/hub';
-import { startServer, type TestServer } from '../apps/server/test/support/server';
+import { bundle as ta } from '../apps/mobile/src/locales/ta';
+import { newPhone, seedHub } from '../apps/server/test/support/hub';
+import { textingServerForFile } from '../apps/server/test/support/use-server';
 import { button, screenshot, shown, signIn, signOut, tab } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { openPhone } from './support/phone';
 
-let server: TestServer;
-let hub: TestHub;
-
-beforeAll(async () => {
-  server = await startServer();
-  hub = await seedHub(server);
-});
-afterAll(() => server.stop());
+const { server, gateway } = await textingServerForFile();
+const hub = await seedHub(server);
 
 const codeField = (page: Page) => page.getByLabel('6-digit code');
 
@@ -177,4 +172,24 @@ test('the language follows the account, and a choice made offline reaches it lat
   await button(page, 'Sign out').waitFor();
   await page.context().setOffline(false);
   await expect.poll(saved, { timeout: 60_000 }).toBe('en');
+});
+
+test('on a phone that shows Tamil, a second guardian starts in Tamil', async () => {
+  const [first, second] = [newPhone(), newPhone()];
+  await hub.addStudent({ guardianPhones: [first] });
+  await hub.addStudent({ guardianPhones: [second], consented: false });
+  await (await server.signIn(first)).ok('PATCH', '/me', { language: 'ta' });
+  const page = await openPhone(server);
+  await signIn(page, server, first);
+  await page.goto('/profile');
+  await button(page, ta.common.profile.signOut).click();
+
+  await page.getByLabel(ta.common.signIn.phone).fill(second);
+  await page.keyboard.press('Enter');
+  await expect
+    .poll(() => gateway.texts.find(({ to }) => to === second)?.text, { timeout: 30_000 })
+    .toContain('குறியீடு');
+  await page.getByLabel(ta.common.signIn.code).fill(await gateway.codeSentTo(second));
+  await button(page, ta.privacy.consent.agree).waitFor();
+  expect((await server.signIn(second)).user.language).toBe('ta');
 });

@@ -24,7 +24,7 @@ export async function chooseFiles(page: Page, name: string | RegExp, files) {
 /** Signs in through the screens, in English. Give `role` for an account that has several. */
 export async function signIn(page: Page, server: TestServer, phone: string, role?: Role) {
   await page.getByLabel('Mobile number').fill(phone);
-  await button(page, 'Send code').click();
+  await page.getByLabel('Mobile number').press('Enter');
   await page.getByLabel('6-digit code').waitFor();
   await page.getByLabel('6-digit code').fill(await server.codeFor(phone));
   if (role) await page.getByTestId(`role-${role}`).click();

@@ -22,3 +22,9 @@ export function useDemoCode(phone: string): string | undefined {
   });
   return query.isFetchedAfterMount ? query.data?.code : undefined;
 }
+
+/** The server has no SMS gateway, and is not the demo, which shows its codes. */
+export function useCodesComeFromHub(): boolean {
+  const installation = useInstallation();
+  return installation?.sendsTexts === false && !installation.demo;
+}

@@ -1,5 +1,5 @@
 import { LOCK_MS, RESEND_AFTER_MS } from '@makerspace/domain/auth/limits';
-import type { Language } from '@makerspace/domain/people';
+import type { CodeRequest } from '@makerspace/domain/auth/schemas';
 import { ApiError } from '@makerspace/sync/api-error';
 import { useRef, useState } from 'react';
 
@@ -8,9 +8,13 @@ import { useLanguageStore } from '@/store/language.store';
 
 import { type Countdown, useCountdown } from './useCountdown';
 
+/** Refusals to text a code, after which one from the operator still works. */
+const NO_TEXT = ['no_sms', 'number_capped', 'codes_capped'] as const;
+type NoText = (typeof NO_TEXT)[number];
+
 export interface SignIn {
-  /** The number that a code went to. `count` tells one sending from the next. */
-  sent: { phone: string; count: number } | null;
+  /** The number whose code is awaited. `count` tells one request from the next. */
+  sent: { phone: string; count: number; noText?: NoText } | null;
   busy: 'send' | 'verify' | null;
   error: ApiError | null;
   resend: Countdown;
@@ -20,9 +24,9 @@ export interface SignIn {
   startOver: () => void;
 }
 
-function chosenLanguage(): Language | undefined {
+function requestFor(phone: string): CodeRequest {
   const { language, unsaved } = useLanguageStore.getState();
-  return unsaved ? language : undefined;
+  return { phone, language: unsaved ? language : undefined, shownLanguage: language };
 }
 
 export interface CodeCalls {
@@ -31,8 +35,8 @@ export interface CodeCalls {
 }
 
 const SIGN_IN: CodeCalls = {
-  send: (phone) => requestCode(phone, chosenLanguage()),
-  verify: (phone, code) => verifyCode(phone, code, chosenLanguage()),
+  send: (phone) => requestCode(requestFor(phone)),
+  verify: (phone, code) => verifyCode(requestFor(phone), code),
 };
 
 /** Proves a phone number by a code: to sign in, or with other `calls`, to change the number. */
@@ -45,8 +49,8 @@ export function useSignIn(calls = SIGN_IN): SignIn {
   // A code that submits itself and a tap on the button must not spend two attempts.
   const working = useRef(false);
 
-  function awaitCode(phone: string, resendAfterMs: number): void {
-    setSent((last) => ({ phone, count: (last?.count ?? 0) + 1 }));
+  function awaitCode(phone: string, resendAfterMs: number, noText?: NoText): void {
+    setSent((last) => ({ phone, count: (last?.count ?? 0) + 1, noText }));
     resend.start(resendAfterMs);
   }
 
@@ -65,8 +69,10 @@ export function useSignIn(calls = SIGN_IN): SignIn {
     } catch (thrown) {
       const failure = thrown instanceof ApiError ? thrown : new ApiError('unknown');
       const waitMs = (failure.problem.retryAfterSeconds ?? 0) * 1000;
+      const noText = NO_TEXT.find((code) => code === failure.code);
       // The code that went out a moment ago is still good.
       if (failure.code === 'too_soon') awaitCode(phone, waitMs);
+      else if (noText) awaitCode(phone, 0, noText);
       else if (failure.code === 'locked') lock.start(waitMs || LOCK_MS);
       else setError(failure);
     }

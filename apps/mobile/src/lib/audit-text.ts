@@ -34,7 +34,7 @@ export function auditText(
     ),
   ];
   return {
-    title: t([`privacy.audit.actions.${action}`, `term.audit.${action}`], {
+    title: t(`privacy.audit.actions.${action}`, {
       defaultValue: action,
       replace: details,
     }),

@@ -1,17 +1,16 @@
 #!/usr/bin/env node
 import { phone } from '@makerspace/domain/fields';
-import { newHubSchema } from '@makerspace/domain/hubs/schemas';
 import { Command } from 'commander';
 
 import { issueOperatorCode } from '../features/auth/sign-in';
 import { sendTestMessages } from '../features/auth/sms';
 import { backup } from '../features/backup/backup';
 import { restore } from '../features/backup/restore';
-import { createHub } from '../features/hubs/queries';
 import { describeRecovery, openPages } from '../features/recovery/operator';
 import { readConfig } from '../platform/config';
 import { openContext } from '../platform/context';
 import { runDemo } from './demo';
+import { addHubCommands } from './hubs';
 import { runReport } from './report';
 import { describeFailure, serveUntilStopped, withContext } from './run';
 
@@ -28,25 +27,15 @@ program
 
 program.command('demo').description('serve a sample network, on its own data').action(runDemo);
 
-program
-  .command('hub')
-  .description('manage hubs')
-  .command('add')
-  .description('create a hub and its first coordinator, and print the hub as JSON')
-  .requiredOption('--name <name>')
-  .requiredOption('--district <district>')
-  .requiredOption('--coordinator <phone>')
-  .action(async (options: unknown) => {
-    const fields = newHubSchema.parse(options);
-    console.log(JSON.stringify(await withContext((ctx) => createHub(ctx, fields))));
-  });
+addHubCommands(program);
 
 program
   .command('code <phone>')
   .description('print a fresh sign-in code')
-  .action(async (typed: string) => {
+  .option('--new-number', 'for a signed-in user who is changing to this number')
+  .action(async (typed: string, options: { newNumber?: boolean }) => {
     const number = phone.parse(typed);
-    console.log(await withContext((ctx) => issueOperatorCode(ctx, number)));
+    console.log(await withContext((ctx) => issueOperatorCode(ctx, number, options)));
   });
 
 program

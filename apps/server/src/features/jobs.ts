@@ -5,6 +5,7 @@ import { tellAbsences } from './absences/job';
 import { purgeOldActs } from './acts/log';
 import { purgeSpentCredentials } from './auth/purge';
 import { purgeSpentProofs } from './certificates/proofs';
+import { reportUnheardRequests } from './network/hubs';
 import { purgeExpiredRecords } from './privacy/retention';
 import { emptyLog, finishErasure } from './privacy/traces';
 import { removeFiles, removeProjectFolder } from './projects/discarding';
@@ -30,6 +31,7 @@ export const SWEEPS: ((ctx: Context) => Promise<unknown>)[] = [
   purgeOldTexts,
   purgeOldActs,
   purgeExpiredRecords,
+  reportUnheardRequests,
   emptyLog,
   removeAbandonedUploads,
   removeAbandonedScratch,

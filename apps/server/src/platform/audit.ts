@@ -1,12 +1,11 @@
 import type { AuditAction } from '@makerspace/domain/audit';
-import type { TimetableAction } from '@makerspace/domain/sessions/audit';
 import { v7 as uuid } from 'uuid';
 
 import type { Context } from './context';
 import { insertAll } from './db/bulk';
 
 export interface AuditEntry {
-  action: AuditAction | TimetableAction;
+  action: AuditAction;
   /** Null for the operator's commands and the server's own jobs. */
   actorId: string | null;
   hubId: string | null;

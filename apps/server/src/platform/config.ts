@@ -38,6 +38,8 @@ const settingsSchema = z.object({
   SMS_OK: regularExpression.optional(),
   /** For each hub, and apart from sign-in codes. */
   SMS_DAILY_CAP: z.coerce.number('must be a number of texts').int().min(0).default(500),
+  /** Codes texted in a day, by the whole installation. */
+  SMS_DAILY_CODES: z.coerce.number('must be a number of texts').int().min(0).default(1000),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))

@@ -27,13 +27,14 @@ export async function sendSms(
   { SMS_URL, SMS_OK }: Config,
   phone: string,
   text: string,
+  timeoutMs = GATEWAY_TIMEOUT_MS,
 ): Promise<string> {
   if (!SMS_URL) throw new Error('SMS_URL is not set');
   const url = SMS_URL.replaceAll('{to}', encodeURIComponent(phone))
     .replaceAll('{to_digits}', phone.replace('+', ''))
     .replaceAll('{to_local}', phone.replace('+94', '0'))
     .replaceAll('{text}', encodeURIComponent(text));
-  const signal = AbortSignal.timeout(GATEWAY_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(timeoutMs);
   const response = await fetch(url, { signal }).catch(unreachable);
   const reply = (await response.text().catch(unreachable)).trim();
   if (!response.ok) throw new SmsRefusal(`The SMS gateway answered ${response.status}`, reply);

@@ -64,17 +64,27 @@ test('the message is in the chosen language, and each fits one SMS', async () =>
     expect(write(code).length).toBeLessThanOrEqual(70);
 });
 
-test('a code lasts 10 minutes, and a resend replaces it', async () => {
+test('each code lasts its own 10 minutes, whatever was sent since, until one is used', async () => {
   const phone = await knownPhone();
   const expired = await codeBySms(phone);
-  server.clock.advance(10 * MINUTE_MS + 1);
+  server.clock.advance(6 * MINUTE_MS);
+  const slow = await codeBySms(phone);
+  server.clock.advance(4 * MINUTE_MS);
+  const latest = await codeBySms(phone);
   expect((await verify(phone, expired)).status).toBe(401);
+  expect((await verify(phone, slow)).status).toBe(200);
+  expect((await verify(phone, latest)).status).toBe(401);
+});
 
-  const replaced = await codeBySms(phone);
-  server.clock.advance(MINUTE_MS);
-  const fresh = await codeBySms(phone);
-  expect((await verify(phone, replaced)).status).toBe(401);
-  expect((await verify(phone, fresh)).status).toBe(200);
+test('a first sign-in takes the language on the screen, and a later one keeps its own', async () => {
+  const phone = await knownPhone();
+  for (const shownLanguage of ['ta', 'si']) {
+    const code = await codeBySms(phone, { shownLanguage });
+    expect(messages[0].text).toBe(CODE_MESSAGES.ta(code));
+    const attempt = { phone, code, shownLanguage, deviceId: 'a phone' };
+    expect((await server.anonymous.ok('POST', '/auth/verify', attempt)).user.language).toBe('ta');
+    server.clock.advance(MINUTE_MS);
+  }
 });
 
 test("the operator's code is outside the throttle, and survives a request from the app", async () => {
@@ -149,7 +159,7 @@ test('a token lasts 90 days from its last use, and spent credentials are purged'
     expect((await account.get('/me')).status).toBe(status);
   }
   await purgeSpentCredentials(server.ctx);
-  for (const table of ['tokens', 'signInCodes', 'signInLimits'] as const) {
+  for (const table of ['tokens', 'signInCodes', 'signInLimits', 'codeCounts'] as const) {
     expect(await server.ctx.db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
 });

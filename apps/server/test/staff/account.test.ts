@@ -92,8 +92,21 @@ describe('phone', () => {
     const asSignIn = await server.anonymous.post('/auth/verify', { phone, code, deviceId: 'a' });
     expect(asSignIn.status).toBe(401);
 
-    expect((await hub.parent.put('/me/phone', { phone, code })).body.code).toBe('phone_taken');
+    for (const attempt of ['first', 'second']) {
+      expect((await hub.parent.put('/me/phone', { phone, code })).body.code, attempt).toBe(
+        'phone_taken',
+      );
+    }
     expect(await phoneOf(hub.parent)).toBe(hub.parent.phone);
+  });
+
+  test('a gateway that fails is named each time, and a retry need not wait', async () => {
+    const phone = newPhone();
+    gateway.answerWith('No credit', 402);
+    const replies = [await askForCode(hub.parent, phone), await askForCode(hub.parent, phone)];
+    gateway.answerWith('');
+    expect(replies.map(({ body }) => body.code)).toEqual(['code_not_sent', 'code_not_sent']);
+    await hub.parent.ok('PUT', '/me/phone', { phone, code: await codeFor(hub.parent, phone) });
   });
 
   test('of two accounts that spend one code at once, one gets the number', async () => {

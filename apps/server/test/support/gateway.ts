@@ -7,11 +7,11 @@ import { vi } from 'vitest';
 /** A stand-in SMS gateway on a free loopback port. Give `url` to the server as `SMS_URL`. */
 export async function startGateway() {
   const texts: { to: string; text: string }[] = [];
-  let reply = '';
+  let reply = { body: '', status: 200 };
   const gateway = createServer((request, response) => {
     const { to, text } = Object.fromEntries(new URLSearchParams(request.url!.split('?')[1]));
     texts.push({ to, text });
-    response.end(reply);
+    response.writeHead(reply.status).end(reply.body);
   });
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
   return {
@@ -23,7 +23,7 @@ export async function startGateway() {
       const index = await vi.waitUntil(() => texts.findIndex(({ to }) => to === phone) + 1, 10_000);
       return /\d{6}/.exec(texts.splice(index - 1, 1)[0].text)![0];
     },
-    answerWith: (body: string) => void (reply = body),
+    answerWith: (body: string, status = 200) => void (reply = { body, status }),
     stop() {
       gateway.closeAllConnections();
       gateway.close();

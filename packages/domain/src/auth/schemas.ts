@@ -22,8 +22,14 @@ export const signInCode = z
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/);
 
-/** `language` is the one chosen on the sign-in screen, if any; it outranks the account's. */
-export const codeRequestSchema = z.object({ phone, language: z.enum(LANGUAGES).optional() });
+export const codeRequestSchema = z.object({
+  phone,
+  /** The one chosen on the sign-in screen, if any. It outranks the account's. */
+  language: z.enum(LANGUAGES).optional(),
+  /** The one that the screen is in. An account that has none yet takes it. */
+  shownLanguage: z.enum(LANGUAGES).optional(),
+});
+export type CodeRequest = z.output<typeof codeRequestSchema>;
 
 export const verifySchema = codeRequestSchema.extend({
   code: signInCode,
@@ -40,6 +46,8 @@ export const signOutSchema = z.object({ everywhere: z.boolean().default(false) }
 /** What the app may know before sign-in. Only the demo lists accounts. */
 export const installationSchema = z.object({
   publicUrl: z.string(),
+  /** False where no SMS gateway is set up, and codes come from the operator. */
+  sendsTexts: z.boolean(),
   demo: z
     .object({ accounts: z.array(z.object({ phone: z.string(), roles: z.array(z.enum(ROLES)) })) })
     .nullable(),

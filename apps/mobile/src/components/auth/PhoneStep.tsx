@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
+import { useCodesComeFromHub } from '@/hooks/useInstallation';
 import type { SignIn } from '@/hooks/useSignIn';
 
 import { SignInProblem } from './SignInProblem';
@@ -18,6 +19,7 @@ interface Props {
 export function PhoneStep({ signIn, typed, onType }: Props): ReactElement {
   const { t } = useTranslation();
   const [attempted, setAttempted] = useState(false);
+  const action = useCodesComeFromHub() ? 'account.code.next' : 'common.signIn.sendCode';
   const phone = normalizePhone(typed);
   const send = (): void => {
     setAttempted(true);
@@ -39,7 +41,7 @@ export function PhoneStep({ signIn, typed, onType }: Props): ReactElement {
       />
       <SignInProblem signIn={signIn} />
       <Button
-        label={t(isNetworkFailure(signIn.error) ? 'common.retry' : 'common.signIn.sendCode')}
+        label={t(isNetworkFailure(signIn.error) ? 'common.retry' : action)}
         loading={signIn.busy === 'send'}
         onPress={send}
       />

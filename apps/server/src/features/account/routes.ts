@@ -22,7 +22,12 @@ export function accountRoutes(api: Api, ctx: Context): void {
   route(api, 'PATCH /me', async ({ actor, body }) => {
     // The number's next holder would see it.
     if (body.email && (await hasNothing(ctx, actor.userId))) throw accountProblems.account_unused();
-    await ctx.db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
+    const languageSetAt = body.language && ctx.now();
+    await ctx.db
+      .updateTable('users')
+      .set({ ...body, languageSetAt })
+      .where('id', '=', actor.userId)
+      .execute();
     return readUser(ctx, actor.userId);
   });
 

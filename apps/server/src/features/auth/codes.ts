@@ -1,89 +1,48 @@
 import { randomInt } from 'node:crypto';
 
-import {
-  CODE_VALID_MS,
-  LOCK_MS,
-  MAX_WRONG_CODES,
-  RESEND_AFTER_MS,
-} from '@makerspace/domain/auth/limits';
+import { CODE_VALID_MS, LOCK_MS, MAX_WRONG_CODES } from '@makerspace/domain/auth/limits';
 
 import type { Context } from '../../platform/context';
-import type { SignInCodeRow, SignInLimitRow } from '../../platform/db/tables/people';
-import type { Problem } from '../../platform/http/problem';
+import type { SignInCodeRow } from '../../platform/db/tables/people';
+import { Problem } from '../../platform/http/problem';
 import { keyedHash } from '../../platform/secret';
 import { write } from '../../platform/write';
+import { setLimits, takeLimits, waitFor } from './limits';
 import { authProblems } from './problems';
 
-/** A number has at most one live code for each purpose, so a resend spares the operator's code. */
 type Purpose = SignInCodeRow['purpose'];
 
-function waitFor(ms: number): { retryAfterSeconds: number } {
-  return { retryAfterSeconds: Math.ceil(ms / 1000) };
-}
-
-/** Writing the number's row first makes its other requests wait, in any process. */
-async function takeLimits(tx: Context, phone: string): Promise<SignInLimitRow> {
-  const updatedAt = tx.now();
-  const limits = await tx.db
-    .insertInto('signInLimits')
-    .values({
-      phoneKey: keyedHash(tx.secret, phone),
-      sentAt: 0,
-      wrongCount: 0,
-      lockedUntil: 0,
-      updatedAt,
-    })
-    .onConflict((conflict) => conflict.column('phoneKey').doUpdateSet({ updatedAt }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (limits.lockedUntil > updatedAt)
-    throw authProblems.locked(waitFor(limits.lockedUntil - updatedAt));
-  return limits;
-}
-
-async function setLimits(
-  tx: Context,
-  phoneKey: string,
-  change: Partial<SignInLimitRow>,
-): Promise<void> {
-  await tx.db.updateTable('signInLimits').set(change).where('phoneKey', '=', phoneKey).execute();
-}
-
-/** Makes a code and returns it, to be sent. Only the operator's are outside the throttle. */
+/** Makes a code and returns it. Earlier ones stay good, since texts arrive late and out of order. */
 export function issueCode(ctx: Context, phone: string, purpose: Purpose): Promise<string> {
   return write(ctx, async (tx) => {
-    const { phoneKey, sentAt, updatedAt: now } = await takeLimits(tx, phone);
-    if (purpose !== 'operator') {
-      const wait = sentAt + RESEND_AFTER_MS - now;
-      if (wait > 0) throw authProblems.too_soon(waitFor(wait));
-      await setLimits(tx, phoneKey, { sentAt: now });
-    }
+    const { phoneKey, updatedAt: now } = await takeLimits(tx, phone);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const fresh = { hash: keyedHash(tx.secret, phone, code), expiresAt: now + CODE_VALID_MS };
+    const expiresAt = now + CODE_VALID_MS;
     await tx.db
       .insertInto('signInCodes')
-      .values({ phoneKey, purpose, ...fresh })
-      .onConflict((conflict) => conflict.columns(['phoneKey', 'purpose']).doUpdateSet(fresh))
+      .values({ phoneKey, purpose, hash: keyedHash(tx.secret, phone, code), expiresAt })
+      .onConflict((conflict) =>
+        conflict.columns(['phoneKey', 'purpose', 'hash']).doUpdateSet({ expiresAt }),
+      )
       .execute();
     return code;
   });
 }
 
 /**
- * Spends a code, or counts a wrong one and throws. Call it outside any other write, whose rollback
- * would undo the count.
+ * Does `work` and spends the number's codes, or counts a wrong code and throws. If `work` throws,
+ * the code stays good. Call it outside any other write, whose rollback would undo the count.
  */
-export async function redeemCode(
+export async function redeemCode<Result>(
   ctx: Context,
-  phone: string,
-  code: string,
-  purposes: Purpose[],
-): Promise<void> {
-  const refusal = await write(ctx, async (tx): Promise<Problem | undefined> => {
+  { phone, code, purpose }: { phone: string; code: string; purpose: Purpose },
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> {
+  const outcome = await write(ctx, async (tx): Promise<Result | Problem> => {
     const { phoneKey, wrongCount, updatedAt: now } = await takeLimits(tx, phone);
     const codes = tx.db.deleteFrom('signInCodes').where('phoneKey', '=', phoneKey);
     const { numDeletedRows: spent } = await codes
-      .where('purpose', 'in', purposes)
+      .where('purpose', '=', purpose)
       .where('hash', '=', keyedHash(tx.secret, phone, code))
       .where('expiresAt', '>', now)
       .executeTakeFirst();
@@ -94,7 +53,8 @@ export async function redeemCode(
     }
     await codes.execute();
     await setLimits(tx, phoneKey, { wrongCount: 0, lockedUntil: spent ? 0 : now + LOCK_MS });
-    return spent ? undefined : authProblems.locked(waitFor(LOCK_MS));
+    return spent ? work(tx) : authProblems.locked(waitFor(LOCK_MS));
   });
-  if (refusal) throw refusal;
+  if (outcome instanceof Problem) throw outcome;
+  return outcome;
 }

@@ -13,17 +13,13 @@ export function authRoutes(api: Api, ctx: Context): void {
 
   route(api, 'GET /config', () => ({
     publicUrl: ctx.publicUrl,
+    sendsTexts: ctx.config.SMS_URL !== undefined,
     demo: ctx.config.demo ? { accounts: DEMO_ACCOUNTS } : null,
   }));
 
-  route(
-    api,
-    'POST /auth/request-code',
-    async ({ body }) => {
-      await requestCode(ctx, body.phone, body.language);
-    },
-    { config: { rateLimit: PER_ADDRESS } },
-  );
+  route(api, 'POST /auth/request-code', ({ body }) => requestCode(ctx, body), {
+    config: { rateLimit: PER_ADDRESS },
+  });
 
   route(api, 'POST /auth/verify', ({ body }) => signIn(ctx, body), {
     config: { rateLimit: PER_ADDRESS },

@@ -11,12 +11,23 @@ export const CODE_MESSAGES: Record<Language, (code: string) => string> = {
   ta: (code) => `உங்கள் Makerspace குறியீடு ${code}. யாருடனும் பகிர வேண்டாம்.`,
 };
 
-/** Sends in the background, so that a reply's timing does not show whether a number is known. */
-export function sendCode(ctx: Context, phone: string, code: string, language: Language): void {
-  if (!ctx.config.SMS_URL) return;
-  sendSms(ctx.config, phone, CODE_MESSAGES[language](code)).catch((err: unknown) =>
-    ctx.log.error({ err }, 'The SMS gateway did not take a sign-in code'),
-  );
+/** Less than the 15 seconds after which the app gives up, so that it hears the cause. */
+const CODE_TIMEOUT_MS = 12_000;
+
+/** Resolves with whether the gateway took it. A failure is logged. */
+export async function sendCode(
+  ctx: Context,
+  phone: string,
+  code: string,
+  language: Language,
+): Promise<boolean> {
+  try {
+    await sendSms(ctx.config, phone, CODE_MESSAGES[language](code), CODE_TIMEOUT_MS);
+    return true;
+  } catch (err) {
+    ctx.log.error({ err }, 'The SMS gateway did not take a sign-in code');
+    return false;
+  }
 }
 
 const quoted = (reply: string): string => JSON.stringify(reply.slice(0, 500));

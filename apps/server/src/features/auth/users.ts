@@ -40,7 +40,7 @@ export async function ensureUser(tx: Context, phone: string): Promise<string> {
 }
 
 export async function readUser({ db }: Context, id: string): Promise<User> {
-  const [{ vacatedAt, ...user }, staffRoles, child] = await Promise.all([
+  const [{ vacatedAt, languageSetAt, ...user }, staffRoles, child] = await Promise.all([
     db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
     db
       .selectFrom('staffRoles')

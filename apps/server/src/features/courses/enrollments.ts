@@ -1,7 +1,7 @@
 import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
 import { type CountedSession, isCounted } from '@makerspace/domain/attendance/tally';
 import type { Course, Enrollment, EnrollmentChange } from '@makerspace/domain/courses/schemas';
-import type { TimetableAction } from '@makerspace/domain/sessions/audit';
+import type { AuditAction } from '@makerspace/domain/audit';
 import { addDays, type Day, dayOf, hasEnded, instantOn } from '@makerspace/domain/time';
 import { v4 as uuid } from 'uuid';
 
@@ -55,7 +55,7 @@ interface Enroller {
 }
 
 function entryFor(
-  action: TimetableAction,
+  action: AuditAction,
   actorId: string | null,
   course: Course,
   row: EnrollmentRow,

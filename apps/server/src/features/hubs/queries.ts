@@ -16,6 +16,7 @@ import { write, writeInHub } from '../../platform/write';
 import { logActs } from '../acts/log';
 import { prepareToGive } from '../auth/holders';
 import { ensureUser } from '../auth/users';
+import { claimName } from './names';
 
 export function toHub(hub: HubRow): Hub {
   const { id, name, district, contact } = hub;
@@ -64,6 +65,7 @@ export function changeSettings(
       ...settings,
     };
     requirePrintable({ name, district }, before);
+    await claimName(tx, { name, district }, before);
     const change = {
       name,
       district,

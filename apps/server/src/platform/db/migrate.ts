@@ -20,6 +20,7 @@ import * as offlineManifests from './migrations/017-offline-manifests';
 import * as term from './migrations/018-term';
 import * as recovery from './migrations/019-recovery';
 import * as absences from './migrations/021-absences';
+import * as codes from './migrations/023-codes';
 import type { Database } from './open';
 
 /** A released migration never changes: add another. */
@@ -44,6 +45,7 @@ export const MIGRATIONS = {
   '018-term': term,
   '019-recovery': recovery,
   '021-absences': absences,
+  '023-codes': codes,
 };
 
 export async function migrate(db: Database): Promise<void> {

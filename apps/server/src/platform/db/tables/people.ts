@@ -1,6 +1,5 @@
 import type { AuditAction } from '@makerspace/domain/audit';
 import type { Language, StaffRole } from '@makerspace/domain/people';
-import type { TimetableAction } from '@makerspace/domain/sessions/audit';
 
 export interface UserRow {
   id: string;
@@ -8,6 +7,8 @@ export interface UserRow {
   phone: string | null;
   email: string | null;
   language: Language;
+  /** Null while `language` is only the default, before anyone has signed in. */
+  languageSetAt: number | null;
   activeDeviceId: string | null;
   /** When it last lost its last child or role. */
   vacatedAt: number | null;
@@ -25,9 +26,16 @@ export interface SignInLimitRow {
 
 export interface SignInCodeRow {
   phoneKey: string;
-  purpose: 'sign_in' | 'operator' | 'change_phone';
+  purpose: 'sign_in' | 'change_phone';
   hash: string;
   expiresAt: number;
+}
+
+export interface CodeCountRow {
+  day: string;
+  /** A number's `phoneKey`, or `installation`. */
+  key: string;
+  sent: number;
 }
 
 export interface TokenRow {
@@ -87,7 +95,7 @@ export interface AuditRow {
   at: number;
   hubId: string | null;
   actorId: string | null;
-  action: AuditAction | TimetableAction;
+  action: AuditAction;
   subjectId: string | null;
   /** JSON. */
   details: string;
@@ -110,6 +118,7 @@ export interface PeopleTables {
   users: UserRow;
   signInLimits: SignInLimitRow;
   signInCodes: SignInCodeRow;
+  codeCounts: CodeCountRow;
   tokens: TokenRow;
   hubs: HubRow;
   staffRoles: StaffRoleRow;
