@@ -11,7 +11,7 @@ import { queueOf, rowsOn, userOf } from './taps';
 const idsOf = (items) => items.map(({ id }) => id).sort();
 
 /** Once the faults have stopped, holds the phones and the server to the rules. */
-export async function checkTheEnd(stage: Stage, desk: Desk): Promise<string[]> {
+export async function checkTheEnd(stage: Stage, desk: Desk, { wasRestored }): Promise<string[]> {
   const { world, users, rules, handsets, log, drain, signIn } = stage;
   const reached: string[] = [];
 
@@ -80,6 +80,9 @@ export async function checkTheEnd(stage: Stage, desk: Desk): Promise<string[]> {
     }
   }
 
+  // An item may need a colleague's newcomer, who may need a third person's class.
+  for (let round = 0; wasRestored && round < 3; round++) await revisit((_, tab) => sendAll(tab));
+
   const tabs = handsets.flatMap((handset) => handset.tabs);
   for (const tab of [...tabs, ...tabs]) await sendAll(tab);
   tabs.filter(userOf).forEach(checkShown);
@@ -117,6 +120,8 @@ export async function checkTheEnd(stage: Stage, desk: Desk): Promise<string[]> {
       undo: isUndo(item),
       clear: item.mark === null && !item.fill,
       approved: item.approved,
+      'sent again': item.resent,
+      'held again': item.resent && item.held,
       'same class': rules.resolve(item.sessionId) !== item.sessionId,
       merged: item.studentId && rules.resolve(item.studentId) !== item.studentId,
     };

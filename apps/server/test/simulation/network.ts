@@ -45,7 +45,12 @@ export function createNetwork(server: TestServer, rules: Rules, random: Random) 
     if (request.path === '/auth/verify') noteSignIn(request.body, reply.body);
     if (request.path === '/attendance/batch' && reply.status === 200) {
       const batch = JSON.parse(gunzipSync(request.body).toString());
-      const expected = rules.receive(batch, senders.get(request.token), server.clock.now());
+      const expected = rules.receive(
+        batch,
+        senders.get(request.token),
+        server.clock.now(),
+        reply.body.receipt,
+      );
       assert.deepEqual(reply.body.results, expected);
       lastBatchReply = reply;
     }
@@ -54,6 +59,12 @@ export function createNetwork(server: TestServer, rules: Rules, random: Random) 
 
   return {
     isIdle: () => flights.length === 0,
+
+    /** Returns the function that forgets later sign-ins, as a restore does. */
+    backUp() {
+      const backup = structuredClone(senders);
+      return () => structuredClone(backup).forEach((sender, token) => senders.set(token, sender));
+    },
 
     /** Signing in is not under test, so it goes straight through. */
     transport: (request: HttpRequest): Promise<HttpReply> =>

@@ -1,4 +1,6 @@
 // The server's rules as docs/sync.md words them, stated again with none of the product's code.
+import assert from 'node:assert/strict';
+
 import { closeRequests, follows, isEntry, winnerAmong } from './rank';
 
 const MINUTE = 60_000;
@@ -18,6 +20,7 @@ const timesOf = ({ startsAt, endsAt }) => ({
 
 export function createRules(
   planned,
+  childIds: string[],
   enrolledIds: string[],
   coordinatorId: string,
   createdAt: number,
@@ -28,6 +31,9 @@ export function createRules(
   /** What a child who was merged, or a class that was started twice, has become. */
   const successors = new Map<string, string>();
   const resolve = (id: string) => (successors.has(id) ? resolve(successors.get(id)) : id);
+  /** By receipt, then by item: all that is decided on arrival, which no restore may change. */
+  const receipts = new Map();
+  const sessionOf = (item) => sessions.find(({ id }) => id === resolve(item.sessionId));
   const subjectOf = (item) => resolve(item.studentId ?? item.field ?? 'session');
   const itemsAbout = (sessionId: string, subject: string) =>
     [...history.values()].filter(
@@ -57,7 +63,7 @@ export function createRules(
     return Object.keys(reasons).find((reason) => reasons[reason]);
   }
 
-  function startClass(item, sender: Sender, now: number) {
+  function startClass(item, sender: Sender, now: number, first) {
     const session = { id: item.sessionId, ...timesOf(item), createdAt: now };
     const { start, end } = session;
     const same = sessions
@@ -68,9 +74,9 @@ export function createRules(
           Math.min(end, it.end) - Math.max(start, it.start) >=
           Math.min(end - start, it.end - it.start) / 2,
       );
+    const isHeld = first ? first.held : madeAt(item, session, now) > sender.replacedAt;
     if (same) successors.set(session.id, same.id);
-    else
-      sessions.push({ ...session, isOpenExtra: !(madeAt(item, session, now) > sender.replacedAt) });
+    else sessions.push({ ...session, isOpenExtra: !isHeld });
   }
 
   function isImpossible(item, session, now: number) {
@@ -88,9 +94,8 @@ export function createRules(
     closeRequests(rivalsOf(item));
   }
 
-  function store(sent, sender: Sender, now: number, deviceTime: string) {
-    if (sent.kind === 'session') startClass(sent, sender, now);
-    const session = sessions.find(({ id }) => id === resolve(sent.sessionId));
+  function store(sent, sender: Sender, now: number, deviceTime: string, first) {
+    const session = sessionOf(sent);
     const clockMoved = Math.abs(Date.parse(deviceTime) + sent.clockOffsetMs - now) > 5 * MINUTE;
     const { userId, deviceId, replacedAt } = sender;
     const item = {
@@ -102,7 +107,15 @@ export function createRules(
     item.held = reasonToHold(item, session, sender, madeAt(sent, session, now));
     const winner = winnerAmong(rivalsOf(item));
     if (replacedAt !== undefined && winner?.value === item.value) item.source = winner.source;
-    keep(item);
+    keep({ ...item, ...first });
+  }
+
+  /** A restore can lose an item's class or child, until a colleague's phone brings it back. */
+  function reasonToReject(item, batch) {
+    if (!sessionOf(item)) return 'unknown_session';
+    const adds = (it) => it.kind === 'newcomer' && it.studentId === item.studentId && sessionOf(it);
+    const isKnown = !item.studentId || childIds.includes(item.studentId);
+    if (!isKnown && ![...history.values(), ...batch.items].some(adds)) return 'unknown_student';
   }
 
   function resultOf(item, sender: Sender) {
@@ -134,11 +147,36 @@ export function createRules(
       winnerAmong(itemsAbout(sessionId, subject))?.value ?? null,
 
     /** The results that the server must give. */
-    receive: (batch, sender: Sender, now: number) =>
-      batch.items.map((item) => {
-        if (!history.has(item.id)) store(item, sender, now, batch.deviceTime);
+    receive(batch, sender: Sender, now: number, receipt: string) {
+      const firsts = new Map(batch.receipts?.flatMap(({ sealed }) => [...receipts.get(sealed)]));
+      receipts.set(receipt, new Map());
+      for (const item of batch.items) {
+        if (item.kind === 'session' && !history.has(item.id))
+          startClass(item, sender, now, firsts.get(item.id));
+      }
+      return batch.items.map((item) => {
+        assert.ok(!item.resent || firsts.has(item.id), 'sent again without its receipt');
+        const reason = reasonToReject(item, batch);
+        if (reason) return { status: 'rejected', reason };
+        if (!history.has(item.id)) store(item, sender, now, batch.deviceTime, firsts.get(item.id));
+        const { held, doubtful, arrivedAt, source } = history.get(item.id);
+        receipts.get(receipt).set(item.id, { held, doubtful, arrivedAt, source });
         return resultOf(history.get(item.id), sender);
-      }),
+      });
+    },
+
+    /** Returns the function that winds everything back to this moment. */
+    backUp() {
+      const backup = structuredClone({ sessions, enrolled, history, successors });
+      return () => {
+        const copy = structuredClone(backup);
+        sessions.splice(0, Infinity, ...copy.sessions);
+        for (const part of [enrolled, history, successors]) part.clear();
+        for (const id of copy.enrolled) enrolled.add(id);
+        for (const entry of copy.history) history.set(...entry);
+        for (const entry of copy.successors) successors.set(...entry);
+      };
+    },
 
     /** Takes in a tap that the server wrote for a coordinator, as its history shows it. */
     adopt({ id, kind, sessionId, studentId, field, mark, text, clientMarkedAt, syncedAt }) {

@@ -8,10 +8,13 @@ import { checkTheEnd } from './checks';
 import { createDesk } from './desk';
 import { createHands } from './hands';
 import type { Handset } from './handset';
+import { createOperator } from './operator';
 import { attempt, createStage } from './stage';
 import { userOf } from './taps';
 
 const STEPS = 200;
+/** A restore starts a new server, so only one schedule in this many has any. */
+const RESTORE_EVERY = 4;
 const CLOCK_ERRORS = [0, 0, 2 * MINUTE_MS, -HOUR_MS, HOUR_MS, -400 * DAY_MS, 365 * DAY_MS];
 const PAUSES = [MINUTE_MS, 10 * MINUTE_MS, 5 * HOUR_MS, 2 * DAY_MS, 9 * DAY_MS];
 
@@ -21,6 +24,7 @@ export async function runSchedule(server: TestServer, seed: number): Promise<str
   const { random, world, users, network, handsets, log, drain, signIn } = stage;
   const hands = createHands(stage);
   const desk = createDesk(stage);
+  const operator = seed % RESTORE_EVERY === 1 ? createOperator(stage, STEPS) : undefined;
 
   /** One user passes the handset to another while a send is still under way. */
   async function handOver(handset: Handset, tab: Device) {
@@ -42,14 +46,16 @@ export async function runSchedule(server: TestServer, seed: number): Promise<str
     [10, hands.save],
     [2, handOver],
     [3, desk.decide],
-    [1, () => (random.chance(70) ? desk.merge() : desk.move())],
+    // The rules do not say when a lost merge is replayed.
+    [1, () => (random.chance(70) && !operator?.hasBackup() ? desk.merge() : desk.move())],
     [6, (_, tab) => void tab.sync[random.pick(['send', 'check', 'catchUp'] as const)]()],
     [3, (handset) => attempt(handset.wake())],
     [55, () => network.step(true)],
     [3, (handset) => (handset.writesLeft = 1 + random.below(4))],
     [1, (handset) => handset.kill()],
     [
-      3,
+      // A full disk gives up what a restore would need.
+      operator ? 0 : 3,
       ({ disk }) =>
         (disk.capacity = disk.capacity === Infinity ? disk.used() + random.below(600) : Infinity),
     ],
@@ -72,6 +78,7 @@ export async function runSchedule(server: TestServer, seed: number): Promise<str
 
   for (let step = 0; step < STEPS; step++) {
     server.clock.advance(random.below(3) * 1000);
+    await operator?.act(step);
     const handset = random.pick(handsets);
     if (handset.tabs.length > 0) await random.pick(deck)(handset, random.pick(handset.tabs));
     else await attempt(random.chance(30) ? handset.wake() : handset.launch());
@@ -83,5 +90,5 @@ export async function runSchedule(server: TestServer, seed: number): Promise<str
     Object.assign(handset, { writesLeft: Infinity }).disk.capacity = Infinity;
     if (handset.tabs.length === 0) await handset.launch();
   }
-  return checkTheEnd(stage, desk);
+  return checkTheEnd(stage, desk, { wasRestored: !!operator });
 }

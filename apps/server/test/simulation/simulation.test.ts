@@ -45,7 +45,7 @@ test.runIf(SCHEDULES >= 40)('the schedules reach the rules that they are meant t
       'replaced',
       'withdrawal',
     ],
-    ...['told lost', 'told held', 'told accepted', 'told declined'],
+    ...['told lost', 'told held', 'told accepted', 'told declined', 'sent again', 'held again'],
   ];
   expect(meant.filter((rule) => !reached.has(rule))).toEqual([]);
 });

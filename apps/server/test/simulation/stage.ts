@@ -33,7 +33,8 @@ export async function createStage(server: TestServer, seed: number) {
   const sessions = [world.session, await world.addSession(now - random.pick([6, 8]) * DAY_MS)];
   const enrolledIds = world.students.map(({ id }) => id);
   world.students.push(await world.addStudent({ courseId: null }));
-  const rules = createRules(sessions, enrolledIds, world.coordinator.id, now);
+  const childIds = world.students.map(({ id }) => id);
+  const rules = createRules(sessions, childIds, enrolledIds, world.coordinator.id, now);
   const network = createNetwork(server, rules, random);
   const handsets = (['phone', 'phone', 'phone', 'web'] as const).map((platform) =>
     createHandset(server, network, random, platform),
