@@ -93,6 +93,8 @@ test('a coordinator follows up a missing child, records forms, and saves the rep
   await button(page, /^Call 075/).waitFor();
   await expectSoundScreen(page);
   await page.goto(`/course-register/${course.id}`);
+  await shown(page, 'Under 75%: 1').waitFor();
+  await expectSoundScreen(page);
   await page.getByRole('link', { name: new RegExp(`${student.publicCode}.*Under 75%`) }).click();
   await page.getByTestId('term').getByText('Absent 3').waitFor();
 });

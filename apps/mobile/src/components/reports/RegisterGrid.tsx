@@ -35,42 +35,44 @@ function StudentCell({ row, threshold }: { row: GridRow; threshold: number }): R
   const spoken = MARKS.map((mark) => `${t(`common.marks.${mark}`)} ${counts[mark]}`);
   const flag = isUnder(row, threshold) && t('followUp.grid.under', { threshold });
   return (
-    <Tappable
-      role="link"
-      aria-label={[student.publicCode, share, ...spoken, flag].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/student/${student.id}`)}
-      style={[styles.row, styles.student, flag ? styles.flagged : undefined]}
-    >
-      <Avatar avatarKey={student.avatarKey} size={28} />
-      <View style={styles.facts}>
-        <View style={styles.line}>
-          <Text variant="badge" growth={GROWTH}>
-            {student.publicCode}
-          </Text>
-          <View style={styles.count}>
-            {flag && <Icon name="warning" size={12} color={tones.warning.text} />}
-            <Text
-              variant="badge"
-              growth={GROWTH}
-              color={flag ? tones.warning.text : colors.primary}
-            >
-              {share}
+    <Tappable role="link" onPress={() => router.push(`/student/${student.id}`)}>
+      <View
+        accessible
+        role="img"
+        aria-label={[student.publicCode, share, ...spoken, flag].filter(Boolean).join(', ')}
+        style={[styles.row, styles.student, flag ? styles.flagged : undefined]}
+      >
+        <Avatar avatarKey={student.avatarKey} size={28} />
+        <View style={styles.facts}>
+          <View style={styles.line}>
+            <Text variant="badge" growth={GROWTH}>
+              {student.publicCode}
             </Text>
-          </View>
-        </View>
-        <View style={styles.line}>
-          {MARKS.map((mark) => (
-            <View key={mark} style={styles.count}>
-              <Icon
-                name={MARK_LOOK[mark].icon}
-                size={12}
-                color={tones[MARK_LOOK[mark].tone].text}
-              />
-              <Text variant="caption" growth={GROWTH} muted>
-                {counts[mark]}
+            <View style={styles.count}>
+              {flag && <Icon name="warning" size={12} color={tones.warning.text} />}
+              <Text
+                variant="badge"
+                growth={GROWTH}
+                color={flag ? tones.warning.text : colors.primary}
+              >
+                {share}
               </Text>
             </View>
-          ))}
+          </View>
+          <View style={styles.line}>
+            {MARKS.map((mark) => (
+              <View key={mark} style={styles.count}>
+                <Icon
+                  name={MARK_LOOK[mark].icon}
+                  size={12}
+                  color={tones[MARK_LOOK[mark].tone].text}
+                />
+                <Text variant="caption" growth={GROWTH} muted>
+                  {counts[mark]}
+                </Text>
+              </View>
+            ))}
+          </View>
         </View>
       </View>
     </Tappable>

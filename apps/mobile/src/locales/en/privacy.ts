@@ -33,7 +33,7 @@ export const privacy = {
     },
     what: {
       title: 'What is kept',
-      text: 'About a child: a student ID, an avatar, courses, attendance, invitations, project work and certificates. No name, birth date or photo of the child is kept. If the hub imported a list, a scrambled code made from the name (a keyed hash) is kept, so that the child is not added twice.\nAbout you: your mobile number, your email if you add one, your language, signed-in devices, and your feedback, consents and requests. Your hub gave us your number. For staff, also roles and the work that they record.',
+      text: 'About a child: a student ID, an avatar, courses, attendance, apologies for absence, invitations, project work and certificates. No name, birth date or photo of the child is kept. If the hub imported a list, a scrambled code made from the name (a keyed hash) is kept, so that the child is not added twice.\nAbout you: your mobile number, your email if you add one, your language, signed-in devices, and your feedback, consents and requests. Your hub gave us your number. For staff, also roles and the work that they record.',
     },
     why: {
       title: 'Why',
