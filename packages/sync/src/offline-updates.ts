@@ -3,6 +3,7 @@ import type {
   HubUpdate,
   OfflineSession,
 } from '@makerspace/domain/attendance/offline-schemas';
+import type { SessionSummary } from '@makerspace/domain/sessions/schemas';
 
 /** The server's own words. A record that has not changed stays the same object. */
 export interface OfflineCopy {
@@ -11,7 +12,7 @@ export interface OfflineCopy {
   sessions: OfflineSession[];
 }
 
-export function byStart(a: OfflineSession, b: OfflineSession): number {
+export function byStart(a: SessionSummary, b: SessionSummary): number {
   return a.startsAt + a.id < b.startsAt + b.id ? -1 : 1;
 }
 

@@ -4,7 +4,9 @@ import type { Told } from '@makerspace/domain/texts/schemas';
 import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { withoutRecord } from '@/lib/records';
 import { api } from '@/services/api.service';
+import { updateReplies } from '@/services/queries.service';
 
 import { type Mutation, useApiQuery, useCreation } from './useApi';
 
@@ -12,6 +14,11 @@ export function useAnnouncements(): UseQueryResult<List<Announcement>, ApiError>
   return useApiQuery('GET /announcements', { reads: ['announcements'] });
 }
 
-export function useAnnounce(): Mutation<NewAnnouncement, Told> {
-  return useCreation((fields, id) => api.call('POST /announcements', { body: { ...fields, id } }));
+export function useAnnounce(): Mutation<NewAnnouncement, Announcement & Told> {
+  return useCreation((fields, id) => api.call('POST /announcements', { body: { ...fields, id } }), {
+    onSuccess: (saved) =>
+      updateReplies('GET /announcements', ({ items }) => ({
+        items: [saved, ...withoutRecord(items, saved.id)],
+      })),
+  });
 }

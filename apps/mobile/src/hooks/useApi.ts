@@ -1,7 +1,7 @@
 import { type Address, fillPath } from '@makerspace/domain/api/address';
 import type { AddressOf, ReadRoute, ReplyOf } from '@makerspace/domain/api/types';
 import type { ChangeKind } from '@makerspace/domain/events';
-import { ApiError } from '@makerspace/sync/api-error';
+import { ApiError, errorCode } from '@makerspace/sync/api-error';
 import {
   onlineManager,
   useMutation,
@@ -16,6 +16,7 @@ import { useRef } from 'react';
 import { editedRetries } from '@/services/api.service';
 import { device } from '@/services/device.service';
 import { readReply } from '@/services/queries.service';
+import { dismissFailure } from '@/store/toast.store';
 
 export type Query<Name extends ReadRoute> = UseQueryResult<ReplyOf<Name>, ApiError>;
 export type Mutation<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
@@ -47,21 +48,50 @@ export function useApiQuery<Name extends ReadRoute>(
   });
 }
 
-/** A change that needs the server. Offline it fails at once. Afterwards the queries are checked. */
+/** Any other failure leaves it unknown whether the server did the work. */
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
+
+/**
+ * A change that needs the server. Offline it fails at once. Afterwards the queries are checked.
+ * `lostAt` is when an earlier try left that got no answer, and so may have done the work.
+ */
 export function useApiMutation<Input = void, Reply = unknown>(
-  send: (input: Input) => Promise<Reply>,
+  send: (input: Input, lostAt: number | undefined) => Promise<Reply>,
   options?: MutationOptions<Input, Reply>,
 ): Mutation<Input, Reply> {
+  const lostAt = useRef<number>(undefined);
   return useMutation({
-    mutationFn: (input) =>
-      onlineManager.isOnline() ? send(input) : Promise.reject(new ApiError('offline')),
+    async mutationFn(input) {
+      if (!onlineManager.isOnline()) throw new ApiError('offline');
+      dismissFailure();
+      const sentAt = device.clock.now();
+      try {
+        const reply = await send(input, lostAt.current);
+        lostAt.current = undefined;
+        return reply;
+      } catch (error) {
+        if (!isRefusal(error)) lostAt.current ??= sentAt;
+        throw error;
+      }
+    },
     ...options,
   });
 }
 
-/** Any other failure leaves it unknown whether the server did the work. */
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+/** A removal that finds nothing has succeeded, if an earlier try's reply was lost. */
+export function unlessRemoved(lostAt: number | undefined): (error: unknown) => undefined {
+  return (error) => {
+    if (lostAt === undefined || errorCode(error) !== 'not_found') throw error;
+  };
+}
+
+export function useRemoval<Input = void>(
+  send: (input: Input) => Promise<unknown>,
+  options?: MutationOptions<Input, unknown>,
+): Mutation<Input> {
+  return useApiMutation((input, lostAt) => send(input).catch(unlessRemoved(lostAt)), options);
 }
 
 /**

@@ -99,7 +99,7 @@ export type Issuing = Mutation<Record<'ticked' | 'heldBack', Candidate[]>, Issue
 /** With nobody ticked it issues nothing, and only asks which certificates exist. */
 export function useIssuing(courseId: string): Issuing {
   const params = { id: courseId };
-  return useApiMutation(async ({ ticked, heldBack }) => {
+  return useApiMutation(async ({ ticked, heldBack }, lostAt) => {
     if (ticked.length === 0) {
       const { items } = await api.call('GET /courses/:id/certificate-candidates', { params });
       return items.filter(isHolder).map(() => 'exists' as const);
@@ -111,7 +111,8 @@ export function useIssuing(courseId: string): Issuing {
     };
     const reply = await api.call('POST /courses/:id/certificates', { params, body });
     showResults(reply);
-    return reply.results.map(({ status }) => status);
+    // None of the ticked had one before the lost try.
+    return reply.results.map(({ status }) => (lostAt && status === 'exists' ? 'issued' : status));
   });
 }
 

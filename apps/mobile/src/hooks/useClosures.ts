@@ -1,20 +1,23 @@
 import type { Closure, NewClosure } from '@makerspace/domain/closures/schemas';
-import type { List } from '@makerspace/domain/fields';
 import type { Told } from '@makerspace/domain/texts/schemas';
 
+import { withoutRecord } from '@/lib/records';
 import { api } from '@/services/api.service';
 import { updateReplies } from '@/services/queries.service';
 import { showFailure } from '@/store/show-failure';
 
-import { type Mutation, type Query, useApiMutation, useApiQuery, useCreation } from './useApi';
-import { offerToTell } from './useTexts';
+import {
+  type Mutation,
+  type Query,
+  unlessRemoved,
+  useApiMutation,
+  useApiQuery,
+  useCreation,
+} from './useApi';
+import { noticeSince, offerToTell } from './useTexts';
 
 export function useClosures(hubId: string): Query<'GET /hubs/:id/closures'> {
   return useApiQuery('GET /hubs/:id/closures', { params: { id: hubId }, reads: ['sessions'] });
-}
-
-function withoutClosure(id: string, { items }: List<Closure>): Closure[] {
-  return items.filter((closure) => closure.id !== id);
 }
 
 export function useCloseHub(hubId: string): Mutation<NewClosure, Closure & Told> {
@@ -25,19 +28,26 @@ export function useCloseHub(hubId: string): Mutation<NewClosure, Closure & Told>
       onSuccess: (saved) =>
         updateReplies(
           'GET /hubs/:id/closures',
-          (list) => ({ items: [saved, ...withoutClosure(saved.id, list)] }),
+          (list) => ({ items: [saved, ...withoutRecord(list.items, saved.id)] }),
           params,
         ),
     },
   );
 }
 
-export function useReopenHub(id: string): Mutation<void, Told> {
-  return useApiMutation(() => api.call('DELETE /closures/:id', { params: { id } }), {
-    onSuccess(told) {
-      updateReplies('GET /hubs/:id/closures', (list) => ({ items: withoutClosure(id, list) }));
-      offerToTell(told);
+export function useReopenHub({ id, hubId }: Closure): Mutation<void, Told> {
+  return useApiMutation(
+    async (_, lostAt) =>
+      (await api.call('DELETE /closures/:id', { params: { id } }).catch(unlessRemoved(lostAt))) ??
+      noticeSince(lostAt, hubId),
+    {
+      onSuccess(told) {
+        updateReplies('GET /hubs/:id/closures', ({ items }) => ({
+          items: withoutRecord(items, id),
+        }));
+        offerToTell(told);
+      },
+      onError: showFailure,
     },
-    onError: showFailure,
-  });
+  );
 }

@@ -4,13 +4,15 @@ import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
+import { withRecords } from '@/lib/records';
 import { api } from '@/services/api.service';
-import { refreshQueries } from '@/services/queries.service';
+import { updateReplies } from '@/services/queries.service';
 import { withQuestions } from '@/store/questions';
 import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
 
 import { useApiQuery, useCreation } from './useApi';
+import { showSessions } from './useSessions';
 
 export function useOpenCovers(): UseQueryResult<List<CoverRequest>, ApiError> {
   return useApiQuery('GET /cover-requests', { reads: ['covers', 'courses'] });
@@ -32,11 +34,13 @@ export function useCoverStep(
   step: keyof typeof STEPS,
 ): UseMutationResult<CoverRequest, ApiError, string> {
   return useCreation(STEPS[step], {
-    onSuccess: () => toast.success(t(`staff.cover.done.${step}`)),
-    onError(error) {
-      showFailure(error);
-      // A refusal means that someone else acted first, so what is on screen is out of date.
-      refreshQueries();
+    onSuccess(cover) {
+      updateReplies('GET /cover-requests', ({ items }) => ({
+        items: withRecords(items, [cover]).filter(({ status }) => status === 'open'),
+      }));
+      showSessions([cover.session]);
+      toast.success(t(`staff.cover.done.${step}`));
     },
+    onError: showFailure,
   });
 }

@@ -1,16 +1,16 @@
-import type { Reading } from '@makerspace/domain/notifications/schemas';
-import type { ApiError } from '@makerspace/sync/api-error';
+import type { Notification, Reading } from '@makerspace/domain/notifications/schemas';
+import { toIso } from '@makerspace/domain/time';
 import { bestEffort } from '@makerspace/sync/best-effort';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { type NotificationLink, roleFor } from '@/lib/notification-link';
 import { api } from '@/services/api.service';
-import { refreshQueriesOf } from '@/services/queries.service';
+import { device } from '@/services/device.service';
+import { refreshQueriesOf, updateReplies } from '@/services/queries.service';
 import { switchRole } from '@/store/navigation';
 import { useSessionStore } from '@/store/session.store';
 
-import { useApiMutation } from './useApi';
+import { type Mutation, useApiMutation } from './useApi';
 import { type PagedQuery, useApiPages } from './useApiPages';
 
 export function useInbox(): PagedQuery<'GET /notifications'> {
@@ -20,8 +20,18 @@ export function useInbox(): PagedQuery<'GET /notifications'> {
 const markRead = (reading: Reading): Promise<void> =>
   api.call('POST /notifications/read', { body: reading });
 
-export function useMarkRead(): UseMutationResult<void, ApiError, Reading> {
-  return useApiMutation(markRead);
+/** Takes the newest notification on screen, so that one which has not been seen stays unread. */
+export function useMarkAllRead(): Mutation<Notification, void> {
+  return useApiMutation(({ id }) => markRead({ upTo: id }), {
+    onSuccess: (_, newest) =>
+      updateReplies('GET /notifications', (page) => {
+        const readAt = toIso(device.clock.now());
+        const items = page.items.map((it) =>
+          it.readAt || it.createdAt > newest.createdAt ? it : { ...it, readAt },
+        );
+        return { ...page, items, unread: items.filter((it) => !it.readAt).length };
+      }),
+  });
 }
 
 /** Goes to a notification's item, in a role that can see it. Offline, it stays unread. */

@@ -11,12 +11,14 @@ import type {
 import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { withoutRecord } from '@/lib/records';
 import { api } from '@/services/api.service';
 import { signOut } from '@/services/auth.service';
 import { updateReplies } from '@/services/queries.service';
 import { useServerStore } from '@/services/server-url.service';
+import { updateHubDetails } from '@/store/offline.store';
 
-import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useCreation, useRemoval } from './useApi';
 import { type PagedQuery, useApiPages } from './useApiPages';
 
 type Read<Reply> = UseQueryResult<Reply, ApiError>;
@@ -108,8 +110,16 @@ export function useAnswerRequest(id: string): Mutation<RequestAnswer, DataReques
 }
 
 export function useEraseChild(studentId: string, requestId?: string): Mutation {
-  return useApiMutation(() =>
-    api.call('DELETE /students/:id', { params: { id: studentId }, query: { requestId } }),
+  return useRemoval(
+    () => api.call('DELETE /students/:id', { params: { id: studentId }, query: { requestId } }),
+    {
+      onSuccess() {
+        updateHubDetails(({ students }) => ({ students: withoutRecord(students, studentId) }));
+        updateReplies('GET /hubs/:id/data-requests', ({ items }) => ({
+          items: items.filter(({ student }) => student.id !== studentId),
+        }));
+      },
+    },
   );
 }
 

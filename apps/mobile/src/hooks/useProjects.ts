@@ -6,16 +6,17 @@ import type { HubStudent } from '@makerspace/domain/students/schemas';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { useEffect, useMemo, useRef } from 'react';
 
+import { withFields, withoutRecord } from '@/lib/records';
 import { api } from '@/services/api.service';
 import { forgetDownloadsUnder } from '@/services/downloads.service';
 import { forgetPictures } from '@/services/pictures.service';
 import { type PendingProject, pendingProjects, showProject } from '@/services/projects.service';
 import { updateReplies } from '@/services/queries.service';
-import { useOfflineStore } from '@/store/offline.store';
+import { updateHubDetails, useOfflineStore } from '@/store/offline.store';
 import { useQueueStore } from '@/store/queue.store';
 import { useSessionStore } from '@/store/session.store';
 
-import { type Mutation, useApiMutation, useApiQuery } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useRemoval } from './useApi';
 import { type PagedQuery, useApiPages } from './useApiPages';
 
 const PROJECT_KINDS: ChangeKind[] = ['projects', 'consents', 'guardians', 'students'];
@@ -100,9 +101,27 @@ export function usePublishProject(id: string): Mutation<string, Project> {
 }
 
 export function useDeleteProject(id: string): Mutation {
-  return useApiMutation(() => api.call('DELETE /projects/:id', { params: { id } }), {
-    onSuccess: () => forgetFilesOf(id),
+  return useRemoval(() => api.call('DELETE /projects/:id', { params: { id } }), {
+    onSuccess() {
+      forgetFilesOf(id);
+      updateReplies('GET /students/:id/projects', (page) => ({
+        ...page,
+        items: withoutRecord(page.items, id),
+      }));
+    },
   });
+}
+
+function showPublicConsent(id: string, answer: PublicConsentState): void {
+  updateReplies(
+    'GET /students/:id/projects',
+    (old) => ({ ...old, ...answer, items: old.items.map((item) => ({ ...item, ...answer })) }),
+    { id },
+  );
+  updateReplies('GET /projects/:id', (old) => (old.studentId === id ? { ...old, ...answer } : old));
+  updateReplies('GET /me/consents', ({ items }) => ({
+    items: items.map((it) => (it.student.id === id ? { ...it, publicProjects: answer } : it)),
+  }));
 }
 
 export function usePublicConsent(studentId: string): Mutation<boolean, PublicConsentState> {
@@ -110,23 +129,27 @@ export function usePublicConsent(studentId: string): Mutation<boolean, PublicCon
   return useApiMutation(
     (granted) =>
       api.call('PUT /students/:id/consents/public-projects', { params, body: { granted } }),
-    {
-      onSuccess: (answer) =>
-        updateReplies(
-          'GET /students/:id/projects',
-          (old) => ({
-            ...old,
-            ...answer,
-            items: old.items.map((item) => ({ ...item, ...answer })),
-          }),
-          params,
-        ),
-    },
+    { onSuccess: (answer) => showPublicConsent(studentId, answer) },
   );
 }
 
-export function useChooseAvatar(studentId: string): Mutation<AvatarKey> {
-  return useApiMutation((avatarKey) =>
-    api.call('PUT /students/:id/avatar', { params: { id: studentId }, body: { avatarKey } }),
+export function useChooseAvatar(id: string): Mutation<AvatarKey> {
+  const params = { id };
+  return useApiMutation(
+    (avatarKey) => api.call('PUT /students/:id/avatar', { params, body: { avatarKey } }),
+    {
+      onSuccess(_, avatarKey) {
+        updateReplies('GET /family', ({ items }) => ({
+          items: withFields(items, { id, avatarKey }),
+        }));
+        updateReplies('GET /students/:id', (old) => ({ ...old, avatarKey }), params);
+        updateReplies(
+          'GET /students/:id/projects',
+          (old) => ({ ...old, student: { ...old.student, avatarKey } }),
+          params,
+        );
+        updateHubDetails(({ students }) => ({ students: withFields(students, { id, avatarKey }) }));
+      },
+    },
   );
 }

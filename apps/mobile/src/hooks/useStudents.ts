@@ -9,9 +9,12 @@ import type {
 import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { withoutRecord, withRecords } from '@/lib/records';
 import { api } from '@/services/api.service';
+import { updateReplies } from '@/services/queries.service';
+import { updateHubDetails } from '@/store/offline.store';
 
-import { type Mutation, useApiMutation, useApiQuery, useCreation } from './useApi';
+import { type Mutation, useApiMutation, useApiQuery, useCreation, useRemoval } from './useApi';
 
 export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiError> {
   return useApiQuery('GET /students/:id', {
@@ -21,7 +24,13 @@ export function useStudentRecord(id: string): UseQueryResult<StudentRecord, ApiE
 }
 
 export function useAddStudent(): Mutation<NewStudent, Student> {
-  return useCreation((student, id) => api.call('POST /students', { body: { ...student, id } }));
+  return useCreation((student, id) => api.call('POST /students', { body: { ...student, id } }), {
+    onSuccess: (saved) =>
+      updateHubDetails(
+        ({ students }) => ({ students: withRecords(students, [saved]) }),
+        saved.hubId,
+      ),
+  });
 }
 
 export function useGuardians(studentId: string): UseQueryResult<List<Guardian>, ApiError> {
@@ -31,17 +40,22 @@ export function useGuardians(studentId: string): UseQueryResult<List<Guardian>, 
   });
 }
 
-export function useLinkGuardian(studentId: string): Mutation<{ phone: string }> {
-  return useApiMutation((guardian) =>
-    api.call('POST /students/:id/guardians', { params: { id: studentId }, body: guardian }),
+function updateGuardians(id: string, update: (guardians: Guardian[]) => Guardian[]): void {
+  updateReplies('GET /students/:id/guardians', ({ items }) => ({ items: update(items) }), { id });
+}
+
+export function useLinkGuardian(studentId: string): Mutation<{ phone: string }, Guardian> {
+  return useApiMutation(
+    (guardian) =>
+      api.call('POST /students/:id/guardians', { params: { id: studentId }, body: guardian }),
+    { onSuccess: (saved) => updateGuardians(studentId, (all) => withRecords(all, [saved])) },
   );
 }
 
 export function useUnlinkGuardian(studentId: string, userId: string): Mutation<Unlinking> {
-  return useApiMutation((query) =>
-    api.call('DELETE /students/:id/guardians/:userId', {
-      params: { id: studentId, userId },
-      query,
-    }),
+  const params = { id: studentId, userId };
+  return useRemoval(
+    (query) => api.call('DELETE /students/:id/guardians/:userId', { params, query }),
+    { onSuccess: () => updateGuardians(studentId, (all) => withoutRecord(all, userId)) },
   );
 }

@@ -11,6 +11,17 @@ export function offerToTell({ bulletinId }: Told): void {
   if (bulletinId) router.push(`/family-notices/${bulletinId}`);
 }
 
+/** How far the device's idea of the server's time may be out. */
+const CLOCK_DOUBT_MS = 10_000;
+
+/** A repeated act has no news of its own, so this finds the notice that the lost try made. */
+export async function noticeSince(lostAt: number | undefined, hubId: string): Promise<Told> {
+  if (lostAt === undefined) return {};
+  const { bulletins } = await api.call('GET /hubs/:id/texts', { params: { id: hubId } });
+  const newest = bulletins.find(({ createdAt }) => Date.parse(createdAt) > lostAt - CLOCK_DOUBT_MS);
+  return { bulletinId: newest?.id };
+}
+
 export function useBulletin(id: string): Query<'GET /bulletins/:id'> {
   return useApiQuery('GET /bulletins/:id', {
     params: { id },

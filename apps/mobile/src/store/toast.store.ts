@@ -18,3 +18,8 @@ export const toast = { success: show('success'), error: show('danger'), info: sh
 export function dismissToast(): void {
   useToastStore.setState({ message: null });
 }
+
+/** A failure is old news once the user tries again. */
+export function dismissFailure(): void {
+  if (useToastStore.getState().message?.tone === 'danger') dismissToast();
+}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { InboxPages } from '@/components/inbox/InboxPages';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useInbox, useMarkRead } from '@/hooks/useInbox';
+import { useInbox, useMarkAllRead } from '@/hooks/useInbox';
 import { showFailure } from '@/store/show-failure';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { items: [newest] = [], unread = 0 } = useInbox().data ?? {};
-  const markRead = useMarkRead();
+  const markRead = useMarkAllRead();
   return (
     <Screen
       title={t('staff.inbox.title')}
@@ -22,7 +22,7 @@ export default function InboxScreen(): ReactElement {
           icon="checkmark-done"
           variant="secondary"
           loading={markRead.isPending}
-          onPress={() => markRead.mutate({ upTo: newest.id }, { onError: showFailure })}
+          onPress={() => markRead.mutate(newest, { onError: showFailure })}
         />
       )}
       <InboxPages />

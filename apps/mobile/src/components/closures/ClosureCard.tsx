@@ -12,7 +12,7 @@ import { confirm } from '@/store/confirm.store';
 export function ClosureCard({ closure }: { closure: Closure }): ReactElement {
   const { t } = useTranslation();
   const days = useFormat().dayRange(closure.from, closure.to);
-  const reopen = useReopenHub(closure.id);
+  const reopen = useReopenHub(closure);
 
   async function askToReopen(): Promise<void> {
     const question = {

@@ -37,7 +37,7 @@ export function EditCourseSheet({ course, onClose }: Props): ReactElement {
 
   async function save(fields: CourseChange): Promise<void> {
     try {
-      await change.mutateAsync(fields);
+      offerToTell(await change.mutateAsync(fields));
     } catch (error) {
       if (errorCode(error) !== 'sessions_outside_course') throw error;
       const isAgreed = await confirm({
