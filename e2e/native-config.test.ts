@@ -54,9 +54,50 @@ test('both platforms may run the background task, on Android even after a restar
   expect(manifest()).not.toContain('RECEIVE_BOOT_COMPLETED');
 });
 
-test('Android keeps the app out of cloud backups, and gives its storage room', () => {
+test('Android keeps the app’s data out of backups, and out of a transfer to a new phone', () => {
   expect(manifest()).toContain('android:allowBackup="false"');
-  expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
+  expect(manifest()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+  const everything = ['root', 'file', 'database', 'sharedpref', 'external']
+    .map((domain) => `<exclude domain="${domain}" path="."/>`)
+    .join('');
+  const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+  expect(rules.replace(/>\s+/g, '>')).toBe(
+    `<data-extraction-rules><cloud-backup>${everything}</cloud-backup>` +
+      `<device-transfer>${everything}</device-transfer></data-extraction-rules>`,
+  );
+});
+
+test('Android’s HTTP client pings and times out, from before React Native loads', () => {
+  const application = read('android/app/src/main/java/lk/makerspace/companion/MainApplication.kt');
+  expect(application).toContain('import com.facebook.react.modules.network.OkHttpClientProvider\n');
+  expect(application).toContain('import java.util.concurrent.TimeUnit\n');
+  expect(application.replace(/\/\/.*|\s/g, '')).toContain(
+    'super.onCreate()OkHttpClientProvider.setOkHttpClientFactory{' +
+      'OkHttpClientProvider.createClientBuilder()' +
+      '.connectTimeout(10,TimeUnit.SECONDS).pingInterval(15,TimeUnit.SECONDS).build()}',
+  );
+
+  // Nothing compiles that here, so React Native's side of each call is checked too.
+  const network =
+    'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network';
+  const provider = read(`${network}/OkHttpClientProvider.kt`);
+  expect(provider).toContain('public fun setOkHttpClientFactory(factory: OkHttpClientFactory?)');
+  expect(provider).toContain('public fun createClientBuilder(): OkHttpClient.Builder');
+  expect(read(`${network}/OkHttpClientFactory.kt`)).toContain('fun interface OkHttpClientFactory');
+});
+
+test('iOS starts the app from a scene, as its SDK 27 demands', () => {
+  expect(infoPlist()).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  const delegate = read('ios/Makerspace/AppDelegate.swift');
+  expect(delegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
+test('both platforms keep to the light theme', () => {
+  expect(infoPlist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light</);
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+    /"expo_system_ui_user_interface_style"[^>]*>light</,
+  );
 });
 
 test('both platforms have the app’s own icon and splash screen', () => {

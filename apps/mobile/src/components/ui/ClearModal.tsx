@@ -10,7 +10,14 @@ export interface ClearModalProps {
 
 export function ClearModal({ label, onDismiss, children }: ClearModalProps): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      // Left to itself, a modal turns an iPhone's screen upright.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
       {children}
     </Modal>
   );

@@ -2,7 +2,7 @@ import '@/lib/i18n';
 
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Modal, View } from 'react-native';
 
 import { ApiError } from '@makerspace/sync/api-error';
 import { toast } from '@/store/toast.store';
@@ -133,4 +133,9 @@ test("every quick tap on a calendar's arrow counts", () => {
   render(<MonthCalendar month="2027-01-01" today="2027-01-01" onMonthChange={onMonthChange} />);
   for (const afterMs of [5000, 150, 150]) tapAt('Next month', afterMs, 300);
   expect(onMonthChange).toHaveBeenCalledTimes(3);
+});
+
+test('a sheet lets an iPhone stay on its side', () => {
+  render(<Sheet title="Notes" onClose={() => {}} />);
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
 });
