@@ -29,10 +29,7 @@ export interface FileAddress {
   version?: string;
 }
 
-export interface RemoteFile extends Named, FileAddress {
-  /** It may be too large to fetch again from its start, so a phone keeps what a cut leaves. */
-  isLarge?: boolean;
-}
+export type RemoteFile = Named & FileAddress;
 
 export type FileSource = RemoteFile | (Named & { base64: string });
 
@@ -44,7 +41,8 @@ export interface Transfer {
 
 /** Where Save put a file. `folder` is the name of the one that the user chose. */
 export type SavedPlace =
-  { place: 'appFolder' | 'downloads' } | { place: 'chosenFolder'; folder: string };
+  | { place: 'appFolder' | 'downloads' | 'unnamedFolder' }
+  | { place: 'chosenFolder'; folder: string };
 
 /** At four bytes a character, this leaves room within the 255 that file systems allow. */
 const MAX_NAME_LENGTH = 60;

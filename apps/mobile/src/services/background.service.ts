@@ -7,11 +7,11 @@ import { AppState } from 'react-native';
 
 import { device } from './device.service';
 import { forgetDownloads } from './downloads.service';
+import { protectStorage } from './persistence.service';
 import { forgetPictures } from './pictures.service';
 import { refreshQueries, refreshQueriesAskedBefore, refreshQueriesOf } from './queries.service';
 import { connect, subscribe } from './realtime.service';
 import { loadServerUrl } from './server-address.service';
-import { protectStorage } from './storage.service';
 import { onAnnouncement } from './tabs.service';
 import { askToBeWoken } from './wake.service';
 

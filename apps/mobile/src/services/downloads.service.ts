@@ -1,6 +1,4 @@
 import type { ApiPath } from '@makerspace/domain/api/address';
-import { ApiError } from '@makerspace/sync/api-error';
-import { unlessStalled } from '@makerspace/sync/stall';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import {
@@ -14,7 +12,7 @@ import {
 } from '@/lib/file-source';
 import { downloadInto, type Part } from '@/lib/resumable-download';
 
-import { api, prepareTransfer } from './api.service';
+import { prepareTransfer } from './api.service';
 import { device } from './device.service';
 
 type CacheAddress = Omit<FileAddress, 'path'> & { path: string };
@@ -47,41 +45,11 @@ function assertWholeFile(file: File, { type }: RemoteFile): void {
   }
 }
 
-/** The platform drops a refusal's body, and gives its status only inside the message. */
-async function explain(error: unknown): Promise<ApiError> {
-  if (error instanceof ApiError) return error;
-  const status = /has status:? (\d+)/.exec(String(error))?.[1];
-  if (!status) return new ApiError(/space/i.test(String(error)) ? 'file_not_saved' : 'offline');
-  // Only our server's own reply may end a session, so ask it.
-  if (status === '401') await api.call('GET /me');
-  const codes: Record<string, string> = { 403: 'forbidden', 404: 'not_found', 429: 'rate_limited' };
-  return new ApiError(codes[status] ?? 'server_error');
-}
-
-async function download(source: RemoteFile, target: File, transfer: Transfer): Promise<void> {
-  const { url, headers } = prepareTransfer(source.path);
-  await unlessStalled(transfer.signal, (signal, moved) =>
-    File.downloadFileAsync(url, target, {
-      headers,
-      signal,
-      idempotent: true,
-      onProgress({ bytesWritten, totalBytes }) {
-        moved();
-        transfer.onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0);
-      },
-    }),
-  ).catch(async (error: unknown) => Promise.reject(await explain(error)));
-}
-
 /**
- * The platform's own download drops what it has at a cut, and shows no ETag. This one appends to a
- * file that outlasts a restart of the app.
+ * expo-file-system's own download drops what it has at a cut, and on Android gives up on a reply
+ * after 10 s. This one appends to a file that outlasts a restart of the app.
  */
-async function downloadResuming(
-  source: RemoteFile,
-  target: File,
-  transfer: Transfer,
-): Promise<void> {
+async function download(source: RemoteFile, target: File, transfer: Transfer): Promise<void> {
   const folder = folderOf({ path: source.path, version: 'unfinished' });
   folder.create({ intermediates: true, idempotent: true });
   const [content, etag] = [new File(folder, 'content'), new File(folder, 'etag')];
@@ -94,7 +62,12 @@ async function downloadResuming(
     },
     append: (bytes) => content.write(bytes, { append: true }),
   };
-  await downloadInto(part, prepareTransfer(source.path), transfer);
+  try {
+    await downloadInto(part, prepareTransfer(source.path), transfer);
+  } catch (error) {
+    if (!source.version || !part.etag()) folder.delete();
+    throw error;
+  }
   content.moveSync(new File(target.uri), { overwrite: true });
   folder.delete();
 }
@@ -113,7 +86,7 @@ export async function localCopy(source: FileSource, transfer: Transfer): Promise
   const part = new File(root(), `${++partsMade}.part`);
   try {
     if ('path' in source) {
-      await (source.isLarge ? downloadResuming : download)(source, part, transfer);
+      await download(source, part, transfer);
       assertWholeFile(part, source);
     } else part.write(source.base64, { encoding: 'base64' });
     transfer.onProgress(1);

@@ -46,9 +46,24 @@ export async function openFile(
   return true;
 }
 
+/**
+ * expo-file-system takes a name from the end of an address. Android's own storage puts
+ * `<volume>:<path>` there, but other providers, such as Downloads, put a number.
+ */
+function hidesNames({ uri }: Directory): boolean {
+  return /^content:\/\/(?!com\.android\.externalstorage\.)/.test(uri);
+}
+
+function entriesByName(folder: Directory): Map<string, Directory | File | undefined> {
+  const entries = folder.list();
+  // This asks the provider, but is slow: it also measures everything under the folder.
+  const names = hidesNames(folder) ? folder.info().files : entries.map(({ name }) => name);
+  return new Map(names?.map((name, index) => [name.normalize(), entries[index]]));
+}
+
 /** Never replaces a file, never adds a second of the same, and leaves nothing behind on failure. */
 async function copyInto(folder: Directory, file: File, source: FileSource): Promise<void> {
-  const existing = new Map(folder.list().map((entry) => [entry.name.normalize(), entry]));
+  const existing = entriesByName(folder);
   let name = fileNameOf(source);
   for (let copy = 2; existing.has(name); copy += 1) {
     const namesake = existing.get(name);
@@ -90,7 +105,7 @@ async function putInFileApp(file: File, source: FileSource): Promise<SavedPlace>
     await storage.remove([FOLDER_KEY]);
     throw error;
   });
-  // A storage provider's folder is addressed as `<volume>:<path>`.
+  if (hidesNames(folder)) return { place: 'unnamedFolder' };
   return { place: 'chosenFolder', folder: folder.name.replace(/^.*[:/](?=.)/, '') };
 }
 

@@ -3,7 +3,7 @@ import { createLocalLock } from '@makerspace/sync/local-lock';
 import type { Storage } from '@makerspace/sync/ports';
 import type { AsyncStorage } from '@tanstack/query-persist-client-core';
 
-/** In characters. Android gives an app about 6 MB in all, which the queue must be free to use. */
+/** In characters. A cheap phone has little room, which the queue must be free to use. */
 export const QUERY_BUDGET = 600_000;
 export const LARGEST_QUERY = QUERY_BUDGET / 4;
 

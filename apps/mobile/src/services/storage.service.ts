@@ -1,17 +1,2 @@
-import type { Storage } from '@makerspace/sync/ports';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-export const storage: Storage = {
-  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
-  async read(keys) {
-    if (!keys.length) return [];
-    const found = new Map(await AsyncStorage.multiGet(keys));
-    return keys.map((key) => found.get(key) ?? null);
-  },
-  // AsyncStorage refuses an empty list.
-  write: async (records) => (records.length ? AsyncStorage.multiSet(records) : undefined),
-  remove: async (keys) => (keys.length ? AsyncStorage.multiRemove(keys) : undefined),
-};
-
-/** A phone never evicts an app's storage, so only the web twin has anything to ask for. */
-export async function protectStorage(): Promise<void> {}
+/** For iOS, where AsyncStorage keeps its files out of backups, and so the device id on one phone. */
+export { asyncStorage as storage } from './async-storage';

@@ -40,7 +40,6 @@ function PdfCard({
     version: pdf.id,
     name: title,
     type: 'pdf',
-    isLarge: true,
   });
   return (
     <Card>

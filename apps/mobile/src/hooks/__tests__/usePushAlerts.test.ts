@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 
+import { clearStorage } from '@/services/__tests__/phone-storage';
 import { api } from '@/services/api.service';
 import { pushGateway } from '@/services/push.service';
 import { connect } from '@/services/realtime.service';
@@ -60,7 +60,7 @@ function arrive(id: string, readAt: string | null = null) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  await AsyncStorage.clear();
+  await clearStorage();
   inbox = [];
   jest.mocked(api.call).mockImplementation(async () => ({ items: inbox }));
   allow(true);

@@ -11,6 +11,7 @@ export const files = {
   saved: {
     appFolder: 'Find it in the Files app, in the Makerspace folder.',
     chosenFolder: 'Find it in your file app, in the folder “{{folder}}”.',
+    unnamedFolder: 'Find it in your file app, in the folder that you chose.',
     downloads: 'Find it in your downloads.',
   },
   errors: {

@@ -13,6 +13,7 @@ export const files: typeof english = {
   saved: {
     appFolder: 'Files යෙදුමේ Makerspace ෆෝල්ඩරයේ ඇත.',
     chosenFolder: 'ඔබේ ගොනු යෙදුමේ “{{folder}}” ෆෝල්ඩරයේ ඇත.',
+    unnamedFolder: 'ඔබේ ගොනු යෙදුමේ, ඔබ තෝරාගත් ෆෝල්ඩරයේ ඇත.',
     downloads: 'ඔබේ බාගැනීම් අතර ඇත.',
   },
   errors: {

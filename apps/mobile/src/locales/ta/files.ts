@@ -13,6 +13,7 @@ export const files: typeof english = {
   saved: {
     appFolder: 'Files செயலியில், Makerspace கோப்புறையில் உள்ளது.',
     chosenFolder: 'உங்கள் கோப்புச் செயலியில், “{{folder}}” கோப்புறையில் உள்ளது.',
+    unnamedFolder: 'உங்கள் கோப்புச் செயலியில், நீங்கள் தெரிவுசெய்த கோப்புறையில் உள்ளது.',
     downloads: 'உங்கள் பதிவிறக்கங்களில் உள்ளது.',
   },
   errors: {

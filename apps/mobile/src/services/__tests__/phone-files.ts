@@ -13,25 +13,26 @@ export function filesIn(folder: Directory): Record<string, string> {
   return Object.assign({}, ...parts);
 }
 
-/** Writes `content` as the platform does, then fails with `failure` if there is one. */
-export function answerWith(content: string, failure?: string): typeof File.downloadFileAsync {
-  return async (_, target, options) => {
-    const file = new File(target.uri);
-    if (content) file.write(content);
-    options?.onProgress?.({ bytesWritten: content.length, totalBytes: PDF.length });
-    if (failure) throw new Error(failure);
-    return file;
-  };
-}
+/** A reply that is not the file. */
+export const answerWith = (status: number, type: string, body?: object) => async () => ({
+  status,
+  headers: new Map([['content-type', type]]),
+  json: async () => body ?? Promise.reject(),
+});
 
-/** Sends half of the file, and then nothing until it is aborted. */
-export const hang: typeof File.downloadFileAsync = (_, target, options) => {
-  new File(target.uri).write(PDF.slice(0, PDF.length / 2));
-  options?.onProgress?.({ bytesWritten: 1, totalBytes: 2 });
-  return new Promise((_resolve, reject) =>
-    options?.signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
-  );
-};
+/** Sends each of `pieces` after `gapMs`, as half of a file, and then nothing until it is aborted. */
+export const hangAfter =
+  (pieces: string[], gapMs = 0) =>
+  async (_, { signal }) => {
+    const left = [...pieces];
+    const read = () =>
+      new Promise((resolve, reject) => {
+        signal.addEventListener('abort', reject);
+        if (left.length) setTimeout(resolve, gapMs, { value: Buffer.from(left.shift()) });
+      });
+    const headers = new Map([['content-length', pieces.join('').length * 2]]);
+    return { status: 200, headers, body: { getReader: () => ({ read }) } };
+  };
 
 /** Streams `content` from where the request asks. The connection drops at `cutAt`, if that is given. */
 export function streamOf(content: string, cutAt?: number): typeof fetch {
@@ -62,7 +63,6 @@ export function preparePhoneFiles() {
     return `content://app/${this.name}`;
   });
   return {
-    download: jest.spyOn(File, 'downloadFileAsync').mockImplementation(answerWith(PDF)),
     fetch: (globalThis.fetch = jest.fn(streamOf(PDF))),
     pickFolder: jest.spyOn(Directory, 'pickDirectoryAsync').mockImplementation(async () => {
       const folder = new Directory(CHOSEN_FOLDER);

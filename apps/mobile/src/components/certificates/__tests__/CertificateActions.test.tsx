@@ -1,18 +1,18 @@
 import '@/lib/i18n';
 
 import type { Certificate } from '@makerspace/domain/certificates/schemas';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
 
+import { clearStorage } from '@/services/__tests__/phone-storage';
 import {
-  answerWith,
   CHOSEN_FOLDER,
   filesIn,
-  hang,
+  hangAfter,
   PDF,
   preparePhoneFiles,
+  streamOf,
 } from '@/services/__tests__/phone-files';
 
 import { CertificateActions } from '../CertificateActions';
@@ -32,7 +32,7 @@ const press = (name: string) =>
 
 let phone: ReturnType<typeof preparePhoneFiles>;
 beforeEach(async () => {
-  await AsyncStorage.clear();
+  await clearStorage();
   phone = preparePhoneFiles();
   render(<CertificateActions certificate={certificate} />);
 });
@@ -60,7 +60,9 @@ if (isAndroid) {
 }
 
 test('a download shows its progress, can be cancelled, and can be tried again', async () => {
-  phone.download.mockImplementationOnce(hang).mockImplementationOnce(answerWith('%PDF-1.7 half'));
+  phone.fetch
+    .mockImplementationOnce(hangAfter(['%PDF']))
+    .mockImplementationOnce(streamOf('%PDF-1.7 half'));
   await press('Save');
   await screen.findByText('Downloading: 50%');
   await press('Cancel');

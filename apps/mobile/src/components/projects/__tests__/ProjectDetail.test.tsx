@@ -1,7 +1,6 @@
 import '@/lib/i18n';
 
 import type { Project } from '@makerspace/domain/projects/schemas';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Directory, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -10,6 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { ApiError } from '@makerspace/sync/api-error';
+import { clearStorage } from '@/services/__tests__/phone-storage';
 import {
   CHOSEN_FOLDER,
   filesIn,
@@ -69,7 +69,7 @@ const viewer = jest.mocked<(...call: never[]) => unknown>(
 let phone: ReturnType<typeof preparePhoneFiles>;
 let share: jest.SpyInstance;
 beforeEach(async () => {
-  await AsyncStorage.clear();
+  await clearStorage();
   phone = preparePhoneFiles();
   share = jest.spyOn(Share, 'share').mockReset().mockResolvedValue({ action: 'sharedAction' });
   jest.mocked(shareAsync).mockReset().mockResolvedValue();

@@ -1,6 +1,5 @@
 import '@/lib/i18n';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -13,6 +12,7 @@ import {
 } from 'expo-image-picker';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
+import { clearStorage } from '@/services/__tests__/phone-storage';
 import ProjectEditorScreen from '@/app/(staff)/project-editor';
 import { CHOSEN_FOLDER, filesIn, preparePhoneFiles } from '@/services/__tests__/phone-files';
 import { device } from '@/services/device.service';
@@ -84,7 +84,7 @@ function serveUploads() {
 }
 
 beforeAll(async () => {
-  await AsyncStorage.clear();
+  await clearStorage();
   preparePhoneFiles();
   useServerStore.setState({ url: 'https://hub.test' });
   jest.spyOn(axios, 'request').mockRejectedValue(new Error('No signal'));

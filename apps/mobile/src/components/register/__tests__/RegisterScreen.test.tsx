@@ -1,8 +1,9 @@
 import { DAY_MS } from '@makerspace/domain/time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
+
+import { storage } from '@/services/storage.service';
 
 import { itemsOnDisk, openRegister, press, tapMark, tiles } from './open-register';
 
@@ -46,8 +47,7 @@ test('going back queues a tap that was not saved', async () => {
 
 test('a failed write is reported: the mark is not shown, and typed text is kept', async () => {
   await openRegister();
-  const write = jest.mocked(AsyncStorage.multiSet);
-  const working = write.getMockImplementation();
+  const write = jest.spyOn(storage, 'write');
   write.mockRejectedValue(new Error('database or disk is full'));
   await tapMark('DS-AAAAA', 'Late');
   expect(screen.getByText(/That was not recorded/)).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test('a failed write is reported: the mark is not shown, and typed text is kept'
   await act(async () => fireEvent.changeText(screen.getByLabelText('Classwork'), 'Soldering'));
   expect(screen.getByLabelText('Classwork')).toHaveDisplayValue('Soldering');
 
-  write.mockImplementation(working);
+  write.mockRestore();
   await act(async () => fireEvent(screen.getByLabelText('Classwork'), 'blur'));
   expect(await itemsOnDisk()).toMatchObject([{ text: 'Soldering' }]);
 });
@@ -72,7 +72,7 @@ test('a locked register takes marks only as a correction', async () => {
 
 test('the token is kept in the keychain, and nowhere else', async () => {
   await openRegister();
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const stored = await storage.read(await storage.keys(''));
   expect(JSON.stringify(stored)).not.toContain('secret-token');
   expect(await SecureStore.getItemAsync('token.trainer')).toBe('secret-token');
 });

@@ -1,11 +1,12 @@
 import '@/lib/i18n';
 
 import { HOUR_MS, toIso } from '@makerspace/domain/time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { storage } from '@/services/storage.service';
+import { clearStorage } from '@/services/__tests__/phone-storage';
 import SessionScreen from '@/app/(staff)/session/[id]';
 import { QueueBadge } from '@/components/sync/QueueBadge';
 import { Messages } from '@/components/ui/Messages';
@@ -65,11 +66,11 @@ export async function tapMark(code: string, mark: string) {
 }
 
 export async function itemsOnDisk() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/item/'));
-  return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? ''));
+  const keys = (await storage.keys('queue/')).filter((key) => key.includes('/item/'));
+  return (await storage.read(keys)).map((text) => JSON.parse(text ?? ''));
 }
 
 afterEach(async () => {
   await device.signOut();
-  await AsyncStorage.clear();
+  await clearStorage();
 });
