@@ -1,4 +1,5 @@
-const { join, relative, sep } = require('node:path');
+const { readdirSync } = require('node:fs');
+const { dirname, join, relative, sep } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -41,9 +42,15 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // The QR decoder for browsers.
 config.resolver.assetExts.push('wasm');
 
+// core-js takes hold of built-ins and then replaces them, so its parts must load in order.
+const CORE_JS = join(dirname(require.resolve('core-js')), 'internals');
+const blockList = Object.fromEntries(
+  readdirSync(CORE_JS).map((name) => [join(CORE_JS, name), true]),
+);
+
 // A module runs when it is first used, so opening one screen does not run them all.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // The web build inlines app.json, and Metro's cache would not notice a change to it.

@@ -29,13 +29,43 @@
       textarea {
         field-sizing: content;
       }
-      #root:empty {
-        background: url(/icons/favicon.png) center no-repeat;
+      #launch {
+        flex: 1;
+        overflow: auto;
+        padding: 24px;
+        color: #111827;
+        font-family: app-sinhala, app-tamil, sans-serif;
+        line-height: 1.6;
+      }
+      /* True from Chrome 85, Safari 15 and Firefox 89. An older browser keeps the message. */
+      @supports (content-visibility: auto) or (aspect-ratio: 1) {
+        #root:empty,
+        #launch {
+          background: url(/icons/favicon.png) center no-repeat;
+        }
+        #launch p {
+          display: none;
+        }
       }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="launch">
+        <p>
+          This browser is too old for Makerspace. Update it, or open this address on a newer phone.
+          It needs Chrome 85 or iOS 15, or later.
+        </p>
+        <p lang="si">
+          මෙම බ්‍රවුසරය Makerspace සඳහා පැරණි වැඩියි. එය යාවත්කාලීන කරන්න, නැත්නම් අලුත් දුරකථනයකින් මෙම ලිපිනය විවෘත
+          කරන්න. Chrome 85, iOS 15 හෝ ඊට අලුත් එකක් ඕනෑ.
+        </p>
+        <p lang="ta">
+          இந்த உலாவி Makerspace இற்கு மிகவும் பழையது. அதைப் புதுப்பியுங்கள், அல்லது புதிய தொலைபேசியில் இந்த
+          முகவரியைத் திறவுங்கள். Chrome 85, iOS 15 அல்லது அதற்குப் பிந்தியது தேவை.
+        </p>
+      </div>
+    </div>
   </body>
 </html>

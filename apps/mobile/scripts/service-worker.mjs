@@ -23,8 +23,8 @@ async function bundleHandlers() {
 }
 
 /**
- * Writes the worker that lets the app start with no network. A new version waits until every
- * window of the old one has closed, so it never interrupts a register.
+ * Writes the worker that lets the app start with no network. A new version waits until the user
+ * accepts it or every window of the old one has closed, so it never interrupts a register.
  */
 export async function writeServiceWorker(outDir) {
   const swDest = join(outDir, 'sw.js');

@@ -6,6 +6,7 @@ import {
 } from '@makerspace/domain/projects/schemas';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { LocalFile } from '@/lib/local-file';
 import {
@@ -103,9 +104,14 @@ export function useProjectEditor({
   useEffect(() => () => writeTyped(), []);
 
   const [adding, setAdding] = useState<FileSource[]>([]);
-  function whileAdding<Result>(source: FileSource, work: Promise<Result>): Promise<Result> {
-    setAdding((others) => [...others, source]);
-    return work.finally(() => setAdding((all) => all.filter((other) => other !== source)));
+  /** A browser may never say that its picker was closed, so there only its answer starts the wait. */
+  function whileAdding<Result>(
+    source: FileSource,
+    work: (begin: () => void) => Promise<Result>,
+  ): Promise<Result> {
+    const begin = (): void => setAdding((all) => [...new Set([...all, source])]);
+    if (Platform.OS !== 'web') begin();
+    return work(begin).finally(() => setAdding((all) => all.filter((other) => other !== source)));
   }
 
   async function keep(kind: FileKind, file: LocalFile): Promise<void> {
@@ -139,17 +145,18 @@ export function useProjectEditor({
 
     addPhotos(source) {
       const room = MAX_IMAGES - imagesOf(draft, saved).length;
-      return whileAdding(
-        source,
-        pickPhotos(source, room, (file) => keep('image', file)),
+      return whileAdding(source, (begin) =>
+        pickPhotos(source, room, (file) => keep('image', file), begin),
       );
     },
 
     choosePdf: () =>
-      whileAdding(
-        'pdf',
-        pickFile('application/pdf').then((file) => (file ? keep('pdf', file) : undefined)),
-      ),
+      whileAdding('pdf', async (begin) => {
+        const file = await pickFile('application/pdf');
+        if (!file) return;
+        begin();
+        await keep('pdf', file);
+      }),
 
     save: (onQueued) =>
       form.submit(async (fields) => {

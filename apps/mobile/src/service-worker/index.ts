@@ -5,6 +5,9 @@ declare const self: WorkerScope;
 /** Set by the build: matches the addresses that the server answers itself. */
 declare const SERVER_PATHS: RegExp;
 
+/** An empty cache, whose presence says that the stored app can offer an update. */
+const OFFERS_UPDATES = 'offers-updates';
+
 async function appWindows(): Promise<AppWindow[]> {
   const windows = await self.clients.matchAll({ includeUncontrolled: true });
   return windows.filter(({ url }) => !SERVER_PATHS.test(new URL(url).pathname));
@@ -31,6 +34,13 @@ async function sendOutbox(): Promise<void> {
     throw new Error('The outbox is not empty yet');
 }
 
+/** Version 1.0.0 cannot. Its open pages carry on as they are, and a reload brings the new app. */
+async function takeOverIfNoOffer(): Promise<void> {
+  if (!(await caches.has(OFFERS_UPDATES))) void self.skipWaiting();
+}
+
+self.addEventListener('install', (event) => event.waitUntil(takeOverIfNoOffer()));
+self.addEventListener('activate', (event) => event.waitUntil(caches.open(OFFERS_UPDATES)));
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
   event.waitUntil(followAlert(event.notification));

@@ -4,6 +4,8 @@ interface Lasting {
 }
 
 interface WorkerEvents {
+  install: Lasting;
+  activate: Lasting;
   sync: Lasting;
   notificationclick: Lasting & { notification: Notification };
 }
@@ -20,6 +22,7 @@ export interface WorkerScope {
     matchAll(options: { includeUncontrolled: true }): Promise<AppWindow[]>;
     openWindow(url: string): Promise<unknown>;
   };
+  skipWaiting(): Promise<void>;
   addEventListener<Name extends keyof WorkerEvents>(
     name: Name,
     listener: (event: WorkerEvents[Name]) => void,

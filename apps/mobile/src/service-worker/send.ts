@@ -1,3 +1,5 @@
+import '@/lib/polyfills';
+
 import { ApiError } from '@makerspace/sync/api-error';
 import { sendEverything } from '@makerspace/sync/background';
 import { createDevice } from '@makerspace/sync/create-device';

@@ -1,6 +1,6 @@
 import type { ApiPath } from '@makerspace/domain/api/address';
 import { bestEffort } from '@makerspace/sync/best-effort';
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { del, delMany, get, keys, set } from 'idb-keyval';
 
 import {
   assertWhole,
@@ -15,10 +15,11 @@ import {
 import { downloadInto, type Part } from '@/lib/resumable-download';
 
 import { prepareTransfer } from './api.service';
+import { openTable } from './browser-database';
 import { device } from './device.service';
 
 /** Apart from the queue's database, so that a large file never delays a mark. */
-const downloads = createStore('makerspace-downloads', 'files');
+const downloads = openTable('makerspace-downloads', 'files', 'default');
 
 /** How often a download under way is stored, for a tab that is closed in the middle of it. */
 const STORE_PART_MS = 5000;

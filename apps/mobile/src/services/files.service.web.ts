@@ -36,7 +36,10 @@ export async function openFile(
 ): Promise<boolean> {
   const file = await localCopy(source, transfer);
   if (!isWanted()) return false;
-  if (source.type !== 'pdf' || !navigator.pdfViewerEnabled) download(file);
+  // An app on an iPhone's home screen has no tabs, and the window that it opens cannot read a blob.
+  if ('standalone' in navigator && navigator.standalone) {
+    if (!(await offer({ files: [file] }))) download(file);
+  } else if (source.type !== 'pdf' || !navigator.pdfViewerEnabled) download(file);
   else if (!window.open(addressOf(file))) throw new ApiError('tab_blocked');
   return true;
 }

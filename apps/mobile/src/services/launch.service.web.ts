@@ -3,6 +3,7 @@ import { bestEffort } from '@makerspace/sync/best-effort';
 import { loadRoutes } from '@/services/routes.service';
 
 import { hydrate } from './background.service';
+import { watchForUpdates } from './update.service';
 
 // Browsers allow service workers only on HTTPS and localhost. Elsewhere a start needs the network.
 const workers = __DEV__ || !('serviceWorker' in navigator) ? undefined : navigator.serviceWorker;
@@ -15,14 +16,16 @@ export function beginLaunch(): void {
   if (workers?.controller) void loadRoutes();
 }
 
-function fetchTheRest(): void {
-  loadRoutes()
-    .then(() => workers?.register('/sw.js'))
-    .catch(console.warn);
+async function fetchTheRest(): Promise<void> {
+  await loadRoutes();
+  if (!workers) return;
+  // With no signal this may fail, while an update that came earlier is still waiting.
+  await bestEffort(workers.register('/sw.js'));
+  watchForUpdates(await workers.ready);
 }
 
 /** Once the first screen is painted, fetches the others, and then stores the app for offline use. */
 export function finishLaunch(): void {
   // A frame's callbacks run before it is painted, and a timer set in one runs after.
-  requestAnimationFrame(() => setTimeout(fetchTheRest));
+  requestAnimationFrame(() => setTimeout(() => bestEffort(fetchTheRest())));
 }

@@ -5,7 +5,11 @@ const listeners: BackListener[] = [];
 
 /** The browser asks, in its own words, before a reload, a closed tab or a move to another site. */
 export function askBeforeUnload(): () => void {
-  const ask = (event: Event): void => event.preventDefault();
+  function ask(event: BeforeUnloadEvent): void {
+    event.preventDefault();
+    // Chrome heeds only this before version 119.
+    event.returnValue = true;
+  }
   addEventListener('beforeunload', ask);
   return () => removeEventListener('beforeunload', ask);
 }

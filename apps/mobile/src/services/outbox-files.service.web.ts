@@ -1,7 +1,7 @@
 import type { Files } from '@makerspace/sync/ports';
 import { get, set } from 'idb-keyval';
 
-import { database, durable, storage } from './storage.service.web';
+import { database, storage } from './storage.service.web';
 
 const PREFIX = 'outbox-file/';
 
@@ -13,7 +13,7 @@ export const outboxFiles: Files = {
     const source = blob ?? (await (await fetch(uri)).blob());
     // A picked file only points at the original, which may change, and its name may be a child's.
     const copy = new Blob([await source.arrayBuffer()], { type: source.type });
-    await set(PREFIX + name, copy, durable);
+    await set(PREFIX + name, copy, database);
   },
 
   async open(name) {

@@ -32,12 +32,14 @@ export async function pickPhotos(
   source: PhotoSource,
   room: number,
   keep: (file: LocalFile) => Promise<unknown>,
+  onClosed?: () => void,
 ): Promise<LeftOut> {
   const assets = await (source === 'camera' ? takePhoto() : choosePhotos(room)).catch(
     (error: unknown) => {
       throw error instanceof ApiError ? error : new ApiError('photos_unavailable');
     },
   );
+  onClosed?.();
   const leftOut: LeftOut = { unreadable: [], surplus: 0 };
   try {
     // One at a time, because a decoded photo takes 50 MB of a small phone's memory.

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { RatioStrut } from '@/components/ui/RatioStrut';
 import { useOnline } from '@/hooks/useOnline';
 import { usePicture } from '@/hooks/usePicture';
 import { loadPicture } from '@/services/pictures.service';
@@ -92,6 +93,7 @@ export function ProjectPicture({
       testID="project-picture"
       style={[styles.frame, style]}
     >
+      <RatioStrut frame={style} />
       {pathsOf({ projectId, fileId, size }).reduceRight(
         (fallback, path, index) => (
           <Attempt
@@ -111,6 +113,7 @@ export function ProjectPicture({
 
 const styles = StyleSheet.create({
   frame: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

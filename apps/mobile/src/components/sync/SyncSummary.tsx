@@ -16,6 +16,7 @@ import { errorText } from '@/lib/error-text';
 import { useOfflineStore } from '@/store/offline.store';
 import { useSyncStore } from '@/store/queue.store';
 
+import { EvictionNotice } from './EvictionNotice';
 import { STATUS_LOOK } from './status-look';
 
 export function SyncSummary(): ReactElement {
@@ -52,6 +53,7 @@ export function SyncSummary(): ReactElement {
       </Stack>
       <Notice tone="warning" message={error && errorText(error)} />
       <Button icon="sync" label={t('sync.now')} loading={isRunning} onPress={retry} />
+      <EvictionNotice />
     </Card>
   );
 }

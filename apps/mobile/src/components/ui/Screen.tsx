@@ -10,6 +10,7 @@ import { column, shadow, space } from '@/theme/layout';
 import { Header, type HeaderProps } from './Header';
 import { Scroll } from './Scroll';
 import { StatusStrips } from './StatusStrips';
+import { UpdateOffer } from './UpdateOffer';
 
 interface Props extends HeaderProps {
   /** Stays in view under the content, and above the keyboard. */
@@ -57,6 +58,7 @@ export function Screen({ footer, onRefresh, children, ...header }: Props): React
           { paddingBottom: space.xxl + (footer ? 0 : clearance) },
         ]}
       >
+        {header.tab && <UpdateOffer />}
         {children}
       </Scroll>
       {footer ? (

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { attendance } from './attendance';
+import { browser } from './browser';
 import { certificates } from './certificates';
 import { common } from './common';
 import { family } from './family';
@@ -17,6 +18,7 @@ import { term } from './term';
 export const bundle = {
   account,
   attendance,
+  browser,
   certificates,
   common,
   family,

@@ -40,7 +40,7 @@ export const BASE_STYLES = compactCss(`
   body > header { background: #fff; border-bottom: 1px solid var(--line) }
   .bar, main, body > footer { max-width: 46rem; margin: auto; padding: 1rem }
   .bar, .brand, nav { display: flex; align-items: center }
-  .bar { flex-wrap: wrap; justify-content: space-between; gap: 0 1rem; padding-block: .5rem }
+  .bar { flex-wrap: wrap; justify-content: space-between; gap: 0 1rem; padding-top: .5rem; padding-bottom: .5rem }
   .brand { gap: .6rem; min-height: 3rem; font-weight: 700; line-height: 1.4; color: var(--deep) }
   .brand img { flex: none }
   nav { flex-wrap: wrap; gap: .25rem }

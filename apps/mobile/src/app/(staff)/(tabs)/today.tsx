@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Announcements } from '@/components/announcements/Announcements';
 import { CoverRequests } from '@/components/covers/CoverRequests';
 import { ReviewNotices } from '@/components/reports/ReviewNotices';
+import { EvictionNotice } from '@/components/sync/EvictionNotice';
 import { DaySessions, SessionSection } from '@/components/today/DaySessions';
 import { HubHero } from '@/components/today/HubHero';
 import { ErrorView } from '@/components/ui/ErrorView';
@@ -52,6 +53,7 @@ export default function TodayScreen(): ReactElement {
       {fault === 'implausible' && (
         <SessionSection showDay title={t('attendance.today.held')} sessions={sessions} />
       )}
+      <EvictionNotice urgentOnly />
       <ReviewNotices />
       <CoverRequests />
       <Announcements />

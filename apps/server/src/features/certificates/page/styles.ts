@@ -43,7 +43,7 @@ export const VERIFY_STYLES = compactCss(`
     border-radius: 12px; background: var(--mist); color: var(--deep); text-align: center;
   }
   .picker:hover, .picker:focus-within { border-style: solid; box-shadow: 0 0 0 2px var(--deep) }
-  .picker input { position: absolute; inset: 0; height: 100%; opacity: 0; cursor: pointer }
+  .picker input { position: absolute; top: 0; left: 0; width: 100%; height: 100%; opacity: 0; cursor: pointer }
   #result p, .refused { margin-top: .6rem; padding: .8rem 1rem; border-left: 5px solid; border-radius: 8px; background: ${danger.fill}; color: ${danger.text}; font-weight: 700 }
   #result .valid { background: ${success.fill}; color: ${success.text} }
   .confirmed { display: flex; align-items: flex-start; gap: .9rem; border: 2px solid; background: ${success.fill}; color: ${success.text} }
