@@ -1,5 +1,6 @@
 // The editor's rules. A draft is what is still to be done to a project, and `saved` is that project
 // as the server has it, if it does.
+import { publicityOf } from '@makerspace/domain/projects/publicity';
 import type { Project } from '@makerspace/domain/projects/schemas';
 import type { Envelope } from '@makerspace/sync/kinds/handler';
 import type { NewFile, ProjectFields, ProjectItem } from '@makerspace/sync/kinds/project';
@@ -104,6 +105,12 @@ export function isToBePublic(draft: Draft, saved?: Project): boolean {
   return draft.isPublic ?? saved?.isPublic ?? draft.base?.isPublic ?? false;
 }
 
+/** Whether it leaves out a child whose family may be the one that keeps the page down. */
+function mayBringPageUp({ studentIds }: Draft, saved: Project): boolean {
+  return publicityOf(saved) !== 'live' && saved.students.some(({ id }) => !studentIds.includes(id));
+}
+
 export function needsPreview(draft: Draft, saved?: Project): boolean {
-  return isToBePublic(draft, saved) && (!saved?.isPublic || hasNewContent(draft));
+  if (!isToBePublic(draft, saved)) return false;
+  return !saved?.isPublic || hasNewContent(draft) || mayBringPageUp(draft, saved);
 }

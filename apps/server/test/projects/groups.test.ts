@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { openReleased, world as released } from '../release/released';
 import { seedHub } from '../support/hub';
 import { startServer } from '../support/server';
+import { openSocket } from '../support/socket';
 import { addProject, answerConsent, filesOnDisk } from './support';
 
 let server, world, trainer, team, families, project, path;
@@ -48,6 +49,42 @@ test('its page needs the consent of every family, and credits every avatar', asy
   expect(await families[0].ok('GET', path)).toMatchObject({
     consent: 'granted',
     othersAgreed: false,
+  });
+});
+
+const allAgree = () =>
+  Promise.all(team.map((child, place) => answerConsent(families[place], child, true)));
+
+test.each([
+  ['a refusal of pages', () => answerConsent(families[2], team[2], false)],
+  [
+    'a refusal to take part',
+    () => families[2].ok('PUT', `/students/${team[2].id}/consents/taking-part`, { granted: false }),
+  ],
+  [
+    'an unlinking',
+    () =>
+      world.coordinator.ok('DELETE', `/students/${team[2].id}/guardians/${families[2].user.id}`),
+  ],
+])("a teammate's open app hears when %s takes the page down", async (_, act) => {
+  await allAgree();
+  const { types, close } = await openSocket(server.url, families[0].token);
+  onTestFinished(close);
+  await act();
+  expect((await fetch(project.publicUrl)).status).toBe(404);
+  await expect.poll(() => types, { timeout: 10_000 }).toContain('changed');
+});
+
+describe.each([
+  ['erased', () => erase(world.coordinator, team[2])],
+  ['left out', () => trainer.ok('PATCH', path, { studentIds: [team[0].id, team[1].id] })],
+])('when a child is %s', (_, remove) => {
+  test.each([true, false])('the page is up only if their family agreed: %s', async (granted) => {
+    await allAgree();
+    await answerConsent(families[2], team[2], granted);
+    await remove();
+    expect((await fetch(project.publicUrl)).ok).toBe(granted);
+    expect((await trainer.ok('GET', path)).isPublic).toBe(granted);
   });
 });
 

@@ -12,7 +12,7 @@ import { useCanWake } from '@/hooks/useCanWake';
 import { goBack } from '@/hooks/useGoBack';
 import { useOnline } from '@/hooks/useOnline';
 import { type EditorSubject, type ProjectEditor, useProjectEditor } from '@/hooks/useProjectEditor';
-import { isToBePublic, needsPreview } from '@/lib/project-draft';
+import { hasNewContent, isToBePublic, needsPreview } from '@/lib/project-draft';
 import { confirmDiscard } from '@/store/confirm.store';
 import { showFailure } from '@/store/show-failure';
 import { toast } from '@/store/toast.store';
@@ -40,7 +40,9 @@ function PublicField({
         value={isPublic}
         onChange={(value) => change({ isPublic: value })}
       />
-      {mustBeChecked && saved?.isPublic && <Notice message={t('projects.editor.takesPageDown')} />}
+      {isPublic && saved?.isPublic && hasNewContent(draft) && (
+        <Notice message={t('projects.editor.takesPageDown')} />
+      )}
       {mustBeChecked && !isOnline && (
         <Notice tone="warning" message={t('projects.editor.publishOffline')} />
       )}

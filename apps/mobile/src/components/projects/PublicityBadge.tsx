@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
-export const PUBLICITY_LOOK: Record<Publicity, { tone: Tone; icon: IconName }> = {
+const PUBLICITY_LOOK: Record<Publicity, { tone: Tone; icon: IconName }> = {
   private: { tone: 'neutral', icon: 'lock-closed' },
   waiting: { tone: 'warning', icon: 'hourglass' },
   group: { tone: 'warning', icon: 'hourglass' },

@@ -17,6 +17,21 @@ import { readConsentRecords, type StoredAnswer } from './standing';
 
 export type Child = Pick<StudentRow, 'id' | 'hubId'>;
 
+/** A group's page rests on each child's consent, so the others' families see it come and go. */
+export async function announceToTeammates(tx: Context, studentIds: string[]): Promise<void> {
+  const teammates = await tx.db
+    .selectFrom('projectMakers as own')
+    .innerJoin('projects', 'projects.id', 'own.projectId')
+    .innerJoin('projectMakers as other', 'other.projectId', 'own.projectId')
+    .select('other.studentId')
+    .distinct()
+    .where('own.studentId', 'in', anyOf(tx.db, studentIds))
+    .whereRef('other.studentId', '!=', 'own.studentId')
+    .where('isPublic', '=', 1)
+    .execute();
+  announceChange(tx, ['projects'], { studentIds: teammates.map(({ studentId }) => studentId) });
+}
+
 /** Runs `work` while the child's other such writers wait. An erased child is a 404. */
 export function writeAboutChild<Result>(
   ctx: Context,
@@ -83,6 +98,7 @@ export function recordConsent(
     await auditAnswer(tx, hubId, row);
     const kind = granted ? 'consent_given' : 'consent_refused';
     await logActs(tx, userId, hubId, [{ kind, studentId, answer: row }]);
+    await announceToTeammates(tx, [studentId]);
     if (granted && purpose === 'public_projects')
       await tellOtherGuardians(tx, userId, [studentId], 'allowed_pages');
     return true;

@@ -10,7 +10,7 @@ import { anyOf, groupBy } from '../../platform/db/bulk';
 import { announceChange } from '../../platform/events/changes';
 import { problems } from '../../platform/http/problems';
 import { writeInHub } from '../../platform/write';
-import { writeAboutChild } from '../consent/record';
+import { announceToTeammates, writeAboutChild } from '../consent/record';
 import { readConsents } from '../consent/standing';
 import { answerTakingPart } from '../privacy/taking-part';
 import { guardianPhonesAt } from '../students/guardian-phones';
@@ -62,6 +62,7 @@ export function recordPaperForms(
       });
     }
     announceChange(tx, ['consents', 'data_requests'], { hubId, studentIds: reply.recorded });
+    await announceToTeammates(tx, reply.recorded);
     return reply;
   });
 }

@@ -7,7 +7,7 @@ import { insertAll } from '../../platform/db/bulk';
 import type { Tables } from '../../platform/db/tables';
 import type { EnrollmentRow } from '../../platform/db/tables/timetable';
 import { moveConsents } from '../consent/standing';
-import { moveProjects } from '../projects/makers';
+import { moveProjects } from '../projects/leaving';
 import { linkGuardians, listGuardians } from '../students/guardians';
 import { studentProblems } from '../students/problems';
 import { moveMarks } from './marks';

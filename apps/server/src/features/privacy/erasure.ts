@@ -14,7 +14,7 @@ import { hasNothing, recordLoss } from '../auth/holders';
 import { certificatesOf } from '../certificates/queries';
 import { keepHubNews } from '../inbox/siblings';
 import { removeDiscarded } from '../projects/discarding';
-import { leaveProjects } from '../projects/makers';
+import { leaveProjects } from '../projects/leaving';
 import { emptyUnusedAccounts } from './accounts';
 import { erasureNotices } from './request-notices';
 import { requireOpenRequest } from './requests';

@@ -17,7 +17,7 @@ import { filesOf } from './files';
 import { announceProjects, lockProject, makersOf, setMakers } from './makers';
 import { moveOutOfChildFolder } from './older-files';
 import { projectProblems } from './problems';
-import { type ProjectRef, versionOf } from './queries';
+import { allowPages, type ProjectRef, versionOf } from './queries';
 import { stagedFiles, unstage } from './staging';
 import { keepFile, type KeptFile, withNewFiles } from './storing';
 
@@ -33,7 +33,7 @@ async function record(
 }
 
 /** The one hub, among `hubIds`, that all these children are at. */
-export async function hubOfMakers(
+async function hubOfMakers(
   { db }: Context,
   studentIds: string[],
   hubIds: string[],
@@ -70,7 +70,8 @@ async function applyChange(
 ): Promise<void> {
   const row = found(await lockProject(tx, id));
   const files = await filesOf(tx, id);
-  const version = versionOf(row, files, await makersOf(tx, id));
+  const makers = await makersOf(tx, id);
+  const version = versionOf(row, files, makers);
   if (change.version !== undefined && change.version !== version)
     throw projectProblems.preview_outdated();
 
@@ -90,7 +91,11 @@ async function applyChange(
   const differs = versionOf(changed, await filesOf(tx, id), await makersOf(tx, id)) !== version;
   if (isUnaware && differs) throw projectProblems.published_meanwhile();
 
-  const needsPreview = hasNewFiles || (hasNewWords && change.seenPublic !== undefined);
+  // Leaving out a child whose family has not agreed must not bring the page up by itself.
+  const leftOut = makers.filter((maker) => change.studentIds?.includes(maker.id) === false);
+  const wasKeptDown = leftOut.length > 0 && !(await allowPages(tx, leftOut));
+  const needsPreview =
+    hasNewFiles || wasKeptDown || (hasNewWords && change.seenPublic !== undefined);
   const isPublic = Number(change.isPublic ?? (row.isPublic === 1 && !needsPreview));
   await tx.db
     .updateTable('projects')

@@ -54,26 +54,3 @@ export async function setMakers(tx: Context, projectId: string, ids: string[]): 
   const rows = [...new Set(ids)].map((studentId, position) => ({ projectId, studentId, position }));
   await insertAll(tx.db, 'projectMakers', rows);
 }
-
-async function replaceMaker(tx: Context, studentId: string, successors: string[]): Promise<void> {
-  for (const projectId of await projectIdsOf(tx, studentId)) {
-    await lockProject(tx, projectId);
-    const makers = await makersOf(tx, projectId);
-    await setMakers(
-      tx,
-      projectId,
-      makers.flatMap(({ id }) => (id === studentId ? successors : id)),
-    );
-  }
-  announceChange(tx, ['projects'], { studentIds: successors });
-}
-
-/** Call it before deleting a child. Their own projects go, and a group's stay with the others. */
-export function leaveProjects(tx: Context, { id }: Pick<StudentRow, 'id'>): Promise<void> {
-  return replaceMaker(tx, id, []);
-}
-
-/** For two records of one child. */
-export function moveProjects(tx: Context, fromId: string, toId: string): Promise<void> {
-  return replaceMaker(tx, fromId, [toId]);
-}

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import type { List } from '@makerspace/domain/fields';
+import { strictest } from '@makerspace/domain/privacy/consent';
 import type { PortfolioQuery, Project } from '@makerspace/domain/projects/schemas';
 import { toIso } from '@makerspace/domain/time';
 
@@ -40,6 +41,13 @@ export async function projectFor(
   return { ...project, hubId };
 }
 
+/** Whether the family of each of these children has agreed to public pages. */
+export async function allowPages(ctx: Context, children: { id: string }[]): Promise<boolean> {
+  const ids = children.map(({ id }) => id);
+  const consentsOf = await readConsents(ctx, ids);
+  return strictest(ids.map((id) => consentsOf(id).publicProjects.consent)) === 'granted';
+}
+
 /** The project behind a public address, unless that address is to be the same as an unknown one. */
 export async function publishedProject(
   ctx: Context,
@@ -59,13 +67,8 @@ export async function publishedProject(
   const unreported = ctx.db.selectFrom('unreportedHubs').select('hubId');
   if (await unreported.where('hubId', '=', makers[0]?.hubId ?? '').executeTakeFirst())
     return undefined;
-  const consentsOf = await readConsents(
-    ctx,
-    makers.map(({ id }) => id),
-  );
-  if (makers.some(({ id }) => consentsOf(id).publicProjects.consent !== 'granted'))
-    return undefined;
-  return makers[0] && { ...project, avatarKeys: makers.map(({ avatarKey }) => avatarKey) };
+  if (!(await allowPages(ctx, makers))) return undefined;
+  return { ...project, avatarKeys: makers.map(({ avatarKey }) => avatarKey) };
 }
 
 /** Stands for all that a trainer checks in the preview. */

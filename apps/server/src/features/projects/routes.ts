@@ -67,7 +67,6 @@ function childRoutes(api: Api, ctx: Context): void {
       method: 'app',
       ...body,
     });
-    await announceProjects(ctx, ...(await projectIdsOf(ctx, student.id)));
     return publicConsentOf(student.id, actor.userId);
   });
 

@@ -9,7 +9,7 @@ import { found } from '../../policy';
 import { logActs } from '../acts/log';
 import { dropApologies } from '../apologies/queries';
 import { recordLoss } from '../auth/holders';
-import { type Child, undoConsents, writeAboutChild } from '../consent/record';
+import { announceToTeammates, type Child, undoConsents, writeAboutChild } from '../consent/record';
 import { keepHubNews } from '../inbox/siblings';
 
 /** Ends a guardianship, and leaves whatever the guardian asked for or answered. */
@@ -40,6 +40,7 @@ export function removeGuardian(
     const entry = { actorId, hubId, subjectId: studentId, details: { userId, ...details } };
     await audit(tx, { action: 'guardian_unlinked', ...entry });
     await logActs(tx, actorId, hubId, [{ kind: 'guardian_unlinked', ...link, ...details }]);
+    await announceToTeammates(tx, [studentId]);
   });
 }
 
