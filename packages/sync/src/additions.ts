@@ -1,6 +1,7 @@
 import type { HubDetails, OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
 import { isEnrolledOn } from '@makerspace/domain/attendance/roster';
 import type { SessionItem } from '@makerspace/domain/attendance/schemas';
+import type { HubStudent } from '@makerspace/domain/students/schemas';
 import { dayOf } from '@makerspace/domain/time';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -20,6 +21,11 @@ export interface Additions {
   /** By the id of an extra class: the one that a colleague had started too. */
   sameClasses: Record<string, string>;
   userId: string;
+}
+
+/** A child of the device's hubs, by their own id or that of a record that was merged into theirs. */
+export function findStudent({ hubs, mergedInto }: LocalCopy, id: string): HubStudent | undefined {
+  return hubs.flatMap(({ students }) => students).find((it) => it.id === (mergedInto[id] ?? id));
 }
 
 function extraClass(item: SessionItem, hubs: HubDetails[], trainerId: string): OfflineSession[] {

@@ -77,6 +77,19 @@ export function storedEntries(state: OfflineState, sessionId: string): Entries {
   return { ...findSession(state, sessionId)?.entries, ...state.acknowledged[sessionId] };
 }
 
+/** An old register goes with its hub, and follows the hub's details, which lack an erased child. */
+function stillVisible(
+  visited: OfflineState['visited'],
+  hubs: HubDetails[],
+): OfflineState['visited'] {
+  return Object.fromEntries(
+    Object.values(visited).flatMap(({ session }) => {
+      const details = hubs.find(({ hub }) => hub.id === session.hubId);
+      return details ? [[session.id, { session, details }]] : [];
+    }),
+  );
+}
+
 /** The hubs, rosters and registers that let staff work with no network. */
 export function createOfflineData({ storage, lock, announce }: Ports): OfflineData {
   const store = createStore<OfflineState>(() => EMPTY);
@@ -158,6 +171,7 @@ export function createOfflineData({ storage, lock, announce }: Ports): OfflineDa
           hubs,
           sessions,
           cursors,
+          visited: stillVisible(store.getState().visited, hubs),
           acknowledged: EMPTY.acknowledged,
           delivered: EMPTY.delivered,
           refreshedAt: serverTime,

@@ -55,3 +55,10 @@ export function withDependents(all: OutboxItem[], ids: string[]): OutboxItem[] {
   }
   return all.filter(({ id }) => found.has(id));
 }
+
+/** What discarding the items with these ids takes, themselves included. */
+export function discardedWith({ items, unsaved }: QueueContents, ids: string[]): OutboxItem[] {
+  const mayGo = (item: OutboxItem): boolean =>
+    ids.includes(item.id) || !handlerOf(item).outlivesNeeds;
+  return withDependents([...items, ...unsaved].filter(mayGo), ids);
+}

@@ -23,7 +23,7 @@ import {
   type Outcome,
   without,
 } from './queue-items';
-import { withDependents } from './queue-order';
+import { discardedWith } from './queue-order';
 import { type QueueContents, queueRecords, type QueueRecords } from './queue-records';
 
 const EMPTY: QueueContents = {
@@ -170,7 +170,7 @@ export function createQueue(ports: Ports): Queue {
 
     discard: (ids) =>
       change(async (turn) => {
-        const lost = withDependents([...turn.contents.items, ...turn.contents.unsaved], ids);
+        const lost = discardedWith(turn.contents, ids);
         await drop(turn, [...new Set([...idsOf(lost), ...ids])]);
         await sweepAfter(turn, lost);
       }),

@@ -51,6 +51,11 @@ export function isAsking({ asked, status }: Row): boolean {
   return asked !== undefined && status !== 'accepted' && status !== 'declined';
 }
 
+/** Whether a fill would pass over the row. */
+export function isSpokenFor(row: Row | undefined): boolean {
+  return !!row && (!!row.value || isAsking(row));
+}
+
 export function statusOf({ result }: Outcome): OutcomeStatus {
   const decision = result.status === 'held' ? result.decision : undefined;
   return decision === 'accepted' || decision === 'declined' ? decision : result.status;

@@ -11,7 +11,7 @@ import type { MarkItem, RegisterItem } from './kinds/register-item';
 import { findSession } from './offline-data';
 import type { Edit, Queue } from './queue';
 import type { QueueContents } from './queue-records';
-import { factsOf, isAsking, type RowFacts, showRow, standingOf } from './register-rows';
+import { factsOf, isSpokenFor, type RowFacts, showRow, standingOf } from './register-rows';
 
 /** Each resolves once the change is on disk, with the items that it made. */
 export interface RegisterActions {
@@ -135,8 +135,8 @@ export function createRegister(parts: RegisterParts): RegisterActions {
         const { roster = [], apologies = [] } = findSession(local.getState(), sessionId) ?? {};
         const add = roster.flatMap((id) => {
           const facts = factsAbout(id);
+          if (isSpokenFor(showRow(facts))) return [];
           const standing = standingOf(facts.entry, [...facts.saved, ...facts.unsaved]);
-          if (standing?.value || isAsking(showRow(facts))) return [];
           const item = newMark(sessionId, id, apologies.includes(id) ? 'excused' : mark, facts);
           // A doubtful clear wipes nothing. It ranks as a tap, which no fill could beat.
           return standing?.doubtful ? item : { ...item, fill: true };

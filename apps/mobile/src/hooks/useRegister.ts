@@ -42,7 +42,7 @@ export function useRegister(askedId: string): RegisterQuery {
   // The server answers for an extra class with the one that it was merged into.
   if (data && data.session.id !== sessionId) setSessionId(data.session.id);
   useEffect(() => data && device.offline.visit(data), [data]);
-  return { data: held ?? visited, error, refetch };
+  return { data: held ?? (error?.code === 'not_found' ? undefined : visited), error, refetch };
 }
 
 export function useHasUnsaved(sessionId: string, { drafts = false } = {}): boolean {

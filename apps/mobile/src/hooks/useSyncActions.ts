@@ -1,6 +1,6 @@
 import { ofKind } from '@makerspace/sync/kinds/index';
 import { latestOnly } from '@makerspace/sync/queue-items';
-import { withDependents } from '@makerspace/sync/queue-order';
+import { discardedWith } from '@makerspace/sync/queue-order';
 import { useTranslation } from 'react-i18next';
 
 import { device } from '@/services/device.service';
@@ -24,9 +24,9 @@ export function useSyncActions(): SyncActions {
     retry: () => queue.retryRejected().then(sync.check, showFailure),
     dismiss: (ids) => queue.dismiss(ids).catch(showFailure),
     async discard(ids) {
-      const { items, unsaved } = queue.store.getState();
+      const contents = queue.store.getState();
       // Unreadable records are not among the items.
-      const count = latestOnly(withDependents([...items, ...unsaved], ids)).length || ids.length;
+      const count = latestOnly(discardedWith(contents, ids)).length || ids.length;
       const isSure = await confirm({
         title: t('sync.discardTitle'),
         message: t('sync.discardMessage', { count }),
@@ -34,7 +34,7 @@ export function useSyncActions(): SyncActions {
         destructive: true,
       });
       if (!isSure) return;
-      const project = ofKind(items, 'project').find(({ id }) => ids.includes(id));
+      const project = ofKind(contents.items, 'project').find(({ id }) => ids.includes(id));
       await (project ? discardDraft(project.projectId) : queue.discard(ids)).catch(showFailure);
     },
   };

@@ -138,3 +138,18 @@ test("another class's change, a cover request and a new day each cost under 2 kB
     expect(gzipSync(bytes).length + [...headers].join().length, name).toBeLessThan(2000);
   }
 });
+
+test('an old register that was opened loses an erased child, and goes with the role', async () => {
+  const { trainer, coordinator, hub, session, student } = await seedHub(server);
+  const { offline, sync } = (await phoneOf(trainer)).app;
+  offline.visit(await trainer.ok('GET', `/sessions/${session.id}/register`));
+
+  await coordinator.ok('DELETE', `/students/${student.id}`);
+  await sync.sync();
+  const { details } = offline.store.getState().visited[session.id];
+  expect(details.students.map(({ id }) => id)).not.toContain(student.id);
+
+  await coordinator.ok('DELETE', `/hubs/${hub.id}/staff/${trainer.id}/trainer`);
+  await sync.check();
+  expect(offline.store.getState().visited).toEqual({});
+});

@@ -32,6 +32,15 @@ const stored = async ({ projectId }) =>
   (await world.coordinator.get(`/projects/${projectId}`)).body;
 const send = () => phone.app.transfers.run();
 
+function startClass({ app }) {
+  const startsAt = server.clock.now() - 30 * HOUR_MS;
+  return app.turnUps.startClass({
+    courseId: world.course.id,
+    startsAt,
+    endsAt: startsAt + HOUR_MS,
+  });
+}
+
 const losingFinalReply = async (request, deliver) => {
   const reply = await deliver(request);
   return request.path.startsWith('/projects') && reply.status < 300 ? offline() : reply;
@@ -71,12 +80,7 @@ test('whichever requests and replies are lost, across restarts, one whole projec
 test("a newcomer's project in an extra class follows both, after a sign-out", async () => {
   const { turnUps, queue } = phone.app;
   phone.network = offline;
-  const startsAt = server.clock.now() - 30 * HOUR_MS;
-  const sessionId = await turnUps.startClass({
-    courseId: world.course.id,
-    startsAt,
-    endsAt: startsAt + HOUR_MS,
-  });
+  const sessionId = await startClass(phone);
   const newcomer = await turnUps.addNewcomer(sessionId, 'present');
   await queue.save();
   const item = await queueSave(phone, kite([newcomer.id], sessionId), [
@@ -88,6 +92,70 @@ test("a newcomer's project in an extra class follows both, after a sign-out", as
   await phone.signIn(world.trainer);
   await sendEverything(phone.app);
   expect(await stored(item)).toMatchObject({ sessionId, studentId: newcomer.id, images: [{}] });
+});
+
+test.each(['before', 'during'])(
+  'a child and a class that are merged %s the upload are followed to their new ids',
+  async (when) => {
+    const colleague = await createPhone(server);
+    await colleague.signIn(await world.addStaff());
+    const sessionId = await startClass(colleague);
+    await colleague.app.sync.send();
+    const ownClass = await startClass(phone);
+    const newcomer = await phone.app.turnUps.addNewcomer(ownClass, 'present');
+    await phone.app.queue.save();
+    await phone.app.sync.send();
+
+    let merging;
+    const merge = () =>
+      (merging ??= world.coordinator.ok('POST', `/students/${newcomer.id}/merge`, {
+        intoId: ids[0],
+      }));
+    if (when === 'before') await merge();
+    phone.network = async (request, deliver) => {
+      const reply = await deliver(request);
+      if (request.method === 'PUT') await merge();
+      return reply;
+    };
+    const item = await queueSave(phone, kite([newcomer.id, ids[1], ids[0]], ownClass), [
+      ['image', await makePhoto()],
+    ]);
+    await send();
+    expect(await stored(item)).toMatchObject({
+      sessionId,
+      students: [{ id: ids[0] }, { id: ids[1] }],
+      images: [{}],
+    });
+  },
+);
+
+test('discarding an extra class and its newcomer leaves the project to the others', async () => {
+  const sessionId = await startClass(phone);
+  const [extraClass] = phone.queue().items;
+  const newcomer = await phone.app.turnUps.addNewcomer(sessionId, 'present');
+  const item = await queueSave(phone, kite([newcomer.id, ids[0]], sessionId), [
+    ['image', await makePhoto()],
+  ]);
+  await phone.app.queue.discard([extraClass.id]);
+  expect(phone.queue()).toMatchObject({ items: [item], unsaved: [] });
+  await send();
+  expect(await stored(item)).toMatchObject({
+    sessionId: null,
+    students: [{ id: ids[0] }],
+    images: [{}],
+  });
+});
+
+test.each([
+  { status: 200, body: { signedIn: false } },
+  { status: 204, body: '' },
+])("a Wi-Fi portal's $status is not taken for the project's arrival", async (reply) => {
+  const item = await queueSave(phone, kite(), [['image', await makePhoto()]]);
+  phone.network = async () => reply;
+  await send();
+  phone.network = online;
+  await send();
+  expect(await stored(item)).toMatchObject({ title: 'Kite', images: [{}] });
 });
 
 test('a child who is erased before or during the upload leaves the project to the others', async () => {

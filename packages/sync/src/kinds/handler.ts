@@ -44,6 +44,8 @@ interface Common<Item> {
    * or makes one of them, waits while that one is refused, and is discarded with it.
    */
   needs?(item: Item): string[];
+  /** It stays when an item that it needs is discarded, and is then sent without that. */
+  outlivesNeeds?: true;
 }
 
 export interface PlacedEntry {

@@ -1,5 +1,6 @@
 import { MARKS } from '@makerspace/domain/attendance/marks';
 
+import { hasTexts } from '../json';
 import type { BatchHandler } from './handler';
 import { type MarkItem, registerItem } from './register-item';
 
@@ -8,7 +9,6 @@ export const mark: BatchHandler<MarkItem> = {
   countsAs: 'marks',
   needs: (item) => [item.sessionId, item.studentId],
   isWhole: (record) =>
-    typeof record.sessionId === 'string' &&
-    typeof record.studentId === 'string' &&
+    hasTexts(record, ['sessionId', 'studentId']) &&
     [...MARKS, null].some((value) => value === record.mark),
 };

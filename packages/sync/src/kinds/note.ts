@@ -1,5 +1,6 @@
 import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
 
+import { hasTexts } from '../json';
 import type { BatchHandler } from './handler';
 import { type NoteItem, registerItem } from './register-item';
 
@@ -8,7 +9,5 @@ export const note: BatchHandler<NoteItem> = {
   countsAs: 'notes',
   needs: (item) => [item.sessionId],
   isWhole: (record) =>
-    typeof record.sessionId === 'string' &&
-    typeof record.text === 'string' &&
-    NOTE_FIELDS.some((field) => field === record.field),
+    hasTexts(record, ['sessionId', 'text']) && NOTE_FIELDS.some((field) => field === record.field),
 };

@@ -1,4 +1,5 @@
 import { errorCode } from '../api-error';
+import { hasTexts } from '../json';
 import type { Envelope, TransferHandler } from './handler';
 
 /** Follows a new project that was discarded on its way, and may have arrived all the same. */
@@ -11,7 +12,7 @@ export interface ProjectRetractionItem extends Envelope {
 export const projectRetraction: TransferHandler<ProjectRetractionItem> = {
   countsAs: 'changes',
   group: (item) => item.projectId,
-  isWhole: ({ projectId, title }) => typeof projectId === 'string' && typeof title === 'string',
+  isWhole: (record) => hasTexts(record, ['projectId', 'title']),
   send: (item, { call }) =>
     call('DELETE /projects/:id', { params: { id: item.projectId } }).catch((error: unknown) => {
       if (errorCode(error) !== 'not_found') throw error;

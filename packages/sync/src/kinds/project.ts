@@ -2,6 +2,7 @@ import type { FileKind } from '@makerspace/domain/projects/limits';
 import type { Project } from '@makerspace/domain/projects/schemas';
 
 import { ApiError } from '../api-error';
+import { hasTexts } from '../json';
 import { upload } from '../upload';
 import type { Envelope, Transfer, TransferHandler } from './handler';
 
@@ -139,8 +140,9 @@ export const project: TransferHandler<ProjectItem> = {
   group: (item) => item.projectId,
   target: (item) => item.projectId,
   needs: ({ studentIds, sessionId }) => (sessionId ? [...studentIds, sessionId] : studentIds),
+  outlivesNeeds: true,
   isWhole: (record) =>
-    ['projectId', 'title', 'description'].every((name) => typeof record[name] === 'string') &&
+    hasTexts(record, ['projectId', 'title', 'description']) &&
     ['studentIds', 'edited', 'newFiles', 'removedIds'].every((name) => Array.isArray(record[name])),
 
   async send(item, transfer) {
@@ -150,6 +152,9 @@ export const project: TransferHandler<ProjectItem> = {
         params: { id: item.projectId },
         body: { isPublic: false },
       });
-    return sendSave(item, transfer);
+    const saved = await sendSave(item, transfer);
+    // A Wi-Fi sign-in page may answer with a success too, and the files must not go on its word.
+    if (saved?.id !== item.projectId) throw new ApiError('offline');
+    return saved;
   },
 };

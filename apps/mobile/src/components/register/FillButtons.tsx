@@ -1,5 +1,6 @@
 import type { OfflineSession } from '@makerspace/domain/attendance/offline-schemas';
 import type { MarkItem } from '@makerspace/sync/kinds/register-item';
+import { isSpokenFor } from '@makerspace/sync/register-rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -50,7 +51,7 @@ interface Props {
 export function FillButtons({ session, onFill, filled, onFilled }: Props): ReactElement | null {
   const { id, roster } = session;
   const { t } = useTranslation();
-  const isComplete = useRows(id, (rows) => roster.every((student) => rows[student]?.value));
+  const isComplete = useRows(id, (rows) => roster.every((student) => isSpokenFor(rows[student])));
 
   async function undo(): Promise<void> {
     if (await stored(device.register.undoFill(id, filled))) onFilled([]);

@@ -1,4 +1,5 @@
 import { sessionName } from '@makerspace/domain/sessions/name';
+import { findStudent } from '@makerspace/sync/additions';
 import type { Resent } from '@makerspace/sync/kinds/handler';
 import type { ItemOf } from '@makerspace/sync/kinds/index';
 import type { MarkItem, NoteItem } from '@makerspace/sync/kinds/register-item';
@@ -26,16 +27,14 @@ interface Props<Item = { sessionId: string; resent?: Resent }> {
 
 /** An outcome names its own session, which may be older than those that the device holds. */
 function useSessionOf(id: string): Outcome['session'] {
-  const held = useOfflineStore((state) => findSession(state, id));
+  const held = useOfflineStore((copy) => findSession(copy, copy.mergedInto[id] ?? id));
   const named = useQueueStore(({ outcomes }) => outcomes.find((it) => it.session?.id === id));
   return held ?? named?.session;
 }
 
-function useCodeOf(studentId: string | undefined, resent?: Resent): string {
+function useCodeOf(studentId = '', resent?: Resent): string {
   const { t } = useTranslation();
-  const student = useOfflineStore(({ hubs }) =>
-    hubs.flatMap(({ students }) => students).find(({ id }) => id === studentId),
-  );
+  const student = useOfflineStore((copy) => findStudent(copy, studentId));
   return student?.publicCode ?? resent?.publicCode ?? t('sync.student');
 }
 
