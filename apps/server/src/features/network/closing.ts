@@ -1,7 +1,8 @@
-import { type AuditEntry, auditAll } from '../../platform/audit';
+import { audit } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { type Notices, notifyEach } from '../../platform/notify';
 import { writeInHub } from '../../platform/write';
+import { logActs } from '../acts/log';
 import { recordLoss } from '../auth/holders';
 import { listStaff } from '../hubs/queries';
 import { changeSessions } from '../sessions/changes';
@@ -11,11 +12,11 @@ import { type HubSummary, readHub } from './hubs';
 
 async function endAllRoles(tx: Context, hubId: string, hubName: string): Promise<void> {
   const notices: Notices = new Map();
-  const entries: AuditEntry[] = [];
   for (const { id, roles } of await listStaff(tx, hubId)) {
     for (const role of roles) {
       notices.set(id, { kind: 'role_ended', refId: hubId, values: { hubName, role } });
-      entries.push({
+      await logActs(tx, null, hubId, [{ kind: 'staff_removed', userId: id, role }]);
+      await audit(tx, {
         action: 'staff_removed',
         actorId: null,
         hubId,
@@ -32,7 +33,6 @@ async function endAllRoles(tx: Context, hubId: string, hubName: string): Promise
     .execute();
   await recordLoss(tx, [...notices.keys()]);
   await notifyEach(tx, notices);
-  await auditAll(tx, entries);
 }
 
 /**
