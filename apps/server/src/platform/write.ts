@@ -21,6 +21,16 @@ export async function write<Ctx extends DataContext, Result>(
   return result;
 }
 
+/** The last writer in each hub's line. */
+const lines = new Map<string, Promise<unknown>>();
+
+/** A hub's writers wait here, so that a locked hub takes up one connection and not the whole pool. */
+function inTurn<Result>(hubId: string, work: () => Promise<Result>): Promise<Result> {
+  const turn = (lines.get(hubId) ?? Promise.resolve()).then(work, work);
+  lines.set(hubId, turn);
+  return turn.finally(() => lines.get(hubId) === turn && lines.delete(hubId));
+}
+
 /**
  * A write that takes its turn among a hub's writers: it starts by bumping the hub's version, which
  * on both databases makes the others wait, and has its offline copy compared afresh. The hub's
@@ -32,7 +42,7 @@ export function writeInHub<Ctx extends DataContext, Result>(
   kinds: ChangeKind[],
   work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
-  return write(ctx, async (tx) => {
+  async function locked(tx: Ctx): Promise<Result> {
     await tx.db
       .updateTable('hubs')
       .set((eb) => ({ version: eb('version', '+', 1), detailsVersion: eb('version', '+', 1) }))
@@ -40,5 +50,6 @@ export function writeInHub<Ctx extends DataContext, Result>(
       .execute();
     announceChange(tx, kinds, { hubId });
     return work(tx);
-  });
+  }
+  return ctx.db.isTransaction ? locked(ctx) : inTurn(hubId, () => write(ctx, locked));
 }

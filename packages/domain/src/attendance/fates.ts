@@ -7,12 +7,15 @@ export interface Fate {
   /** It is its author's last word from that device, and a different value stands. */
   lost: boolean;
   decision: Decision | null;
+  /** Its fate is final, and leaving it out changes no other's, whatever comes later. */
+  spent: boolean;
 }
 
 export interface StoredItem extends Contender, Fate {
   markedBy: string;
   device: string;
   syncedAt: number;
+  walkIn: boolean;
   heldReason: HoldReason | null;
   /** The kind of an item that is neither a mark nor a note. */
   act: 'session' | 'newcomer' | 'withdrawal' | null;
@@ -48,28 +51,55 @@ function decisionOf(item: StoredItem, all: StoredItem[], winner?: StoredItem): D
   return later.length > 0 || undoesNothing ? 'withdrawn' : null;
 }
 
-/** What each device said last. */
-function lastWordsOf(items: StoredItem[]): StoredItem[] {
+function latestBy(
+  items: StoredItem[],
+  keyOf: (item: StoredItem) => string,
+  isAfter: (item: StoredItem, other: StoredItem) => boolean,
+): Map<string, StoredItem> {
   const latest = new Map<string, StoredItem>();
   for (const item of items) {
-    const key = item.markedBy + item.device + item.doubtful;
+    const key = keyOf(item);
     const other = latest.get(key);
-    if (!other || isSaidAfter(item, other)) latest.set(key, item);
+    if (!other || isAfter(item, other)) latest.set(key, item);
   }
+  return latest;
+}
+
+/** What each device said last. */
+function lastWordsOf(items: StoredItem[]): StoredItem[] {
+  const latest = latestBy(items, (it) => it.markedBy + it.device + it.doubtful, isSaidAfter);
   return [...latest.values()].filter(
     (item, _, all) =>
       !all.some((other) => other.device === item.device && isSaidAfter(other, item)),
   );
 }
 
+/**
+ * Of a device's items of one sort, the latest outranks, wipes and replaces all that the others do.
+ * Arrival counts as well as the stamp, as in `isSaidAfter`.
+ */
+function spentAmong(rivals: StoredItem[]): Set<StoredItem> {
+  const sortOf = ({ markedBy, device, fill, doubtful, walkIn, value }: StoredItem): string =>
+    `${markedBy}${device}${+fill}${+doubtful}${+walkIn}${+(value === null)}`;
+  const latest = latestBy(rivals, sortOf, isLater);
+  return new Set(
+    rivals.filter((item) => {
+      const last = latest.get(sortOf(item)) ?? item;
+      return last !== item && last.syncedAt >= item.syncedAt;
+    }),
+  );
+}
+
 /** The fate of each of `items`, in their order. */
 export function fatesOf(items: StoredItem[]): Fate[] {
-  const winner = winnerOf(items.filter(competes));
+  const rivals = items.filter(competes);
+  const winner = winnerOf(rivals);
   const decisions = items.map((item) => decisionOf(item, items, winner));
   const said = items.filter(
     ({ act }, index) => act === null && [null, 'accepted'].includes(decisions[index] ?? null),
   );
   const lastWords = lastWordsOf(said);
+  const spent = spentAmong(rivals);
 
   return items.map((item, index) => {
     const decision = decisions[index] ?? null;
@@ -79,6 +109,7 @@ export function fatesOf(items: StoredItem[]): Fate[] {
       stands: item === winner,
       lost: differs && !waits && lastWords.includes(item),
       decision,
+      spent: spent.has(item),
     };
   });
 }

@@ -6,9 +6,10 @@ import type { AttendanceItem, ItemResult } from '@makerspace/domain/attendance/s
 import type { DataContext } from '../../platform/context';
 import { write } from '../../platform/write';
 import { type Actor, isCoordinator } from '../../policy';
+import { lockHubs, type WhenLocked } from './hub-locks';
 import { type Ledger, openLedger } from './ledger';
 import { isSameRuling, type RuledResult, type Ruling } from './receipts';
-import { add, type Item, itemsAbout, type Register, standingFor } from './registers';
+import { add, findStored, type Item, itemsAbout, type Register, standingFor } from './registers';
 import { saveRegisters } from './saving';
 import { firstRuling, type Sender, type Submission, toSender } from './senders';
 
@@ -114,7 +115,7 @@ function take(ledger: Ledger, sender: Sender, item?: AttendanceItem, last?: Ruli
 
   const place = { register, subject, actor, arrival, ruling: firstRuling(sender, item) };
   const stored = ledger.usedIds.has(item.id)
-    ? itemsAbout(register, subject).find(({ id, act }) => id === item.id && act === actOf(item))
+    ? findStored(register, { id: item.id, subject, act: actOf(item) })
     : store(item, place);
   ledger.usedIds.add(item.id);
   // Acknowledging an id that was used for something else would silently drop this item.
@@ -134,16 +135,28 @@ function takeAll(ledger: Ledger, sender: Sender): RuledResult[] {
   });
 }
 
+/** A batch's results, or the hub whose lock kept it out of this commit. */
+export type Attempt = RuledResult[] | { lockedHubId: string };
+
 /** Judges and stores batches in order, in one transaction. */
 export function recordBatches(
   ctx: DataContext,
   submissions: Submission[],
-): Promise<RuledResult[][]> {
+  whenLocked: WhenLocked = 'wait',
+): Promise<Attempt[]> {
   return write(ctx, async (tx) => {
     const senders = submissions.map((submission) => toSender(tx, submission));
-    const ledger = await openLedger(tx, senders);
-    const results = senders.map((sender) => takeAll(ledger, sender));
+    const { hubIds, skipped } = await lockHubs(tx.db, senders, whenLocked);
+    const ledger = await openLedger(
+      tx,
+      senders.filter((it) => !skipped.has(it)),
+      hubIds,
+    );
+    const attempts = senders.map((sender) => {
+      const lockedHubId = skipped.get(sender);
+      return lockedHubId ? { lockedHubId } : takeAll(ledger, sender);
+    });
     await saveRegisters(tx, new Set(ledger.registers.values()));
-    return results;
+    return attempts;
   });
 }

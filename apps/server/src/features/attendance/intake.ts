@@ -20,9 +20,9 @@ export interface Intake {
 
 /** Checks each batch's items, and answers once they are stored. */
 export function createIntake(ctx: OpenContext): Intake {
-  const { record, stop } = ctx.sqliteFile
-    ? createRecorderThread(ctx, ctx.sqliteFile)
-    : createRecorder(ctx);
+  // Another thread cannot reach a database that is in this one's memory.
+  const isInMemory = !ctx.sqliteFile && !ctx.config.DATABASE_URL;
+  const { record, stop } = isInMemory ? createRecorder(ctx) : createRecorderThread(ctx);
 
   async function take(actor: Actor, batch: Batch): Promise<BatchReply> {
     const { batchId, deviceTime, receipts } = batch;

@@ -6,7 +6,7 @@ import { anyOf } from '../../platform/db/bulk';
 import { resolveStudentIds } from '../students/aliases';
 import { addNewcomer } from '../students/newcomers';
 import { startExtraClass } from './extra-class-start';
-import { openRegisters, type Register } from './registers';
+import { openRegisters, type Register, toItem } from './registers';
 import type { Sender } from './senders';
 
 /** What a transaction needs to judge its items without a further query. */
@@ -19,38 +19,6 @@ export interface Ledger {
   outsiders: Map<string, { id: string; hubId: string }>;
   /** The extra classes and newcomers that could not be added, by item. */
   refusals: Map<string, RejectReason>;
-}
-
-/** Locks the senders' hubs that the items concern, in one order, so no two wait for each other. */
-async function lockHubs(
-  { db }: DataContext,
-  senders: Sender[],
-  items: AttendanceItem[],
-): Promise<string[]> {
-  const sessionIds = new Set(items.map((item) => item.sessionId));
-  const courseIds = items.filter((item) => item.kind === 'session').map((item) => item.courseId);
-  const aliased = db
-    .selectFrom('sessionAliases')
-    .select('sessionId')
-    .where('id', 'in', anyOf(db, sessionIds));
-  const sessions = db.selectFrom('sessions').select('hubId');
-  const concerned = await sessions
-    .where('id', 'in', anyOf(db, sessionIds))
-    .union(sessions.where('id', 'in', aliased))
-    .union(db.selectFrom('courses').select('hubId').where('id', 'in', anyOf(db, courseIds)))
-    .execute();
-  const hubIds = concerned
-    .map(({ hubId }) => hubId)
-    .filter((hubId) => senders.some(({ arrivals }) => arrivals.has(hubId)))
-    .sort();
-  for (const id of hubIds) {
-    await db
-      .updateTable('hubs')
-      .set((eb) => ({ version: eb('version', '+', 1) }))
-      .where('id', '=', id)
-      .execute();
-  }
-  return hubIds;
 }
 
 async function findRegisters(
@@ -100,14 +68,17 @@ async function findOutsiders(
   return outsiders;
 }
 
-/** Takes the locks, adds the extra classes and newcomers, and loads what the items name. */
-export async function openLedger(tx: DataContext, senders: Sender[]): Promise<Ledger> {
+/** Adds the extra classes and newcomers, and loads what the items name. The hubs are locked. */
+export async function openLedger(
+  tx: DataContext,
+  senders: Sender[],
+  hubIds: string[],
+): Promise<Ledger> {
   const items = senders.flatMap((sender) => sender.items).filter((item) => item !== undefined);
-  const hubIds = await lockHubs(tx, senders, items);
   const itemIds = items.map((item) => item.id);
   const stored = await tx.db
     .selectFrom('attendanceHistory')
-    .select('id')
+    .selectAll()
     .where('id', 'in', anyOf(tx.db, itemIds))
     .execute();
   const usedIds = new Set(stored.map(({ id }) => id));
@@ -123,6 +94,9 @@ export async function openLedger(tx: DataContext, senders: Sender[]): Promise<Le
     }
   }
   const registers = await findRegisters(tx, items, hubIds);
+  for (const row of stored) {
+    if (row.spent) registers.get(row.sessionId)?.spent.set(row.id, toItem(row));
+  }
   for (const { actor, arrivals, items: own } of senders) {
     for (const item of own) {
       if (item?.kind !== 'newcomer' || !isNew(item)) continue;

@@ -1,14 +1,16 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { Context } from '../../platform/context';
+import type { Config } from '../../platform/config';
+import type { Context, OpenContext } from '../../platform/context';
 import { packagePath } from '../../platform/paths';
 import type { RuledResult } from './receipts';
 import type { Recorder, Reply } from './recorder';
 import type { Submission } from './senders';
 
 export interface Start {
-  sqliteFile: string;
+  config: Config;
+  sqliteFile?: string;
   secret: Uint8Array;
 }
 
@@ -21,13 +23,14 @@ export type Report =
   { id: number; results: RuledResult[] } | { event: Parameters<Context['publish']> };
 
 /**
- * SQLite blocks the thread that calls it, so batches are stored through a second connection on a
- * thread of their own, while this one reads the next requests. Any failure ends that thread, which
- * closes its connection and so rolls back, and the next batch starts another.
+ * Batches are judged and stored on a thread with its own connections, while this one reads the next
+ * requests. Any failure ends that thread, which closes its connections and so rolls back, and the
+ * next batch starts another.
  */
-export function createRecorderThread(ctx: Context, sqliteFile: string): Recorder {
-  const workerData: Start = { sqliteFile, secret: ctx.secret };
-  const replies = new Map<number, Reply>();
+export function createRecorderThread(ctx: OpenContext): Recorder {
+  const { config, sqliteFile, secret } = ctx;
+  const workerData: Start = { config, sqliteFile, secret };
+  const replies = new Map<number, Reply<RuledResult[]>>();
   let lastId = 0;
   let worker: Worker | undefined = start();
 

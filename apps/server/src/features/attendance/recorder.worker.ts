@@ -1,19 +1,18 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
-import { Kysely } from 'kysely';
-
-import { sqliteDialect } from '../../platform/db/sqlite';
-import type { Tables } from '../../platform/db/tables';
+import { openDatabase } from '../../platform/db/open';
+import { createLog } from '../../platform/log';
 import { createRecorder } from './recorder';
 import type { Job, Report, Start } from './recorder-thread';
 
-const { sqliteFile, secret }: Start = workerData;
+const { config, sqliteFile = '', secret }: Start = workerData;
+const db = openDatabase({ postgresUrl: config.DATABASE_URL, sqliteFile }, createLog(config));
 const report = (message: Report): void => parentPort?.postMessage(message);
 /** The server's clock, as it stood at the latest batch. */
 let now = 0;
 
 const recorder = createRecorder({
-  db: new Kysely<Tables>({ dialect: sqliteDialect(sqliteFile) }),
+  db,
   secret: Buffer.from(secret),
   now: () => now,
   publish: (...event) => report({ event }),
@@ -29,6 +28,10 @@ function fail({ code, stack }: NodeJS.ErrnoException): never {
   throw Object.assign(new Error(), { code, stack });
 }
 
-parentPort?.on('message', (job: Job | null) =>
-  job ? record(job).catch(fail) : recorder.stop().then(() => parentPort?.close()),
-);
+async function stop(): Promise<void> {
+  await recorder.stop();
+  await db.destroy();
+  parentPort?.close();
+}
+
+parentPort?.on('message', (job: Job | null) => (job ? record(job).catch(fail) : stop()));

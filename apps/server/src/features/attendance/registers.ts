@@ -1,5 +1,6 @@
 import { competes, type Fate, fatesOf, type StoredItem } from '@makerspace/domain/attendance/fates';
 import { NOTE_FIELDS, type NoteField } from '@makerspace/domain/attendance/marks';
+import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 
 import type { DataContext } from '../../platform/context';
@@ -10,8 +11,7 @@ import { keyedHash } from '../../platform/secret';
 import type { Actor } from '../../policy';
 import { expectedAt } from '../sessions/rosters';
 
-export type Item = StoredItem &
-  Pick<HistoryRow, 'sessionId' | 'subject' | 'outcomeVersion'> & { walkIn: boolean };
+export type Item = StoredItem & Pick<HistoryRow, 'sessionId' | 'subject' | 'outcomeVersion'>;
 
 /** A session's register, as a transaction that holds its hub's lock sees and changes it. */
 export interface Register {
@@ -23,8 +23,12 @@ export interface Register {
   version: number;
   /** The roster without its walk-ins. */
   expected: Set<string>;
-  /** The whole history, by subject. */
+  /** The children who already had an entry in its course. */
+  markedInCourse: Set<string>;
+  /** The history by subject, without its spent items. */
   items: Map<string, Item[]>;
+  /** By id, the spent items that this transaction has met. */
+  spent: Map<string, Item>;
   added: Set<Item>;
   /** Items that were stored before, and whose fate has changed. */
   changed: Set<Item>;
@@ -40,17 +44,23 @@ export function isNoteField(subject: string): subject is NoteField {
   return NOTE_FIELDS.some((field) => field === subject);
 }
 
-function toItem(row: HistoryRow): Item {
-  const { fill, doubtful, stands, lost, walkIn } = row;
+export function toItem(row: HistoryRow): Item {
+  const { fill, doubtful, stands, lost, spent, walkIn } = row;
   return {
     ...row,
     fill: !!fill,
     doubtful: !!doubtful,
     stands: !!stands,
     lost: !!lost,
+    spent: !!spent,
     walkIn: !!walkIn,
   };
 }
+
+const MARKED_IN_COURSE = sql<string | null>`(
+  select string_agg("studentId", ',') from "markedCourses"
+  where "markedCourses"."courseId" = "sessions"."courseId"
+)`.as('marked');
 
 /** Loads the registers of those sessions that are in `hubIds`, whose locks the caller holds. */
 export async function openRegisters(
@@ -63,26 +73,32 @@ export async function openRegisters(
     .selectFrom('sessions')
     .innerJoin('hubs', 'hubs.id', 'sessions.hubId')
     .select(['sessions.id', 'hubId', 'courseId', 'startsAt', 'endsAt', 'sessions.createdAt'])
-    .select(['movedAt', 'hubs.version'])
+    .select(['movedAt', 'hubs.version', MARKED_IN_COURSE])
     .where('sessions.id', 'in', anyOf(db, sessionIds))
     .execute();
   const sessions = named.filter((session) => hubIds.includes(session.hubId));
   const expected = await expectedAt(tx, sessions);
-  const rows = await db
+  const history = db
     .selectFrom('attendanceHistory')
     .selectAll()
-    .where('sessionId', 'in', anyOf(db, expected.keys()))
+    .where('sessionId', 'in', anyOf(db, expected.keys()));
+  // Each half has an index that passes over spent items.
+  const rows = await history
+    .where(sql<boolean>`"stands" = 1`)
+    .unionAll(history.where(sql<boolean>`"stands" = 0 and "spent" = 0`))
     .execute();
 
   const itemsOf = groupBy(rows.map(toItem), (item) => item.sessionId);
   return new Map(
-    sessions.map(({ version, ...session }) => [
+    sessions.map(({ version, marked, ...session }) => [
       session.id,
       {
         session,
         version,
         expected: expected.get(session.id) ?? new Set(),
+        markedInCourse: new Set(marked?.split(',')),
         items: groupBy(itemsOf.get(session.id) ?? [], (item) => item.subject),
+        spent: new Map(),
         added: new Set(),
         changed: new Set(),
         overturned: new Set(),
@@ -95,14 +111,26 @@ export function itemsAbout(register: Register, subject: string): Item[] {
   return register.items.get(subject) ?? [];
 }
 
+export function findStored(
+  register: Register,
+  { id, subject, act }: Pick<Item, 'id' | 'subject' | 'act'>,
+): Item | undefined {
+  const item = register.spent.get(id) ?? itemsAbout(register, subject).find((it) => it.id === id);
+  return item?.subject === subject && item.act === act ? item : undefined;
+}
+
 export function standingFor(register: Register, subject: string): Item | undefined {
   return itemsAbout(register, subject).find((item) => item.stands);
+}
+
+function noteChange(register: Register, item: Item): void {
+  if (!register.added.has(item)) register.changed.add(item);
 }
 
 /** Notes that an item's author has something new to learn about it. */
 export function tellAuthor(register: Register, item: Item): void {
   item.outcomeVersion = register.version;
-  if (!register.added.has(item)) register.changed.add(item);
+  noteChange(register, item);
 }
 
 /** Works out afresh what becomes of each item about one subject. */
@@ -118,8 +146,13 @@ export function settle(register: Register, subject: string): void {
     Object.assign(item, fates[index]);
     const lostAnew = item.lost && after?.value !== before?.value;
     if (lostAnew || item.lost !== lost || item.decision !== decision) tellAuthor(register, item);
-    else if (item.stands !== stands && !register.added.has(item)) register.changed.add(item);
+    else if (item.stands !== stands || item.spent) noteChange(register, item);
+    if (item.spent) register.spent.set(item.id, item);
   }
+  register.items.set(
+    subject,
+    items.filter((item) => !item.spent),
+  );
 }
 
 /** Adds an item to the history, and works out its fate and what it does to the others'. */
@@ -132,6 +165,7 @@ export function add(
     sessionId,
     stands: false,
     lost: false,
+    spent: false,
     decision: null,
     outcomeVersion: null,
   });

@@ -1,20 +1,19 @@
-import { NOTE_FIELDS } from '@makerspace/domain/attendance/marks';
-
 import type { DataContext } from '../../platform/context';
 import { anyOf, groupBy, insertAll } from '../../platform/db/bulk';
-import type { HistoryRow } from '../../platform/db/tables/attendance';
+import type { AttendanceTables, HistoryRow } from '../../platform/db/tables/attendance';
 import { topics } from '../../platform/events/bus';
 import { noteAbsences } from '../absences/job';
-import { isNoteField, type Item, type Register } from './registers';
+import { isNoteField, type Item, type Register, standingFor } from './registers';
 
 function toRow(item: Item): HistoryRow {
-  const { fill, doubtful, stands, lost, walkIn } = item;
+  const { fill, doubtful, stands, lost, spent, walkIn } = item;
   return {
     ...item,
     fill: +fill,
     doubtful: +doubtful,
     stands: +stands,
     lost: +lost,
+    spent: +spent,
     walkIn: +walkIn,
   };
 }
@@ -22,7 +21,7 @@ function toRow(item: Item): HistoryRow {
 /** Nearly every item leaves the other columns at their defaults, and is written faster without them. */
 async function insertItems({ db }: DataContext, items: Item[]): Promise<void> {
   const isPlain = (item: Item): boolean =>
-    !item.act && !item.walkIn && item.outcomeVersion === null;
+    !item.act && !item.walkIn && !item.spent && item.outcomeVersion === null;
   const plainRows = items.filter(isPlain).map((item) => ({
     id: item.id,
     sessionId: item.sessionId,
@@ -51,17 +50,31 @@ function audienceOf({ session, expected, items, overturned }: Register): string[
 /** Most changed items share a fate, so one statement serves many. */
 async function saveFates({ db }: DataContext, items: Item[]): Promise<void> {
   const alike = groupBy(items.map(toRow), (it) =>
-    [it.stands, it.lost, it.decision, it.outcomeVersion].join(),
+    [it.stands, it.lost, it.spent, it.decision, it.outcomeVersion].join(),
   );
   for (const rows of alike.values()) {
-    const { stands, lost, decision, outcomeVersion } = rows[0] ?? {};
+    const { stands, lost, spent, decision, outcomeVersion } = rows[0] ?? {};
     const ids = rows.map(({ id }) => id);
     await db
       .updateTable('attendanceHistory')
-      .set({ stands, lost, decision, outcomeVersion })
+      .set({ stands, lost, spent, decision, outcomeVersion })
       .where('id', 'in', anyOf(db, ids))
       .execute();
   }
+}
+
+/** The children who now have an entry in a course for the first time. */
+function firstMarksIn(registers: Register[]): AttendanceTables['markedCourses'][] {
+  const rows = new Map<string, AttendanceTables['markedCourses']>();
+  for (const register of registers) {
+    const { courseId } = register.session;
+    for (const subject of register.overturned) {
+      if (register.markedInCourse.has(subject) || isNoteField(subject)) continue;
+      if (standingFor(register, subject))
+        rows.set(courseId + subject, { courseId, studentId: subject });
+    }
+  }
+  return [...rows.values()];
 }
 
 export async function saveRegisters(tx: DataContext, opened: Iterable<Register>): Promise<void> {
@@ -76,19 +89,7 @@ export async function saveRegisters(tx: DataContext, opened: Iterable<Register>)
   await insertItems(tx, added);
   await saveFates(tx, changed);
   await noteAbsences(tx, registers);
-  await db
-    .insertInto('markedCourses')
-    .columns(['courseId', 'studentId'])
-    .expression(
-      db
-        .selectFrom('sessions')
-        .innerJoin('registerEntries', 'sessionId', 'sessions.id')
-        .select(['courseId', 'subject'])
-        .where('sessions.id', 'in', anyOf(db, sessionIds))
-        .where('subject', 'not in', NOTE_FIELDS),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertAll(db, 'markedCourses', firstMarksIn(registers));
   await db
     .updateTable('sessions')
     .set((eb) => ({

@@ -4,6 +4,7 @@ import type { Verify } from '@makerspace/domain/auth/schemas';
 import { DAY_MS, HOUR_MS } from '@makerspace/domain/time';
 
 import type { Context } from '../../platform/context';
+import { builtOnce } from '../../platform/db/built-once';
 import { announceAccessChange } from '../../platform/notify';
 import { write } from '../../platform/write';
 import type { Actor } from '../../policy';
@@ -77,11 +78,8 @@ export function signOutEverywhere(ctx: Context, actor: Actor): Promise<void> {
   });
 }
 
-/** Reads a token's roles and children afresh each time, so that lost access ends at once. */
-export async function findActor(ctx: Context, token: string): Promise<Actor | undefined> {
-  const tokenHash = hashOf(token);
-  const now = ctx.now();
-  const rows = await ctx.db
+const readAccess = builtOnce((db, tokenHash) =>
+  db
     .selectFrom('tokens')
     .leftJoin('staffRoles', 'staffRoles.userId', 'tokens.userId')
     .leftJoin('guardianships', 'guardianships.userId', 'tokens.userId')
@@ -89,8 +87,14 @@ export async function findActor(ctx: Context, token: string): Promise<Actor | un
     .select(['tokens.userId', 'deviceId', 'replacedAt', 'lastUsedAt'])
     .select(['staffRoles.hubId', 'role', 'removedAt'])
     .select(['students.id as childId', 'students.hubId as childHubId'])
-    .where('hash', '=', tokenHash)
-    .execute();
+    .where('hash', '=', tokenHash),
+);
+
+/** Reads a token's roles and children afresh each time, so that lost access ends at once. */
+export async function findActor(ctx: Context, token: string): Promise<Actor | undefined> {
+  const tokenHash = hashOf(token);
+  const now = ctx.now();
+  const rows = await readAccess(ctx.db, tokenHash);
   const [first] = rows;
   if (!first || now - first.lastUsedAt > TOKEN_IDLE_MS) return undefined;
 

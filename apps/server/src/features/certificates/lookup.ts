@@ -1,8 +1,7 @@
 import { readVerifyCodes } from '@makerspace/domain/certificates/verify-code';
-import { CompiledQuery } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/db/open';
+import { builtOnce } from '../../platform/db/built-once';
 import type { CertificateRow } from '../../platform/db/tables/certificates';
 
 /** Who stands behind a certificate today, whatever it prints. What is not set is empty. */
@@ -18,33 +17,23 @@ export interface Finding {
   issuer: Issuer;
 }
 
-type Match = CertificateRow & { name: string; contact: string };
-
 /** Far more than the words of a pasted message can spell by chance. */
 const MAX_CODES_TRIED = 40;
 
-/** Building the query costs several times as much as running it. */
-const queryTexts = new WeakMap<Database, string>();
-
-async function findByCode(db: Database, code: string): Promise<Match | undefined> {
-  const text =
-    queryTexts.get(db) ??
-    db
-      .selectFrom('certificates')
-      .innerJoin('hubs', 'hubs.id', 'certificates.hubId')
-      .selectAll('certificates')
-      .select(['hubs.name', 'hubs.contact'])
-      .where('verifyCode', '=', code)
-      .compile().sql;
-  queryTexts.set(db, text);
-  return (await db.executeQuery<Match>(CompiledQuery.raw(text, [code]))).rows[0];
-}
+const findByCode = builtOnce((db, code) =>
+  db
+    .selectFrom('certificates')
+    .innerJoin('hubs', 'hubs.id', 'certificates.hubId')
+    .selectAll('certificates')
+    .select(['hubs.name', 'hubs.contact'])
+    .where('verifyCode', '=', code),
+);
 
 /** The first certificate whose code is in what a visitor typed. */
 export async function lookUp({ db, config }: Context, typed: string): Promise<Finding | undefined> {
   const { OPERATOR_NAME = '', OPERATOR_CONTACT = '' } = config;
   for (const code of readVerifyCodes(typed).slice(0, MAX_CODES_TRIED)) {
-    const match = await findByCode(db, code);
+    const [match] = await findByCode(db, code);
     if (!match) continue;
     const { name, contact, ...row } = match;
     return {

@@ -17,9 +17,10 @@ export function groupBy<Item>(
 ): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    const group = groups.get(keyOf(item));
+    const key = keyOf(item);
+    const group = groups.get(key);
     if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
+    else groups.set(key, [item]);
   }
   return groups;
 }
@@ -36,18 +37,41 @@ export function anyOf(db: Database, values: Iterable<string>): RawBuilder<string
 }
 
 /** Few enough that SQLite's cache holds a statement for each count. */
-const ROWS_PER_INSERT = 60;
+const SQLITE_ROWS_PER_INSERT = 60;
+const POSTGRES_ROWS_PER_INSERT = 1000;
 
-/** By dialect, table, columns and count. Building an insert costs nearly as much as running it. */
+type Rows = readonly Record<string, unknown>[];
+
+/** By table, columns and count. Building an insert costs nearly as much as running it. */
 const inserts = new LRUCache<string, string>({ max: 200 });
 
 function insertText(db: Database, table: keyof Tables, columns: string[], count: number): string {
-  const key = [isSqlite(db), table, columns, count].join();
+  const key = [table, columns, count].join();
   const blank = Object.fromEntries(columns.map((column) => [column, null]));
   const text =
     inserts.get(key) ?? db.insertInto(table).values(Array(count).fill(blank)).compile().sql;
   inserts.set(key, text);
   return text;
+}
+
+function columnsOf(rows: Rows): string[] {
+  return Object.keys(Object.assign({}, ...rows));
+}
+
+function sqliteInsert(db: Database, table: keyof Tables, rows: Rows): CompiledQuery {
+  const columns = columnsOf(rows);
+  const values: unknown[] = [];
+  for (const row of rows) for (const column of columns) values.push(row[column] ?? null);
+  return CompiledQuery.raw(insertText(db, table, columns, rows.length), values);
+}
+
+/** The rows are one parameter, so a commit's marks take one round trip and no planning. */
+function postgresInsert(db: Database, table: keyof Tables, rows: Rows): CompiledQuery {
+  const columns = sql.join(columnsOf(rows).map((column) => sql.id(column)));
+  const given = sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+  return sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${given}`.compile(
+    db,
+  );
 }
 
 /** Inserts any number of rows. What a row leaves out is null. */
@@ -56,10 +80,8 @@ export async function insertAll<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const some of chunks<Record<string, unknown>>(rows, ROWS_PER_INSERT)) {
-    const columns = Object.keys(Object.assign({}, ...some));
-    const values: unknown[] = [];
-    for (const row of some) for (const column of columns) values.push(row[column] ?? null);
-    await db.executeQuery(CompiledQuery.raw(insertText(db, table, columns, some.length), values));
-  }
+  const [insert, size] = isSqlite(db)
+    ? [sqliteInsert, SQLITE_ROWS_PER_INSERT]
+    : [postgresInsert, POSTGRES_ROWS_PER_INSERT];
+  for (const some of chunks(rows, size)) await db.executeQuery(insert(db, table, some));
 }

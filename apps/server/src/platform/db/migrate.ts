@@ -20,6 +20,7 @@ import * as offlineManifests from './migrations/017-offline-manifests';
 import * as term from './migrations/018-term';
 import * as recovery from './migrations/019-recovery';
 import * as absences from './migrations/021-absences';
+import * as spentItems from './migrations/022-spent-items';
 import * as codes from './migrations/023-codes';
 import type { Database } from './open';
 
@@ -45,6 +46,7 @@ export const MIGRATIONS = {
   '018-term': term,
   '019-recovery': recovery,
   '021-absences': absences,
+  '022-spent-items': spentItems,
   '023-codes': codes,
 };
 

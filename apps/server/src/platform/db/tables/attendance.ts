@@ -30,13 +30,15 @@ export interface HistoryRow extends EntryRow {
   walkIn: number;
   /** 1 while this is its author's last word, and a different value stands. */
   lost: number;
+  /** 1 once it can make no further difference, so that judging need not load it. */
+  spent: number;
   /** The hub's version when there was last something to tell its author. */
   outcomeVersion: number | null;
 }
 
 export interface AttendanceTables {
-  attendanceHistory: Omit<HistoryRow, 'walkIn' | 'lost'> &
-    Record<'walkIn' | 'lost', Generated<number>>;
+  attendanceHistory: Omit<HistoryRow, 'walkIn' | 'lost' | 'spent'> &
+    Record<'walkIn' | 'lost' | 'spent', Generated<number>>;
   /** A view of `attendanceHistory`: the items that stand. */
   registerEntries: EntryRow;
   /** The courses in which a child has an entry. */
