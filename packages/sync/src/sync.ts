@@ -126,7 +126,9 @@ export function createSync(ports: Ports, parts: Parts): Sync {
   async function retryMisfits({ epoch, hubs }: OfflineReply): Promise<boolean> {
     const isDue =
       !!epoch &&
-      hubs.some((it) => it.details || it.changed || it.sessions.length) &&
+      hubs.some(
+        (it) => it.details || it.changed?.students.length || it.sessions.some(({ extra }) => extra),
+      ) &&
       Object.values(queue.store.getState().failures).some((it) =>
         MAY_FIT_LATER.includes(it.lastError),
       );

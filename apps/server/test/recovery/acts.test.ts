@@ -166,7 +166,9 @@ test('an act that was altered is dropped, and the rest are replayed', async () =
   const { server, hub, coordinator, trainer, students } = await openHub();
   const loseDisk = await backUp(server);
   for (const { id } of students.slice(1)) await coordinator.ok('DELETE', `/students/${id}`);
-  const [sound, other] = (await trainer.ok('GET', `/hubs/${hub.id}/acts`)).items;
+  const [sound, other] = (await trainer.ok('GET', `/hubs/${hub.id}/acts`)).items.filter(
+    (act) => act.isErasure,
+  );
   const altered = Buffer.from(other.sealed, 'base64url');
   altered[40] ^= 1;
 

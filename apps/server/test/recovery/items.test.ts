@@ -122,6 +122,24 @@ test('a trainer who has since left still brings their marks back, and they are n
   expect(await world.history()).toMatchObject([{ status: 'applied', markedBy: trainer.id }]);
 });
 
+test('a trainer who joined after the backup brings their marks back once added again', async () => {
+  const world = await openHub();
+  const colleague = await world.phoneOf(world.coordinator);
+  const loseDisk = await backUp(world.server);
+  const joiner = await world.addStaff();
+  const phone = await world.phoneOf(joiner);
+  await phone.take(world.session, [world.student], 'late');
+  await sync(phone, colleague);
+
+  await loseDisk();
+  await sync(phone, colleague);
+  expect((await world.notices())[0].values.counts).toEqual({ staff_joined: 1 });
+  const again = { phone: joiner.phone, role: 'trainer' };
+  await world.coordinator.ok('POST', `/hubs/${world.hub.id}/staff`, again);
+  await phone.signIn(joiner);
+  expect(await world.history()).toMatchObject([{ status: 'applied', markedBy: joiner.id }]);
+});
+
 test('a full disk loses nothing that is owed, and gives up its copies for a tap', async () => {
   vi.spyOn(console, 'warn').mockImplementation(() => {});
   const world = await openHub();

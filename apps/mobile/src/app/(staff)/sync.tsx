@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { MovableItem } from '@makerspace/sync/moving';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectDrafts } from '@/components/projects/PendingProjects';
+import { MoveSheet } from '@/components/sync/MoveSheet';
 import { SyncGroupCard } from '@/components/sync/SyncGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { UnknownNotice } from '@/components/sync/UnknownNotice';
@@ -25,6 +27,8 @@ export default function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const groups = useSyncGroups();
   const { retry } = useSyncActions();
+  // It is kept here, since a retry replaces the card that opened it.
+  const [moving, setMoving] = useState<MovableItem>();
   return (
     <Screen title={t('sync.title')} onRefresh={retry}>
       <SyncSummary />
@@ -37,12 +41,13 @@ export default function SyncScreen(): ReactElement {
           shown.length > 0 && (
             <Section key={status} title={t(`attendance.state.${status}`)}>
               {shown.map((group) => (
-                <SyncGroupCard key={group.key} group={group} />
+                <SyncGroupCard key={group.key} group={group} onMove={setMoving} />
               ))}
             </Section>
           )
         );
       })}
+      {moving && <MoveSheet item={moving} onClose={() => setMoving(undefined)} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { HOLD_REASONS, REJECT_REASONS } from '@makerspace/domain/attendance/marks';
 import { ApiError } from '@makerspace/sync/api-error';
-import { isMovable } from '@makerspace/sync/moving';
+import { isMovable, type MovableItem } from '@makerspace/sync/moving';
 import { idsOf, isForReview, latestOnly } from '@makerspace/sync/queue-items';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,19 +14,22 @@ import type { SyncGroup } from '@/hooks/useSyncGroups';
 import { errorText } from '@/lib/error-text';
 
 import { viewOf } from './item-views';
-import { MoveSheet } from './MoveSheet';
 import { QueuedItemLine } from './QueuedItemLine';
 import { STATUS_LOOK } from './status-look';
 
 const FIRST_LINES = 3;
 const NO_SESSION: unknown[] = ['unknown_session', 'unknown_course'];
 
-export function SyncGroupCard({ group }: { group: SyncGroup }): ReactElement {
+interface Props {
+  group: SyncGroup;
+  onMove: (item: MovableItem) => void;
+}
+
+export function SyncGroupCard({ group, onMove }: Props): ReactElement {
   const { status, reason, failure, items, results } = group;
   const { t } = useTranslation();
   const { retry, discard, dismiss } = useSyncActions();
   const [isWhole, setWhole] = useState(false);
-  const [isMoving, setMoving] = useState(false);
   const stranded = NO_SESSION.includes(reason) ? items.find(isMovable) : undefined;
   const latest = latestOnly(items);
   const ids = idsOf(items);
@@ -63,8 +66,7 @@ export function SyncGroupCard({ group }: { group: SyncGroup }): ReactElement {
           onPress={() => setWhole(true)}
         />
       )}
-      {stranded && <Button label={t('sync.move')} onPress={() => setMoving(true)} />}
-      {stranded && isMoving && <MoveSheet item={stranded} onClose={() => setMoving(false)} />}
+      {stranded && <Button label={t('sync.move')} onPress={() => onMove(stranded)} />}
       <Inline>
         {status === 'attention' ? (
           <Button grow variant="secondary" label={t('common.retry')} onPress={retry} />

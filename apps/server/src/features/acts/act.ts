@@ -29,6 +29,8 @@ interface Details {
   guardian_linked: Child & { userId: string };
   staff_removed: { userId: string; role: StaffRole; successorId?: string };
   staff_added: { userId: string; role: StaffRole };
+  /** It gives no role back, and only lets the number find its account again. */
+  staff_joined: { userId: string; numberKey: string };
   /** Also when a public page is changed, since a backup has what was taken off it. */
   page_withdrawn: { projectId: string };
   page_published: { projectId: string };
@@ -60,7 +62,7 @@ export function isGrant({ kind }: { kind: string }): boolean {
   return GRANTS.includes(kind);
 }
 
-/** Null for an act that nothing reverses. */
+/** What an act is looked up by. Null for one that nothing reverses. */
 export function subjectOf(secret: Buffer, act: Act): string | null {
   switch (act.kind) {
     case 'consent_refused':
@@ -75,6 +77,8 @@ export function subjectOf(secret: Buffer, act: Act): string | null {
     case 'page_withdrawn':
     case 'page_published':
       return keyedHash(secret, 'page', act.projectId);
+    case 'staff_joined':
+      return act.numberKey;
     default:
       return null;
   }

@@ -91,7 +91,11 @@ export async function logAccountAct(
 export async function purgeOldActs({ db, now }: Context): Promise<void> {
   await db
     .updateTable('acts')
-    .set({ sealed: null })
+    .set((eb) => ({
+      sealed: null,
+      // A hash of a number must not outlast its account.
+      subject: eb.case().when('kind', '!=', 'staff_joined').then(eb.ref('subject')).end(),
+    }))
     .where('sealed', 'is not', null)
     .where('storedAt', '<', now() - KEPT_MS)
     .execute();

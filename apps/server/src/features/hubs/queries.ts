@@ -14,6 +14,7 @@ import { announceChange } from '../../platform/events/changes';
 import { requirePrintable } from '../../platform/typesetting/printable';
 import { write, writeInHub } from '../../platform/write';
 import { logActs } from '../acts/log';
+import { numberKeyOf, reopenLostAccount } from '../acts/lost-accounts';
 import { prepareToGive } from '../auth/holders';
 import { ensureUser } from '../auth/users';
 import { claimName } from './names';
@@ -95,6 +96,7 @@ export function addStaff(
   { phone, role }: NewStaff,
 ): Promise<string> {
   return writeInHub(ctx, hubId, ['staff'], async (tx) => {
+    await reopenLostAccount(tx, hubId, phone);
     const userId = await ensureUser(tx, phone);
     const member = (await listStaff(tx, hubId)).find(({ id }) => id === userId);
     if (member?.roles.includes(role)) return userId;
@@ -113,7 +115,10 @@ export function addStaff(
       subjectId: userId,
       details: { role },
     });
-    await logActs(tx, actorId, hubId, [{ kind: 'staff_added', userId, role }]);
+    await logActs(tx, actorId, hubId, [
+      { kind: 'staff_joined', userId, numberKey: numberKeyOf(tx, phone) },
+      { kind: 'staff_added', userId, role },
+    ]);
     return userId;
   });
 }

@@ -45,6 +45,10 @@ export const addAgain: Step<'staff_added'> = async (tx, { actorId, hubId, userId
   return 'done';
 };
 
+/** It is `done` from when the account is found to be lost until someone adds that number again. */
+export const noteLostAccount: Step<'staff_joined'> = async (tx, { userId }) =>
+  (await phoneOf(tx, userId)) ? 'needless' : 'done';
+
 /** A sign-in that was made since then stays. */
 export const signOutAgain: Step<'signed_out'> = async (tx, { userId, at }) => {
   const ended = await tx.db

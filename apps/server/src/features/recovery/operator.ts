@@ -46,7 +46,11 @@ export async function describeRecovery(ctx: Context): Promise<string> {
     const named = { ...values, hubName: `${values.hubName} (${hubId})` };
     const { body } = wordingOf({ kind: 'restore', values: named }, 'en');
     const isLed = (await listStaff(ctx, hubId)).some(({ roles }) => roles.includes('coordinator'));
-    paragraphs.push(isLed ? body : `${body}\nIt has no coordinator. Use "hub add-coordinator".`);
+    paragraphs.push(
+      isLed
+        ? body
+        : `${body}\nIt has no coordinator. Unless it is closed, use "hub add-coordinator".`,
+    );
   }
   return paragraphs.join('\n\n');
 }

@@ -5,7 +5,15 @@ import { Problem } from '../../platform/http/problem';
 import { writeInHub } from '../../platform/write';
 import { type ActKind, isGrant, type LoggedAct, subjectOf } from '../acts/act';
 import { openAct } from '../acts/log';
-import { addAgain, closeAgain, linkAgain, removeAgain, signOutAgain, unlinkAgain } from './access';
+import {
+  addAgain,
+  closeAgain,
+  linkAgain,
+  noteLostAccount,
+  removeAgain,
+  signOutAgain,
+  unlinkAgain,
+} from './access';
 import { issueAgain, reprint, revokeAgain } from './certificates';
 import { answerAgain, eraseAgain, mergeAgain } from './children';
 import { deleteAgain, withdrawAgain } from './pages';
@@ -22,6 +30,7 @@ const STEPS: { [Kind in ActKind]: Step<Kind> } = {
   guardian_linked: linkAgain,
   staff_removed: removeAgain,
   staff_added: addAgain,
+  staff_joined: noteLostAccount,
   page_withdrawn: withdrawAgain,
   page_published: async () => 'needless',
   project_deleted: deleteAgain,
