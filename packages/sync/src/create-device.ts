@@ -10,7 +10,7 @@ import { type Client, createClient, requestTo } from './client';
 import { type Clock, createClock } from './clock';
 import { createLocalCopy } from './local-copy';
 import { createOfflineData, type OfflineData } from './offline-data';
-import { fetchOutcomes } from './outcomes';
+import { dropOutcomesOfLostChildren, fetchOutcomes } from './outcomes';
 import type { Ports } from './ports';
 import { createQueue, type Queue } from './queue';
 import { countLeft } from './queue-items';
@@ -63,6 +63,7 @@ export function createDevice(ports: Ports): Device {
     transfers,
     async afterRefresh(userId, reply, isWanted) {
       await fetchOutcomes({ ...parts, storage }, userId, reply, isWanted);
+      if (isWanted()) await dropOutcomesOfLostChildren(queue, offline.store.getState().hubs);
       if (isWanted()) await bestEffort(spareIds.refill());
     },
   });

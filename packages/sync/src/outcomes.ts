@@ -1,4 +1,4 @@
-import type { OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
+import type { HubDetails, OfflineReply } from '@makerspace/domain/attendance/offline-schemas';
 import type { ItemOutcome } from '@makerspace/domain/attendance/outcome-schemas';
 
 import type { Client } from './client';
@@ -57,4 +57,19 @@ export async function fetchOutcomes(
       await save();
     }
   }
+}
+
+/**
+ * An erased child's items are gone from the server, so no outcome can say so. Call it after a
+ * refresh. Someone who has left a hub still learns that what they then sent waits for approval.
+ */
+export async function dropOutcomesOfLostChildren(queue: Queue, hubs: HubDetails[]): Promise<void> {
+  const { outcomes } = queue.store.getState();
+  if (!outcomes.length) return;
+  const students = hubs.flatMap((hub) => hub.students);
+  const known = new Set(students.flatMap((it) => [it, ...(it.formerly ?? [])]).map(({ id }) => id));
+  const lost = outcomes
+    .filter(({ item }) => 'studentId' in item && !known.has(item.studentId))
+    .filter(({ result }) => result.status !== 'held' || result.reason !== 'former_staff');
+  if (lost.length) await queue.dismiss(lost.map(({ item }) => item.id));
 }
