@@ -93,17 +93,6 @@ describe('weekly sessions', () => {
     expect(weeklyOf((await term.read()).sessions)).toEqual({ ...term.weekly, from: '2027-01-12' });
   });
 
-  test('do not double a session that release 1.0.0 moved within its week', async () => {
-    const { id } = (await change(term.tuesdays[1], at('01-21'))).body;
-    await server.ctx.db
-      .updateTable('sessions')
-      .set({ plannedAt: null })
-      .where('id', '=', id)
-      .execute();
-    expect((await addWeekly()).items).toEqual([]);
-    expect((await addWeekly({ weekdays: [4] })).items).toHaveLength(3);
-  });
-
   test('skip days when the hub is closed', async () => {
     await term.close('02-09', '02-09');
     await extend();

@@ -1,7 +1,8 @@
 import { closureOn } from '../closures/rules';
 import type { SessionSummary } from '../sessions/schemas';
-import { isRegular, overlap, sharesSlot, slotOf } from '../sessions/slots';
+import { isRegular, overlap, slotOf } from '../sessions/slots';
 import { addDays, type Day, dayOf, instantOn, timeOf, weekdayOf } from '../time';
+import { startsLeftBehind } from './moved-away';
 import type { Weekly } from './schemas';
 
 /** More than this from one weekly pattern is a mistyped year. */
@@ -22,16 +23,6 @@ function slotSpanOf(session: SessionSummary): { startsAt: number; endsAt: number
   return { startsAt: slotOf(session), endsAt: slotOf(session) + length };
 }
 
-const mondayOf = (day: Day): Day => addDays(day, -weekdayOf(day));
-
-/** The weeks of sessions that were moved out of every slot, with no record of where from. */
-function weeksOfStrays(ofCourse: SessionSummary[]): Day[] {
-  return ofCourse
-    .filter((it) => isRegular(it) && !it.plannedAt && it.status === 'changed')
-    .filter((it) => !ofCourse.some((other) => other !== it && sharesSlot(other, slotOf(it))))
-    .map(({ startsAt }) => mondayOf(dayOf(startsAt)));
-}
-
 /** Those days that lack their session. One that was cancelled or moved away still counts as theirs. */
 export function vacantDays(
   days: Day[],
@@ -40,13 +31,15 @@ export function vacantDays(
   closures: { from: Day; to: Day }[],
 ): Day[] {
   const taken = ofCourse.flatMap((it) => (it.isSpecial ? [] : [it, slotSpanOf(it)]));
-  const strayed = weeksOfStrays(ofCourse);
-  return days.filter((day) => {
-    const span = { startsAt: instantOn(day, startTime), endsAt: instantOn(day, endTime) };
-    if (strayed.includes(mondayOf(day)) && ofCourse.some((it) => sharesSlot(it, span.startsAt)))
-      return false;
-    return !closureOn(closures, day) && !taken.some((other) => overlap(span, other));
-  });
+  const vacant = days
+    .map((day) => ({ startsAt: instantOn(day, startTime), endsAt: instantOn(day, endTime) }))
+    .filter((span) => !taken.some((other) => overlap(span, other)))
+    .map(({ startsAt }) => startsAt);
+  const left = startsLeftBehind(vacant, ofCourse);
+  return vacant
+    .filter((start) => !left.has(start))
+    .map(dayOf)
+    .filter((day) => !closureOn(closures, day));
 }
 
 /** The weekly pattern that a course ends with, and since when, if any of its sessions recur. */

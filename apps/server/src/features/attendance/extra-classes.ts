@@ -63,7 +63,7 @@ export function countExtraClass(
   session: SessionRow,
   counted: boolean,
 ): Promise<Session> {
-  if (session.extra === null) throw problems.not_found();
+  if (session.extra === null || session.extra === 'held') throw problems.not_found();
   return changeExtraClass(ctx, session, { extra: counted ? 'counted' : 'uncounted' });
 }
 

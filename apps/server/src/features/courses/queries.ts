@@ -107,13 +107,17 @@ async function cancelStranded(
 ): Promise<Told> {
   const covers = (course: Course, { startsAt }: SessionSummary): boolean =>
     course.startDate <= dayOf(startsAt) && dayOf(startsAt) <= course.endDate;
+  // One that a closure has cancelled would be back if the hub opened after all.
+  const mayBeHeld = (it: SessionSummary): boolean =>
+    it.status !== 'cancelled' || !!it.closureReason;
   const stranded = (await sessionsOf(tx, before.id)).filter(
-    (it) => !it.isSpecial && it.status !== 'cancelled' && covers(before, it) && !covers(after, it),
+    (it) => !it.isSpecial && mayBeHeld(it) && covers(before, it) && !covers(after, it),
   );
   if (stranded.length === 0) return {};
   if (stranded.some(({ status }) => status === 'completed'))
     throw courseProblems.marked_outside_course();
-  if (!isAgreed) throw courseProblems.sessions_outside_course({ count: stranded.length });
+  const { length: count } = stranded.filter(({ status }) => status !== 'cancelled');
+  if (count > 0 && !isAgreed) throw courseProblems.sessions_outside_course({ count });
   return changeSessions(
     tx,
     act,

@@ -45,9 +45,10 @@ async function stretchCourse(
   orders: Order[],
 ): Promise<void> {
   const course = await readCourse(tx, courseId);
-  const moved = orders.flatMap(({ session, startsAt }) =>
-    startsAt && !session.isSpecial && session.status !== 'cancelled' ? dayOf(startsAt) : [],
-  );
+  const moved = orders.flatMap(({ session, startsAt, status = session.status, closureId }) => {
+    const mayBeHeld = status !== 'cancelled' || closureId;
+    return startsAt && !session.isSpecial && mayBeHeld ? dayOf(startsAt) : [];
+  });
   const days = [course.startDate, course.endDate, ...moved].sort();
   await changeCourse(tx, act, course, { startDate: days[0], endDate: days.at(-1) });
 }

@@ -38,15 +38,18 @@ function rowAfter(old: SessionRow, order: Order): SessionRow {
     endsAt: order.endsAt ? Date.parse(order.endsAt) : old.endsAt,
   };
   const implied = isMoved(old, times) && old.status !== 'cancelled' ? 'changed' : old.status;
+  const staysClosed = !order.status && dayOf(old.startsAt) === dayOf(times.startsAt);
   const {
     status = implied,
-    closureId = old.closureId,
+    closureId = staysClosed ? old.closureId : null,
     plannedAt = old.plannedAt ?? old.startsAt,
   } = order;
   return {
     ...old,
     ...times,
     status,
+    // Reinstating a held class accepts that it took place.
+    extra: old.extra === 'held' && status !== 'cancelled' ? 'new' : old.extra,
     trainerId: order.trainerId ?? old.trainerId,
     specialTitle: (order.title ?? old.specialTitle) || null,
     specialWords: (order.description ?? old.specialWords) || null,
@@ -90,7 +93,10 @@ async function carryOut(tx: Context, order: Order): Promise<boolean> {
 
   checkWords({ ...order, isSpecial });
   if (isMoved(old, next)) checkTimes(next);
-  if (next.trainerId !== old.trainerId) await checkTrainer(tx, old.hubId, next.trainerId);
+  // A session that was over has kept its trainer, even one who has left since.
+  const isAheadAgain = old.endsAt <= tx.now() && tx.now() < next.endsAt;
+  if (isAheadAgain || next.trainerId !== old.trainerId)
+    await checkTrainer(tx, old.hubId, next.trainerId);
   if (dayOf(old.startsAt) !== dayOf(next.startsAt)) await moveToAnotherDay(tx, next);
   await tx.db
     .updateTable('sessions')
