@@ -78,3 +78,11 @@ test('downloads are limited for each account, not for a whole address', async ()
   expect((await parent.get('/me/export')).status).toBe(429);
   expect((await trainer.get('/me/export')).status).toBe(200);
 });
+
+test('a merged child’s record names the student ID that they also had', async () => {
+  const { coordinator, parent, students } = await seedHub(server);
+  const [kept, duplicate] = students;
+  await coordinator.ok('POST', `/students/${duplicate.id}/merge`, { intoId: kept.id });
+  const { student } = (await download(parent)).json(`${kept.publicCode}/record.json`);
+  expect(student.formerCodes).toEqual([duplicate.publicCode]);
+});

@@ -6,6 +6,7 @@ import { aboutStudent, listHistory } from '../../attendance/history';
 import { readStudentAttendance } from '../../attendance/student-attendance';
 import { certificatesOf, toVerification } from '../../certificates/queries';
 import { filesOf } from '../../projects/files';
+import { listHubStudents } from '../../students/queries';
 import type { ArchiveEntry } from './zip';
 
 type StoredEntry = Extract<ArchiveEntry, { path: string }>;
@@ -88,8 +89,10 @@ export async function childEntries(
   const { id, publicCode, avatarKey, createdAt } = student;
   const certificates = await certificatesPart(ctx, id);
   const projects = await projectsPart(ctx, id);
+  const [known] = await listHubStudents(ctx, student.hubId, [id]);
+  const formerCodes = known?.formerly?.map((former) => former.publicCode);
   const record = {
-    student: { publicCode, avatarKey, createdAt },
+    student: { publicCode, formerCodes, avatarKey, createdAt },
     hub: await db
       .selectFrom('hubs')
       .select(['name', 'district'])
