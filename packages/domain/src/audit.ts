@@ -27,6 +27,7 @@ export type AuditAction =
   | 'project_published'
   | 'project_unpublished'
   | 'register_exported'
+  | 'report_exported'
   | 'request_declined'
   | 'request_done'
   | 'request_made'

@@ -197,6 +197,7 @@ export const privacy = {
       project_published: 'Project made public',
       project_unpublished: 'Project made private',
       register_exported: 'Course register downloaded',
+      report_exported: 'Hub report downloaded',
       request_declined: 'Request declined',
       request_done: 'Request met',
       request_made: 'Request made',

@@ -193,6 +193,7 @@ export const privacy: typeof english = {
       project_published: 'ව්‍යාපෘතිය ප්‍රසිද්ධ කළා',
       project_unpublished: 'ව්‍යාපෘතිය පෞද්ගලික කළා',
       register_exported: 'පාඨමාලා ලේඛනය බාගත්තා',
+      report_exported: 'මධ්‍යස්ථාන වාර්තාව බාගත කළා',
       request_declined: 'ඉල්ලීම ප්‍රතික්ෂේප කළා',
       request_done: 'ඉල්ලීම ඉටු කළා',
       request_made: 'ඉල්ලීමක් කළා',

@@ -200,6 +200,7 @@ export const privacy: typeof english = {
       project_published: 'செயற்றிட்டம் பொதுவானது',
       project_unpublished: 'செயற்றிட்டம் தனிப்பட்டதானது',
       register_exported: 'பாடநெறிப் பதிவேடு பதிவிறக்கம்',
+      report_exported: 'நிலைய அறிக்கை பதிவிறக்கப்பட்டது',
       request_declined: 'கோரிக்கை மறுக்கப்பட்டது',
       request_done: 'கோரிக்கை நிறைவேறியது',
       request_made: 'கோரிக்கை வந்தது',

@@ -14,7 +14,7 @@ export function reportRoutes(api: Api, ctx: Context): void {
     const report = await readHubReport(ctx, hub.id, range);
     const workbook = await writeReportWorkbook(hub.name, range, report, language);
     await audit(ctx, {
-      action: 'register_exported',
+      action: 'report_exported',
       actorId: actor.userId,
       hubId: hub.id,
       details: range,
