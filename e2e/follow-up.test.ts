@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { markItem, noteItem, seedHub, sendItems } from '../apps/server/test/support/hub';
 import { textingServerForFile } from '../apps/server/test/support/use-server';
-import { button, shown, tab } from './support/actions';
+import { button, screenshot, shown, tab } from './support/actions';
 import { expectSoundScreen } from './support/checks';
 import { openPhone } from './support/phone';
 
@@ -95,6 +95,10 @@ test('a coordinator follows up a missing child, records forms, and saves the rep
   await page.goto(`/course-register/${course.id}`);
   await shown(page, 'Under 75%: 1').waitFor();
   await expectSoundScreen(page);
-  await page.getByRole('link', { name: new RegExp(`${student.publicCode}.*Under 75%`) }).click();
+  const flagged = page.getByRole('link', { name: new RegExp(`${student.publicCode}.*Under 75%`) });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await screenshot(page, 'wide-register');
+  expect((await flagged.boundingBox()).x).toBeLessThan(50);
+  await flagged.click();
   await page.getByTestId('term').getByText('Absent 3').waitFor();
 });

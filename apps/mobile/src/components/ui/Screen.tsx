@@ -17,10 +17,12 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** What pulling down does. By default it refetches whatever is on screen. */
   onRefresh?: () => unknown;
+  /** For a table, which uses all the width that there is. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ footer, onRefresh, children, ...header }: Props): ReactElement {
+export function Screen({ footer, onRefresh, wide, children, ...header }: Props): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   const queries = useQueryClient();
   const online = useOnline();
@@ -55,6 +57,7 @@ export function Screen({ footer, onRefresh, children, ...header }: Props): React
         refreshControl={pull || undefined}
         contentContainerStyle={[
           styles.content,
+          wide && styles.wide,
           { paddingBottom: space.xxl + (footer ? 0 : clearance) },
         ]}
       >
@@ -73,6 +76,7 @@ export function Screen({ footer, onRefresh, children, ...header }: Props): React
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { ...column, gap: space.md, padding: space.lg },
+  wide: { maxWidth: '100%' },
   footer: { backgroundColor: colors.card, ...shadow.bar },
   footerContent: {
     ...column,

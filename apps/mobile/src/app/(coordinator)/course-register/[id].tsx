@@ -23,7 +23,11 @@ export default function CourseRegisterScreen(): ReactElement {
   const query = useCourseRegister(id);
 
   return (
-    <Screen title={t('reports.grid.title')} subtitle={query.data && courseLabel(query.data.course)}>
+    <Screen
+      wide
+      title={t('reports.grid.title')}
+      subtitle={query.data && courseLabel(query.data.course)}
+    >
       {query.data && (
         <FileButtons
           source={{
