@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RatioStrut } from '@/components/ui/RatioStrut';
 import { Text } from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { colors } from '@/theme/colors';
@@ -55,7 +54,6 @@ export function BranchHero({ hubName, sessions }: Props): ReactElement {
       </View>
       <View aria-hidden style={[styles.art, cramped && styles.artBelow]}>
         <View style={styles.frame}>
-          <RatioStrut frame={styles.frame} />
           <Sun />
           <GrowingBranch sessions={sessions} />
         </View>
