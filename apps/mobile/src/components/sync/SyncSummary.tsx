@@ -32,13 +32,13 @@ export function SyncSummary(): ReactElement {
   return (
     <Card>
       <Stack gap="sm" style={styles.state}>
-        {waiting.length ? (
-          <IconTile round size={64} {...STATUS_LOOK.waiting} />
+        {waiting.length || unsynced.hasUnsaved ? (
+          <IconTile round size={64} {...STATUS_LOOK[waiting.length ? 'waiting' : 'unsaved']} />
         ) : (
           <IconTile round size={64} tone="success" icon="cloud-done-outline" />
         )}
         <Text variant="heading" center aria-live="polite">
-          {waiting.join('\n') || t('sync.done')}
+          {waiting.join('\n') || t(unsynced.hasUnsaved ? 'attendance.state.draft' : 'sync.done')}
         </Text>
         <Text variant="small" muted center>
           {refreshedAt === null
