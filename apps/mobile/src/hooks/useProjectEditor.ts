@@ -1,4 +1,4 @@
-import { type FileKind, MAX_IMAGES } from '@makerspace/domain/projects/limits';
+import { MAX_IMAGES } from '@makerspace/domain/projects/limits';
 import {
   type Project,
   type ProjectForm,
@@ -8,7 +8,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { LocalFile } from '@/lib/local-file';
 import {
   type Draft,
   draftFrom,
@@ -16,18 +15,18 @@ import {
   hasLostPdf,
   hasNewContent,
   imagesOf,
-  withFile,
   withoutFile,
   withRefusal,
 } from '@/lib/project-draft';
+import { whilePicking } from '@/services/interrupted-picking.service';
 import { type LeftOut, type PhotoSource, pickPhotos } from '@/services/photos.service';
-import { discardPickedCopy, sizeOfPicked } from '@/services/picked-copy.service';
 import {
+  addPickedFile,
   changeDraft,
   discardDraft,
-  newFileId,
   type PendingProject,
   saveDraft,
+  type WriteDraft,
 } from '@/services/projects.service';
 import { pickFile } from '@/services/upload.service';
 import { confirm } from '@/store/confirm.store';
@@ -84,10 +83,7 @@ export function useProjectEditor({
 
   const typed = useRef(form.values);
   const written = useRef(form.values);
-  const write = (
-    change: (current: Draft) => Draft,
-    files?: Record<string, LocalFile>,
-  ): Promise<unknown> =>
+  const write: WriteDraft = (change, files) =>
     changeDraft(
       start,
       (current) => change({ ...current, ...(written.current = typed.current) }),
@@ -114,16 +110,6 @@ export function useProjectEditor({
     return work(begin).finally(() => setAdding((all) => all.filter((other) => other !== source)));
   }
 
-  async function keep(kind: FileKind, file: LocalFile): Promise<void> {
-    const id = newFileId();
-    try {
-      const added = { id, kind, name: file.name, bytes: sizeOfPicked(file) };
-      await write((current) => withFile(current, added), { [id]: file });
-    } finally {
-      discardPickedCopy(file);
-    }
-  }
-
   function agreesToChangePublicPage(): Promise<boolean> {
     return confirm({
       title: t('projects.meanwhile.title'),
@@ -145,8 +131,12 @@ export function useProjectEditor({
 
     addPhotos(source) {
       const room = MAX_IMAGES - imagesOf(draft, saved).length;
+      // A queued save may arrive before the photos do.
+      const picking = { draft: pending?.isQueued ? { ...draft, isRevised: true } : draft, room };
       return whileAdding(source, (begin) =>
-        pickPhotos(source, room, (file) => keep('image', file), begin),
+        whilePicking(picking, () =>
+          pickPhotos(source, room, (file) => addPickedFile('image', file, write), begin),
+        ),
       );
     },
 
@@ -155,7 +145,7 @@ export function useProjectEditor({
         const file = await pickFile('application/pdf');
         if (!file) return;
         begin();
-        await keep('pdf', file);
+        await addPickedFile('pdf', file, write);
       }),
 
     save: (onQueued) =>

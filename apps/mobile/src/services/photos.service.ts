@@ -21,17 +21,18 @@ export interface LeftOut {
   surplus: number;
 }
 
+type Keep = (file: LocalFile) => Promise<unknown>;
+
 async function takePhoto(): Promise<ImagePickerAsset[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new ApiError('camera_not_allowed');
   const { assets } = await launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back });
-  return assets ?? [];
+  return (assets ?? []).map((asset) => ({ ...asset, fileName: null }));
 }
 
-/** Hands each photo to `keep` as soon as it has been shrunk. */
 export async function pickPhotos(
   source: PhotoSource,
   room: number,
-  keep: (file: LocalFile) => Promise<unknown>,
+  keep: Keep,
   onClosed?: () => void,
 ): Promise<LeftOut> {
   const assets = await (source === 'camera' ? takePhoto() : choosePhotos(room)).catch(
@@ -40,6 +41,15 @@ export async function pickPhotos(
     },
   );
   onClosed?.();
+  return keepPhotos(assets, room, keep);
+}
+
+/** Hands each photo to `keep` as soon as it has been shrunk. */
+export async function keepPhotos(
+  assets: ImagePickerAsset[],
+  room: number,
+  keep: Keep,
+): Promise<LeftOut> {
   const leftOut: LeftOut = { unreadable: [], surplus: 0 };
   try {
     // One at a time, because a decoded photo takes 50 MB of a small phone's memory.
@@ -47,7 +57,7 @@ export async function pickPhotos(
       if (index - leftOut.unreadable.length === room)
         return { ...leftOut, surplus: assets.length - index };
       const file = await shrinkPhoto(asset).catch(() => null);
-      if (file) await keep({ ...file, name: source === 'camera' ? '' : (asset.fileName ?? '') });
+      if (file) await keep({ ...file, name: asset.fileName ?? '' });
       else leftOut.unreadable.push(asset.fileName ?? `#${index + 1}`);
     }
     return leftOut;

@@ -1,4 +1,5 @@
 // A project's draft is an item of the outbox, which each change replaces. Saving releases it.
+import type { FileKind } from '@makerspace/domain/projects/limits';
 import type { Project } from '@makerspace/domain/projects/schemas';
 import { ofKind } from '@makerspace/sync/kinds/index';
 import type { ProjectItem } from '@makerspace/sync/kinds/project';
@@ -8,9 +9,11 @@ import type { QueueContents } from '@makerspace/sync/queue-records';
 import { getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
 
-import { type Draft, withRefusal } from '@/lib/project-draft';
+import type { LocalFile } from '@/lib/local-file';
+import { type Draft, withFile, withRefusal } from '@/lib/project-draft';
 
 import { device } from './device.service';
+import { discardPickedCopy, sizeOfPicked } from './picked-copy.service';
 import { refreshQueriesOf, updateReplies } from './queries.service';
 
 const { clock, queue, sync, transfers } = device;
@@ -23,7 +26,7 @@ export interface PendingProject {
 }
 
 /** Plain HTTP has no `randomUUID`. The clock's ids would put a date into a public photo's address. */
-export const newFileId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+const newFileId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
 
 export function pendingProjects({ items, unsaved, failures }: QueueContents): PendingProject[] {
   const queued = ofKind(items, 'project');
@@ -71,6 +74,26 @@ async function replaceDraft(
 /** Puts a change on the disk, from `start` if there is no draft yet. A queued save is held back. */
 export function changeDraft(...change: Parameters<typeof replaceDraft>): Promise<unknown> {
   return inOrder(() => replaceDraft(...change));
+}
+
+export type WriteDraft = (
+  change: (draft: Draft) => Draft,
+  files?: Record<string, FileContent>,
+) => Promise<unknown>;
+
+/** Moves a picker's copy of a file into the draft that `write` changes. */
+export async function addPickedFile(
+  kind: FileKind,
+  file: LocalFile,
+  write: WriteDraft,
+): Promise<void> {
+  const id = newFileId();
+  try {
+    const added = { id, kind, name: file.name, bytes: sizeOfPicked(file) };
+    await write((draft) => withFile(draft, added), { [id]: file });
+  } finally {
+    discardPickedCopy(file);
+  }
 }
 
 /** Makes a last change, and lets the draft be sent. */

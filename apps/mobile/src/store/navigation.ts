@@ -1,6 +1,7 @@
 import type { Role } from '@makerspace/domain/people';
 import { type Href, router } from 'expo-router';
 
+import type { Draft } from '@/lib/project-draft';
 import { setActiveRole } from '@/store/session.store';
 
 export function homeOf(role: Role): Href {
@@ -12,4 +13,11 @@ export function switchRole(role: Role): void {
   if (router.canDismiss()) router.dismissAll();
   void setActiveRole(role);
   router.replace(homeOf(role));
+}
+
+export function openDraft({ base, projectId, studentIds: [studentId] }: Draft): void {
+  const params = base
+    ? { id: projectId, studentId: base.studentIds[0] }
+    : { draft: projectId, studentId };
+  router.push({ pathname: '/project-editor', params });
 }

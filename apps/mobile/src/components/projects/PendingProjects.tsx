@@ -1,7 +1,5 @@
 import { ApiError } from '@makerspace/sync/api-error';
-import type { ProjectItem } from '@makerspace/sync/kinds/project';
 import { needsAttention } from '@makerspace/sync/queue-items';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { usePendingProjects } from '@/hooks/useProjects';
 import { errorText } from '@/lib/error-text';
 import type { PendingProject } from '@/services/projects.service';
-
-export function openPending({ base, projectId, studentIds: [studentId] }: ProjectItem): void {
-  const params = base
-    ? { id: projectId, studentId: base.studentIds[0] }
-    : { draft: projectId, studentId };
-  router.push({ pathname: '/project-editor', params });
-}
+import { openDraft } from '@/store/navigation';
 
 function PendingRow({ item, isQueued, failure }: PendingProject): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +27,7 @@ function PendingRow({ item, isQueued, failure }: PendingProject): ReactElement {
             })
           : t(`projects.pending.${status}`)
       }
-      onPress={() => openPending(item)}
+      onPress={() => openDraft(item)}
     >
       <TransferProgress itemId={item.id} />
     </Row>

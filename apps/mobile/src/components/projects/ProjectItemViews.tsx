@@ -9,10 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useMakers } from '@/hooks/useProjects';
+import { openDraft } from '@/store/navigation';
 import { useQueueStore } from '@/store/queue.store';
 
 import { NewFilePicture } from './FileLine';
-import { openPending } from './PendingProjects';
 
 interface Props {
   item: ProjectItem;
@@ -41,7 +41,7 @@ export function OpenProject({ item }: Props): ReactElement {
       grow
       variant="secondary"
       label={t('projects.editor.editTitle')}
-      onPress={() => openPending(item)}
+      onPress={() => openDraft(item)}
     />
   );
 }

@@ -6,6 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -16,6 +17,7 @@ import { clearStorage } from '@/services/__tests__/phone-storage';
 import ProjectEditorScreen from '@/app/(staff)/project-editor';
 import { CHOSEN_FOLDER, filesIn, preparePhoneFiles } from '@/services/__tests__/phone-files';
 import { device } from '@/services/device.service';
+import { finishPicking } from '@/services/interrupted-picking.service';
 import { outboxFiles } from '@/services/outbox-files.service';
 import { useServerStore } from '@/services/server-url.service';
 
@@ -23,6 +25,7 @@ jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -88,6 +91,10 @@ beforeAll(async () => {
   preparePhoneFiles();
   useServerStore.setState({ url: 'https://hub.test' });
   jest.spyOn(axios, 'request').mockRejectedValue(new Error('No signal'));
+  const image = { release() {}, saveAsync: async () => put('shrunk.jpg') };
+  jest
+    .mocked(ImageManipulator.manipulate)
+    .mockReturnValue({ release() {}, renderAsync: async () => image });
   await device.start();
   await device.account.signIn({
     token: 'secret',
@@ -105,10 +112,6 @@ test('a camera that is not allowed is named as the cause', async () => {
 
 test('files are kept out of sight as they are added, outlast the editor, and are sent across a cut', async () => {
   const gallery = new Directory(CHOSEN_FOLDER);
-  const image = { release() {}, saveAsync: async () => put('shrunk.jpg') };
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue({ release() {}, renderAsync: async () => image });
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
   jest.mocked(launchCameraAsync).mockResolvedValue({ assets: [put('located.jpg')] });
   jest
@@ -146,4 +149,26 @@ test('files are kept out of sight as they are added, outlast the editor, and are
   expect(Object.values(held)).toEqual(['shrunk.jpg', 'shrunk.jpg', REPORT]);
   expect(JSON.stringify(request.mock.calls)).not.toContain('CANARYKID');
   expect([device.queue.store.getState().items, await outboxFiles.names('')]).toEqual([[], []]);
+});
+
+test('a photo that was taken while Android ended the app joins its draft, once', async () => {
+  const studentId = device.clock.newId();
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+  const camera = jest
+    .mocked(launchCameraAsync)
+    .mockClear()
+    .mockReturnValue(new Promise(() => {}));
+  await openEditor(`studentId=${studentId}`);
+  await press('Camera');
+  await waitFor(() => expect(camera).toHaveBeenCalled());
+  screen.unmount();
+
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ assets: [put('located.jpg')] });
+  const { projectId } = await finishPicking();
+  expect(await finishPicking()).toBeUndefined();
+  expect(device.queue.store.getState().unsaved).toMatchObject([
+    { projectId, studentIds: [studentId], newFiles: [{ kind: 'image' }] },
+  ]);
+  expect(await outboxFiles.names('')).toHaveLength(1);
+  expect(filesIn(Paths.cache)).toEqual({});
 });
