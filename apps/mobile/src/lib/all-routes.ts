@@ -1,7 +1,5 @@
+import { ROUTES, type Routes } from '@makerspace/domain/api/routes';
 import type { ComponentType } from 'react';
-
-// Here so that the schemas share the screens' download. A third would put zod into the first load.
-export { ROUTES as API_ROUTES } from '@makerspace/domain/api/routes';
 
 // Rooted above the routes, which is how metro.config.js tells this list from the router's own.
 const files = require.context('..', true, /^\.\/app\/.*\.tsx$/);
@@ -11,4 +9,12 @@ export function routeComponent(path: string): ComponentType {
   const screen = `./app${path}.tsx`;
   const file = files.keys().includes(screen) ? screen : `./app${path}/_layout.tsx`;
   return files<{ default: ComponentType }>(file).default;
+}
+
+/**
+ * The schemas share the screens' download, since a third would put zod into the first load. Metro
+ * runs them at this call, whereas a re-export would run them at every start.
+ */
+export function apiRoutes(): Routes {
+  return ROUTES;
 }

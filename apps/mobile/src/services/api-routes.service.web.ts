@@ -1,5 +1,5 @@
 import type { Routes } from '@makerspace/domain/api/routes';
 
 export async function loadApiRoutes(): Promise<Routes> {
-  return (await import('@/lib/all-routes')).API_ROUTES;
+  return (await import('@/lib/all-routes')).apiRoutes();
 }
