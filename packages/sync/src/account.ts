@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { bestEffort } from './best-effort';
 import { clearCaches, writeOverCaches } from './caches';
-import { parseJson } from './json';
+import { parseJson, readJson } from './json';
 import type { Ports } from './ports';
 
 const ACCOUNT = 'account';
@@ -67,7 +67,7 @@ export function createAccount({ storage, secrets, lock, announce }: Ports): Acco
   }
 
   async function storedUserId(): Promise<string | undefined> {
-    return parseJson<Saved>((await storage.read([ACCOUNT]))[0])?.user?.id;
+    return (await readJson<Saved>(storage, ACCOUNT))?.user?.id;
   }
 
   function change(task: () => Promise<void>): Promise<void> {

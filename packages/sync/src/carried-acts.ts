@@ -5,12 +5,13 @@ import type { CarriedAct } from '@makerspace/domain/recovery/schemas';
 
 import { ApiError } from './api-error';
 import type { Client } from './client';
+import { readJson } from './json';
 import type { OutboxItem } from './kinds/index';
 import type { Storage, StoredRecord } from './ports';
 import type { Queue } from './queue';
 import { idsOf } from './queue-items';
 import { forgetSent } from './sent-items';
-import { ACTS_SHELF, keyOf, placeOf, readKept, rewriteShelf } from './shelf';
+import { ACTS_SHELF, keyOf, placeOf, rewriteShelf } from './shelf';
 
 const PROGRESS = 'acts-read';
 
@@ -51,7 +52,7 @@ function unlessDiskIsFull(error: unknown): void {
 }
 
 async function readProgress(storage: Storage): Promise<Progress> {
-  return (await readKept<Progress>(storage, PROGRESS)) ?? {};
+  return (await readJson<Progress>(storage, PROGRESS)) ?? {};
 }
 
 export async function carriesActs(storage: Storage, userId: string): Promise<boolean> {
@@ -72,7 +73,7 @@ export function carriedActs(parts: Parts, userId: string, isWanted: () => boolea
   async function report(id: string): Promise<boolean> {
     const sealed = new Set<string>();
     for (const key of await keysOf(id))
-      for (const act of (await readKept<CarriedAct[]>(storage, key)) ?? []) sealed.add(act.sealed);
+      for (const act of (await readJson<CarriedAct[]>(storage, key)) ?? []) sealed.add(act.sealed);
     const pages = pagesOf([...sealed]);
     try {
       for (const [index, page] of pages.entries()) {

@@ -4,7 +4,7 @@ import { v7 } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { bestEffort } from './best-effort';
-import { parseJson } from './json';
+import { readJson } from './json';
 import type { Envelope } from './kinds/handler';
 import type { Ports } from './ports';
 
@@ -60,8 +60,7 @@ export function createClock({ storage, deviceTime, randomBytes }: Ports): Clock 
     },
 
     async load() {
-      const [text] = await storage.read([KEY]);
-      const saved = parseJson<ClockState>(text);
+      const saved = await readJson<ClockState>(storage, KEY);
       if (saved && Number.isFinite(saved.offsetMs)) store.setState(saved);
     },
 

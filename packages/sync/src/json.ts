@@ -1,3 +1,5 @@
+import type { Storage } from './ports';
+
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
@@ -9,6 +11,10 @@ export function parseJson<Value = unknown>(text: string | null | undefined): Val
   } catch {
     return undefined;
   }
+}
+
+export async function readJson<Value>(storage: Storage, key: string): Promise<Value | undefined> {
+  return parseJson<Value>((await storage.read([key]))[0]);
 }
 
 export function hasTexts(record: Record<string, unknown>, keys: string[]): boolean {

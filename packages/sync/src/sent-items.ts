@@ -3,13 +3,13 @@ import { stubOf } from '@makerspace/domain/recovery/rules';
 import { sessionName } from '@makerspace/domain/sessions/name';
 
 import { bestEffort } from './best-effort';
-import { parseJson } from './json';
+import { parseJson, readJson } from './json';
 import type { Resent } from './kinds/handler';
 import { handlerOf, type OutboxItem } from './kinds/index';
 import type { OfflineCopy } from './offline-updates';
 import type { Storage } from './ports';
 import type { Queue } from './queue';
-import { keyOf, placeOf, readKept, rewriteShelf, SENT_SHELF } from './shelf';
+import { keyOf, placeOf, rewriteShelf, SENT_SHELF } from './shelf';
 
 /** In place of an epoch: the items are back in the queue, and only their receipt is kept. */
 const REQUEUED = 'requeued';
@@ -88,7 +88,7 @@ export function sentItems(storage: Storage, owner: Owner): SentItems {
       const counts = { queued: 0, owed: 0 };
       for (const key of await storage.keys(`${SENT_SHELF}${userId}/`)) {
         if ([epoch, REQUEUED].includes(placeOf(key).epoch)) continue;
-        const batch = await readKept<SentBatch>(storage, key);
+        const batch = await readJson<SentBatch>(storage, key);
         if (!batch || !isWanted()) continue;
         const isQueued = await bestEffort(requeueBatch(key, batch, Date.parse(serverTime)));
         counts[isQueued ? 'queued' : 'owed'] += batch.items.filter(isSentItem).length;

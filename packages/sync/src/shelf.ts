@@ -3,7 +3,7 @@
 // which epoch and time, so that an ordinary sync reads none of them.
 import { KEPT_MS } from '@makerspace/domain/recovery/rules';
 
-import { parseJson } from './json';
+import { readJson } from './json';
 import type { Storage } from './ports';
 
 const SHELF = 'kept/';
@@ -28,10 +28,6 @@ export function placeOf(key: string): Place {
   return { owner, epoch, keptAt: Number(keptAt), id };
 }
 
-export async function readKept<Value>(storage: Storage, key: string): Promise<Value | undefined> {
-  return parseJson<Value>((await storage.read([key]))[0]);
-}
-
 /** Passes each record of a shelf through `change`, whoever owns it. */
 export async function rewriteShelf<Value>(
   storage: Storage,
@@ -39,7 +35,7 @@ export async function rewriteShelf<Value>(
   change: (value: Value) => Value,
 ): Promise<void> {
   for (const key of await storage.keys(shelf)) {
-    const value = await readKept<Value>(storage, key);
+    const value = await readJson<Value>(storage, key);
     const text = value && JSON.stringify(change(value));
     if (text && text !== JSON.stringify(value)) await storage.write([[key, text]]);
   }

@@ -3,7 +3,7 @@ import { SPARE_IDS_PER_REQUEST } from '@makerspace/domain/students/limits';
 import type { Account } from './account';
 import { writeOverCaches } from './caches';
 import type { Client } from './client';
-import { parseJson } from './json';
+import { readJson } from './json';
 import type { Ports } from './ports';
 
 /** Student IDs that the server has set aside for this user, so one given offline never changes. */
@@ -22,8 +22,7 @@ export function createSpareIds(
   const ownKey = (): string => `queue/${account.store.getState().user?.id}/spare-ids`;
 
   async function read(key: string): Promise<string[]> {
-    const [text] = await storage.read([key]);
-    return parseJson<string[]>(text) ?? [];
+    return (await readJson<string[]>(storage, key)) ?? [];
   }
 
   /** Resolves with the IDs as they were before. */

@@ -3,6 +3,7 @@ import type { AvatarKey } from '@makerspace/domain/avatars/keys';
 import type { ChangeKind } from '@makerspace/domain/events';
 import type { Portfolio, Project, PublicConsentState } from '@makerspace/domain/projects/schemas';
 import type { HubStudent } from '@makerspace/domain/students/schemas';
+import { findStudent } from '@makerspace/sync/additions';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { useEffect, useMemo, useRef } from 'react';
 
@@ -85,10 +86,8 @@ export function usePendingProjects(): PendingProject[] {
 
 /** From the device's own copy of its hubs, so it knows newcomers too. An erased child is left out. */
 export function useMakers(studentIds: string[]): HubStudent[] {
-  const students = useOfflineStore(({ hubs }) => hubs).flatMap((hub) => hub.students);
-  const find = (id: string): HubStudent | undefined =>
-    students.find((it) => it.id === id || it.formerly?.some((former) => former.id === id));
-  return [...new Set(studentIds.flatMap((id) => find(id) ?? []))];
+  const copy = useOfflineStore();
+  return [...new Set(studentIds.flatMap((id) => findStudent(copy, id) ?? []))];
 }
 
 /** Takes the version that was shown in the preview. */

@@ -4,7 +4,7 @@ import type { Access, HeldReply } from '@makerspace/domain/cache/schemas';
 import { bestEffort } from '@makerspace/sync/best-effort';
 import { QUERY_CACHE } from '@makerspace/sync/caches';
 import type { Client } from '@makerspace/sync/client';
-import { parseJson } from '@makerspace/sync/json';
+import { readJson } from '@makerspace/sync/json';
 import type { Storage } from '@makerspace/sync/ports';
 import { NIL, v5 as uuidOf } from 'uuid';
 
@@ -45,11 +45,11 @@ export function createCacheCheck({ call, storage, userId, ...app }: Parts): Cach
   let gathering: { replies: HeldReply[]; changed: Promise<number[]> } | undefined;
 
   async function storedAccess(): Promise<Access | undefined> {
-    const [[stored], keys] = await Promise.all([
-      storage.read([accessKey]),
+    const [stored, keys] = await Promise.all([
+      readJson<Access>(storage, accessKey),
       storage.keys(QUERY_CACHE),
     ]);
-    return parseJson<Access>(stored) ?? (keys.length > 0 ? UNKNOWN_ACCESS : undefined);
+    return stored ?? (keys.length > 0 ? UNKNOWN_ACCESS : undefined);
   }
 
   async function gather(replies: HeldReply[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { type Language, LANGUAGES } from '@makerspace/domain/people';
 import { bestEffort } from '@makerspace/sync/best-effort';
-import { parseJson } from '@makerspace/sync/json';
+import { readJson } from '@makerspace/sync/json';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
@@ -38,7 +38,7 @@ export async function setLanguage(next: LanguageState): Promise<void> {
 
 /** The language last used here, or at first the device's own. */
 export async function restoreLanguage(): Promise<void> {
-  const stored = parseJson<LanguageState>((await storage.read([KEY]))[0]);
+  const stored = await readJson<LanguageState>(storage, KEY);
   const wanted = stored?.language ?? getLocales()[0]?.languageCode;
   const language = LANGUAGES.find((known) => known === wanted) ?? 'en';
   // Asking the device is slow, so its answer is stored like a choice.
