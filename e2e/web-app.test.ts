@@ -46,6 +46,17 @@ test('the first load is one script', async () => {
   expect(html.match(/<script/g)).toHaveLength(1);
 });
 
+test('zod, which slows the start, has not run by the time Today is shown', async () => {
+  const page = await openPhone(server, { as: hub.trainer });
+  const hasZodRun = () => page.evaluate(() => '__zod_globalConfig' in globalThis);
+  await shown(page, hub.course.title).waitFor();
+  expect(await hasZodRun()).toBe(false);
+
+  await page.goto('/project-editor');
+  await button(page, 'Save').waitFor();
+  expect(await hasZodRun()).toBe(true);
+});
+
 test("the router's list of routes for developers is left out", async () => {
   const page = await openPhone(server, { as: hub.trainer, path: '/_sitemap' });
   await button(page, 'Go to the start').click();
