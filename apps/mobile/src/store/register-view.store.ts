@@ -1,20 +1,12 @@
-import { bestEffort } from '@makerspace/sync/best-effort';
-import { create } from 'zustand';
+import { rememberedChoice } from './remembered-choice';
 
-import { storage } from '@/services/storage.service';
+type RegisterView = 'grid' | 'rows';
 
-const KEY = 'register-view';
+const [useChosenView, choose] = rememberedChoice('register-view');
 
-export type RegisterView = 'grid' | 'rows';
+export const chooseRegisterView: (view: RegisterView) => void = choose;
 
 /** How this device last showed a register. */
-export const useRegisterViewStore = create<{ view: RegisterView }>(() => ({ view: 'grid' }));
-
-void bestEffort(
-  storage.read([KEY]).then(([view]) => view === 'rows' && useRegisterViewStore.setState({ view })),
-);
-
-export function chooseRegisterView(view: RegisterView): void {
-  useRegisterViewStore.setState({ view });
-  void bestEffort(storage.write([[KEY, view]]));
+export function useRegisterView(): RegisterView {
+  return useChosenView() === 'rows' ? 'rows' : 'grid';
 }

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { RegisterActions } from '@/hooks/useRegisterActions';
 import type { Lock } from '@/hooks/useRegisterLock';
 import { type Classmate, tellApart } from '@/lib/lookalikes';
-import { useRegisterViewStore } from '@/store/register-view.store';
+import { useRegisterView } from '@/store/register-view.store';
 import { currentRows } from '@/store/rows.store';
 import { space } from '@/theme/layout';
 
@@ -151,7 +151,7 @@ export function RegisterBody({
 
 function RosterHint(): ReactElement {
   const { t } = useTranslation();
-  const view = useRegisterViewStore((state) => state.view);
+  const view = useRegisterView();
   return (
     <Text variant="caption" muted center>
       {t(`attendance.register.${view}Hint`)}

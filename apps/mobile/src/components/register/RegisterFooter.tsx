@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useHasUnsaved } from '@/hooks/useRegister';
 import type { Lock } from '@/hooks/useRegisterLock';
-import { useRegisterViewStore } from '@/store/register-view.store';
+import { useRegisterView } from '@/store/register-view.store';
 import { toast } from '@/store/toast.store';
 import { space } from '@/theme/layout';
 
@@ -27,7 +27,7 @@ interface Props {
 export function RegisterFooter(props: Props): ReactElement {
   const { sessionId, lock, isSearching, gives, onGives, fills, onAsk, onSave } = props;
   const { t } = useTranslation();
-  const isGrid = useRegisterViewStore(({ view }) => view === 'grid');
+  const isGrid = useRegisterView() === 'grid';
   const hasChanges = useHasUnsaved(sessionId);
   const label = t(lock === 'correcting' ? 'attendance.lock.send' : 'common.save');
   const save = (

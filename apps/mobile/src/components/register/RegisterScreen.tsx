@@ -18,7 +18,7 @@ import { useRegisterActions } from '@/hooks/useRegisterActions';
 import { useRegisterLock } from '@/hooks/useRegisterLock';
 import { useStoredScanner } from '@/hooks/useStoredScanner';
 import { device } from '@/services/device.service';
-import { useRegisterViewStore } from '@/store/register-view.store';
+import { useRegisterView } from '@/store/register-view.store';
 
 import { FillButtons } from './FillButtons';
 import { RegisterBody } from './RegisterBody';
@@ -33,7 +33,7 @@ export function RegisterScreen({ register }: { register: Register }): ReactEleme
   const format = useFormat();
   const cramped = useCramped();
   const isToday = dayOf(session.startsAt) === dayOf(useNow());
-  const isGrid = useRegisterViewStore(({ view }) => view === 'grid');
+  const isGrid = useRegisterView() === 'grid';
   const actions = useRegisterActions(session);
   const [lock, setAsking] = useRegisterLock(session);
   const firstNote = useRef<TextInput>(null);

@@ -6,7 +6,7 @@ import { StudentSearch } from '@/components/students/StudentSearch';
 import { QueueBadge } from '@/components/sync/QueueBadge';
 import { IconButton, OnTeal } from '@/components/ui/IconButton';
 import { useCramped } from '@/hooks/useCramped';
-import { chooseRegisterView, useRegisterViewStore } from '@/store/register-view.store';
+import { chooseRegisterView, useRegisterView } from '@/store/register-view.store';
 import { colors } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
@@ -21,7 +21,7 @@ interface Props {
 export function RegisterTools({ search, onSearch, onScan }: Props): ReactElement {
   const { t } = useTranslation();
   const cramped = useCramped();
-  const other = useRegisterViewStore(({ view }) => (view === 'grid' ? 'rows' : 'grid'));
+  const other = useRegisterView() === 'grid' ? 'rows' : 'grid';
   if (search !== null)
     return (
       <View style={[styles.line, styles.searching]}>

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Stack } from '@/components/ui/Stack';
 import type { Classmate } from '@/lib/lookalikes';
-import { useRegisterViewStore } from '@/store/register-view.store';
+import { useRegisterView } from '@/store/register-view.store';
 import { textScale } from '@/theme/fonts';
 import { column, space } from '@/theme/layout';
 
@@ -24,7 +24,7 @@ interface Props extends Pick<StudentProps, 'isLocked' | 'onTap' | 'onHistory'> {
 
 /** The children, as tiles or as rows. */
 export function Roster({ session, students, gives, ...shared }: Props): ReactElement {
-  const view = useRegisterViewStore((state) => state.view);
+  const view = useRegisterView();
   const room = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.lg;
   const columns = Math.floor(
     room / LEAST_TILE_WIDTH / Math.min(Math.max(textScale(), 1), TILE_GROWTH),

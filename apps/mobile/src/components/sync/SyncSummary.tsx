@@ -33,7 +33,11 @@ export function SyncSummary(): ReactElement {
     <Card>
       <Stack gap="sm" style={styles.state}>
         {waiting.length || unsynced.hasUnsaved ? (
-          <IconTile round size={64} {...STATUS_LOOK[waiting.length ? 'waiting' : 'unsaved']} />
+          <IconTile
+            round
+            size={64}
+            {...(waiting.length ? STATUS_LOOK.waiting : STATUS_LOOK.draft)}
+          />
         ) : (
           <IconTile round size={64} tone="success" icon="cloud-done-outline" />
         )}
