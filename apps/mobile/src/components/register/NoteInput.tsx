@@ -18,14 +18,14 @@ interface Props {
 export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
   const { sessionId, field, inputRef } = props;
   const { value, status, outcomeId } = useRow(sessionId, field);
-  const kept = value ?? '';
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
+  const [written, setWritten] = useState<string>();
   const [isFocused, setFocused] = useState(false);
   const [hasFailed, setFailed] = useState(false);
-  if (typed !== null && !isFocused && typed.trim() === kept) setTyped(null);
+  if (!isFocused && typed === written) setTyped(null);
 
-  const text = typed ?? kept;
+  const text = typed ?? value ?? '';
   const isTooLong = text.length > MAX_NOTE_LENGTH;
   const limitError = isTooLong
     ? t('attendance.notes.tooLong', { limit: MAX_NOTE_LENGTH })
@@ -33,8 +33,10 @@ export const NoteInput = memo(function NoteInput(props: Props): ReactElement {
 
   async function write(next: string): Promise<void> {
     setTyped(next);
-    const writing = device.register.writeNote(sessionId, field, next.slice(0, MAX_NOTE_LENGTH));
-    setFailed(!(await stored(writing)));
+    const fitting = next.slice(0, MAX_NOTE_LENGTH);
+    const isStored = !!(await stored(device.register.writeNote(sessionId, field, fitting)));
+    setFailed(!isStored);
+    setWritten(isStored ? fitting : undefined);
   }
 
   return (

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 
+import { device } from '@/services/device.service';
 import { storage } from '@/services/storage.service';
 
 import { itemsOnDisk, openRegister, press, tapMark, tiles } from './open-register';
@@ -60,6 +61,18 @@ test('a failed write is reported: the mark is not shown, and typed text is kept'
   expect(await itemsOnDisk()).toMatchObject([{ text: 'Soldering' }]);
 });
 
+test("a colleague's later note shows once the field is left", async () => {
+  await openRegister();
+  const homework = () => screen.getByLabelText('Homework');
+  fireEvent(homework(), 'focus');
+  await act(async () => fireEvent.changeText(homework(), 'Mine'));
+  const theirs = { value: 'Theirs', stamp: Date.now() + 60_000 };
+  await act(() => device.offline.acknowledge({ session: { homework: theirs } }, []));
+  expect(homework()).toHaveDisplayValue('Mine');
+  fireEvent(homework(), 'blur');
+  expect(homework()).toHaveDisplayValue('Theirs');
+});
+
 test('a locked register takes marks only as a correction', async () => {
   await openRegister({ startsAt: Date.now() - 8 * DAY_MS });
   await press('button', /^DS-AAAAA/);
@@ -68,6 +81,10 @@ test('a locked register takes marks only as a correction', async () => {
   await tapMark('DS-AAAAA', 'Late');
   await press('button', 'Send correction');
   expect(screen.getByTestId('queue-badge')).toHaveTextContent(/1 mark to sync/);
+
+  await press('button', 'Ask for a correction');
+  await press('button', 'Rest absent');
+  expect(screen.getByRole('button', { name: 'Undo 2 marks' })).toBeOnTheScreen();
 });
 
 test('the token is kept in the keychain, and nowhere else', async () => {
