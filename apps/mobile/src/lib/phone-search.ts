@@ -1,6 +1,6 @@
 import { normalizePhone } from '@makerspace/domain/phone';
 
-const NUMBER = /(?:^|\D)(?:(?:\+|00)94[\s()-]*0?|0)([1-9](?:[\s()-]*\d){8})(?!\d)/g;
+const NUMBER = /(?:^|\D)(?:(?:\+|00)94[\s()0-]*|0)([1-9](?:[\s()-]*\d){8})(?!\d)/g;
 
 /** The Sri Lankan numbers in a line of text, landlines too, in E.164. */
 export function phonesIn(text: string): string[] {
