@@ -5,6 +5,7 @@ import { DAY_MS, toIso } from '@makerspace/domain/time';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
+import { GATHER_MS } from '../../src/features/absences/job';
 import { readConsents } from '../../src/features/consent/standing';
 import { MOVES } from '../../src/features/merging/moves';
 import { endedCourse, PUBLIC_URL } from '../certificates/support';
@@ -202,4 +203,19 @@ test('a student who is added twice under one id is one student, also after a mer
   expect([student.id, await add()]).toEqual([fields.id, student]);
   await merge(student, world.student);
   expect((await add()).id).toBe(world.student.id);
+});
+
+test('a correction takes back an absence that was told under both IDs', async () => {
+  const { trainer, parent, session, student } = world;
+  const duplicate = await world.addStudent({ guardianPhones: [parent.phone] });
+  async function noticesAfter(child, mark: string) {
+    await sendItems(trainer, [markItem(session, child, mark, later(0))]);
+    server.clock.advance(GATHER_MS);
+    await server.runDueJobs();
+    return (await parent.ok('GET', '/notifications')).items.filter((it) => it.kind === 'absence');
+  }
+  await noticesAfter(student, 'absent');
+  expect(await noticesAfter(duplicate, 'absent')).toHaveLength(2);
+  await merge(duplicate, student);
+  expect(await noticesAfter(student, 'late')).toEqual([]);
 });

@@ -105,7 +105,10 @@ export function recordConsent(
   });
 }
 
-/** Undoes the answers of someone who was never the child's guardian. What they ended stands again. */
+/**
+ * Undoes the answers of someone who was never the child's guardian. What they ended stands again,
+ * unless an answer that was given since would have ended it too.
+ */
 export async function undoConsents(
   { db }: Context,
   studentId: string,
@@ -117,10 +120,22 @@ export async function undoConsents(
     .returning('id')
     .execute();
   const undoneIds = undone.map(({ id }) => id);
-  await db
-    .updateTable('consents')
-    .set({ endedBy: null })
+  const rows = await db
+    .selectFrom('consents')
+    .selectAll()
     .where('studentId', '=', studentId)
-    .where('endedBy', 'in', anyOf(db, undoneIds))
+    .orderBy('id')
     .execute();
+  const answers = rows.map((row) => ({ ...row, granted: row.granted === 1 }));
+  for (const [place, answer] of answers.entries()) {
+    if (!undoneIds.includes(answer.endedBy ?? '')) continue;
+    // Nothing says who the guardians then were, so a refusal gives way only to its own voice.
+    const record = { standing: [answer], guardianIds: [answer.recordedBy, userId] };
+    const ender = answers.slice(place + 1).find((it) => answersEndedBy(record, it).length > 0);
+    await db
+      .updateTable('consents')
+      .set({ endedBy: ender?.id ?? null })
+      .where('id', '=', answer.id)
+      .execute();
+  }
 }

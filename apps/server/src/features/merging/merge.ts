@@ -9,6 +9,7 @@ import { writeInHub } from '../../platform/write';
 import { type Actor, studentFor } from '../../policy';
 import type { Badge } from '../acts/act';
 import { logActs } from '../acts/log';
+import { announceToTeammates } from '../consent/record';
 import { freezeChild } from '../privacy/erasure';
 import { MOVES } from './moves';
 import { mergingProblems } from './problems';
@@ -66,6 +67,7 @@ export function mergeStudents(
     const userIds = await guardianIdsOf(tx, [to.id]);
     announceAccessChange(tx, userIds);
     announceChange(tx, CHANGED, { userIds });
+    await announceToTeammates(tx, [to.id]);
     return to;
   });
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { insertAll } from '../../platform/db/bulk';
 import type { Tables } from '../../platform/db/tables';
 import type { EnrollmentRow } from '../../platform/db/tables/timetable';
+import { takeBack } from '../absences/taking-back';
 import { moveConsents } from '../consent/standing';
 import { moveProjects } from '../projects/leaving';
 import { linkGuardians, listGuardians } from '../students/guardians';
@@ -78,6 +79,18 @@ function settleReview({ db }: Context, { from, to }: Merge): Promise<unknown> {
     .execute();
 }
 
+/** An absence that was told under both IDs keeps one notice, or a correction would miss the other. */
+async function moveToldAbsences(tx: Context, merge: Merge): Promise<void> {
+  const told = tx.db.selectFrom('toldAbsences');
+  const twice = await told
+    .selectAll()
+    .where('studentId', '=', merge.from.id)
+    .where('sessionId', 'in', told.select('sessionId').where('studentId', '=', merge.to.id))
+    .execute();
+  await takeBack(tx, twice);
+  await moveAll('toldAbsences')(tx, merge);
+}
+
 const moveAnswers: Move = (tx, { from, to }) => moveConsents(tx, from.id, to.id);
 
 /** What a merge does with each table about children. A test fails when one is missing. */
@@ -98,7 +111,7 @@ export const MOVES = {
     sql`coalesce(other."respondedAt" < own."respondedAt", other."status" <> 'pending')`,
   ),
   apologies: moveUnique('apologies', ['sessionId'], sql`other."sentAt" > own."sentAt"`),
-  toldAbsences: moveUnique('toldAbsences', ['sessionId']),
+  toldAbsences: moveToldAbsences,
   attendanceHistory: moveMarks,
   markedCourses: moveMarks,
   sessionFeedback: moveUnique(

@@ -4,12 +4,13 @@ import type { Guardian } from '@makerspace/domain/students/schemas';
 import { auditAll } from '../../platform/audit';
 import type { Context } from '../../platform/context';
 import { anyOf, insertAll } from '../../platform/db/bulk';
+import { announceChange } from '../../platform/events/changes';
 import { writeInHub } from '../../platform/write';
 import { found } from '../../policy';
 import { logActs } from '../acts/log';
 import { prepareToGive } from '../auth/holders';
 import { ensureUsers } from '../auth/users';
-import type { Child } from '../consent/record';
+import { announceToTeammates, type Child } from '../consent/record';
 import { studentProblems } from './problems';
 
 /** Makes links that do not exist yet, and returns each one's account. Call it in the hub's write. */
@@ -32,6 +33,9 @@ export async function linkGuardians(
     .set({ activeAt: tx.now() })
     .where('id', 'in', anyOf(tx.db, studentIds))
     .execute();
+  // The answers of a guardian who comes back count again.
+  announceChange(tx, ['guardians'], { studentIds });
+  await announceToTeammates(tx, studentIds);
   const entry = { action: 'guardian_linked', actorId, hubId } as const;
   await auditAll(
     tx,
