@@ -47,6 +47,7 @@ describe('a batch', () => {
     expect(body).toEqual({
       batchId: batch.batchId,
       serverTime: expect.any(String),
+      receipt: expect.any(String),
       results: [applied, applied],
     });
     expect(await standing()).toBe('late');
