@@ -64,15 +64,15 @@ function namesOf(item: SentItem, copy?: OfflineCopy): Omit<Resent, 'receiptKey'>
 export function sentItems(storage: Storage, owner: Owner): SentItems {
   const { userId, queue, isWanted, copy, onOwed } = owner;
 
-  /** The queue is written first, so a crash can send an item twice but cannot lose it. */
+  /** In this order, a crash can send an item twice, but cannot lose it or its receipt. */
   async function requeueBatch(key: string, batch: SentBatch, keptAt: number): Promise<void> {
     const receiptKey = keyOf(SENT_SHELF, { ...placeOf(key), epoch: REQUEUED, keptAt });
+    await storage.write([[receiptKey, JSON.stringify({ ...batch, items: stubsOf(batch) })]]);
     await queue.putBack(
       batch.items
         .filter(isSentItem)
         .map((item) => ({ ...item, resent: { receiptKey, ...namesOf(item, copy?.()) } })),
     );
-    await storage.write([[receiptKey, JSON.stringify({ ...batch, items: stubsOf(batch) })]]);
     await storage.remove([key]);
   }
 
