@@ -34,6 +34,13 @@ function killedAt(step: number, name: string) {
   });
 }
 
+// The library's stand-in takes an empty value for none, which a phone does not.
+const disk = new Map();
+AsyncStorage.getAllKeys.mockImplementation(async () => [...disk.keys()]);
+AsyncStorage.multiGet.mockImplementation(async (keys) => keys.map((key) => [key, disk.get(key)]));
+AsyncStorage.multiSet.mockImplementation(async (all) => all.forEach((each) => disk.set(...each)));
+AsyncStorage.multiRemove.mockImplementation(async (all) => all.forEach((key) => disk.delete(key)));
+
 beforeEach(() => AsyncStorage.multiSet(RECORDS));
 
 test('what 1.0.0 stored is all there, and on Android has left AsyncStorage', async () => {
