@@ -73,8 +73,9 @@ test('acceptance check 1: marks made with no signal reach the server once it ret
 
   radio.hasSignal = false;
   act(() => router.push(address));
-  const late = await screen.findAllByRole('radio', { name: /Late$/ });
-  for (const button of late.slice(0, 3)) await act(async () => fireEvent.press(button));
+  await press('radio', 'Late');
+  const tiles = await screen.findAllByTestId('student-tile');
+  for (const tile of tiles.slice(0, 3)) await act(async () => fireEvent.press(tile));
   await press('button', 'Save');
   await screen.findByText('3 marks to sync');
 
