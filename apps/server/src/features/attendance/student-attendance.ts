@@ -52,6 +52,7 @@ async function listMarks(
       query.where('courseId', 'in', anyOf(db, courseIds ?? [])),
     )
     .orderBy('startsAt')
+    .orderBy('sessionId')
     .execute();
   const enrollments = await db
     .selectFrom('enrollments')
