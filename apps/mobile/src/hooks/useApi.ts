@@ -49,7 +49,7 @@ export function useApiQuery<Name extends ReadRoute>(
 }
 
 /** Any other failure leaves it unknown whether the server did the work. */
-function isRefusal(error: unknown): error is ApiError {
+export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 

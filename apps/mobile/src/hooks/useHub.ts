@@ -36,8 +36,9 @@ export function useHubDetails(hubId: string): HubDetailsQuery {
 }
 
 export function useChangeSettings(hubId: string): Mutation<HubSettings, Hub> {
-  return useApiMutation((settings) =>
-    api.call('PATCH /hubs/:id', { params: { id: hubId }, body: settings }),
+  return useApiMutation(
+    (settings) => api.call('PATCH /hubs/:id', { params: { id: hubId }, body: settings }),
+    { onSuccess: (hub) => updateHubDetails(() => ({ hub }), hubId) },
   );
 }
 

@@ -10,6 +10,8 @@ import type {
 } from '@makerspace/domain/privacy/schemas';
 import type { ApiError } from '@makerspace/sync/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useEffect, useState } from 'react';
 
 import { withoutRecord } from '@/lib/records';
 import { api } from '@/services/api.service';
@@ -17,8 +19,17 @@ import { signOut } from '@/services/auth.service';
 import { updateReplies } from '@/services/queries.service';
 import { useServerStore } from '@/services/server-url.service';
 import { updateHubDetails } from '@/store/offline.store';
+import { useSessionStore } from '@/store/session.store';
+import { toast } from '@/store/toast.store';
 
-import { type Mutation, useApiMutation, useApiQuery, useCreation, useRemoval } from './useApi';
+import {
+  isRefusal,
+  type Mutation,
+  useApiMutation,
+  useApiQuery,
+  useCreation,
+  useRemoval,
+} from './useApi';
 import { type PagedQuery, useApiPages } from './useApiPages';
 
 type Read<Reply> = UseQueryResult<Reply, ApiError>;
@@ -123,8 +134,23 @@ export function useEraseChild(studentId: string, requestId?: string): Mutation {
   );
 }
 
+const sayClosed = (): void => toast.success(t('privacy.close.done'));
+
 export function useCloseAccount(): Mutation {
-  return useApiMutation(() => api.call('DELETE /me').then(() => signOut()));
+  const [isInDoubt, setIsInDoubt] = useState(false);
+  // If the reply was lost, the first sign of success is that the server refuses the token.
+  useEffect(() => {
+    if (!isInDoubt) return;
+    return useSessionStore.subscribe(({ ended }) => {
+      if (ended?.reason !== 'unauthorized') return;
+      useSessionStore.setState({ ended: null });
+      sayClosed();
+    });
+  }, [isInDoubt]);
+  return useApiMutation(() => api.call('DELETE /me').then(() => signOut()), {
+    onSuccess: sayClosed,
+    onError: (error) => setIsInDoubt(!isRefusal(error)),
+  });
 }
 
 export function useAuditLog(hubId: string): PagedQuery<'GET /hubs/:id/audit-log'> {

@@ -13,13 +13,10 @@ import { colors } from '@/theme/colors';
 
 import { HubDetailsSheet } from './HubDetailsSheet';
 
-function PublicDetails({ stored }: { stored: Hub }): ReactElement {
+function PublicDetails({ hub }: { hub: Hub }): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const change = useChangeSettings(stored.id);
-  // A reply shows until the device's copy of the hub is next renewed.
-  const [saved, setSaved] = useState<{ over: Hub; hub: Hub }>();
-  const hub = saved?.over === stored ? saved.hub : stored;
+  const change = useChangeSettings(hub.id);
   return (
     <>
       <Row
@@ -35,7 +32,7 @@ function PublicDetails({ stored }: { stored: Hub }): ReactElement {
       {isEditing && (
         <HubDetailsSheet
           hub={hub}
-          onSave={async (edits) => setSaved({ over: stored, hub: await change.mutateAsync(edits) })}
+          onSave={change.mutateAsync}
           onClose={() => setIsEditing(false)}
         />
       )}
@@ -50,10 +47,9 @@ interface SwitchProps {
   hint: string;
 }
 
-/** Key it by the stored setting, so that a saved choice shows only until the device has it too. */
 function SettingSwitch({ hub, name, ...words }: SwitchProps): ReactElement {
   const change = useChangeSettings(hub.id);
-  const settings = { ...hub, ...(!change.error && change.variables) };
+  const settings = { ...hub, ...(change.isPending && change.variables) };
   return (
     <Card>
       <Toggle
@@ -72,9 +68,8 @@ export function HubSettings({ hub }: { hub: Hub }): ReactElement {
   const hasGateway = useTextSetting().data?.hasGateway;
   return (
     <>
-      <PublicDetails stored={hub} />
+      <PublicDetails hub={hub} />
       <SettingSwitch
-        key={`feedback ${hub.trainersSeeFeedback}`}
         hub={hub}
         name="trainersSeeFeedback"
         label={t('hub.settings.feedback')}
@@ -82,7 +77,6 @@ export function HubSettings({ hub }: { hub: Hub }): ReactElement {
       />
       {hasGateway && (
         <SettingSwitch
-          key={`texts ${hub.absenceTexts}`}
           hub={hub}
           name="absenceTexts"
           label={t('followUp.texts.label')}

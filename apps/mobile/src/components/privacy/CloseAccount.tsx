@@ -1,4 +1,3 @@
-import { bestEffort } from '@makerspace/sync/best-effort';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useCloseAccount } from '@/hooks/usePrivacy';
 import { useSignOut } from '@/hooks/useSignOut';
 import { confirm } from '@/store/confirm.store';
-import { toast } from '@/store/toast.store';
 
 export function CloseAccount(): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +24,7 @@ export function CloseAccount(): ReactElement {
       confirmLabel: t('privacy.close.confirm'),
       destructive: true,
     });
-    if (!isConfirmed) return;
-    await closing.mutateAsync();
-    toast.success(t('privacy.close.done'));
+    if (isConfirmed) closing.mutate();
   }
 
   return (
@@ -44,7 +40,7 @@ export function CloseAccount(): ReactElement {
           label={t('privacy.close.action')}
           loading={closing.isPending}
           disabled={hasUnsynced}
-          onPress={() => bestEffort(close())}
+          onPress={close}
         />
       </Card>
     </Section>

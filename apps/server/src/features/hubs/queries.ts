@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type {
   Hub,
   HubSettings,
@@ -74,6 +76,7 @@ export function changeSettings(
       trainersSeeFeedback: Number(trainersSeeFeedback),
       absenceTexts: Number(absenceTexts),
     };
+    if (isDeepStrictEqual({ ...before, ...change }, { ...before })) return toHub(before);
     await tx.db.updateTable('hubs').set(change).where('id', '=', hub.id).execute();
     if (name !== before.name || district !== before.district || contact !== before.contact) {
       const students = await tx.db

@@ -82,7 +82,9 @@ export async function importRoster(
   const { result, codes } = await writeInHub(ctx, hubId, kinds, async (tx) => {
     const { plan, joinings, result } = await propose(tx, hubId, roster, query);
     const details = { created: result.created, unchanged: result.unchanged };
-    await audit(tx, { action: 'roster_imported', actorId, hubId, details });
+    // A repeat adds nobody. Guardians who are linked or unlinked have entries of their own.
+    if (result.created > 0 || joinings.length > 0)
+      await audit(tx, { action: 'roster_imported', actorId, hubId, details });
     const codes = await saveChildren(tx, actorId, hubId, plan.children, joinings);
     const unlinks = answersByKey(query.unlink);
     for (const { key, studentId: id, guardianId } of plan.leftNumbers) {
