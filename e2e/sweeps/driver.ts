@@ -134,7 +134,6 @@ async function sendByOutbox(
   await plan.hides?.waitFor();
   await doubleTap(find(plan.submit), GAP_MS, ended);
   if (plan.says) await expectAlert(scene, plan.says);
-  await gates.releaseRefreshes();
   if (plan.staysUnsaved) await returnToApp();
   const first = await gates.nextReply();
   expect(first.status).toBeLessThan(300);

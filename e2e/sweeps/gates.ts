@@ -16,6 +16,7 @@ export async function openGates(page: Page) {
   const replies: { requestId: string; status: number; sent: Buffer }[] = [];
   const underWay = new Set<Request>();
   let refreshes: string[] | undefined;
+  let heldPaths: RegExp;
   let heldRoute: string | undefined;
 
   // The page may have given the request up.
@@ -33,7 +34,8 @@ export async function openGates(page: Page) {
     const act = actOf(request.method, pathname);
     if (act && heldRoute) acts.push(act);
     if (act) return pass(requestId, act === heldRoute);
-    if (refreshes && read.has(pathname)) return refreshes.push(requestId);
+    if (refreshes && read.has(pathname) && heldPaths.test(pathname))
+      return refreshes.push(requestId);
     if (pathname !== '/api/health') read.add(pathname);
     return pass(requestId);
   });
@@ -43,12 +45,6 @@ export async function openGates(page: Page) {
   const end = (request: Request) => underWay.delete(request);
   page.on('request', start).on('requestfinished', end).on('requestfailed', end);
 
-  function releaseRefreshes() {
-    const held = refreshes ?? [];
-    refreshes = undefined;
-    return Promise.all(held.map((requestId) => pass(requestId)));
-  }
-
   return {
     /** The routes that were called since `holdReplies`, but for those that only read. */
     acts,
@@ -57,8 +53,10 @@ export async function openGates(page: Page) {
       acts.length = 0;
     },
     /** What the page has not read before still loads. */
-    holdRefreshes: () => void (refreshes = []),
-    releaseRefreshes,
+    holdRefreshes(paths = /./) {
+      refreshes = [];
+      heldPaths = paths;
+    },
 
     /** Waits until the server has done the work, and answered. */
     async nextReply() {
@@ -74,7 +72,9 @@ export async function openGates(page: Page) {
 
     /** Lets the refreshes through, and waits until every request is answered and drawn. */
     async catchUp() {
-      await releaseRefreshes();
+      const held = refreshes ?? [];
+      refreshes = undefined;
+      await Promise.all(held.map((requestId) => pass(requestId)));
       do {
         await expect.poll(() => [...underWay].map((it) => it.url()), PATIENCE).toEqual([]);
         await page.evaluate(

@@ -76,11 +76,13 @@ export default [
       await s.open(s.trainer, `/portfolio/${s.student.id}`, 'Add a project');
       await s.fill('Title', 'Kite');
       await s.gates.catchUp();
-      s.gates.holdRefreshes();
+      // The portfolio must not learn that it arrived.
+      s.gates.holdRefreshes(/cache|projects/);
       s.gates.holdReplies('POST /projects');
       await s.find('Save').click();
       await s.gates.nextReply();
       await s.page.getByTestId('pending-project').click();
+      await s.text('Saved on this device').waitFor({ state: 'hidden' });
       await s.find('Discard changes').click();
       return { submit: 'Discard', leadsTo: /portfolio/ };
     },
