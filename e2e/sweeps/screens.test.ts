@@ -8,13 +8,13 @@ import { bundle as en } from '@/locales/en';
 import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
-import { DEMO_PHONES } from '../apps/server/src/features/auth/demo-accounts';
-import { startServer, type TestServer } from '../apps/server/test/support/server';
-import { button, screenshot, settled, shown } from './support/actions';
-import { brokenWords, screenFaults } from './support/checks';
-import { openPhone, type PhoneOptions } from './support/phone';
-import { demoScreens, type Viewer } from './support/screens';
-import { flatten } from './support/texts';
+import { DEMO_PHONES } from '../../apps/server/src/features/auth/demo-accounts';
+import { startServer, type TestServer } from '../../apps/server/test/support/server';
+import { button, screenshot, settled, shown } from '../support/actions';
+import { brokenWords, screenFaults } from '../support/checks';
+import { openPhone, type PhoneOptions } from '../support/phone';
+import { demoScreens, type Viewer } from '../support/screens';
+import { flatten } from '../support/texts';
 
 const VIEWERS: Viewer[] = ['nobody', 'parentAndTrainer', ...ROLES];
 
@@ -49,7 +49,7 @@ const isFailure = (line: string, route: string) =>
   );
 
 test('every route is in the table of screens', () => {
-  const routes = readdirSync(new URL('../apps/mobile/src/app', import.meta.url), {
+  const routes = readdirSync(new URL('../../apps/mobile/src/app', import.meta.url), {
     recursive: true,
   })
     .map((path) => String(path).replaceAll('\\', '/'))
