@@ -53,8 +53,9 @@ export function runTogether<Input>(
 /** For a caller that must not answer before the work is done. What fails is left to the runner. */
 export async function runNow<Input>(ctx: Context, job: Job<Input>): Promise<void> {
   const { db, log } = ctx;
-  const due = db.selectFrom('jobs').selectAll().where('runAt', '<=', ctx.now());
-  for (const { id, input } of await due.where('kind', '=', job.kind).execute()) {
+  // Those that the runner has claimed are done again, since it may not have finished them yet.
+  const rows = await db.selectFrom('jobs').selectAll().where('kind', '=', job.kind).execute();
+  for (const { id, input } of rows) {
     try {
       await job.run(ctx, job.input.parse(JSON.parse(input)));
       await db.deleteFrom('jobs').where('id', '=', id).execute();

@@ -12,4 +12,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('attempts', 'integer', required)
     .execute();
   await db.schema.createIndex('jobs_runAt').on('jobs').columns(['runAt', 'id']).execute();
+  await db.schema.createIndex('jobs_kind').on('jobs').columns(['kind', 'runAt', 'id']).execute();
 }
