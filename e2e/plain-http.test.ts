@@ -9,7 +9,7 @@ import { serverForFile } from '../apps/server/test/support/use-server';
 import { button, chooseFiles, shown } from './support/actions';
 import { LAN_HOST } from './support/browser';
 import { openPhone } from './support/phone';
-import { expectBadge, tapMark } from './support/register';
+import { expectBadge, tapMark, tile } from './support/register';
 
 const server = await serverForFile({ env: { PUBLIC_URL } });
 let world: TestHub;
@@ -23,7 +23,7 @@ async function open(as: Account, path: string) {
 
 test('a register is taken offline, and syncs', async () => {
   const page = await open(world.trainer, `/session/${world.session.id}`);
-  await shown(page, world.student.publicCode).waitFor();
+  await tile(page, world.student).waitFor();
   await page.context().setOffline(true);
   await tapMark(page, world.student, 'Late');
   await button(page, 'Save').click();

@@ -21,6 +21,9 @@ test('an open app mends a restore, and its marks for a lost session are moved', 
   await tapMark(page, students[0], 'Late');
   await button(page, 'Save').click();
   await expectBadge(page, 'All synced');
+  // The register itself goes with its session.
+  await page.goto('/today');
+  await expectBadge(page, 'All synced');
 
   await loseDisk();
   const again = await hub.addSession(lost.startsAt);

@@ -1,52 +1,17 @@
 import { readdirSync } from 'node:fs';
 
-import { LANGUAGES, ROLES } from '@makerspace/domain/people';
-import type { Page } from 'playwright-core';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { ROLES } from '@makerspace/domain/people';
+import { expect, test } from 'vitest';
 
 import { bundle as en } from '@/locales/en';
-import { bundle as si } from '@/locales/si';
 import { bundle as ta } from '@/locales/ta';
 
-import { DEMO_PHONES } from '../../apps/server/src/features/auth/demo-accounts';
-import { startServer, type TestServer } from '../../apps/server/test/support/server';
-import { button, screenshot, settled, shown } from '../support/actions';
-import { brokenWords, screenFaults } from '../support/checks';
-import { openPhone, type PhoneOptions } from '../support/phone';
-import { demoScreens, type Viewer } from '../support/screens';
+import { button, settled, shown } from '../support/actions';
+import { openPhone } from '../support/phone';
 import { flatten } from '../support/texts';
+import { demoForFile, wordsOn } from './every-screen';
 
-const VIEWERS: Viewer[] = ['nobody', 'parentAndTrainer', ...ROLES];
-
-let server: TestServer;
-let screens: Awaited<ReturnType<typeof demoScreens>>;
-
-beforeAll(async () => {
-  server = await startServer({ demo: true });
-  screens = await demoScreens(server);
-});
-afterAll(() => server.stop());
-
-async function openAs(viewer: Viewer, options: PhoneOptions) {
-  const as = viewer === 'nobody' ? undefined : await server.signIn(DEMO_PHONES[viewer]);
-  return openPhone(server, { as, ...options });
-}
-
-/** Visible lines of text and labels. */
-async function wordsOn(page: Page) {
-  const labels = await page
-    .locator('[aria-label]:visible')
-    .evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel ?? ''));
-  return [...labels, ...(await page.innerText('body')).split('\n')];
-}
-
-/** A screen that only says it could not load would pass every other check. */
-const isFailure = (line: string, route: string) =>
-  [en, ta, si].some(
-    ({ common }) =>
-      [common.loadFailed, common.crash.title, common.errors.not_found].includes(line) ||
-      (line === common.notFound.title && route !== '+not-found'),
-  );
+const { server, screens, openAs } = await demoForFile();
 
 test('every route is in the table of screens', () => {
   const routes = readdirSync(new URL('../../apps/mobile/src/app', import.meta.url), {
@@ -67,36 +32,6 @@ test('the demo signs a sample account in with two taps, and says that it is the 
   await page.waitForURL('/today');
   await shown(page, en.common.demo.strip).waitFor();
 });
-
-describe.each(LANGUAGES.flatMap((language) => [100, 200].map((size) => [language, size] as const)))(
-  'at 320 dp in %s with text at %i percent',
-  (language, size) => {
-    test.each(VIEWERS)('the screens of %s are sound', async (viewer) => {
-      const page = await openAs(viewer, {
-        language,
-        width: 320,
-        textScale: size / 100,
-        path: null,
-      });
-      const faults = [];
-      for (const [route, address] of Object.entries(screens[viewer])) {
-        await page.goto(address);
-        const found = await screenFaults(page);
-        // At twice the size, a long Tamil word is wider than the screen and has to break.
-        if (size === 100) found.push(...(await brokenWords(page)));
-        if (page.url() !== server.url + address) found.push(`led to ${page.url()}`);
-        found.push(...(await wordsOn(page)).filter((line) => isFailure(line, route)));
-        faults.push(...[...new Set(found)].map((fault) => `${route}: ${fault}`));
-        const name = route.replace(/\(\w+\)\/|[[\]+]/g, '').replace('/', '-');
-        await screenshot(page, `${language}-${size}-${name}`, { whole: true });
-      }
-      expect(faults).toEqual([]);
-      expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe(
-        `${(16 * size) / 100}px`,
-      );
-    });
-  },
-);
 
 test.each(ROLES)(
   'acceptance check 10: a %s switches to Tamil, and every screen follows',

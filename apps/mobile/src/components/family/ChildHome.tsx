@@ -22,8 +22,8 @@ export function ChildHome({ child }: { child: Child }): ReactElement {
     <>
       <BranchHero hubName={child.hubName} sessions={child.attendedCount} />
       <AvatarOffer student={child} />
-      <ChildNews studentId={child.id} />
       <NextSession child={child} />
+      <ChildNews studentId={child.id} />
       {child.invitations.length > 0 && (
         <Section title={t('family.invitation.title')}>
           {child.invitations.map((invitation) => (

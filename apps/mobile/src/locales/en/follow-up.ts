@@ -10,7 +10,7 @@ export const followUp = {
     setOn: '{{name}} · set on {{day}}',
     hub: 'Your hub',
     news: 'New',
-    unread: 'Unread notices: {{total}}',
+    unread: 'Unread notices about this child: {{total}}',
     cancelled: 'Sessions cancelled',
     from: 'From {{day}}',
     resumes: 'Classes resume',

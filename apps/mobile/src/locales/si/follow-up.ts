@@ -12,7 +12,7 @@ export const followUp: typeof english = {
     setOn: '{{name}} · දුන්නේ {{day}}',
     hub: 'ඔබේ මධ්‍යස්ථානය',
     news: 'අලුත්',
-    unread: 'නොකියවූ දැනුම්දීම්: {{total}}',
+    unread: 'මෙම දරුවා ගැන නොකියවූ දැනුම්දීම්: {{total}}',
     cancelled: 'සැසි අවලංගුයි',
     from: '{{day}} සිට',
     resumes: 'පන්ති යළි ඇරඹේ',

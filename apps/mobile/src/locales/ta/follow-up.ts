@@ -12,7 +12,7 @@ export const followUp: typeof english = {
     setOn: '{{name}} · {{day}} அன்று தரப்பட்டது',
     hub: 'உங்கள் நிலையம்',
     news: 'புதிது',
-    unread: 'படிக்காத அறிவிப்புகள்: {{total}}',
+    unread: 'இந்தப் பிள்ளை பற்றிப் படிக்காத அறிவிப்புகள்: {{total}}',
     cancelled: 'அமர்வுகள் இரத்து',
     from: '{{day}} முதல்',
     resumes: 'மீண்டும் ஆரம்பம்',

@@ -28,17 +28,6 @@ export default function CourseRegisterScreen(): ReactElement {
       title={t('reports.grid.title')}
       subtitle={query.data && courseLabel(query.data.course)}
     >
-      {query.data && (
-        <FileButtons
-          source={{
-            type: 'pdf',
-            name: query.data.course.title,
-            path: pathOf('GET /courses/:id/blank-register', { params: { id } }),
-          }}
-          actions={['open']}
-          labels={{ open: t('reports.grid.print') }}
-        />
-      )}
       <QueryView
         query={query}
         isEmpty={({ rows, visitors, sessions }) =>
@@ -52,6 +41,15 @@ export default function CourseRegisterScreen(): ReactElement {
       >
         {(register) => (
           <>
+            <Inline gap="xs">
+              {MARKS.map((mark) => (
+                <MarkBadge key={mark} mark={mark} />
+              ))}
+            </Inline>
+            <RegisterGrid {...register} />
+            <Text variant="caption" muted>
+              {t('reports.grid.hint')}
+            </Text>
             <FileButtons
               source={{
                 type: 'xlsx',
@@ -64,18 +62,20 @@ export default function CourseRegisterScreen(): ReactElement {
               actions={['save']}
               labels={{ save: t('reports.grid.export') }}
             />
-            <Inline gap="xs">
-              {MARKS.map((mark) => (
-                <MarkBadge key={mark} mark={mark} />
-              ))}
-            </Inline>
-            <RegisterGrid {...register} />
-            <Text variant="caption" muted>
-              {t('reports.grid.hint')}
-            </Text>
           </>
         )}
       </QueryView>
+      {query.data && (
+        <FileButtons
+          source={{
+            type: 'pdf',
+            name: query.data.course.title,
+            path: pathOf('GET /courses/:id/blank-register', { params: { id } }),
+          }}
+          actions={['open']}
+          labels={{ open: t('reports.grid.print') }}
+        />
+      )}
     </Screen>
   );
 }
