@@ -36,7 +36,9 @@ test("holds Colombo's days from 30 back to 30 ahead, and moves on at its midnigh
 test('costs under 1 kB, headers included, when nothing changed', async () => {
   const { cursor } = await refresh();
   const { headers, bytes, body } = await world.trainer.get(`/offline?cursors=${cursor}`);
-  expect(body.hubs).toEqual([{ hubId: world.hub.id, cursor, lastAct: expect.any(Number), sessions: [] }]);
+  expect(body.hubs).toEqual([
+    { hubId: world.hub.id, cursor, lastAct: expect.any(Number), sessions: [] },
+  ]);
   const headerBytes = [...headers].map((pair) => pair.join(': ')).join('\r\n').length;
   expect(headerBytes + bytes.length).toBeLessThan(700);
 });
