@@ -28,7 +28,12 @@ export function createTransport(serverUrl: () => string, timeoutMs?: number): Tr
           method,
           url: `${serverUrl()}/api${path}`,
           data: body,
-          headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+          // Phones pay for each byte, and the API answers the same whatever is accepted.
+          headers: {
+            Accept: '*/*',
+            ...headers,
+            ...(token && { Authorization: `Bearer ${token}` }),
+          },
           signal: stop,
           maxRedirects: 0,
           validateStatus: null,
