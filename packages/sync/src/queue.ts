@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from './api-error';
 import { bestEffort } from './best-effort';
 import type { OutboxItem } from './kinds/index';
+import { createLocalLock } from './local-lock';
 import type { KeptFile, Ports } from './ports';
 import {
   applyEdit,
@@ -71,23 +72,27 @@ export interface Queue {
 
 export function createQueue(ports: Ports): Queue {
   const store = createStore<QueueContents>(() => EMPTY);
+  const ownLock = createLocalLock();
   let current: QueueRecords | null = null;
 
   /** Work is bound to whoever owned the queue when it was asked for, and shown only to them. */
-  async function inTurn<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
+  async function inOwnTurn<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
     const records = current;
     if (!records) throw new ApiError('unauthorized');
-    return ports
-      .lock('queue', () =>
-        work({
-          records,
-          contents: records === current ? store.getState() : EMPTY,
-          show: (changes) => records === current && store.setState(changes),
-        }),
-      )
-      .catch((error: unknown) => {
-        throw error instanceof ApiError ? error : new ApiError('storage_failed');
-      });
+    return ownLock('queue', () =>
+      work({
+        records,
+        contents: records === current ? store.getState() : EMPTY,
+        show: (changes) => records === current && store.setState(changes),
+      }),
+    ).catch((error: unknown) => {
+      throw error instanceof ApiError ? error : new ApiError('storage_failed');
+    });
+  }
+
+  /** Also waits for the other tabs. */
+  function inTurn<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
+    return inOwnTurn((turn) => ports.lock('queue', () => work(turn)));
   }
 
   function change<Result>(work: (turn: Turn) => Promise<Result>): Promise<Result> {
@@ -134,7 +139,14 @@ export function createQueue(ports: Ports): Queue {
         });
       }),
 
-    edit: (decide) => change((turn) => applyEdit(turn, decide(turn.contents))),
+    edit: (decide) =>
+      inOwnTurn((turn) => {
+        const edit = decide(turn.contents);
+        // A first tap only adds records, in one write, so it has no other tab to wait for.
+        if (!edit.replaces?.length && !edit.files) return applyEdit(turn, edit);
+        return ports.lock('queue', () => applyEdit(turn, edit));
+      }).finally(ports.announce),
+
     save: (group) => saveWhere((item) => !item.isDraft && (!group || groupOf(item) === group)),
     release: (group) => saveWhere((item) => groupOf(item) === group),
 
