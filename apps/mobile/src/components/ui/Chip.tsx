@@ -19,7 +19,7 @@ export interface ChipProps {
   /** In place of the icon, such as a small avatar. */
   leading?: ReactNode;
   language?: Language;
-  /** A word that asks for attention. It sits on the chip's edge, and so takes no room. */
+  /** A word after the label that asks for attention. */
   badge?: string;
   /** Shares the line's width with its neighbours. */
   grow?: boolean;
@@ -47,7 +47,7 @@ export function Chip(props: ChipProps): ReactElement {
         {label}
       </Text>
       {props.badge && (
-        <View style={styles.badge}>
+        <View>
           <Badge tone="amber" label={props.badge} />
         </View>
       )}
@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  badge: { position: 'absolute', top: -space.md, right: 0 },
   grow: { flexGrow: 1 },
   led: { paddingLeft: space.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

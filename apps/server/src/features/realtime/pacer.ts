@@ -1,7 +1,9 @@
 /** A class of thirty hears within about two and a half seconds. */
 const GAP_MS = 80;
-/** However many are waiting, each has its turn within this. */
+/** A whole hub's families hear within this. */
 const LONGEST_WAIT_MS = 5000;
+/** About what one process can answer. Told any faster, a national crowd's requests would time out. */
+const MOST_IN_A_TURN = 5;
 /** This many can go at once after a pause, which covers one child's guardians. */
 const BURST = 2;
 
@@ -29,11 +31,12 @@ export function createPacer(): Pacer {
   function onTick(): void {
     // The slowest even pace that keeps every deadline.
     const pace = [...waiting.values()].reduce(
-      (most, deadline, place) => Math.max(most, Math.ceil((place + 1) / (deadline - tick))),
+      (most, deadline, place) =>
+        Math.max(most, Math.ceil((place + 1) / Math.max(deadline - tick, 1))),
       0,
     );
     tick += 1;
-    if (pace > 0) return runNext(pace);
+    if (pace > 0) return runNext(Math.min(pace, MOST_IN_A_TURN));
     clearInterval(timer);
     timer = undefined;
     allowance = BURST;
