@@ -13,7 +13,6 @@ import {
 
 /** What a child's guardians, taken together, have said about public pages. */
 export const publicConsentSchema = z.enum(['waiting', 'granted', 'refused']);
-export type PublicConsent = z.infer<typeof publicConsentSchema>;
 
 /** The size is that of the largest stored picture, in pixels. */
 const pictureSchema = z.object({ id, width: z.int(), height: z.int() });
